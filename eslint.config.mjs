@@ -1,0 +1,90 @@
+import { existsSync, readdirSync } from 'node:fs';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.*', '**/testing/**', 'e2e/**', 'tests/**', 'bench/**'];
+
+// A layer may import only the layers after it.
+const APP_LAYERS = [
+  ['navigation'],
+  ['features'],
+  ['components', 'store', 'hooks'],
+  ['services'],
+  ['platform'],
+].map((names) => names.map((name) => `./src/${name}`));
+
+const featureNames = existsSync('src/features') ? readdirSync('src/features') : [];
+
+const importBoundaries = [
+  ...APP_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+  })),
+  ...featureNames.map((name) => ({
+    target: `./src/features/${name}`,
+    from: './src/features',
+    except: [`./${name}`],
+  })),
+  { target: APP_LAYERS.slice(0, -1).flat(), from: './src/platform/native' },
+  { target: ['./src', './App.tsx', './index.ts'], from: ['./dev', './server'] },
+  { target: './server', from: ['./dev', './src'] },
+  { target: './packages', from: ['./dev', './src', './server'] },
+];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'dev/.data/',
+    'android/',
+    'ios/',
+    'test-results/',
+    'playwright-report/',
+  ]),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescriptConfigs.recommended],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // tsc checks exported names; these rules would parse every dependency again.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/{drizzle,playwright}.config.ts'],
+    languageOptions: { parserOptions: { project: ['./tsconfig.node.json', './tsconfig.json'] } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importBoundaries }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/services/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react$|react-native|@react-native|expo)',
+              message: 'Services also run in Node. Reach the device through Platform.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  // Playwright names a fixture's continuation `use`, which is not React's hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+);

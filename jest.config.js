@@ -1,0 +1,21 @@
+// Jest runs the tests that need React Native. Vitest runs the rest.
+const createProject = (platformName, testMatch) => ({
+  displayName: platformName,
+  preset: `jest-expo/${platformName}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch,
+});
+
+const platformSpecificTests = [
+  '<rootDir>/*.test.tsx',
+  '<rootDir>/src/platform/native/**/*.test.{ts,tsx}',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('android', [...platformSpecificTests, '<rootDir>/src/**/*.test.tsx']),
+    createProject('ios', platformSpecificTests),
+  ],
+};
