@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { ORDER_STATUSES, orderSchema, PRIORITIES, statusHistoryEntrySchema } from '../model/order';
+import { zoneSchema } from '../model/organization';
+import {
+  clientIdSchema,
+  countSchema,
+  createTextSchema,
+  dateSchema,
+  entityIdSchema,
+  timestampSchema,
+} from '../model/primitives';
+import { visitSchema } from '../model/visit';
+import {
+  booleanParameterSchema,
+  createListParameterSchema,
+  createPageSchema,
+  createPagingFields,
+  dateRangeCheck,
+} from './http';
+
+export const MAX_SEARCH_LENGTH = 100;
+export const SERVER_ORDER_SORTS = ['route', 'priority', 'due_date'] as const;
+/** The phone holds open orders, and finished orders and visits of this many days. */
+export const SYNC_WINDOW_DAYS = 7;
+
+const searchSchema = createTextSchema(0, MAX_SEARCH_LENGTH).optional();
+
+/** `GET /orders`. Values of one parameter combine with OR, and parameters with AND. */
+export const orderListQuerySchema = z
+  .object({
+    status: createListParameterSchema(z.enum(ORDER_STATUSES)),
+    zone: createListParameterSchema(entityIdSchema),
+    priority: createListParameterSchema(z.enum(PRIORITIES)),
+    /** Inclusive bounds on `rescheduledTo ?? dueDate`. */
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    courier: entityIdSchema.optional(),
+    overdue: booleanParameterSchema,
+    /** Matches when `buildOrderSearchText` contains every term of `splitSearchTerms`. */
+    search: searchSchema,
+    sort: z.enum(SERVER_ORDER_SORTS).default('route'),
+    includeCounts: booleanParameterSchema,
+    ...createPagingFields(500),
+  })
+  .check(dateRangeCheck);
+export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
+
+const countByValueSchema = z.record(z.string(), countSchema);
+
+/** Each option's count applies every filter except the one that the option belongs to. */
+export const orderCountsSchema = z.object({
+  total: countSchema,
+  status: countByValueSchema,
+  zone: countByValueSchema,
+  priority: countByValueSchema,
+});
+export type OrderCounts = z.infer<typeof orderCountsSchema>;
+
+export const orderPageSchema = createPageSchema(orderSchema).extend({
+  counts: orderCountsSchema.optional(),
+});
+export type OrderPage = z.infer<typeof orderPageSchema>;
+
+/** `statusHistory` is oldest first. */
+export const syncedOrderSchema = orderSchema.extend({
+  statusHistory: z.array(statusHistoryEntrySchema),
+});
+export type SyncedOrder = z.infer<typeof syncedOrderSchema>;
+
+/** `GET /orders/:id`. A courier receives only their own visits. */
+export const orderDetailSchema = syncedOrderSchema.extend({
+  courierName: z.string(),
+  visits: z.array(visitSchema),
+});
+export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+export const historyEntrySchema = z.object({
+  visit: visitSchema,
+  receiptNumber: z.string(),
+  customerName: z.string(),
+  address: z.string(),
+  zoneName: z.string(),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+/** `GET /history`: the courier's visits, newest first. Dates are business dates. */
+export const historyQuerySchema = z
+  .object({
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    search: searchSchema,
+    ...createPagingFields(500),
+  })
+  .check(dateRangeCheck);
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+export const historyPageSchema = createPageSchema(historyEntrySchema);
+
+export const orderChangesQuerySchema = z.object(createPagingFields(500));
+
+/**
+ * `GET /orders/changes`. Rows can repeat, so the client upserts by id. It stores `nextCursor` with
+ * each page, and asks again at once while `hasMore`. Without a cursor, or with one from another
+ * `databaseEpoch`, the download starts from the beginning of the sync window.
+ */
+export const orderChangesSchema = z.object({
+  items: z.array(syncedOrderSchema),
+  removedOrderIds: z.array(entityIdSchema),
+  /** The zones of `items`, and the courier's zones that changed. */
+  zones: z.array(zoneSchema),
+  /** The courier's own visits that were added or changed, review decisions included. */
+  historyEntries: z.array(historyEntrySchema),
+  nextCursor: z.string(),
+  hasMore: z.boolean(),
+  databaseEpoch: z.string(),
+});
+export type OrderChanges = z.infer<typeof orderChangesSchema>;
+
+/** A courier starts the route (`en_route`); a supervisor reopens the order (`pending`). */
+export const statusRequestSchema = z.object({
+  id: clientIdSchema,
+  status: z.enum(ORDER_STATUSES),
+  version: countSchema,
+  occurredAt: timestampSchema,
+});
+export type StatusRequest = z.infer<typeof statusRequestSchema>;
+
+export const assignmentRequestSchema = z.object({ id: clientIdSchema, courierId: entityIdSchema });
+export type AssignmentRequest = z.infer<typeof assignmentRequestSchema>;
+
+export const priorityRequestSchema = z.object({ id: clientIdSchema, priority: z.enum(PRIORITIES) });
+export type PriorityRequest = z.infer<typeof priorityRequestSchema>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { LANGUAGES, userSchema, zoneSchema } from '../model/organization';
+import { clientIdSchema, timestampSchema } from '../model/primitives';
+
+/** `GET /auth/authorize`. The redirect back carries `state` and either `code` or `error`. */
+export const authorizeQuerySchema = z.object({
+  redirect_uri: z.string().max(2000),
+  state: z.string().regex(/^[\x20-\x7e]{1,256}$/),
+  code_challenge: z.string().regex(/^[A-Za-z0-9_-]{43}$/),
+  code_challenge_method: z.literal('S256').default('S256'),
+  device_id: clientIdSchema.optional(),
+  ui_locales: z.enum(LANGUAGES).optional(),
+});
+
+export const profileSchema = userSchema.extend({
+  zones: z.array(zoneSchema),
+  businessTimeZone: z.string(),
+  /** Changes when the database is restored from a backup. */
+  databaseEpoch: z.string(),
+  offlineUnlockHours: z.number(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const profileUpdateSchema = userSchema
+  .pick({ language: true, biometricEnabled: true })
+  .partial();
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+export const sessionRequestSchema = z.object({
+  code: z.string().regex(/^[A-Za-z0-9_-]{1,256}$/),
+  codeVerifier: z.string().regex(/^[A-Za-z0-9._~-]{43,128}$/),
+});
+export type SessionRequest = z.infer<typeof sessionRequestSchema>;
+
+export const sessionResponseSchema = z.object({
+  token: z.string(),
+  expiresAt: timestampSchema,
+  profile: profileSchema,
+});
+export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+
+/** `DELETE /auth/session`. */
+export const sessionEndQuerySchema = z.object({
+  reason: z.enum(['sign_out', 'lock']).default('sign_out'),
+});
+export type SessionEndReason = z.infer<typeof sessionEndQuerySchema>['reason'];

@@ -1,0 +1,81 @@
+import type { NotificationContent, NotificationType } from '../model/notification';
+import type { Language } from '../model/organization';
+
+type TitleAndBody = [title: string, body: string];
+
+const TYPE_BY_EVENT: Record<NotificationContent['event'], NotificationType> = {
+  order_assigned: 'assignment',
+  order_unassigned: 'assignment',
+  orders_assigned: 'assignment',
+  orders_unassigned: 'assignment',
+  order_reopened: 'assignment',
+  priority_changed: 'priority_change',
+  priorities_changed: 'priority_change',
+  order_resolved_by_review: 'alert',
+  visit_rejected: 'alert',
+  operational_alert: 'alert',
+};
+
+function formatEnglishText(content: NotificationContent): TitleAndBody {
+  switch (content.event) {
+    case 'order_assigned':
+      return ['New order assigned', `${content.receiptNumber} · ${content.address}`];
+    case 'order_unassigned':
+      return ['Order reassigned', `${content.receiptNumber} is now with another courier.`];
+    case 'orders_assigned':
+      return ['New orders assigned', `${content.orderCount} orders were added to your route.`];
+    case 'orders_unassigned':
+      return ['Orders reassigned', `${content.orderCount} orders are now with another courier.`];
+    case 'priority_changed':
+      return ['Priority changed', `${content.receiptNumber} is now ${content.priority} priority.`];
+    case 'priorities_changed':
+      return ['Priorities changed', `${content.orderCount} orders have a new priority.`];
+    case 'order_reopened':
+      return ['Order reopened', `${content.receiptNumber} is pending again.`];
+    case 'order_resolved_by_review':
+      return ['Visit already made', `An earlier visit for ${content.receiptNumber} was accepted.`];
+    case 'visit_rejected':
+      return ['Rejected in review', `${content.receiptNumber}: ${content.comment}`];
+    case 'operational_alert':
+      return [`Alert from ${content.senderName}`, content.message];
+  }
+}
+
+const SPANISH_PRIORITIES = { low: 'baja', normal: 'normal', high: 'alta' };
+
+function formatSpanishText(content: NotificationContent): TitleAndBody {
+  switch (content.event) {
+    case 'order_assigned':
+      return ['Nueva orden asignada', `${content.receiptNumber} · ${content.address}`];
+    case 'order_unassigned':
+      return ['Orden reasignada', `${content.receiptNumber} pasó a otro repartidor.`];
+    case 'orders_assigned':
+      return ['Nuevas órdenes asignadas', `Se agregaron ${content.orderCount} órdenes a tu ruta.`];
+    case 'orders_unassigned':
+      return ['Órdenes reasignadas', `${content.orderCount} órdenes pasaron a otro repartidor.`];
+    case 'priority_changed':
+      return [
+        'Cambio de prioridad',
+        `${content.receiptNumber} ahora tiene prioridad ${SPANISH_PRIORITIES[content.priority]}.`,
+      ];
+    case 'priorities_changed':
+      return ['Cambio de prioridades', `${content.orderCount} órdenes cambiaron de prioridad.`];
+    case 'order_reopened':
+      return ['Orden reabierta', `${content.receiptNumber} está pendiente otra vez.`];
+    case 'order_resolved_by_review':
+      return ['Visita ya realizada', `Se aceptó una visita anterior de ${content.receiptNumber}.`];
+    case 'visit_rejected':
+      return ['Rechazado en revisión', `${content.receiptNumber}: ${content.comment}`];
+    case 'operational_alert':
+      return [`Alerta de ${content.senderName}`, content.message];
+  }
+}
+
+/** The server and the phone both call this, so that the inbox follows a change of language. */
+export function formatNotification(
+  content: NotificationContent,
+  language: Language,
+): { type: NotificationType; title: string; body: string } {
+  const [title, body] = language === 'es' ? formatSpanishText(content) : formatEnglishText(content);
+  return { type: TYPE_BY_EVENT[content.event], title, body };
+}
