@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import type {
+  AppLifecycle,
+  Biometrics,
+  Connectivity,
+  ExternalLinks,
+  Feedback,
+  FileSharing,
+  LocalNotifications,
+  PhotoCapture,
+  SignInBrowser,
+} from './device';
+import type { LocationProvider } from './location';
+import type { PushChannel, PushChannelOptions } from './push';
+import type { EvidenceFiles, KeyValueStorage, SqliteConnection, TokenStorage } from './storage';
+import type { DatePickerProps, MapViewProps } from './views';
+
+/** Everything that differs between a phone, a browser and a test. The entry point supplies it. */
+export interface Platform {
+  apiBaseUrl: string;
+  appVersion: string;
+  generateId(): string;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  /** `storageName` contains only lower-case letters, digits, `_` and `-`. */
+  openSqliteConnection(storageName: string): Promise<SqliteConnection>;
+  openEvidenceFiles(storageName: string): EvidenceFiles;
+  createPushChannel(options: PushChannelOptions): PushChannel;
+  signInBrowser: SignInBrowser;
+  location: LocationProvider;
+  biometrics: Biometrics;
+  photoCapture: PhotoCapture;
+  fileSharing: FileSharing;
+  localNotifications: LocalNotifications;
+  connectivity: Connectivity;
+  appLifecycle: AppLifecycle;
+  feedback: Feedback;
+  externalLinks: ExternalLinks;
+  MapView: ComponentType<MapViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}

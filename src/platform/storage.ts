@@ -1,0 +1,39 @@
+/** Secure storage for the session token, and nothing else. */
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+/** The subset of AsyncStorage that holds settings and filters. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type SqliteValue = string | number | null;
+
+/** One SQLite connection. Callers serialise access to it. */
+export interface SqliteConnection {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement and returns its rows as arrays of column values. */
+  executeStatement(sql: string, parameters: SqliteValue[]): Promise<SqliteValue[][]>;
+  close(): Promise<void>;
+}
+
+/** One user's evidence directory. Each `path` is a relative key: `<id>.jpg` or `<id>.json`. */
+export interface EvidenceFiles {
+  /** Moves a photo returned by `PhotoCapture` out of the purgeable cache. */
+  importPhoto(temporaryUri: string, path: string): Promise<void>;
+  writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  readText(path: string): Promise<string>;
+  hasFile(path: string): Promise<boolean>;
+  /** Does nothing when the file is absent. */
+  deleteFile(path: string): Promise<void>;
+  /** Returns a URI for expo-image. It is valid for this process only and is never stored. */
+  getDisplayUri(path: string): Promise<string>;
+  /** Appends the file as a multipart part, with `path` as its file name. */
+  appendToFormData(formData: FormData, fieldName: string, path: string): Promise<void>;
+}
