@@ -59,6 +59,12 @@ export interface AppLifecycle {
   onForegroundChange(handler: (isForeground: boolean) => void): () => void;
 }
 
+/** The two clocks from which the inactivity lock computes idle time. */
+export interface IdleClock {
+  getWallTimeMs(): number;
+  getMonotonicTimeMs(): number;
+}
+
 export type FeedbackKind = 'success' | 'duplicate' | 'error' | 'warning';
 
 export interface Feedback {

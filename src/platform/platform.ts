@@ -6,6 +6,7 @@ import type {
   ExternalLinks,
   Feedback,
   FileSharing,
+  IdleClock,
   LocalNotifications,
   PhotoCapture,
   SignInBrowser,
@@ -34,6 +35,7 @@ export interface Platform {
   localNotifications: LocalNotifications;
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
+  idleClock: IdleClock;
   feedback: Feedback;
   externalLinks: ExternalLinks;
   MapView: ComponentType<MapViewProps>;
