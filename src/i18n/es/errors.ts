@@ -1,0 +1,30 @@
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../translation';
+
+export const errors: Translation<typeof english> = {
+  unknown: 'Algo salió mal. Inténtalo de nuevo.',
+  network_error: 'No se pudo conectar con el servidor. Revisa tu conexión.',
+  storage_full: 'El teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
+  evidence_missing: 'El archivo ya no está en este teléfono. Avisa a tu supervisor.',
+  validation_failed: 'El servidor no aceptó algunos de los datos.',
+  invalid_cursor: 'Esta lista está desactualizada. Actualízala.',
+  invalid_redirect_uri: 'No se pudo iniciar sesión, inténtalo de nuevo',
+  invalid_grant: 'No se pudo iniciar sesión, inténtalo de nuevo',
+  unauthenticated: 'Tu sesión terminó. Vuelve a iniciar sesión.',
+  forbidden: 'Tu cuenta no tiene permiso para hacer esto.',
+  not_found: 'Este registro ya no está disponible para ti.',
+  request_timeout: 'La conexión estaba demasiado lenta.',
+  order_conflict: 'Orden reasignada',
+  review_already_decided: 'Otro supervisor ya tomó una decisión.',
+  payload_too_large: 'El archivo es demasiado grande para el servidor.',
+  unsupported_media_type: 'El servidor no acepta este tipo de archivo.',
+  idempotency_mismatch: 'El servidor ya tiene otra versión de este registro.',
+  invalid_transition: 'El estado de la orden ya no lo permite.',
+  invalid_reschedule_date: 'La nueva fecha está fuera del plazo permitido.',
+  invalid_evidence: 'El servidor no pudo leer la foto o la firma.',
+  invalid_batch: 'El servidor no aceptó algunos de los datos.',
+  courier_not_eligible: 'Ese repartidor no puede tomar esta orden.',
+  rate_limited: 'El servidor está ocupado en este momento.',
+  internal_error: 'El servidor tuvo un problema.',
+  service_unavailable: 'El servidor no está disponible en este momento.',
+};
