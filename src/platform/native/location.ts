@@ -1,0 +1,60 @@
+import {
+  Accuracy,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+  type LocationObject,
+  type LocationPermissionResponse,
+} from 'expo-location';
+import type { LocationAccess, LocationProvider, LocationReading } from '../location';
+
+// Android's default distance filter would withhold better fixes from a courier who stands still.
+const WATCH_OPTIONS = { accuracy: Accuracy.Highest, distanceInterval: 0, timeInterval: 1000 };
+
+function classifyPermission({ granted, android, ios }: LocationPermissionResponse): LocationAccess {
+  if (!granted) return 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
+}
+
+function convertToReading({ coords, timestamp, mocked }: LocationObject): LocationReading {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    // Unknown accuracy is 0 on Android and negative on iOS.
+    accuracyM: coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null,
+    timestampMs: Math.round(timestamp),
+    mocked: mocked ?? false,
+  };
+}
+
+export const location: LocationProvider = {
+  async requestAccess() {
+    // A request can pause the Android activity even when it shows no dialog.
+    let access = classifyPermission(await getForegroundPermissionsAsync());
+    if (access !== 'granted')
+      access = classifyPermission(await requestForegroundPermissionsAsync());
+    // Checked first in the result, because iOS reports a denial while services are off.
+    return (await hasServicesEnabledAsync()) ? access : 'services_disabled';
+  },
+
+  watchPosition(onReading, onError) {
+    let isStopped = false;
+    const reportError = (reason: unknown): void => {
+      if (!isStopped) onError(new Error(`Location watch failed: reason=${String(reason)}`));
+    };
+    const subscriptionPromise = watchPositionAsync(
+      WATCH_OPTIONS,
+      (position) => {
+        if (!isStopped) onReading(convertToReading(position));
+      },
+      reportError,
+    ).catch(reportError);
+
+    return () => {
+      if (isStopped) return;
+      isStopped = true;
+      void subscriptionPromise.then((subscription) => subscription?.remove());
+    };
+  },
+};
