@@ -23,8 +23,8 @@ async function promptForRedirect(
   try {
     const result = await request.promptAsync(
       { authorizationEndpoint },
-      // Without showInRecents, Android closes the page when the user opens an authenticator app.
-      { preferEphemeralSession: true, showInRecents: true },
+      // iOS only. On Android the server's prompt=login keeps a cookie from signing anyone in.
+      { preferEphemeralSession: true },
     );
     if (result.type !== 'dismiss') return result;
     timer = setTimeout(() => resolveRedirectUrl(null), LATE_REDIRECT_TIMEOUT_MS);
