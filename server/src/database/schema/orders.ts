@@ -1,0 +1,98 @@
+import { ORDER_STATUSES, PRIORITIES, STATUS_HISTORY_EVENTS } from '@constancia/domain';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
+import { CURRENT_TRANSACTION_ID, isoTimestamp, transactionId } from '../column-types';
+import { customers, users, zones } from './organization';
+
+export const orderStatusEnum = pgEnum('order_status', ORDER_STATUSES);
+export const priorityEnum = pgEnum('order_priority', PRIORITIES);
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: text().primaryKey(),
+    receiptNumber: text().notNull(),
+    qrValue: text().notNull().unique('orders_qr_value_unique'),
+    customerId: text()
+      .notNull()
+      .references(() => customers.id),
+    zoneId: text()
+      .notNull()
+      .references(() => zones.id),
+    courierId: text()
+      .notNull()
+      .references(() => users.id),
+    /** Earlier assignees, who may still upload what they recorded offline. */
+    formerCourierIds: text().array().notNull().default([]),
+    priority: priorityEnum().notNull().default('normal'),
+    highValue: boolean().notNull().default(false),
+    unattendedAllowed: boolean().notNull().default(false),
+    status: orderStatusEnum().notNull().default('pending'),
+    dueDate: date().notNull(),
+    rescheduledTo: date(),
+    scheduledDate: date()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(rescheduled_to, due_date)`),
+    routeSequence: integer(),
+    /** The result of `buildOrderSearchText`. */
+    searchText: text().notNull(),
+    statusChangedAt: isoTimestamp().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+    version: integer().notNull().default(1),
+    changeXid: transactionId()
+      .notNull()
+      .default(CURRENT_TRANSACTION_ID)
+      .$onUpdate(() => CURRENT_TRANSACTION_ID),
+  },
+  (table) => [
+    index('orders_courier_change_index').on(table.courierId, table.changeXid),
+    index('orders_courier_schedule_index').on(table.courierId, table.scheduledDate),
+    index('orders_customer_index').on(table.customerId),
+    index('orders_progress_index').on(
+      table.zoneId,
+      table.scheduledDate,
+      table.courierId,
+      table.status,
+    ),
+    index('orders_open_index')
+      .on(table.zoneId, table.courierId, table.dueDate)
+      .where(sql`status not in ('delivered', 'rejected')`),
+    index('orders_former_courier_index')
+      .using('gin', table.formerCourierIds)
+      .with({ fastupdate: false })
+      .where(sql`former_courier_ids <> '{}'`),
+    check(
+      'orders_rescheduled_date_check',
+      sql`status <> 'rescheduled' or rescheduled_to is not null`,
+    ),
+  ],
+);
+
+export const statusHistory = pgTable(
+  'status_history',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    orderId: text()
+      .notNull()
+      .references(() => orders.id),
+    event: text({ enum: STATUS_HISTORY_EVENTS }).notNull(),
+    status: orderStatusEnum().notNull(),
+    occurredAt: isoTimestamp().notNull(),
+    userId: text(),
+    createdXid: transactionId().notNull().default(CURRENT_TRANSACTION_ID),
+  },
+  (table) => [
+    index('status_history_order_index').on(table.orderId),
+    index('status_history_feed_index').on(table.createdXid, table.id),
+  ],
+);
