@@ -1,0 +1,48 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
+import { cors } from 'hono/cors';
+import { secureHeaders } from 'hono/secure-headers';
+import { createAuthenticator } from './auth/authenticate';
+import type { AppDependencies } from './dependencies';
+import { createErrorHandler, sendProblem } from './http/error-handler';
+import { createValidationError, ProblemError } from './http/problem';
+import type { App, AppEnvironment } from './http/route';
+
+function registerOpenApiDocument(app: App): void {
+  const bearerScheme = { type: 'http', scheme: 'bearer' } as const;
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', bearerScheme);
+  app.openAPIRegistry.registerComponent('securitySchemes', 'apiKey', bearerScheme);
+  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Constancia API', version: '1' } });
+}
+
+export function createApp(dependencies: AppDependencies): App {
+  const { config, logger } = dependencies;
+  const authenticate = createAuthenticator(dependencies);
+  const app = new OpenAPIHono<AppEnvironment>({
+    defaultHook: (result) => {
+      if (!result.success) throw createValidationError(result.error.issues);
+    },
+  });
+
+  app.use(async (context, next) => {
+    const startTime = performance.now();
+    context.set('authenticate', authenticate);
+    context.header('Cache-Control', 'no-store');
+    await next();
+    // The query string is left out: it can hold a sign-in code or a customer's name.
+    const { method, path } = context.req;
+    const durationMs = Math.round(performance.now() - startTime);
+    logger.info({ method, path, status: context.res.status, durationMs }, 'Request completed');
+  });
+  app.use(secureHeaders());
+  if (config.CORS_ORIGINS.length > 0) app.use(cors({ origin: config.CORS_ORIGINS, maxAge: 7200 }));
+  app.get('*', compress({ encoding: 'gzip' }));
+  app.onError(createErrorHandler(logger));
+  app.notFound((context) => {
+    const detail = `No route for method=${context.req.method}, path=${context.req.path}`;
+    return sendProblem(context, new ProblemError('not_found', detail));
+  });
+
+  registerOpenApiDocument(app);
+  return app;
+}

@@ -1,0 +1,64 @@
+import { clientIdSchema, DEVICE_ID_HEADER } from '@constancia/domain';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { HonoRequest } from 'hono';
+import { computeSha256 } from '../checksum';
+import { apiKeys, sessions } from '../database/schema/auth';
+import { users } from '../database/schema/organization';
+import type { AppDependencies } from '../dependencies';
+import { ProblemError } from '../http/problem';
+import { createRateLimiter } from '../http/rate-limit';
+import type { Caller } from './caller';
+import { API_KEY_PREFIX, buildActiveSessionCondition } from './sessions';
+
+export type Authenticator = (request: HonoRequest) => Promise<Caller>;
+
+export function createAuthenticator({ database, clock, config }: AppDependencies): Authenticator {
+  const consumeRateLimit = createRateLimiter(config.RATE_LIMIT_PER_MINUTE);
+  const sessionQuery = database
+    .select({
+      role: users.role,
+      id: users.id,
+      name: users.name,
+      zoneIds: users.zoneIds,
+      language: users.language,
+      deviceId: sessions.deviceId,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        buildActiveSessionCondition(sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_session');
+
+  async function findUser(tokenHash: string, request: HonoRequest): Promise<Caller | undefined> {
+    const [user] = await sessionQuery.execute({ tokenHash, now: clock.now().toISOString() });
+    if (!user) return undefined;
+    const deviceId =
+      user.deviceId ?? clientIdSchema.safeParse(request.header(DEVICE_ID_HEADER)).data ?? null;
+    return { ...user, language: user.language ?? 'en', tokenHash, deviceId };
+  }
+
+  async function findApiKey(tokenHash: string): Promise<Caller | undefined> {
+    const [apiKey] = await database
+      .select({ id: apiKeys.name, name: apiKeys.name })
+      .from(apiKeys)
+      .where(and(eq(apiKeys.keyHash, tokenHash), isNull(apiKeys.revokedAt)));
+    if (!apiKey) return undefined;
+    return { ...apiKey, role: 'api_key', zoneIds: null, language: 'en', tokenHash, deviceId: null };
+  }
+
+  return async (request) => {
+    const token = /^Bearer (\S+)$/i.exec(request.header('Authorization') ?? '')?.[1];
+    if (!token) throw new ProblemError('unauthenticated', 'Expected Authorization: Bearer <token>');
+    const findCaller = token.startsWith(API_KEY_PREFIX) ? findApiKey : findUser;
+    const caller = await findCaller(computeSha256(token), request);
+    if (!caller) {
+      throw new ProblemError('unauthenticated', 'The bearer token is unknown, expired or revoked');
+    }
+    await consumeRateLimit(`${caller.role}:${caller.id}`);
+    return caller;
+  };
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const commaSeparatedSchema = z.string().transform((list) =>
+  list
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean),
+);
+const positiveIntegerSchema = z.coerce.number().int().positive();
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(16),
+  STATEMENT_TIMEOUT_MS: positiveIntegerSchema.default(30_000),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  CORS_ORIGINS: commaSeparatedSchema.default([]),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(6000),
+  BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA name such as America/Lima'),
+  OFFLINE_UNLOCK_HOURS: z.coerce.number().min(0).max(72).default(0),
+  EVIDENCE_URL: z.string().min(1),
+  OIDC_ISSUER: httpUrlSchema,
+  OIDC_CLIENT_ID: z.string().min(1),
+  OIDC_CLIENT_SECRET: z.string().min(1),
+  APP_REDIRECT_URIS: commaSeparatedSchema.default(['constancia://auth']),
+});
+export type Config = z.infer<typeof configSchema>;
+
+/** Throws one error that names every invalid variable. An empty variable counts as unset. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(variables));
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(`Invalid configuration:\n${lines.join('\n')}`);
+}

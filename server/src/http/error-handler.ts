@@ -1,0 +1,50 @@
+import { STATUS_CODES } from 'node:http';
+import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@constancia/domain';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { Context, ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { Logger } from 'pino';
+import { ProblemError } from './problem';
+
+const CODE_BY_HTTP_STATUS: Partial<Record<number, ProblemCode>> = {
+  400: 'validation_failed',
+  415: 'unsupported_media_type',
+};
+
+export function sendProblem(context: Context, error: ProblemError): Response {
+  const { headers, ...extensions } = error.options;
+  const status = PROBLEM_STATUSES[error.code];
+  const problem: Problem = {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? error.code,
+    status,
+    code: error.code,
+    detail: error.message,
+    ...extensions,
+  };
+  return context.json(problem, status, {
+    'Content-Type': 'application/problem+json',
+    ...(status === 401 && { 'WWW-Authenticate': 'Bearer' }),
+    ...headers,
+  });
+}
+
+/** Returns a loggable stack. Drizzle's own message lists the query's parameters, so it is left out. */
+export function describeError(error: unknown): string {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return (cause instanceof Error && cause.stack) || String(cause);
+}
+
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, context) => {
+    if (error instanceof ProblemError) return sendProblem(context, error);
+    const code = error instanceof HTTPException && CODE_BY_HTTP_STATUS[error.status];
+    if (code) return sendProblem(context, new ProblemError(code, error.message));
+
+    logger.error({ path: context.req.path, error: describeError(error) }, 'Request failed');
+    return sendProblem(
+      context,
+      new ProblemError('internal_error', 'The request failed on the server and can be repeated'),
+    );
+  };
+}

@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { pino } from 'pino';
+import { createApp } from './app';
+import type { Config } from './config';
+import { createDatabase } from './database/client';
+import { systemClock, type AppDependencies } from './dependencies';
+import { startPushHub } from './notifications/push-hub';
+import { createDirectoryStorage } from './storage/directory-storage';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_SWEEP_INTERVAL_MS = 50;
+// Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface RunningServer extends AppDependencies {
+  port: number;
+  /** Finishes the requests in flight, then releases every connection. */
+  stop(): Promise<void>;
+}
+
+export type DependencyOverrides = Partial<
+  Pick<AppDependencies, 'clock' | 'logger' | 'evidenceStorage'>
+>;
+
+export async function startServer(
+  config: Config,
+  overrides: DependencyOverrides = {},
+): Promise<RunningServer> {
+  const {
+    clock = systemClock,
+    logger = pino({ level: config.LOG_LEVEL }),
+    evidenceStorage = createDirectoryStorage(config.EVIDENCE_URL),
+  } = overrides;
+  const database = createDatabase(config.DATABASE_URL, {
+    poolSize: config.DATABASE_POOL_SIZE,
+    statementTimeoutMs: config.STATEMENT_TIMEOUT_MS,
+    logger,
+  });
+  const pushHub = await startPushHub({ databaseUrl: config.DATABASE_URL, database, clock, logger });
+  const dependencies = { config, database, evidenceStorage, pushHub, clock, logger };
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(createApp(dependencies).fetch),
+  );
+
+  async function stop(): Promise<void> {
+    const closed = new Promise((resolve) => server.close(resolve));
+    const sweepTimer = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+    const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await Promise.all([pushHub.close(), closed]);
+    clearInterval(sweepTimer);
+    clearTimeout(deadlineTimer);
+    await database.$client.end();
+  }
+
+  try {
+    await once(server.listen(config.PORT, config.HOST), 'listening');
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { ...dependencies, port: (server.address() as AddressInfo).port, stop };
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { ObjectStorage } from './object-storage';
+
+const hasErrorCode = (error: unknown, code: string): boolean =>
+  (error as NodeJS.ErrnoException).code === code;
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
+  return {
+    async createObject(key, content) {
+      const filePath = join(rootDirectory, key);
+      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      await mkdir(dirname(filePath), { recursive: true, mode: 0o700 });
+      try {
+        await writeFile(temporaryPath, content, { flush: true, mode: 0o600 });
+        // Unlike rename, link fails when the target exists. Neither exposes a partial file.
+        await link(temporaryPath, filePath);
+        await flushDirectory(dirname(filePath));
+        return true;
+      } catch (error) {
+        if (hasErrorCode(error, 'EEXIST')) return false;
+        throw error;
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
+    },
+
+    async readObject(key) {
+      try {
+        return await readFile(join(rootDirectory, key));
+      } catch (error) {
+        if (hasErrorCode(error, 'ENOENT')) return null;
+        throw error;
+      }
+    },
+  };
+}
