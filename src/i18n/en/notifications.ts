@@ -1,1 +1,1 @@
-export const notifications = {} as const;
+export const notifications = { title: 'Notifications' } as const;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
+import { createThemedStyles, resolveColor, useTheme } from '../theme/theme';
+import type { ForegroundColor } from '../theme/theme';
+import type { FontWeightName, TextVariant } from '../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  weight?: FontWeightName;
+  align?: TextStyle['textAlign'];
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: resolveColor(theme, color) },
+        weight && { fontFamily: theme.fonts[weight] },
+        align && { textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((theme) => theme.typography);

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { ToneName } from '../theme/colors';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  tone?: ToneName;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: ButtonAction;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Notice({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  action,
+  style,
+  testID,
+}: NoticeProps): ReactElement {
+  const { fill, border } = useTheme().tones[tone];
+  const styles = useNoticeStyles();
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      testID={testID}
+      style={[styles.notice, { backgroundColor: fill, borderColor: border }, style]}
+    >
+      {icon && <Icon name={icon} color={tone} />}
+      <View style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="label" weight="bold" color={tone}>
+            {title}
+          </AppText>
+        )}
+        {message !== undefined && (
+          <AppText variant="footnote" color={tone}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" weight="bold" color={tone} align="right">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export const useNoticeStyles = createThemedStyles(({ sizes, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: 12,
+    borderWidth: 1,
+  },
+  text: { flex: 1, paddingVertical: 10 },
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '35%',
+  },
+}));

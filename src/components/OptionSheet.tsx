@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
+import { FilterSheetActions } from './FilterSheetActions';
+import { Sheet } from './Sheet';
+import type { SheetControlProps } from './Sheet';
+
+interface OptionFormProps<Value extends string> {
+  options: readonly { value: Value; label: string; count?: number }[];
+  selectedValues: readonly Value[];
+  onApply: (values: Value[]) => void;
+}
+
+function OptionForm<Value extends string>({
+  options,
+  selectedValues,
+  onApply,
+}: OptionFormProps<Value>): ReactElement {
+  const [draftValues, setDraftValues] = useState([...selectedValues]);
+  return (
+    <>
+      <ChipGroup>
+        {options.map(({ value, label, count }) => {
+          const isSelected = draftValues.includes(value);
+          return (
+            <Chip
+              key={value}
+              role="checkbox"
+              label={label}
+              count={count}
+              icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              selected={isSelected}
+              onPress={() =>
+                setDraftValues(
+                  isSelected
+                    ? draftValues.filter((other) => other !== value)
+                    : [...draftValues, value],
+                )
+              }
+            />
+          );
+        })}
+      </ChipGroup>
+      <FilterSheetActions onClear={() => onApply([])} onApply={() => onApply(draftValues)} />
+    </>
+  );
+}
+
+/** A multiple selection. Apply and Clear report it and close; dismissing discards it. */
+export function OptionSheet<Value extends string>({
+  visible,
+  title,
+  onClose,
+  onApply,
+  ...formProps
+}: OptionFormProps<Value> & SheetControlProps): ReactElement {
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose}>
+      <OptionForm
+        {...formProps}
+        onApply={(values) => {
+          onClose();
+          onApply(values);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme/theme';
+
+export interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
+  children?: ReactNode;
+  /** Stays at the bottom, within thumb reach. */
+  footer?: ReactNode;
+  /** When false, the children fill the body without padding: for a list or a map. */
+  scrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+}
+
+/** The part of a screen below its header, shared by the tab and stack layouts. */
+export function ScreenBody({
+  children,
+  footer,
+  scrollable = true,
+  scrollViewRef,
+  topPadding,
+  bottomInset,
+  ...scrollViewProps
+}: ScreenBodyProps & { topPadding: number; bottomInset: number }): ReactElement {
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const contentInset = footer ? 0 : bottomInset;
+  return (
+    <>
+      {scrollable ? (
+        <ScrollView
+          {...scrollViewProps}
+          ref={scrollViewRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingTop: topPadding, paddingBottom: spacing.md + contentInset },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.staticContent, { paddingBottom: contentInset }]}>{children}</View>
+      )}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  scrollContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  staticContent: { flex: 1 },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

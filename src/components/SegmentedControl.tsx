@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  accessibilityLabel: string;
+  /** `overlay` is for the camera preview. */
+  variant?: 'default' | 'overlay';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+  variant = 'default',
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, scanner } = useTheme();
+  const styles = useStyles();
+  const palette =
+    variant === 'overlay'
+      ? { track: scanner.track, text: scanner.text, accent: scanner.text, onAccent: scanner.onText }
+      : colors;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, { backgroundColor: palette.track }, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? palette.onAccent : palette.text;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}>
+              {option.icon && <Icon name={option.icon} size={18} color={color} />}
+              <AppText variant="label" color={color} align="center" style={styles.label}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.md },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: spacing.xxs,
+    borderRadius: radii.md - 3,
+  },
+  label: { flexShrink: 1 },
+}));

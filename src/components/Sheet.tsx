@@ -1,0 +1,152 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+} from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetPresentation } from '../hooks/useSheetPresentation';
+import { useRecordActivity, useTouchObserver } from '../store/ActivityContext';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetControlProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControlProps {
+  /** Mounted anew on each opening, in a portal: a screen's own contexts do not reach it. */
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+const ANIMATION_DURATION_MS = 220;
+
+function SheetBackdrop({ style, ...animationProps }: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.backdropLayer}>
+      <BottomSheetBackdrop
+        {...animationProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={[style, styles.backdrop]}
+      />
+    </View>
+  );
+}
+
+// The library's background and handle have an adjustable role and untranslated labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+/** Keep text fields out of sheets: on edge-to-edge Android the keyboard would cover them. */
+export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const recordActivity = useRecordActivity();
+  const observeTouch = useTouchObserver();
+  const presentationProps = useSheetPresentation(visible, onClose);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
+  useEffect(() => {
+    if (!visible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      recordActivity();
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, onClose, recordActivity]);
+
+  return (
+    <BottomSheetModal
+      {...presentationProps}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      animationConfigs={animationConfigs}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          onStartShouldSetResponderCapture={observeTouch}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              variant="plain"
+              accessibilityLabel={t('actions.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+          {footer}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  backdropLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.xs,
+    marginBottom: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.xs,
+    marginBottom: -spacing.xxs,
+  },
+  title: { flex: 1 },
+}));
