@@ -34,7 +34,7 @@ export const location: LocationProvider = {
     let access = classifyPermission(await getForegroundPermissionsAsync());
     if (access !== 'granted')
       access = classifyPermission(await requestForegroundPermissionsAsync());
-    // Checked first in the result, because iOS reports a denial while services are off.
+    // Takes precedence, because iOS reports a denial while services are off.
     return (await hasServicesEnabledAsync()) ? access : 'services_disabled';
   },
 

@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+import packageJson from './package.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.constancia.delivery';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const BRAND_NAVY = '#0B1F3A';
+const BRAND_GREEN = '#0A6E42';
+
+// Android words its own permission dialogs.
+const IOS_PERMISSION_PROMPTS = {
+  en: {
+    NSCameraUsageDescription:
+      'Constancia uses the camera to scan receipts and to take photos as proof of delivery.',
+    NSLocationWhenInUseUsageDescription:
+      'Constancia uses your location to record where each delivery or incident took place, and to sort orders by distance.',
+    NSFaceIDUsageDescription:
+      'Constancia uses Face ID to confirm high-value deliveries and sensitive actions.',
+  },
+  es: {
+    NSCameraUsageDescription:
+      'Constancia usa la cámara para escanear recibos y tomar fotos como constancia de entrega.',
+    NSLocationWhenInUseUsageDescription:
+      'Constancia usa tu ubicación para registrar dónde ocurrió cada entrega o incidencia y para ordenar tus órdenes por distancia.',
+    NSFaceIDUsageDescription:
+      'Constancia usa Face ID para confirmar entregas de alto valor y acciones delicadas.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Constancia',
+  slug: 'constancia',
+  scheme: 'constancia',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_GREEN,
+  icon: './assets/images/icon.png',
+  locales: { en: { ios: IOS_PERMISSION_PROMPTS.en }, es: { ios: IOS_PERMISSION_PROMPTS.es } },
+  extra: { hasGoogleMapsApiKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...IOS_PERMISSION_PROMPTS.en, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would hold another phone's outbox and a token that it cannot decrypt.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_NAVY,
+    },
+    // WRITE_EXTERNAL_STORAGE stays, because Android 9 and older need it to take a photo.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    // Mods run in reverse order, so this one follows that of expo-notifications.
+    './plugins/withoutPushEntitlement.ts',
+    './plugins/withRingScannerSupport.ts',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false, photosPermission: false }],
+    'expo-local-authentication',
+    ['expo-localization', { supportedLocales: Object.keys(IOS_PERMISSION_PROMPTS) }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_GREEN }],
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_NAVY },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,59 @@
+import * as Notifications from 'expo-notifications';
+import { createLocalNotifications } from './localNotifications';
+
+jest.mock('expo-notifications');
+
+const createResponse = (data) => ({ notification: { request: { content: { data } } } });
+
+beforeEach(() => jest.resetAllMocks());
+
+it('displays notifications in the foreground', async () => {
+  createLocalNotifications();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+it('creates the channel before it asks for permission, and asks for no push token', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockImplementation(async () => ({
+    granted: Notifications.setNotificationChannelAsync.mock.lastCall[1].name === 'Avisos',
+  }));
+  expect(await createLocalNotifications().requestPermission('Avisos')).toBe(true);
+  expect(Notifications.getDevicePushTokenAsync).not.toHaveBeenCalled();
+});
+
+it('defers only a notification whose time is in the future', async () => {
+  const futureMs = Date.now() + 600_000;
+  for (const showAtMs of [undefined, 1, futureMs]) {
+    await createLocalNotifications().scheduleNotification({
+      id: 'n1',
+      title: 'T',
+      body: 'B',
+      showAtMs,
+    });
+  }
+  const requests = Notifications.scheduleNotificationAsync.mock.calls.flat();
+  expect(requests.map(({ identifier, trigger }) => [identifier, trigger])).toEqual([
+    ['n1', { channelId: 'operations' }],
+    ['n1', { channelId: 'operations' }],
+    ['n1', { channelId: 'operations', type: 'date', date: futureMs }],
+  ]);
+});
+
+it('clears both scheduled and visible notifications', async () => {
+  await createLocalNotifications().clearNotifications();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+it('reports the press that launched the app, then later presses, and clears each', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue(createResponse({ orderId: 'o1' }));
+  const handler = jest.fn();
+  createLocalNotifications().onNotificationPress(handler);
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse({}));
+  expect(handler.mock.calls).toEqual([['o1'], [null]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
+});
