@@ -41,7 +41,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...IOS_PERMISSION_PROMPTS.en, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...IOS_PERMISSION_PROMPTS.en,
+      CFBundleAllowMixedLocalizations: true,
+      // Local networking lets a development build reach Metro.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
