@@ -28,6 +28,8 @@ export interface EvidenceFiles {
   /** Moves a photo returned by `PhotoCapture` out of the purgeable cache. */
   importPhoto(temporaryUri: string, path: string): Promise<void>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  /** Replaces a file that already exists at `targetPath`. */
+  copyFile(sourcePath: string, targetPath: string): Promise<void>;
   readText(path: string): Promise<string>;
   hasFile(path: string): Promise<boolean>;
   /** Does nothing when the file is absent. */

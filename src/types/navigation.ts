@@ -26,7 +26,8 @@ export type SharedStackParamList = {
 
 export type CourierStackParamList = SharedStackParamList & {
   CourierTabs: NavigatorScreenParams<CourierTabParamList> | undefined;
-  Scan: { orderId?: string } | undefined;
+  /** `orderId` accepts that order's code only. `draftId` adds receipts to an open Proof. */
+  Scan: { orderId?: string; draftId?: string } | undefined;
   Proof: { orderId: string };
   Incident: { orderId: string; reason?: IncidentReason; note?: string };
   VisitDetail: { visitId: string };

@@ -24,6 +24,8 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
       partialFile.write(content);
       partialFile.moveSync(getFile(path), { overwrite: true });
     },
+    copyFile: async (sourcePath, targetPath) =>
+      getFile(sourcePath).copy(getFile(targetPath), { overwrite: true }),
     readText: async (path) => getFile(path).text(),
     hasFile: async (path) => getFile(path).exists,
     deleteFile: async (path) => deleteFileIfPresent(getFile(path).uri),
