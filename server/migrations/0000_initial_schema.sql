@@ -41,6 +41,27 @@ CREATE TABLE "sessions" (
 	"revoked_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"nonce" text NOT NULL,
+	"code_verifier" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"app_state" text NOT NULL,
+	"app_code_challenge" text NOT NULL,
+	"device_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"app_code_challenge" text NOT NULL,
+	"user_id" text NOT NULL,
+	"name" text NOT NULL,
+	"role" "user_role" NOT NULL,
+	"device_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" text PRIMARY KEY NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -184,6 +205,7 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_reviewed_by_users_id_fk" FOREIGN KEY
 CREATE INDEX "audit_entries_feed_index" ON "audit_entries" USING btree ("created_xid","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "audit_entries_client_id_index" ON "audit_entries" USING btree ("user_id","client_id") WHERE client_id is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_created_index" ON "sign_in_attempts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_courier_change_index" ON "orders" USING btree ("courier_id","change_xid");--> statement-breakpoint
 CREATE INDEX "orders_courier_schedule_index" ON "orders" USING btree ("courier_id","scheduled_date");--> statement-breakpoint

@@ -3,10 +3,12 @@ import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { createAuthenticator } from './auth/authenticate';
+import { registerAuthRoutes } from './auth/routes';
 import type { AppDependencies } from './dependencies';
 import { createErrorHandler, sendProblem } from './http/error-handler';
 import { createValidationError, ProblemError } from './http/problem';
 import type { App, AppEnvironment } from './http/route';
+import { registerProfileRoutes } from './profile/routes';
 
 function registerOpenApiDocument(app: App): void {
   const bearerScheme = { type: 'http', scheme: 'bearer' } as const;
@@ -43,6 +45,8 @@ export function createApp(dependencies: AppDependencies): App {
     return sendProblem(context, new ProblemError('not_found', detail));
   });
 
+  registerAuthRoutes(app, dependencies);
+  registerProfileRoutes(app, dependencies);
   registerOpenApiDocument(app);
   return app;
 }

@@ -31,10 +31,28 @@ export const configSchema = z.object({
   BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA name such as America/Lima'),
   OFFLINE_UNLOCK_HOURS: z.coerce.number().min(0).max(72).default(0),
   EVIDENCE_URL: z.string().min(1),
-  OIDC_ISSUER: httpUrlSchema,
+  OIDC_ISSUER: httpUrlSchema.regex(
+    /^https:|^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$)/,
+    'Expected https://, or http:// on a loopback address',
+  ),
   OIDC_CLIENT_ID: z.string().min(1),
   OIDC_CLIENT_SECRET: z.string().min(1),
-  APP_REDIRECT_URIS: commaSeparatedSchema.default(['constancia://auth']),
+  OIDC_CLIENT_AUTH_METHOD: z
+    .enum(['client_secret_post', 'client_secret_basic'])
+    .default('client_secret_post'),
+  OIDC_SCOPES: z
+    .string()
+    .regex(/(^| )openid( |$)/, 'Expected space-separated scopes that include openid')
+    .default('openid profile'),
+  OIDC_USER_ID_CLAIM: z.string().default('sub'),
+  OIDC_NAME_CLAIM: z.string().default('name'),
+  OIDC_ROLE_CLAIM: z.string().default('roles'),
+  OIDC_COURIER_ROLES: commaSeparatedSchema.default(['courier']),
+  OIDC_SUPERVISOR_ROLES: commaSeparatedSchema.default(['supervisor']),
+  APP_REDIRECT_URIS: commaSeparatedSchema.pipe(z.array(z.url())).default(['constancia://auth']),
+  // 200 couriers behind one depot address, three requests each, three tries.
+  SIGN_IN_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1800),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -12,6 +12,10 @@ import { API_KEY_PREFIX, buildActiveSessionCondition } from './sessions';
 
 export type Authenticator = (request: HonoRequest) => Promise<Caller>;
 
+export function readDeviceIdHeader(request: HonoRequest): string | null {
+  return clientIdSchema.safeParse(request.header(DEVICE_ID_HEADER)).data ?? null;
+}
+
 export function createAuthenticator({ database, clock, config }: AppDependencies): Authenticator {
   const consumeRateLimit = createRateLimiter(config.RATE_LIMIT_PER_MINUTE);
   const sessionQuery = database
@@ -36,8 +40,7 @@ export function createAuthenticator({ database, clock, config }: AppDependencies
   async function findUser(tokenHash: string, request: HonoRequest): Promise<Caller | undefined> {
     const [user] = await sessionQuery.execute({ tokenHash, now: clock.now().toISOString() });
     if (!user) return undefined;
-    const deviceId =
-      user.deviceId ?? clientIdSchema.safeParse(request.header(DEVICE_ID_HEADER)).data ?? null;
+    const deviceId = user.deviceId ?? readDeviceIdHeader(request);
     return { ...user, language: user.language ?? 'en', tokenHash, deviceId };
   }
 

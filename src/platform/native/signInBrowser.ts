@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import type { AuthorizationResult, SignInBrowser } from '../device';
 
 /** The server's `APP_REDIRECT_URIS` lists this exact value. */
-export const NATIVE_REDIRECT_URI = 'constancia://auth/callback';
+export const NATIVE_REDIRECT_URI = 'constancia://auth';
 export const LATE_REDIRECT_TIMEOUT_MS = 1000;
 
 /** Android can report the return to the foreground, as `dismiss`, before it delivers the redirect. */

@@ -11,6 +11,11 @@ export const authorizeQuerySchema = z.object({
   device_id: clientIdSchema.optional(),
   ui_locales: z.enum(LANGUAGES).optional(),
 });
+export type AuthorizeQuery = z.infer<typeof authorizeQuerySchema>;
+
+/** The `error` of the redirect back to the app. */
+export type SignInErrorCode =
+  'role_missing' | 'account_deactivated' | 'attempt_expired' | 'provider_error';
 
 export const profileSchema = userSchema.extend({
   zones: z.array(zoneSchema),

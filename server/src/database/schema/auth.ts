@@ -1,6 +1,33 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../column-types';
-import { users } from './organization';
+import { roleEnum, users } from './organization';
+
+/** A sign-in that is on the identity provider's pages. */
+export const signInAttempts = pgTable(
+  'sign_in_attempts',
+  {
+    stateHash: text().primaryKey(),
+    nonce: text().notNull(),
+    codeVerifier: text().notNull(),
+    redirectUri: text().notNull(),
+    appState: text().notNull(),
+    appCodeChallenge: text().notNull(),
+    deviceId: text(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  (table) => [index('sign_in_attempts_created_index').on(table.createdAt)],
+);
+
+/** A confirmed identity that the app has yet to exchange for a session. */
+export const signInCodes = pgTable('sign_in_codes', {
+  codeHash: text().primaryKey(),
+  appCodeChallenge: text().notNull(),
+  userId: text().notNull(),
+  name: text().notNull(),
+  role: roleEnum().notNull(),
+  deviceId: text(),
+  createdAt: isoTimestamp().notNull(),
+});
 
 export const sessions = pgTable(
   'sessions',
