@@ -8,10 +8,11 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorh
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useSheetPresentation } from '../hooks/useSheetPresentation';
-import { useRecordActivity, useTouchObserver } from '../store/ActivityContext';
+import { useTouchObserver } from '../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -63,7 +64,6 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const recordActivity = useRecordActivity();
   const observeTouch = useTouchObserver();
   const presentationProps = useSheetPresentation(visible, onClose);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
@@ -72,15 +72,7 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
     if (visible) Keyboard.dismiss();
   }, [visible]);
 
-  useEffect(() => {
-    if (!visible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      recordActivity();
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visible, onClose, recordActivity]);
+  useHardwareBack(visible, onClose);
 
   return (
     <BottomSheetModal
