@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabScreenLayout } from '../../../components/TabScreenLayout';
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreenLayout title={t('tabs.dashboard')} />;
+}

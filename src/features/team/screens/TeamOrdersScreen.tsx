@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreenLayout } from '../../../components/StackScreenLayout';
+
+export function TeamOrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <StackScreenLayout title={t('actions.details')} />;
+}
