@@ -3,6 +3,8 @@ import type { Coordinates, HeatCell, MapBounds, Zone } from '@constancia/domain'
 export interface MapPin extends Coordinates {
   id: string;
   color: string;
+  /** Names a pressable pin for screen readers. */
+  label?: string;
 }
 
 /** The map fills its parent. */

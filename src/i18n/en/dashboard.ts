@@ -1,1 +1,3 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out', reset: 'Show the whole area' },
+} as const;

@@ -1,0 +1,136 @@
+import { computeBounds, listPolygonPoints } from '@constancia/domain';
+import type { Zone } from '@constancia/domain';
+import { memo, useId } from 'react';
+import type { ReactElement } from 'react';
+import { Circle, Defs, G, Line, Polygon, RadialGradient, Stop, Text } from 'react-native-svg';
+import type { MapViewProps } from '../../platform/views';
+import { buildHeatLayers } from '../../theme/heatScale';
+import type { HeatLayer } from '../../theme/heatScale';
+import { useTheme } from '../../theme/theme';
+import type { MapProjection } from './mapProjection';
+
+// A radius above the cell size makes neighbouring cells blend.
+const HEAT_RADIUS_RATIO = 1.25;
+const MIN_HEAT_RADIUS = 16;
+
+function HeatCircles({
+  layer: { color, opacity, cells },
+  cellSizeM,
+  projection,
+}: {
+  layer: HeatLayer;
+  cellSizeM: number;
+  projection: MapProjection;
+}): ReactElement {
+  const gradientId = useId();
+  const radius = Math.max(
+    MIN_HEAT_RADIUS,
+    (cellSizeM * HEAT_RADIUS_RATIO) / projection.metersPerPixel,
+  );
+  return (
+    <G>
+      <Defs>
+        <RadialGradient id={gradientId}>
+          <Stop offset={0.2} stopColor={color} stopOpacity={opacity} />
+          <Stop offset={0.6} stopColor={color} stopOpacity={opacity / 2} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      {cells.map(projection.projectPoint).map(({ x, y }, index) => (
+        <Circle
+          key={index}
+          testID="heat-cell"
+          cx={x}
+          cy={y}
+          r={radius}
+          fill={`url(#${gradientId})`}
+        />
+      ))}
+    </G>
+  );
+}
+
+function ZoneLabel({ zone, projection }: { zone: Zone; projection: MapProjection }): ReactElement {
+  const { colors, typography, spacing } = useTheme();
+  const { north, west, east } = computeBounds(listPolygonPoints([zone]), 0);
+  const { x, y } = projection.projectPoint({ lat: north, lng: (west + east) / 2 });
+  return (
+    <Text
+      x={x}
+      y={y - spacing.xxs}
+      textAnchor="middle"
+      fill={colors.accent}
+      fontFamily={typography.badge.fontFamily}
+      fontSize={typography.badge.fontSize}
+    >
+      {zone.name}
+    </Text>
+  );
+}
+
+type MapLayersProps = Pick<MapViewProps, 'zones' | 'heatCells' | 'radius' | 'connector'> & {
+  projection: MapProjection;
+};
+
+export const MapLayers = memo(function MapLayers({
+  projection,
+  zones = [],
+  heatCells,
+  radius,
+  connector,
+}: MapLayersProps): ReactElement {
+  const { colors } = useTheme();
+  const { projectPoint, metersPerPixel } = projection;
+  return (
+    <G>
+      {zones.map((zone) => (
+        <Polygon
+          key={zone.id}
+          points={listPolygonPoints([zone])
+            .map(projectPoint)
+            .map(({ x, y }) => `${x},${y}`)
+            .join(' ')}
+          fill={colors.accent}
+          fillOpacity={0.07}
+          stroke={colors.accent}
+          strokeWidth={1.75}
+          strokeLinejoin="round"
+        />
+      ))}
+      {heatCells &&
+        buildHeatLayers(heatCells.cells).map((layer) => (
+          <HeatCircles
+            key={layer.color}
+            layer={layer}
+            cellSizeM={heatCells.cellSizeM}
+            projection={projection}
+          />
+        ))}
+      {zones.length > 1 &&
+        zones.map((zone) => <ZoneLabel key={zone.id} zone={zone} projection={projection} />)}
+      {radius && (
+        <Circle
+          cx={projectPoint(radius.center).x}
+          cy={projectPoint(radius.center).y}
+          r={radius.radiusM / metersPerPixel}
+          fill={colors.accent}
+          fillOpacity={0.1}
+          stroke={colors.accent}
+          strokeOpacity={0.5}
+          strokeDasharray="4 4"
+        />
+      )}
+      {connector && (
+        <Line
+          x1={projectPoint(connector.from).x}
+          y1={projectPoint(connector.from).y}
+          x2={projectPoint(connector.to).x}
+          y2={projectPoint(connector.to).y}
+          stroke={connector.color}
+          strokeWidth={2}
+          strokeDasharray="5 4"
+        />
+      )}
+    </G>
+  );
+});

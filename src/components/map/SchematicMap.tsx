@@ -1,0 +1,121 @@
+import { useMemo, useState } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { G } from 'react-native-svg';
+import type { MapViewProps } from '../../platform/views';
+import { createThemedStyles } from '../../theme/theme';
+import { IconButton } from '../IconButton';
+import { MapLayers } from './MapLayers';
+import { MapMarker } from './MapMarker';
+import type { MapProjection, MapSize } from './mapProjection';
+import { MapScaleBar } from './MapScaleBar';
+import { useMapCamera } from './useMapCamera';
+
+const ZOOM_STEP = 2;
+
+export interface SchematicMapProps extends MapViewProps {
+  /** Draws react-native-svg elements beneath the zones. */
+  BackgroundLayer?: ComponentType<{ projection: MapProjection }>;
+}
+
+/** Returns the SVG transform that shows content drawn in `source` as `target` would draw it. */
+function buildTransform(source: MapProjection, target: MapProjection): string {
+  const scale = source.metersPerPixel / target.metersPerPixel;
+  const { x, y } = target.projectPoint(source.center);
+  const offset = [x - (scale * source.width) / 2, y - (scale * source.height) / 2];
+  return `translate(${offset.map((value) => value.toFixed(1)).join(' ')}) scale(${scale.toFixed(4)})`;
+}
+
+function MapCanvas({
+  size,
+  bounds,
+  accessibilityLabel,
+  pins = [],
+  onBoundsChange,
+  onPinPress,
+  BackgroundLayer,
+  ...layers
+}: SchematicMapProps & { size: MapSize }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('dashboard');
+  const { liveProjection, committedProjection, gesture, applyZoom, resetCamera } = useMapCamera(
+    bounds,
+    size,
+    onBoundsChange,
+  );
+  const background = useMemo(
+    () => BackgroundLayer && <BackgroundLayer projection={committedProjection} />,
+    [BackgroundLayer, committedProjection],
+  );
+  const drawing = (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={StyleSheet.absoluteFill}
+      collapsable={false}
+    >
+      <Svg width={size.width} height={size.height}>
+        <G transform={buildTransform(committedProjection, liveProjection)}>
+          {background}
+          <MapLayers projection={committedProjection} {...layers} />
+        </G>
+      </Svg>
+    </View>
+  );
+  return (
+    <>
+      {onBoundsChange ? <GestureDetector gesture={gesture}>{drawing}</GestureDetector> : drawing}
+      <MapScaleBar metersPerPixel={liveProjection.metersPerPixel} />
+      {pins.map((pin) => (
+        <MapMarker key={pin.id} pin={pin} projection={liveProjection} onPress={onPinPress} />
+      ))}
+      {onBoundsChange && (
+        <View style={styles.controls}>
+          <IconButton
+            icon="add"
+            accessibilityLabel={t('map.zoomIn')}
+            onPress={() => applyZoom(ZOOM_STEP)}
+          />
+          <IconButton
+            icon="remove"
+            accessibilityLabel={t('map.zoomOut')}
+            onPress={() => applyZoom(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            icon="contract-outline"
+            accessibilityLabel={t('map.reset')}
+            onPress={resetCamera}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** A map that needs no tiles, no API key and no connection. */
+export function SchematicMap(props: SchematicMapProps): ReactElement {
+  const styles = useStyles();
+  const [size, setSize] = useState<MapSize | null>(null);
+  const { south, west, north, east } = props.bounds;
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // A screen that another one covers can report an empty layout.
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      {size && <MapCanvas key={[south, west, north, east].join()} size={size} {...props} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ map, spacing }) => ({
+  container: { flex: 1, overflow: 'hidden', backgroundColor: map.block },
+  controls: { position: 'absolute', right: spacing.xs, bottom: spacing.xs, gap: spacing.xxs },
+}));
