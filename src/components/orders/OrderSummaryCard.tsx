@@ -1,0 +1,85 @@
+import {
+  computeBounds,
+  getCoordinates,
+  getEffectiveStatus,
+  isOverdue,
+  MAX_CUSTOMER_DISTANCE_M,
+  isHandoverAllowed,
+} from '@constancia/domain';
+import type { Coordinates, Order } from '@constancia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBusinessDate } from '../../store/BusinessDateContext';
+import { usePlatform } from '../../store/PlatformContext';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { HighValueBadge, PriorityBadge, StatusBadge, UnsentBadge } from './OrderBadges';
+import { RowDetail } from './StripedRow';
+
+const MAP_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.3;
+
+function AddressMap({ point, address }: { point: Coordinates; address: string }): ReactElement {
+  const { t } = useTranslation('orders');
+  const { MapView } = usePlatform();
+  const { colors } = useTheme();
+  return (
+    <View style={useStyles().map}>
+      <MapView
+        accessibilityLabel={t('detail.map', { address })}
+        bounds={computeBounds([point], MAP_MARGIN_M)}
+        pins={[{ ...point, id: 'address', color: colors.accent }]}
+        radius={{ center: point, radiusM: MAX_CUSTOMER_DISTANCE_M }}
+      />
+    </View>
+  );
+}
+
+export function OrderSummaryCard({
+  order,
+  isUnsent = false,
+}: {
+  order: Order;
+  isUnsent?: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const today = useBusinessDate();
+  const styles = useStyles();
+  const { customer } = order;
+  const point = getCoordinates(customer);
+
+  return (
+    <Card padded={false} testID="order-summary">
+      {point && <AddressMap point={point} address={customer.address} />}
+      <View style={styles.content}>
+        <View style={styles.badges}>
+          <StatusBadge status={getEffectiveStatus(order, today)} />
+          <PriorityBadge priority={order.priority} />
+          {order.highValue && <HighValueBadge />}
+          {isOverdue(order, today) && (
+            <Badge label={t('common:overdue')} tone="danger" icon="alarm-outline" />
+          )}
+          {isHandoverAllowed(order, 'mailbox') && (
+            <Badge label={t('detail.unattendedAllowed')} tone="info" icon="mail-outline" />
+          )}
+          {isUnsent && <UnsentBadge />}
+        </View>
+        <AppText role="heading" variant="title">
+          {customer.name}
+        </AppText>
+        <AppText variant="small" selectable>
+          {customer.address} · {order.zoneName}
+        </AppText>
+        {!point && <RowDetail icon="map-outline" text={t('detail.noCoordinates')} />}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  map: { height: 144 },
+  content: { gap: spacing.xxs, padding: 14 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+}));

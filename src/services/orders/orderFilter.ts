@@ -1,0 +1,48 @@
+import { dateSchema, ORDER_STATUSES, PRIORITIES, SERVER_ORDER_SORTS } from '@constancia/domain';
+import type { DateRange, OrderListQuery } from '@constancia/domain';
+import { z } from 'zod';
+
+/** An empty list matches every order. `today` is stored as a word so that it follows the date. */
+export const orderFilterSchema = z.object({
+  statuses: z.array(z.enum(ORDER_STATUSES)),
+  zoneIds: z.array(z.string()),
+  priorities: z.array(z.enum(PRIORITIES)),
+  date: z.union([z.literal('today'), z.object({ from: dateSchema, to: dateSchema })]).nullable(),
+});
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
+
+export const EMPTY_ORDER_FILTER: OrderFilter = {
+  statuses: [],
+  zoneIds: [],
+  priorities: [],
+  date: null,
+};
+
+export const ORDER_SORTS = [...SERVER_ORDER_SORTS, 'nearest'] as const;
+export type OrderSort = (typeof ORDER_SORTS)[number];
+
+export function isFilterActive({ statuses, zoneIds, priorities, date }: OrderFilter): boolean {
+  return date !== null || statuses.length + zoneIds.length + priorities.length > 0;
+}
+
+export function resolveDateRange({ date }: OrderFilter, today: string): DateRange | null {
+  return date === 'today' ? { from: today, to: today } : date;
+}
+
+const omitEmptyList = <Value>(values: Value[]): Value[] | undefined =>
+  values.length > 0 ? values : undefined;
+
+/** Returns the `GET /orders` parameters that select the same orders as `filterOrders`. */
+export function buildOrderListQuery(
+  filter: OrderFilter,
+  search: string,
+  today: string,
+): Pick<OrderListQuery, 'status' | 'zone' | 'priority' | 'from' | 'to' | 'search'> {
+  return {
+    status: omitEmptyList(filter.statuses),
+    zone: omitEmptyList(filter.zoneIds),
+    priority: omitEmptyList(filter.priorities),
+    search: search.trim() || undefined,
+    ...resolveDateRange(filter, today),
+  };
+}
