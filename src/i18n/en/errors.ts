@@ -1,8 +1,10 @@
 export const errors = {
   unknown: 'Something went wrong. Try again.',
   network_error: 'The server could not be reached. Check your connection.',
+  invalid_response:
+    'The network did not let the request through. If this is Wi-Fi, try mobile data.',
   storage_full: 'The phone is out of space. Free some up and try again.',
-  evidence_missing: 'The file is no longer on this phone. Tell your supervisor.',
+  file_missing: 'The file is no longer on this phone. Tell your supervisor.',
   validation_failed: 'The server did not accept some of the details.',
   invalid_cursor: 'This list is out of date. Refresh it.',
   invalid_redirect_uri: 'Sign-in failed, try again',

@@ -1,1 +1,57 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  subtitle: 'Your profile and this phone',
+  saveFailed: 'The setting was not saved',
+  dailyGoal: 'Daily goal: {{goal}}',
+  groups: {
+    preferences: 'Preferences',
+    scanning: 'Scanning',
+    security: 'Security',
+    sync: 'Sync',
+    about: 'About',
+  },
+  language: 'Language',
+  theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  sound: 'Sound',
+  defaultFilters: {
+    label: 'Default filters',
+    description: 'The order list starts with these filters.',
+  },
+  scannerMode: {
+    label: 'Scanner mode',
+    camera: "Point the phone at the receipt's QR code",
+    ring: 'A Bluetooth ring reads it, with the camera off',
+  },
+  scannerTest: {
+    label: 'Test the scanner',
+    title: 'Scanner test',
+    waiting: 'Scan any receipt',
+    waitingMessage: 'This is only a test. No delivery is recorded.',
+    pairingHint: 'Pair the scanner in Bluetooth settings',
+    inputLabel: 'Ring scanner input',
+    success: 'The scanner works',
+    matchedOrder: 'Receipt {{receiptNumber}} · {{customerName}}',
+    unknownCode: 'This code is not one of your orders.',
+    layoutMismatch: 'Some characters arrive changed',
+    layoutHint: "In the phone's settings, set the physical keyboard layout to English (US).",
+    cameraUnavailable: 'The camera is not available',
+    cameraHint: 'Allow camera access, or use the ring scanner.',
+  },
+  biometrics: {
+    label: 'Biometric check',
+    courier:
+      'Asks for your fingerprint or face before an export. High-value deliveries always ask.',
+    supervisor: 'Asks for your fingerprint or face before you reassign, reopen or review.',
+    unavailable: "First add a fingerprint or face in the phone's settings",
+  },
+  lastSync: 'Last sync',
+  appVersion: 'App version',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'You will need a connection to sign in again.',
+    unsent_one: '{{count}} order has not been uploaded yet',
+    unsent_other: '{{count}} orders have not been uploaded yet',
+    unsentMessage: 'Your work stays safe on this phone and uploads when you next sign in on it.',
+  },
+} as const;

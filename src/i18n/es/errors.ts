@@ -4,8 +4,9 @@ import type { Translation } from '../translation';
 export const errors: Translation<typeof english> = {
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
   network_error: 'No se pudo conectar con el servidor. Revisa tu conexión.',
+  invalid_response: 'La red no dejó pasar la solicitud. Si usas wifi, prueba con datos móviles.',
   storage_full: 'El teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
-  evidence_missing: 'El archivo ya no está en este teléfono. Avisa a tu supervisor.',
+  file_missing: 'El archivo ya no está en este teléfono. Avisa a tu supervisor.',
   validation_failed: 'El servidor no aceptó algunos de los datos.',
   invalid_cursor: 'Esta lista está desactualizada. Actualízala.',
   invalid_redirect_uri: 'No se pudo iniciar sesión, inténtalo de nuevo',

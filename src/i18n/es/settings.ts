@@ -1,4 +1,62 @@
 import type { settings as english } from '../en/settings';
 import type { Translation } from '../translation';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  title: 'Ajustes',
+  subtitle: 'Tu perfil y este teléfono',
+  saveFailed: 'No se guardó el ajuste',
+  dailyGoal: 'Meta diaria: {{goal}}',
+  groups: {
+    preferences: 'Preferencias',
+    scanning: 'Escaneo',
+    security: 'Seguridad',
+    sync: 'Sincronización',
+    about: 'Acerca de',
+  },
+  language: 'Idioma',
+  theme: { label: 'Tema', system: 'Del sistema', light: 'Claro', dark: 'Oscuro' },
+  sound: 'Sonido',
+  defaultFilters: {
+    label: 'Filtros predeterminados',
+    description: 'La lista de órdenes empieza con estos filtros.',
+  },
+  scannerMode: {
+    label: 'Modo de escaneo',
+    camera: 'Apunta el teléfono al código QR del recibo',
+    ring: 'Un anillo Bluetooth lo lee, con la cámara apagada',
+  },
+  scannerTest: {
+    label: 'Probar el lector',
+    title: 'Prueba del lector',
+    waiting: 'Escanea cualquier recibo',
+    waitingMessage: 'Es solo una prueba. No se registra ninguna entrega.',
+    pairingHint: 'Vincula el lector en los ajustes de Bluetooth',
+    inputLabel: 'Entrada del lector de anillo',
+    success: 'El lector funciona',
+    matchedOrder: 'Recibo {{receiptNumber}} · {{customerName}}',
+    unknownCode: 'Este código no es de ninguna de tus órdenes.',
+    layoutMismatch: 'Algunos caracteres llegan cambiados',
+    layoutHint:
+      'En los ajustes del teléfono, cambia la distribución del teclado físico a inglés (EE. UU.).',
+    cameraUnavailable: 'La cámara no está disponible',
+    cameraHint: 'Permite el acceso a la cámara o usa el lector de anillo.',
+  },
+  biometrics: {
+    label: 'Verificación biométrica',
+    courier:
+      'Pide tu huella o rostro antes de exportar. Las entregas de alto valor siempre la piden.',
+    supervisor: 'Pide tu huella o rostro antes de reasignar, reabrir o revisar.',
+    unavailable: 'Primero registra tu huella o rostro en los ajustes del teléfono',
+  },
+  lastSync: 'Última sincronización',
+  appVersion: 'Versión de la app',
+  signOut: {
+    label: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    message: 'Necesitarás conexión para volver a iniciar sesión.',
+    unsent_one: 'Falta enviar {{count}} orden',
+    unsent_other: 'Falta enviar {{count}} órdenes',
+    unsentMessage:
+      'Tu trabajo queda a salvo en este teléfono y se enviará cuando vuelvas a iniciar sesión en él.',
+  },
+};

@@ -1,4 +1,60 @@
 import type { sync as english } from '../en/sync';
 import type { Translation } from '../translation';
 
-export const sync: Translation<typeof english> = {};
+export const sync: Translation<typeof english> = {
+  title: 'Envíos pendientes',
+  syncNow: 'Sincronizar ahora',
+  signInToUpload: 'Inicia sesión para enviar',
+  lastSync: 'Última sincronización: {{time}}',
+  neverSynced: 'Aún sin sincronizar',
+  summary: {
+    pending_one: '{{count}} pendiente',
+    pending_other: '{{count}} pendientes',
+    failed_one: '{{count}} requiere atención',
+    failed_other: '{{count}} requieren atención',
+    held_one: '{{count}} en espera de revisión',
+    held_other: '{{count}} en espera de revisión',
+    offline: 'Sin conexión',
+    uploading: 'Enviando…',
+    willRetry: 'Se reintentará pronto',
+    upToDate: 'Al día',
+  },
+  emptyTitle: 'Todo está enviado',
+  emptyMessage: 'Lo que registres sin conexión espera aquí y se envía automáticamente.',
+  safeOnPhone: 'Todo lo siguiente está guardado en este teléfono.',
+  kind: {
+    status: 'Inicio de ruta',
+    reopening: 'Reapertura',
+    delivery: 'Entrega',
+    incident: 'Incidencia',
+    photo: 'Foto',
+    signature: 'Firma',
+    assignment: 'Reasignación',
+    priority: 'Cambio de prioridad',
+    review: 'Decisión de revisión',
+    alert: 'Alerta',
+  },
+  state: {
+    queued: 'En espera',
+    retrying: 'Por reintentar',
+    flagged: 'No se envió',
+    refused: 'No se aceptó',
+    held: 'En revisión',
+    superseded: 'No se aplicó',
+  },
+  explanation: {
+    held: 'Orden reasignada, en espera de revisión',
+    flagged: 'Se detuvieron los reintentos automáticos.',
+    refused: 'Se conserva en este teléfono. Si reintentar no funciona, avisa a tu supervisor.',
+  },
+  attempts_one: '{{count}} intento',
+  attempts_other: '{{count}} intentos',
+  nextAttempt: 'Próximo intento: {{time}}',
+  dismiss: 'Entendido',
+  toast: {
+    reassigned: 'Orden reasignada',
+    proofHeld: 'Tu registro se conservó y se envió a un supervisor.',
+    superseded: 'Tu cambio no se aplicó',
+    alreadyDecided: 'Ya fue revisada',
+  },
+};
