@@ -1,0 +1,85 @@
+import { DEVICE_ID_HEADER, DEVICE_TIME_HEADER } from '@constancia/domain';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { ApiError, classifyErrorResponse } from './apiError';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+export interface HttpClientOptions {
+  baseUrl: string;
+  deviceId: string;
+  /** Omitted before sign-in. With null, after an offline unlock, no request is sent. */
+  token?: string | null;
+  signal?: AbortSignal;
+  /** Called with each request's error, or with null on success. Never called after `signal` aborts. */
+  onRequestSettled?: (error: ApiError | null) => void;
+}
+
+export interface HttpClient {
+  requestJson<Schema extends z.ZodType>(
+    schema: Schema,
+    config: AxiosRequestConfig,
+  ): Promise<z.output<Schema>>;
+  requestBytes(mimeType: string, config: AxiosRequestConfig): Promise<Uint8Array>;
+}
+
+function readErrorBody({ config, data }: AxiosResponse): unknown {
+  if (config.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return null;
+  }
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const response = axios.isAxiosError(error) ? error.response : undefined;
+  return response
+    ? classifyErrorResponse(response.status, readErrorBody(response))
+    : new ApiError('network', 'network_error');
+}
+
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const { token, signal, onRequestSettled } = options;
+  const instance = axios.create({
+    baseURL: options.baseUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    signal,
+    paramsSerializer: { indexes: null },
+    headers: {
+      [DEVICE_ID_HEADER]: options.deviceId,
+      ...(token ? { Authorization: `Bearer ${token}` } : {}),
+    },
+  });
+
+  async function sendRequest<Result>(
+    config: AxiosRequestConfig,
+    parseResponse: (response: AxiosResponse) => Result | undefined,
+  ): Promise<Result> {
+    if (token === null) throw new ApiError('network', 'network_error');
+    let outcome: Result | ApiError;
+    try {
+      const response = await instance.request({
+        ...config,
+        headers: { ...config.headers, [DEVICE_TIME_HEADER]: new Date().toISOString() },
+      });
+      outcome =
+        parseResponse(response) ?? new ApiError('network', 'invalid_response', response.status);
+    } catch (error) {
+      outcome = convertToApiError(error);
+    }
+    if (signal?.aborted) throw new ApiError('cancelled', 'cancelled');
+    onRequestSettled?.(outcome instanceof ApiError ? outcome : null);
+    if (outcome instanceof ApiError) throw outcome;
+    return outcome;
+  }
+
+  return {
+    requestJson: (schema, config) => sendRequest(config, ({ data }) => schema.safeParse(data).data),
+    requestBytes: (mimeType, config) =>
+      sendRequest({ ...config, responseType: 'arraybuffer' }, ({ headers, data }) =>
+        String(headers['content-type']).startsWith(mimeType) ? new Uint8Array(data) : undefined,
+      ),
+  };
+}

@@ -1,0 +1,75 @@
+import type {
+  AlertRequest,
+  AssignmentRequest,
+  DeliveryRequest,
+  IncidentRequest,
+  Order,
+  PriorityRequest,
+  ReviewRequest,
+  StatusRequest,
+} from '@constancia/domain';
+
+export type OutboxWrite =
+  | { kind: 'status'; orderId: string; payload: StatusRequest }
+  | { kind: 'delivery'; orderId: string; payload: DeliveryRequest }
+  | { kind: 'incident'; orderId: string; payload: IncidentRequest }
+  /** One evidence file: a photo or a signature. */
+  | { kind: 'photo'; orderId: string; payload: { visitId: string; path: string } }
+  | { kind: 'assignment'; orderId: string; payload: AssignmentRequest }
+  | { kind: 'priority'; orderId: string; payload: PriorityRequest }
+  | { kind: 'review'; orderId: string; payload: ReviewRequest }
+  | { kind: 'alert'; orderId: null; payload: AlertRequest };
+
+export type OutboxState =
+  /** Waiting for its first attempt, or for the retry at `nextAttemptAtMs`. */
+  | 'queued'
+  /** Its retries are exhausted. */
+  | 'flagged'
+  /** A delivery, incident or file that received a 4xx. It keeps its payload and files. */
+  | 'refused'
+  /** The server stored the conflicting visit, and a supervisor has not decided yet. */
+  | 'held'
+  /** A write without evidence that the server refused; the server's state applies. */
+  | 'superseded'
+  /** Superseded, and removed from the queue screen by the user. */
+  | 'dismissed'
+  /** Acknowledged. The row remains, to be sent again if the server is restored from a backup. */
+  | 'sent';
+
+/** The states of the items that the queue lists. */
+export const LISTED_STATES: OutboxState[] = ['queued', 'flagged', 'refused', 'held', 'superseded'];
+
+/** Identifies the order to the user, also after it has left the phone. */
+export interface OutboxSubject {
+  receiptNumber: string;
+  customerName: string;
+  address: string;
+}
+
+export interface OutboxProgress {
+  state: OutboxState;
+  attempts: number;
+  nextAttemptAtMs: number | null;
+  /** An `ApiError.code`, or `file_missing`. Never a response's text. */
+  lastError: string | null;
+  /** When the server gave its final answer. */
+  completedAt: string | null;
+}
+
+export type NewOutboxItem = OutboxWrite & { subject: OutboxSubject | null };
+
+export type OutboxItem = NewOutboxItem &
+  OutboxProgress & { id: string; sequence: number; createdAt: string };
+
+export function isUnsent({ state }: OutboxItem): boolean {
+  return state === 'queued' || state === 'flagged' || state === 'refused';
+}
+
+/** True when no timer will send the item again. */
+export function hasFailed({ state }: OutboxItem): boolean {
+  return state === 'flagged' || state === 'refused';
+}
+
+export function buildOutboxSubject({ receiptNumber, customer }: Order): OutboxSubject {
+  return { receiptNumber, customerName: customer.name, address: customer.address };
+}

@@ -1,0 +1,153 @@
+import { eq, inArray } from 'drizzle-orm';
+import { matchAnyValue } from '../database/batchStatements';
+import type { Transaction } from '../database/localDatabase';
+import { outbox } from '../database/schema';
+import type { SessionStores } from '../session/sessionStores';
+import {
+  hasFailed,
+  isUnsent,
+  LISTED_STATES,
+  type NewOutboxItem,
+  type OutboxItem,
+  type OutboxProgress,
+} from './outboxItem';
+
+export const REQUEUED_PROGRESS: Partial<OutboxProgress> = {
+  state: 'queued',
+  attempts: 0,
+  nextAttemptAtMs: null,
+  completedAt: null,
+};
+
+/** Items with the same key are sent in sequence and count as one pending upload. */
+export function getGroupKey(item: OutboxItem): string {
+  return item.orderId ?? item.id;
+}
+
+function setMembership(keys: Set<string>, key: string, isMember: boolean): void {
+  if (isMember) keys.add(key);
+  else keys.delete(key);
+}
+
+/** The outbox table, and an in-memory index of its listed items that follows each commit. */
+export class OutboxRepository {
+  private readonly itemsByGroupKey = new Map<string, OutboxItem[]>();
+  private readonly unsentGroupKeys = new Set<string>();
+  private readonly failedGroupKeys = new Set<string>();
+  private readonly heldGroupKeys = new Set<string>();
+  private readonly retryTimeByItemId = new Map<string, number>();
+  private sortedItems: OutboxItem[] | null = null;
+
+  constructor(
+    private readonly stores: SessionStores,
+    private readonly onOrdersChange: (orderIds: Set<string>) => void,
+  ) {}
+
+  /** Oldest first. The array keeps its identity until an item changes. */
+  listItems(): readonly OutboxItem[] {
+    this.sortedItems ??= [...this.itemsByGroupKey.values()]
+      .flat()
+      .sort((left, right) => left.sequence - right.sequence);
+    return this.sortedItems;
+  }
+
+  listGroups(): Iterable<readonly OutboxItem[]> {
+    return this.itemsByGroupKey.values();
+  }
+
+  listOrderItems(orderId: string): readonly OutboxItem[] {
+    return this.itemsByGroupKey.get(orderId) ?? [];
+  }
+
+  /** The `nextAttemptAtMs` of every item that has one. */
+  listRetryTimes(): Iterable<number> {
+    return this.retryTimeByItemId.values();
+  }
+
+  async loadItems(transaction: Transaction): Promise<void> {
+    const rows = await transaction
+      .select()
+      .from(outbox)
+      .where(inArray(outbox.state, LISTED_STATES))
+      .orderBy(outbox.sequence);
+    this.indexAfterCommit(transaction, rows);
+  }
+
+  async enqueueItems(transaction: Transaction, items: NewOutboxItem[]): Promise<void> {
+    const createdAt = new Date().toISOString();
+    const values = items.map((item) => ({
+      ...item,
+      id: item.kind === 'photo' ? `${item.payload.visitId}/${item.payload.path}` : item.payload.id,
+      state: 'queued' as const,
+      createdAt,
+    }));
+    this.indexAfterCommit(transaction, await transaction.insert(outbox).values(values).returning());
+  }
+
+  async updateItems(
+    transaction: Transaction,
+    itemIds: string[],
+    progress: Partial<OutboxProgress>,
+  ): Promise<void> {
+    if (itemIds.length === 0) return;
+    const rows = await transaction
+      .update(outbox)
+      .set(progress)
+      .where(matchAnyValue(outbox.id, itemIds))
+      .returning();
+    this.indexAfterCommit(transaction, rows);
+  }
+
+  /** Gives the later items of the same order the version that an applied write returned. */
+  async propagateVersion(
+    transaction: Transaction,
+    predecessor: OutboxItem,
+    version: number,
+  ): Promise<void> {
+    for (const item of this.listOrderItems(getGroupKey(predecessor))) {
+      const { payload } = item;
+      const isSuccessor = item.sequence > predecessor.sequence && isUnsent(item);
+      if (!isSuccessor || !('version' in payload) || payload.version >= version) continue;
+      const rows = await transaction
+        .update(outbox)
+        .set({ payload: { ...payload, version } })
+        .where(eq(outbox.id, item.id))
+        .returning();
+      this.indexAfterCommit(transaction, rows);
+    }
+  }
+
+  private indexAfterCommit(transaction: Transaction, rows: (typeof outbox.$inferSelect)[]): void {
+    // The table's type cannot express that `kind` determines `payload`.
+    transaction.afterCommit(() => this.indexItems(rows as OutboxItem[]));
+  }
+
+  private indexItems(items: OutboxItem[]): void {
+    const orderIds = new Set<string>();
+    for (const item of items) {
+      const key = getGroupKey(item);
+      const group = this.listOrderItems(key).filter(({ id }) => id !== item.id);
+      if (LISTED_STATES.includes(item.state)) group.push(item);
+      group.sort((left, right) => left.sequence - right.sequence);
+      if (group.length > 0) this.itemsByGroupKey.set(key, group);
+      else this.itemsByGroupKey.delete(key);
+
+      const isHeld = group.some(({ state }) => state === 'held');
+      setMembership(this.unsentGroupKeys, key, group.some(isUnsent));
+      setMembership(this.failedGroupKeys, key, group.some(hasFailed));
+      setMembership(this.heldGroupKeys, key, isHeld);
+      if (item.nextAttemptAtMs === null) this.retryTimeByItemId.delete(item.id);
+      else this.retryTimeByItemId.set(item.id, item.nextAttemptAtMs);
+      if (item.orderId !== null) orderIds.add(item.orderId);
+    }
+    this.sortedItems = null;
+    this.onOrdersChange(orderIds);
+    this.stores.syncStatus.setState({
+      pendingCount: this.unsentGroupKeys.size,
+      unsentOrderIds: new Set(this.unsentGroupKeys),
+      failedCount: this.failedGroupKeys.size,
+      heldCount: this.heldGroupKeys.size,
+    });
+    this.stores.outboxRevision.setState((revision) => revision + 1);
+  }
+}

@@ -1,0 +1,163 @@
+import type { SessionContext } from '../session/sessionContext';
+import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
+import { isUnsent, type OutboxItem } from './outboxItem';
+import { getGroupKey, REQUEUED_PROGRESS } from './outboxRepository';
+import { sendItem } from './sendItem';
+import { RETRY_DELAYS_MS, settleItem } from './settleItem';
+
+const MAX_CONCURRENT_UPLOADS = 5;
+// One slot stays free, so that slow photos cannot delay a new record.
+const MAX_CONCURRENT_FILE_UPLOADS = MAX_CONCURRENT_UPLOADS - 1;
+// Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
+const MAX_CONSECUTIVE_FAILURES = 5;
+const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
+
+export interface UploaderHandlers {
+  onActivityChange(): void;
+  /** The server has answered one or more records, and no other record is in flight. */
+  onRecordsSettled(): void;
+}
+
+function isDue({ state, nextAttemptAtMs }: OutboxItem, nowMs: number): boolean {
+  const delayMs = (nextAttemptAtMs ?? nowMs) - nowMs;
+  // A longer delay than any that is scheduled means that the clock was set back.
+  return state === 'queued' && (delayMs <= 0 || delayMs > MAX_RETRY_DELAY_MS);
+}
+
+/** A record waits for the earlier records of its order, except those that the server refused. */
+function findDueRecord(group: readonly OutboxItem[], nowMs: number): OutboxItem | undefined {
+  const record = group.find(
+    ({ kind, state }) => kind !== 'photo' && (state === 'queued' || state === 'flagged'),
+  );
+  return record && isDue(record, nowMs) ? record : undefined;
+}
+
+/** A file waits only until the server has stored its visit. */
+function findDueFile(group: readonly OutboxItem[], nowMs: number): OutboxItem | undefined {
+  return group.find(
+    (item) =>
+      item.kind === 'photo' &&
+      isDue(item, nowMs) &&
+      !group.some((other) => other.id === item.payload.visitId && isUnsent(other)),
+  );
+}
+
+/** Schedules the outbox's requests. It stops when `context.signal` aborts. */
+export class OutboxUploader {
+  private readonly activeRecordGroups = new Set<string>();
+  private readonly activeFileGroups = new Set<string>();
+  private readonly idleCallbacks: (() => void)[] = [];
+  private consecutiveFailureCount = 0;
+  private hasSettledRecords = false;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly handlers: UploaderHandlers,
+  ) {
+    context.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
+  }
+
+  isUploading(): boolean {
+    return this.countActiveUploads() > 0;
+  }
+
+  /** Sends the items that are due, and resolves when no request is in flight. */
+  flushOutbox(): Promise<void> {
+    this.consecutiveFailureCount = 0;
+    return new Promise((resolve) => {
+      this.idleCallbacks.push(resolve);
+      this.dispatchUploads();
+    });
+  }
+
+  /** Restarts the retry schedule of the unsent items that match, and flushes the outbox. */
+  async retryItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
+    const { database, outbox } = this.context;
+    await database.write((transaction) => {
+      const itemIds = outbox
+        .listItems()
+        .filter((item) => isUnsent(item) && item.attempts > 0 && predicate(item))
+        .map(({ id }) => id);
+      return outbox.updateItems(transaction, itemIds, REQUEUED_PROGRESS);
+    });
+    await this.flushOutbox();
+  }
+
+  private countActiveUploads(): number {
+    return this.activeRecordGroups.size + this.activeFileGroups.size;
+  }
+
+  private dispatchUploads(): void {
+    const nowMs = Date.now();
+    const isActive = !this.context.signal.aborted;
+    if (isActive && this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
+      this.startUploads(this.activeRecordGroups, MAX_CONCURRENT_UPLOADS, findDueRecord, nowMs);
+      this.startUploads(this.activeFileGroups, MAX_CONCURRENT_FILE_UPLOADS, findDueFile, nowMs);
+    }
+    if (isActive) this.scheduleRetry(nowMs);
+    if (this.hasSettledRecords && this.activeRecordGroups.size === 0) {
+      this.hasSettledRecords = false;
+      this.handlers.onRecordsSettled();
+    }
+    this.handlers.onActivityChange();
+    if (this.isUploading()) return;
+    for (const callback of this.idleCallbacks.splice(0)) callback();
+  }
+
+  private startUploads(
+    activeGroups: Set<string>,
+    maxGroupCount: number,
+    findDueItem: typeof findDueRecord,
+    nowMs: number,
+  ): void {
+    for (const group of this.context.outbox.listGroups()) {
+      if (activeGroups.size >= maxGroupCount) return;
+      if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
+      const item = findDueItem(group, nowMs);
+      if (!item || activeGroups.has(getGroupKey(item))) continue;
+      activeGroups.add(getGroupKey(item));
+      runInBackground(
+        this.uploadItem(item).finally(() => {
+          activeGroups.delete(getGroupKey(item));
+          this.dispatchUploads();
+        }),
+      );
+    }
+  }
+
+  private async uploadItem(item: OutboxItem): Promise<void> {
+    const { context } = this;
+    const result = await sendItem(context, item);
+    if (result.type === 'interrupted') return;
+    const hasFailed = result.type === 'failed';
+    if (hasFailed && context.reachability.isDisconnected) {
+      // Time without a connection consumes no attempts.
+      this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
+      return;
+    }
+    try {
+      // Screens overlay a supervisor's queued writes; refetching first avoids a flash of old data.
+      if (!hasFailed && context.stores.profile.getState().role === 'supervisor') {
+        await context.queryClient.invalidateQueries();
+      }
+      await settleItem(context, item, result);
+      this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
+      if (!hasFailed && item.kind !== 'photo') this.hasSettledRecords = true;
+    } catch (error) {
+      // The item is still due, as on a full disk, so continuing would send it in a tight loop.
+      this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
+      reportUnexpectedError(error);
+    }
+  }
+
+  private scheduleRetry(nowMs: number): void {
+    clearTimeout(this.retryTimer);
+    let delayMs = Infinity;
+    for (const retryAtMs of this.context.outbox.listRetryTimes()) {
+      if (retryAtMs > nowMs) delayMs = Math.min(delayMs, retryAtMs - nowMs, MAX_RETRY_DELAY_MS);
+    }
+    if (delayMs === Infinity) return;
+    this.retryTimer = setTimeout(() => runInBackground(this.flushOutbox()), delayMs);
+  }
+}

@@ -1,0 +1,124 @@
+import type { Transaction } from '../database/localDatabase';
+import { recordEvidenceCopy } from '../evidence/evidenceAccess';
+import type { SessionContext } from '../session/sessionContext';
+import { applyStatusChange } from '../sync/localOrder';
+import { storeAcknowledgedVisit } from '../visits/visitStorage';
+import type { OutboxItem, OutboxProgress } from './outboxItem';
+import type { SendResult } from './sendItem';
+
+export const RETRY_DELAYS_MS = [30_000, 2 * 60_000, 10 * 60_000];
+
+type ResultOf<Type> = Extract<SendResult, { type: Type }>;
+
+interface Settlement {
+  progress: Partial<OutboxProgress>;
+  eventType?: 'order_reassigned' | 'write_superseded' | 'review_already_decided';
+}
+
+function buildFinalProgress(
+  state: OutboxProgress['state'],
+  lastError: string | null,
+): Partial<OutboxProgress> {
+  return { state, lastError, nextAttemptAtMs: null, completedAt: new Date().toISOString() };
+}
+
+async function settleAccepted(
+  context: SessionContext,
+  transaction: Transaction,
+  item: OutboxItem,
+  { orderVersion, visit }: ResultOf<'accepted'>,
+): Promise<Settlement> {
+  if (item.kind === 'photo') await recordEvidenceCopy(transaction, item.payload.path);
+  if (visit) await storeAcknowledgedVisit(context, transaction, visit);
+  if (orderVersion !== undefined) {
+    await context.outbox.propagateVersion(transaction, item, orderVersion);
+    if (item.kind === 'status' || item.kind === 'delivery' || item.kind === 'incident') {
+      await context.orders.storeAcknowledgedOrder(
+        transaction,
+        item.orderId,
+        orderVersion,
+        (order) => applyStatusChange(order, item, context.stores.profile.getState()),
+      );
+    }
+  }
+  return { progress: buildFinalProgress('sent', null) };
+}
+
+// The visit's orderVersion is another user's work, so no successor may be sent with it.
+async function settleHeld(
+  context: SessionContext,
+  transaction: Transaction,
+  { visit }: ResultOf<'held'>,
+): Promise<Settlement> {
+  const storedVisit = await storeAcknowledgedVisit(context, transaction, visit);
+  const isDecided = visit.reviewState !== 'pending' || storedVisit.reviewState !== 'pending';
+  if (isDecided) return { progress: buildFinalProgress('sent', null) };
+  return { progress: buildFinalProgress('held', 'order_conflict'), eventType: 'order_reassigned' };
+}
+
+async function settleRefused(
+  { orders, stores }: SessionContext,
+  transaction: Transaction,
+  item: OutboxItem,
+  { errorCode, currentOrder }: ResultOf<'refused'>,
+): Promise<Settlement> {
+  if (item.kind === 'delivery' || item.kind === 'incident' || item.kind === 'photo') {
+    const attempts = item.attempts + 1;
+    return {
+      progress: { state: 'refused', attempts, lastError: errorCode, nextAttemptAtMs: null },
+    };
+  }
+  if (currentOrder) {
+    const { id, version } = currentOrder;
+    await orders.storeAcknowledgedOrder(transaction, id, version, (order) => ({
+      ...order,
+      ...currentOrder,
+    }));
+  }
+  const progress = buildFinalProgress('superseded', errorCode);
+  if (errorCode === 'review_already_decided') return { progress, eventType: errorCode };
+  const isReassigned =
+    errorCode === 'order_conflict' && stores.profile.getState().role === 'courier';
+  return { progress, eventType: isReassigned ? 'order_reassigned' : 'write_superseded' };
+}
+
+function settleFailed(item: OutboxItem, { errorCode }: ResultOf<'failed'>): Settlement {
+  const delayMs = RETRY_DELAYS_MS[item.attempts];
+  return {
+    progress: {
+      state: delayMs === undefined ? 'flagged' : 'queued',
+      attempts: item.attempts + 1,
+      lastError: errorCode,
+      nextAttemptAtMs: delayMs === undefined ? null : Date.now() + delayMs,
+    },
+  };
+}
+
+/** Stores an attempt's result, and everything that follows from it, in one transaction. */
+export function settleItem(
+  context: SessionContext,
+  item: OutboxItem,
+  result: Exclude<SendResult, { type: 'interrupted' }>,
+): Promise<void> {
+  function applyResult(transaction: Transaction): Settlement | Promise<Settlement> {
+    switch (result.type) {
+      case 'accepted':
+        return settleAccepted(context, transaction, item, result);
+      case 'held':
+        return settleHeld(context, transaction, result);
+      case 'refused':
+        return settleRefused(context, transaction, item, result);
+      case 'failed':
+        return settleFailed(item, result);
+    }
+  }
+
+  return context.database.write(async (transaction) => {
+    const { progress, eventType } = await applyResult(transaction);
+    await context.outbox.updateItems(transaction, [item.id], progress);
+    if (!eventType) return;
+    transaction.afterCommit(() =>
+      context.events.emitEvent({ type: eventType, item: { ...item, ...progress } }),
+    );
+  });
+}

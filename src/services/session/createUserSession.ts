@@ -1,0 +1,165 @@
+import type { Profile } from '@constancia/domain';
+import { createApiClient } from '../api/apiClient';
+import { insertAuditEntry } from '../audit/deviceAudit';
+import { openLocalDatabase } from '../database/localDatabase';
+import { readSyncState } from '../database/syncState';
+import { createEvidenceAccess } from '../evidence/evidenceAccess';
+import { loadNotifications, markNotificationsRead } from '../notifications/notificationInbox';
+import { createCourierCommands } from '../outbox/courierCommands';
+import { OutboxRepository } from '../outbox/outboxRepository';
+import { createSupervisorCommands } from '../outbox/supervisorCommands';
+import { UNAUDITED_SETTING_KEYS } from '../settings/settingsSchema';
+import { openSettingsService } from '../settings/settingsService';
+import { adoptDatabaseEpoch } from '../sync/databaseEpoch';
+import { OrderRepository } from '../sync/orderRepository';
+import { Reachability } from '../sync/reachability';
+import { startSyncEngine } from '../sync/syncEngine';
+import { loadZones } from '../sync/zoneStorage';
+import { storeMissingVisits } from '../visits/visitStorage';
+import { startBusinessDateTimer } from './businessDateTimer';
+import { createQueryClient, persistQueryCache } from './queryCache';
+import type { SessionContext, SessionPlatform } from './sessionContext';
+import { createSessionEvents } from './sessionEvents';
+import { createSessionStores } from './sessionStores';
+import { getStorageName } from './storageName';
+import { persistUnsentCount } from './unsentCount';
+import type { UserSession } from './userSession';
+
+export interface UserSessionOptions {
+  deviceId: string;
+  /** Called at most once, and never after `dispose`. */
+  onUnauthorized(): void;
+}
+
+async function loadLocalState(context: SessionContext, hasToken: boolean): Promise<void> {
+  const { database, stores } = context;
+  await database.write(async (transaction) => {
+    await context.outbox.loadItems(transaction);
+    await context.orders.loadOrders(transaction);
+    await loadZones(context, transaction);
+    await loadNotifications(context, transaction);
+    const lastSyncAt = await readSyncState(transaction, 'lastSyncAt');
+    if (lastSyncAt) stores.syncStatus.setState({ lastSyncAt, firstDownload: 'done' });
+    // Before the first upload, so that records which a restore lost precede their successors.
+    if (hasToken) {
+      await adoptDatabaseEpoch(context, transaction, stores.profile.getState().databaseEpoch);
+    }
+  });
+}
+
+/** Opens the user's local data and starts syncing. It never waits for the network. */
+export async function createUserSession(
+  platform: SessionPlatform,
+  profile: Profile,
+  token: string | null,
+  { deviceId, onUnauthorized }: UserSessionOptions,
+): Promise<UserSession> {
+  const hasToken = token !== null;
+  const storageName = getStorageName(profile.id);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const stores = createSessionStores(profile, hasToken);
+  const reachability = new Reachability(stores.syncStatus);
+  const orders: OrderRepository = new OrderRepository(stores, (id) => outbox.listOrderItems(id));
+  const outbox = new OutboxRepository(stores, (orderIds) => orders.publishOrders(orderIds));
+
+  function handleUnauthorized(): void {
+    if (signal.aborted) return;
+    abortController.abort();
+    onUnauthorized();
+  }
+
+  const context: SessionContext = {
+    platform,
+    storageName,
+    signal,
+    stores,
+    reachability,
+    orders,
+    outbox,
+    events: createSessionEvents(),
+    queryClient: createQueryClient(),
+    evidenceFiles: platform.openEvidenceFiles(storageName),
+    api: createApiClient({
+      baseUrl: platform.apiBaseUrl,
+      deviceId,
+      token,
+      signal,
+      onRequestSettled: (error) =>
+        error?.kind === 'unauthorized' ? handleUnauthorized() : reachability.recordRequest(error),
+    }),
+    database: await openLocalDatabase(await platform.openSqliteConnection(storageName)),
+  };
+  const { database, queryClient } = context;
+
+  const [settings] = await Promise.all([
+    openSettingsService(context),
+    loadLocalState(context, hasToken),
+  ]).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  const stopPersisting = profile.role === 'supervisor' ? await persistQueryCache(context) : null;
+  const stopBusinessDateTimer = startBusinessDateTimer(context);
+  persistUnsentCount(context);
+  const engine = hasToken
+    ? startSyncEngine(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
+    : null;
+
+  const commitWrite: typeof database.write = async (operation) => {
+    const result = await database.write(operation);
+    engine?.requestUpload();
+    return result;
+  };
+  const recordAudit: UserSession['recordAudit'] = async (action, entityId) => {
+    await database.write((db) => insertAuditEntry(db, platform.generateId(), action, entityId));
+    engine?.requestMetadataUpload();
+  };
+  let disposal: Promise<void> | undefined;
+
+  return {
+    hasToken,
+    stores,
+    database,
+    queryClient,
+    api: context.api,
+    evidenceFiles: context.evidenceFiles,
+    evidence: createEvidenceAccess(context),
+    onEvent: context.events.onEvent,
+    ...createCourierCommands(context, commitWrite),
+    ...createSupervisorCommands(context, commitWrite),
+    recordAudit,
+    findOrder: (orderId) => database.read((db) => orders.findOrder(db, orderId)),
+    storeHistoryEntries: (entries) =>
+      database.write((transaction) => storeMissingVisits(context, transaction, entries)),
+    async updateSettings(changes) {
+      const isAudited = Object.keys(changes).some((key) => !UNAUDITED_SETTING_KEYS.includes(key));
+      await Promise.all([
+        settings.saveSettings(changes),
+        isAudited && recordAudit('settings.changed', profile.id),
+      ]);
+    },
+    async markNotificationsRead(notificationIds) {
+      await markNotificationsRead(context, notificationIds);
+      engine?.requestMetadataUpload();
+    },
+    listOutboxItems: () => outbox.listItems(),
+    retryOutboxItem: async (itemId) => engine?.retryItem(itemId),
+    dismissOutboxItem: (itemId) =>
+      database.write(async (transaction) => {
+        const item = outbox.listItems().find(({ id }) => id === itemId);
+        if (item?.state !== 'superseded') return;
+        await outbox.updateItems(transaction, [itemId], { state: 'dismissed' });
+      }),
+    syncNow: async () => engine?.syncNow(),
+    dispose() {
+      if (disposal) return disposal;
+      abortController.abort();
+      stopBusinessDateTimer();
+      stopPersisting?.();
+      queryClient.clear();
+      disposal = database.close();
+      return disposal;
+    },
+  };
+}

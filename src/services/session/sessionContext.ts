@@ -1,0 +1,40 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Platform } from '../../platform/platform';
+import type { EvidenceFiles } from '../../platform/storage';
+import type { ApiClient } from '../api/apiClient';
+import type { LocalDatabase } from '../database/localDatabase';
+import type { OutboxRepository } from '../outbox/outboxRepository';
+import type { OrderRepository } from '../sync/orderRepository';
+import type { Reachability } from '../sync/reachability';
+import type { SessionEvents } from './sessionEvents';
+import type { SessionStores } from './sessionStores';
+
+export type SessionPlatform = Pick<
+  Platform,
+  | 'apiBaseUrl'
+  | 'appVersion'
+  | 'generateId'
+  | 'keyValueStorage'
+  | 'openSqliteConnection'
+  | 'openEvidenceFiles'
+  | 'createPushChannel'
+  | 'connectivity'
+  | 'appLifecycle'
+>;
+
+/** The resources that the services of one session share. */
+export interface SessionContext {
+  platform: SessionPlatform;
+  storageName: string;
+  /** Aborts when the session is disposed or its token is refused. */
+  signal: AbortSignal;
+  database: LocalDatabase;
+  evidenceFiles: EvidenceFiles;
+  api: ApiClient;
+  queryClient: QueryClient;
+  reachability: Reachability;
+  stores: SessionStores;
+  events: SessionEvents;
+  orders: OrderRepository;
+  outbox: OutboxRepository;
+}

@@ -1,0 +1,31 @@
+import { ApiError } from '../api/apiError';
+import { DatabaseClosedError } from '../database/localDatabase';
+
+/** Request failures appear in the sync status, and a closed database means the session ended. */
+export function reportUnexpectedError(error: unknown): void {
+  if (error instanceof ApiError || error instanceof DatabaseClosedError) return;
+  console.error('Background sync task failed', error);
+}
+
+export function runInBackground(task: Promise<unknown>): void {
+  task.catch(reportUnexpectedError);
+}
+
+/**
+ * Returns a function that runs `task` without overlap. The calls made during a run share one
+ * further run, so each caller's promise covers a run that started after its call. It never rejects.
+ */
+export function coalesceRuns(task: () => Promise<void>): () => Promise<void> {
+  let latestRun = Promise.resolve();
+  let isRunScheduled = false;
+  return () => {
+    if (!isRunScheduled) {
+      isRunScheduled = true;
+      latestRun = latestRun.then(() => {
+        isRunScheduled = false;
+        return task().catch(reportUnexpectedError);
+      });
+    }
+    return latestRun;
+  };
+}

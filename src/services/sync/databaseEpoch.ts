@@ -1,0 +1,33 @@
+import { and, inArray, ne } from 'drizzle-orm';
+import type { Transaction } from '../database/localDatabase';
+import { auditEntries, outbox, visits } from '../database/schema';
+import { deleteSyncState, readSyncState, writeSyncState } from '../database/syncState';
+import { REQUEUED_PROGRESS } from '../outbox/outboxRepository';
+import type { SessionContext } from '../session/sessionContext';
+
+/**
+ * Stores the server's epoch, and returns true when it replaces another one. The server was then
+ * restored from a backup, so the download restarts and every retained write is queued again; the
+ * server recognises by id those that it still has.
+ */
+export async function adoptDatabaseEpoch(
+  context: SessionContext,
+  transaction: Transaction,
+  epoch: string,
+): Promise<boolean> {
+  const storedEpoch = await readSyncState(transaction, 'databaseEpoch');
+  if (storedEpoch === epoch) return false;
+  await writeSyncState(transaction, 'databaseEpoch', epoch);
+  if (storedEpoch === null) return false;
+
+  await deleteSyncState(transaction, 'changesCursor');
+  await transaction.update(visits).set({ isDownloaded: false });
+  await transaction.update(auditEntries).set({ uploadedAt: null });
+  // An alert describes its moment, and would mislead if it were announced again days later.
+  await transaction
+    .update(outbox)
+    .set(REQUEUED_PROGRESS)
+    .where(and(inArray(outbox.state, ['sent', 'held']), ne(outbox.kind, 'alert')));
+  await context.outbox.loadItems(transaction);
+  return true;
+}

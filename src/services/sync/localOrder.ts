@@ -1,0 +1,81 @@
+import {
+  getEffectiveStatus,
+  type OrderStatus,
+  type StatusHistoryEntry,
+  type SyncedOrder,
+  type User,
+} from '@constancia/domain';
+import { isUnsent, type OutboxItem } from '../outbox/outboxItem';
+
+/** An order as the courier sees it: queued changes are applied, and `status` is the effective one. */
+export interface LocalOrder extends SyncedOrder {
+  /** The result of `buildOrderSearchText`. */
+  searchText: string;
+  /** True while a record or a file of this order is still to be uploaded. */
+  isUnsent: boolean;
+}
+
+export type StatusChangingItem = Extract<OutboxItem, { kind: 'status' | 'delivery' | 'incident' }>;
+
+function getStatusChange(item: StatusChangingItem): { status: OrderStatus; occurredAt: string } {
+  switch (item.kind) {
+    case 'status':
+      return item.payload;
+    case 'delivery':
+      return { status: 'delivered', occurredAt: item.payload.capturedAt };
+    case 'incident':
+      return { status: item.payload.outcome, occurredAt: item.payload.createdAt };
+  }
+}
+
+/** Returns `order` after the item's status change. The version is the server's to assign. */
+export function applyStatusChange(
+  order: SyncedOrder,
+  item: StatusChangingItem,
+  user: User,
+): SyncedOrder {
+  const { status, occurredAt } = getStatusChange(item);
+  const isRouteStartImplied = status === 'delivered' && order.status !== 'en_route';
+  const statuses: OrderStatus[] = isRouteStartImplied ? ['en_route', status] : [status];
+  // After a lost response, a download can bring the entry while the item is still queued.
+  const isRecorded = order.statusHistory.some(
+    (entry) => entry.status === status && Date.parse(entry.occurredAt) === Date.parse(occurredAt),
+  );
+  const newEntries = (isRecorded ? [] : statuses).map((entryStatus): StatusHistoryEntry => ({
+    event: 'status_changed',
+    status: entryStatus,
+    occurredAt,
+    userId: user.id,
+    userName: user.name,
+  }));
+  const newDate = item.kind === 'incident' ? item.payload.rescheduledTo : null;
+  return {
+    ...order,
+    status,
+    statusChangedAt: occurredAt,
+    rescheduledTo: newDate ?? order.rescheduledTo,
+    statusHistory: [...order.statusHistory, ...newEntries],
+  };
+}
+
+export function buildLocalOrder(
+  stored: { content: SyncedOrder; searchText: string },
+  items: readonly OutboxItem[],
+  user: User,
+  businessDate: string,
+): LocalOrder {
+  const unsentItems = items.filter(isUnsent);
+  let order = stored.content;
+  for (const item of unsentItems) {
+    if (item.kind !== 'status' && item.kind !== 'delivery' && item.kind !== 'incident') continue;
+    // A refused record can stay indefinitely, and must not mask what happened to the order since.
+    if (item.state === 'refused' && item.payload.version < order.version) continue;
+    order = applyStatusChange(order, item, user);
+  }
+  return {
+    ...order,
+    status: getEffectiveStatus(order, businessDate),
+    searchText: stored.searchText,
+    isUnsent: unsentItems.length > 0,
+  };
+}

@@ -1,0 +1,72 @@
+import { MAX_PAGE_SIZE, type OrderChanges } from '@constancia/domain';
+import { ApiError } from '../api/apiError';
+import type { Transaction } from '../database/localDatabase';
+import { readSyncState, writeSyncState } from '../database/syncState';
+import type { SessionContext } from '../session/sessionContext';
+import { storeVisits } from '../visits/visitStorage';
+import { adoptDatabaseEpoch } from './databaseEpoch';
+import { storeZones } from './zoneStorage';
+
+// A small first page puts rows on the screen while the rest downloads.
+const FIRST_PAGE_SIZE = 200;
+
+async function storePage(
+  context: SessionContext,
+  transaction: Transaction,
+  page: OrderChanges,
+  isFirstPage: boolean,
+): Promise<void> {
+  const { orders, outbox } = context;
+  await storeZones(context, transaction, page.zones);
+  await orders.storeDownloadedOrders(transaction, page, isFirstPage);
+  await storeVisits(context, transaction, page.historyEntries, { isDownloaded: true });
+  await writeSyncState(transaction, 'changesCursor', page.nextCursor);
+
+  const decidedItemIds = page.historyEntries
+    .filter(({ visit }) => visit.reviewState !== 'pending')
+    .flatMap(({ visit }) =>
+      outbox
+        .listOrderItems(visit.orderId)
+        .filter(({ id, state }) => id === visit.id && state === 'held'),
+    )
+    .map(({ id }) => id);
+  await outbox.updateItems(transaction, decidedItemIds, { state: 'sent', lastError: null });
+}
+
+async function requestPage(
+  context: SessionContext,
+  cursor: string | null,
+): Promise<{ page: OrderChanges; isFirstPage: boolean }> {
+  try {
+    const query = cursor === null ? { limit: FIRST_PAGE_SIZE } : { cursor, limit: MAX_PAGE_SIZE };
+    return { page: await context.api.listOrderChanges(query), isFirstPage: cursor === null };
+  } catch (error) {
+    // A cursor that the server cannot read would otherwise block every later download.
+    const isCursorRefused = cursor !== null && error instanceof ApiError && error.status === 400;
+    if (isCursorRefused && error.kind === 'refused') return requestPage(context, null);
+    throw error;
+  }
+}
+
+/** Stores each page with its cursor in one transaction, so an interrupted download resumes. */
+export async function downloadOrderChanges(
+  context: SessionContext,
+  onEpochChange: () => void,
+): Promise<void> {
+  const { database } = context;
+  const cursor = await database.read((db) => readSyncState(db, 'changesCursor'));
+  let response: Awaited<ReturnType<typeof requestPage>> | null = await requestPage(context, cursor);
+  while (response) {
+    const page: OrderChanges = response.page;
+    const isFirstPage: boolean = response.isFirstPage;
+    // The next page travels while this one is stored.
+    [response] = await Promise.all([
+      page.hasMore ? requestPage(context, page.nextCursor) : null,
+      database.write(async (transaction) => {
+        const isNewEpoch = await adoptDatabaseEpoch(context, transaction, page.databaseEpoch);
+        await storePage(context, transaction, page, isFirstPage || isNewEpoch);
+        if (isNewEpoch) transaction.afterCommit(onEpochChange);
+      }),
+    ]);
+  }
+}

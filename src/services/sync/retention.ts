@@ -1,0 +1,36 @@
+import { and, inArray, lt } from 'drizzle-orm';
+import { matchAnyValue } from '../database/batchStatements';
+import { auditEntries, evidenceCopies, outbox } from '../database/schema';
+import type { SessionContext } from '../session/sessionContext';
+
+/** How long the phone can send an acknowledged write again after a restore from backup. */
+const RETENTION_MS = 30 * 24 * 60 * 60_000;
+
+async function evictEvidenceCopies(context: SessionContext, cutoff: string): Promise<void> {
+  const { database, evidenceFiles } = context;
+  const expiredRows = await database.read((db) =>
+    db.select().from(evidenceCopies).where(lt(evidenceCopies.acknowledgedAt, cutoff)),
+  );
+  // After a restore from backup, an acknowledged file can be waiting for another upload.
+  const unsentPaths = new Set(
+    context.outbox.listItems().flatMap((item) => (item.kind === 'photo' ? item.payload.path : [])),
+  );
+  const paths = expiredRows.map(({ path }) => path).filter((path) => !unsentPaths.has(path));
+  for (const path of paths) await evidenceFiles.deleteFile(path);
+  await database.write((db) =>
+    db.delete(evidenceCopies).where(matchAnyValue(evidenceCopies.path, paths)),
+  );
+}
+
+/** Deletes expired local copies of what the server holds. Visits and unsent items are kept. */
+export async function deleteExpiredData(context: SessionContext): Promise<void> {
+  const cutoff = new Date(Date.now() - RETENTION_MS).toISOString();
+  await context.database.write(async (transaction) => {
+    await transaction
+      .delete(outbox)
+      .where(and(inArray(outbox.state, ['sent', 'dismissed']), lt(outbox.completedAt, cutoff)));
+    await transaction.delete(auditEntries).where(lt(auditEntries.uploadedAt, cutoff));
+    await context.orders.deleteExpiredOrders(transaction);
+  });
+  await evictEvidenceCopies(context, cutoff);
+}

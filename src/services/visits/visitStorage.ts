@@ -1,0 +1,69 @@
+import {
+  buildOrderSearchText,
+  getBusinessDate,
+  getVisitOutcome,
+  getVisitTime,
+  type HistoryEntry,
+  type Visit,
+} from '@constancia/domain';
+import { eq } from 'drizzle-orm';
+import { matchAnyValue, upsertRows } from '../database/batchStatements';
+import type { Transaction } from '../database/localDatabase';
+import { visits } from '../database/schema';
+import type { SessionContext } from '../session/sessionContext';
+
+export async function storeVisits(
+  { stores }: SessionContext,
+  transaction: Transaction,
+  entries: HistoryEntry[],
+  { isDownloaded }: { isDownloaded: boolean },
+): Promise<void> {
+  if (entries.length === 0) return;
+  const { businessTimeZone } = stores.profile.getState();
+  const rows = entries.map((entry) => {
+    const { visit, receiptNumber, customerName, address } = entry;
+    const occurredAt = new Date(getVisitTime(visit));
+    return {
+      id: visit.id,
+      orderId: visit.orderId,
+      outcome: getVisitOutcome(visit),
+      outcomeState: visit.outcomeState,
+      occurredAt: occurredAt.toISOString(),
+      businessDate: getBusinessDate(occurredAt, businessTimeZone),
+      searchText: buildOrderSearchText(receiptNumber, { name: customerName, address }),
+      isDownloaded,
+      entry,
+    };
+  });
+  await upsertRows(transaction, visits, rows);
+  transaction.afterCommit(() => stores.visitsRevision.setState((revision) => revision + 1));
+}
+
+/** Leaves stored visits alone: the delta download keeps those current, and may be more recent. */
+export async function storeMissingVisits(
+  context: SessionContext,
+  transaction: Transaction,
+  entries: HistoryEntry[],
+): Promise<void> {
+  const visitIds = entries.map(({ visit }) => visit.id);
+  const storedRows = await transaction
+    .select({ id: visits.id })
+    .from(visits)
+    .where(matchAnyValue(visits.id, visitIds));
+  const storedIds = new Set(storedRows.map(({ id }) => id));
+  const missingEntries = entries.filter(({ visit }) => !storedIds.has(visit.id));
+  await storeVisits(context, transaction, missingEntries, { isDownloaded: true });
+}
+
+/** Stores an upload's response unless a download has overtaken it, and returns the stored visit. */
+export async function storeAcknowledgedVisit(
+  context: SessionContext,
+  transaction: Transaction,
+  visit: Visit,
+): Promise<Visit> {
+  const [row] = await transaction.select().from(visits).where(eq(visits.id, visit.id));
+  if (!row) throw new Error(`No local visit for the acknowledged visitId=${visit.id}`);
+  if (row.isDownloaded) return row.entry.visit;
+  await storeVisits(context, transaction, [{ ...row.entry, visit }], { isDownloaded: false });
+  return visit;
+}
