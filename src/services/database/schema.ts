@@ -42,7 +42,14 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visits_order_id_index').on(table.orderId),
-    index('visits_date_index').on(table.businessDate, table.occurredAt, table.searchText),
+    // Covers History's search, which then reads no JSON.
+    index('visits_date_index').on(
+      table.businessDate,
+      table.occurredAt,
+      table.id,
+      table.outcome,
+      table.searchText,
+    ),
   ],
 );
 

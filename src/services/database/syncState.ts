@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from './localDatabase';
 import { syncState } from './schema';
 
-export type SyncStateKey = 'changesCursor' | 'databaseEpoch' | 'lastSyncAt' | 'queryCache';
+export type SyncStateKey =
+  'changesCursor' | 'databaseEpoch' | 'historyRanges' | 'lastSyncAt' | 'queryCache';
 
 export async function readSyncState(db: Queryable, key: SyncStateKey): Promise<string | null> {
   const [row] = await db.select().from(syncState).where(eq(syncState.key, key));

@@ -1,10 +1,16 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { deleteSyncState, readSyncState, writeSyncState } from '../database/syncState';
+import { dehydrate, hydrate, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import { readSyncState, writeSyncState } from '../database/syncState';
+import { runInBackground } from '../sync/backgroundTasks';
 import type { SessionContext } from './sessionContext';
 
 const CACHE_MAX_AGE_MS = 24 * 60 * 60_000;
+const SAVE_DELAY_MS = 2000;
+
+interface StoredQueryCache {
+  /** Another version of the app can expect other shapes under the same keys. */
+  appVersion: string;
+  queries: DehydratedState['queries'];
+}
 
 export function createQueryClient(): QueryClient {
   // The sync engine decides when the server is reachable, and invalidates the queries then.
@@ -18,29 +24,40 @@ export function createQueryClient(): QueryClient {
 
 /**
  * Restores the last results and saves later ones, until the returned function is called. They are
- * kept in SQLite because AsyncStorage cannot read a value over 2 MB on Android.
+ * kept in SQLite because AsyncStorage cannot read a value over 2 MB on Android. A query whose key
+ * starts with `local` reads the phone's own data, and is not saved.
  */
 export async function persistQueryCache(context: SessionContext): Promise<() => void> {
   const { database, queryClient } = context;
+  const { appVersion } = context.platform;
   queryClient.setQueryDefaults([], { gcTime: CACHE_MAX_AGE_MS });
-  const [stopPersisting, restoration] = persistQueryClient({
-    queryClient,
-    maxAge: CACHE_MAX_AGE_MS,
-    buster: context.platform.appVersion,
-    // The default would drop a result as soon as its refetch fails, which is when it is needed.
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && meta?.isPersisted !== false,
-    },
-    persister: createAsyncStoragePersister({
-      storage: {
-        getItem: () => database.read((db) => readSyncState(db, 'queryCache')),
-        setItem: (_key, value) => database.write((db) => writeSyncState(db, 'queryCache', value)),
-        removeItem: () => database.write((db) => deleteSyncState(db, 'queryCache')),
-      },
-    }),
+
+  const json = await database.read((db) => readSyncState(db, 'queryCache'));
+  const stored: StoredQueryCache | null = JSON.parse(json ?? 'null');
+  if (stored?.appVersion === appVersion) {
+    const oldestTimeMs = Date.now() - CACHE_MAX_AGE_MS;
+    const queries = stored.queries.filter(({ state }) => state.dataUpdatedAt > oldestTimeMs);
+    hydrate(queryClient, { queries });
+  }
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  function saveCache(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    const { queries } = dehydrate(queryClient, {
+      // The default drops a result as soon as its refetch fails, which is when it is needed.
+      shouldDehydrateQuery: ({ state, queryKey }) =>
+        state.data !== undefined && queryKey[0] !== 'local',
+    });
+    const value = JSON.stringify({ appVersion, queries } satisfies StoredQueryCache);
+    runInBackground(database.write((db) => writeSyncState(db, 'queryCache', value)));
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated') saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
   });
-  // An unreadable cache is discarded by the library, and the session starts without it.
-  await restoration.catch(() => undefined);
-  return stopPersisting;
+  return () => {
+    unsubscribe();
+    if (saveTimer) saveCache();
+  };
 }

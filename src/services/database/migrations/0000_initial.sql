@@ -68,7 +68,7 @@ CREATE TABLE `visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `visits_order_id_index` ON `visits` (`order_id`);--> statement-breakpoint
-CREATE INDEX `visits_date_index` ON `visits` (`business_date`,`occurred_at`,`search_text`);--> statement-breakpoint
+CREATE INDEX `visits_date_index` ON `visits` (`business_date`,`occurred_at`,`id`,`outcome`,`search_text`);--> statement-breakpoint
 CREATE TABLE `zones` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL
