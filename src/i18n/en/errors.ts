@@ -13,7 +13,7 @@ export const errors = {
   forbidden: 'Your account is not allowed to do this.',
   not_found: 'This record is no longer available to you.',
   request_timeout: 'The connection was too slow.',
-  order_conflict: 'Order reassigned',
+  order_conflict: 'The order was reassigned or changed in the meantime.',
   review_already_decided: 'Another supervisor has already decided this.',
   payload_too_large: 'The file is too large for the server.',
   unsupported_media_type: 'The server does not accept this kind of file.',

@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   subtitle: 'Your profile and this phone',
-  saveFailed: 'The setting was not saved',
   dailyGoal: 'Daily goal: {{goal}}',
   groups: {
     preferences: 'Preferences',

@@ -18,7 +18,7 @@ export const sync = {
   },
   emptyTitle: 'Everything is uploaded',
   emptyMessage: 'Work that you record without a connection waits here and uploads by itself.',
-  safeOnPhone: 'Everything below is saved on this phone.',
+  safeOnPhone: 'Saved on this phone',
   kind: {
     status: 'Route start',
     reopening: 'Reopening',

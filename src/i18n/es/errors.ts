@@ -15,7 +15,7 @@ export const errors: Translation<typeof english> = {
   forbidden: 'Tu cuenta no tiene permiso para hacer esto.',
   not_found: 'Este registro ya no está disponible para ti.',
   request_timeout: 'La conexión estaba demasiado lenta.',
-  order_conflict: 'Orden reasignada',
+  order_conflict: 'La orden se reasignó o cambió mientras tanto.',
   review_already_decided: 'Otro supervisor ya tomó una decisión.',
   payload_too_large: 'El archivo es demasiado grande para el servidor.',
   unsupported_media_type: 'El servidor no acepta este tipo de archivo.',

@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english> = {
   title: 'Ajustes',
   subtitle: 'Tu perfil y este teléfono',
-  saveFailed: 'No se guardó el ajuste',
   dailyGoal: 'Meta diaria: {{goal}}',
   groups: {
     preferences: 'Preferencias',

@@ -21,7 +21,7 @@ export const sync: Translation<typeof english> = {
   },
   emptyTitle: 'Todo está enviado',
   emptyMessage: 'Lo que registres sin conexión espera aquí y se envía automáticamente.',
-  safeOnPhone: 'Todo lo siguiente está guardado en este teléfono.',
+  safeOnPhone: 'Guardado en este teléfono',
   kind: {
     status: 'Inicio de ruta',
     reopening: 'Reapertura',

@@ -1,8 +1,98 @@
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CardList } from '../../../components/CardList';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconCircle } from '../../../components/IconCircle';
+import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { useSyncSummary } from '../../../hooks/useSyncSummary';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useOutboxItems, useSyncStatus } from '../../../store/sessionHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
+import { createThemedStyles } from '../../../theme/theme';
+import { QueueGroupCard } from '../components/QueueGroupCard';
+import { groupOutboxItems } from '../queueGroups';
+
+function SyncStatusCard(): ReactElement {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const { formatDateTime } = useFormatter();
+  const { tone, icon, title, detail } = useSyncSummary();
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  return (
+    <Card testID="sync-status" style={styles.statusCard}>
+      <IconCircle icon={icon} tone={tone} size={48} />
+      <View aria-live="polite" style={styles.statusText}>
+        <AppText variant="heading">{title}</AppText>
+        {detail !== undefined && (
+          <AppText variant="label" color={tone}>
+            {detail}
+          </AppText>
+        )}
+        <AppText variant="footnote" color="secondary">
+          {lastSyncAt ? t('lastSync', { time: formatDateTime(lastSyncAt) }) : t('neverSynced')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+function SyncButton(): ReactElement {
+  const { t } = useTranslation('sync');
+  const session = useUserSession();
+  const isSyncing = useSyncStatus((status) => status.isSyncing);
+  return (
+    <Button
+      icon="sync-outline"
+      label={t('syncNow')}
+      loading={isSyncing}
+      onPress={() => void session.syncNow()}
+    />
+  );
+}
 
 export function SyncQueueScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreenLayout title={t('actions.details')} />;
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const items = useOutboxItems();
+  const groups = useMemo(() => groupOutboxItems(items), [items]);
+  const isEmpty = groups.length === 0;
+  return (
+    <StackScreenLayout title={t('title')} scrollable={isEmpty} footer={<SyncButton />}>
+      {isEmpty ? (
+        <>
+          <SyncStatusCard />
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        </>
+      ) : (
+        <CardList
+          data={groups}
+          keyExtractor={({ key }) => key}
+          renderItem={({ item }) => <QueueGroupCard group={item} />}
+          tabIndex={0}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              <SyncStatusCard />
+              <SectionLabel label={t('safeOnPhone')} />
+            </View>
+          }
+        />
+      )}
+    </StackScreenLayout>
+  );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  listHeader: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  statusCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusText: { flex: 1 },
+}));

@@ -1,0 +1,75 @@
+import { formatNotification } from '@constancia/domain';
+import type { Notification, NotificationType } from '@constancia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import type { IconName } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { useLanguage } from '../../../i18n/i18n';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ToneName } from '../../../theme/colors';
+import { createThemedStyles } from '../../../theme/theme';
+
+const TYPE_ICONS: Record<NotificationType, { icon: IconName; tone: ToneName }> = {
+  assignment: { icon: 'receipt-outline', tone: 'info' },
+  priority_change: { icon: 'flag-outline', tone: 'violet' },
+  alert: { icon: 'megaphone-outline', tone: 'warning' },
+};
+
+interface NotificationCardProps {
+  notification: Notification;
+  onPress?: () => void;
+  opensOrder: boolean;
+}
+
+export function NotificationCard({
+  notification: { content, read, receivedAt },
+  onPress,
+  opensOrder,
+}: NotificationCardProps): ReactElement {
+  const { t } = useTranslation('notifications');
+  const { formatDateTime } = useFormatter();
+  const styles = useStyles();
+  const { type, title, body } = formatNotification(content, useLanguage());
+  return (
+    <Card
+      testID="notification-card"
+      onPress={onPress}
+      style={[styles.card, !read && styles.unreadCard]}
+    >
+      <IconCircle {...TYPE_ICONS[type]} size={40} />
+      <View style={styles.text}>
+        <AppText variant="cardTitle" weight={read ? 'semibold' : 'extrabold'}>
+          {title}
+        </AppText>
+        <AppText variant="small">{body}</AppText>
+        <View style={styles.footer}>
+          <AppText variant="caption" color="secondary">
+            {formatDateTime(receivedAt)}
+          </AppText>
+          {!read && (
+            <AppText variant="caption" weight="bold" color="accent">
+              {t('unread')}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {opensOrder && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color="secondary" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  card: { flexDirection: 'row', gap: spacing.sm, marginBottom: 10 },
+  unreadCard: { borderColor: colors.accent },
+  text: { flex: 1, gap: 2 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.xxs },
+  chevron: { alignSelf: 'center' },
+}));

@@ -1,0 +1,71 @@
+import { formatNotification } from '@constancia/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/toast';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useLanguage } from '../../../i18n/i18n';
+import { runInBackground } from '../../../services/sync/backgroundTasks';
+import { usePlatform } from '../../../store/PlatformContext';
+import { useSessionEvent } from '../../../store/sessionHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
+import { canOpenOrder } from '../notificationTarget';
+
+const TOAST_DURATION_MS = 6000;
+
+/** Shows each new notification: as a toast in the foreground, and through the system otherwise. */
+export function useNotificationAlerts(): void {
+  const { t } = useTranslation('notifications');
+  const language = useLanguage();
+  const { appLifecycle, feedback, localNotifications } = usePlatform();
+  const session = useUserSession();
+  const navigation = useNavigation();
+  const showErrorToast = useErrorToast();
+
+  const openOrderOrInbox = useCallback(
+    (orderId: string | null) => {
+      const { notifications, orders, profile } = session.stores;
+      if (!canOpenOrder(orderId, profile.getState().role, orders.getState().orderById)) {
+        navigation.navigate('Notifications');
+        return;
+      }
+      const orderNotifications = notifications
+        .getState()
+        .filter((notification) => notification.orderId === orderId);
+      session.markNotificationsRead(orderNotifications.map(({ id }) => id)).catch(showErrorToast);
+      navigation.navigate('OrderDetail', { orderId });
+    },
+    [navigation, session, showErrorToast],
+  );
+
+  // A change of language must not ask for the permission again.
+  const requestPermission = useEffectEvent(() =>
+    localNotifications.requestPermission(t('channelName')),
+  );
+  useEffect(() => runInBackground(requestPermission()), []);
+
+  useEffect(
+    () => localNotifications.onNotificationPress(openOrderOrInbox),
+    [localNotifications, openOrderOrInbox],
+  );
+
+  useSessionEvent((event) => {
+    if (event.type !== 'notification_received') return;
+    const { id, orderId, content } = event.notification;
+    const { type, title, body } = formatNotification(content, language);
+    if (!appLifecycle.isForeground()) {
+      runInBackground(localNotifications.scheduleNotification({ id, title, body, orderId }));
+      return;
+    }
+    feedback.playFeedback('warning', {
+      withSound: session.stores.settings.getState().soundEnabled,
+    });
+    showToast({
+      tone: type === 'alert' ? 'warning' : 'info',
+      title,
+      message: body,
+      durationMs: TOAST_DURATION_MS,
+      onPress: () => openOrderOrInbox(orderId),
+    });
+  });
+}

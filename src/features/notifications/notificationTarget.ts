@@ -1,0 +1,10 @@
+import type { Role } from '@constancia/domain';
+
+/** A courier can open only an order that is still theirs; a supervisor reads it from the server. */
+export function canOpenOrder(
+  orderId: string | null,
+  role: Role,
+  localOrderById: ReadonlyMap<string, unknown>,
+): orderId is string {
+  return orderId !== null && (role === 'supervisor' || localOrderById.has(orderId));
+}

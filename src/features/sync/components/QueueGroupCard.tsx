@@ -1,0 +1,152 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useErrorText } from '../../../i18n/errorText';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useUserSession } from '../../../store/UserSessionProvider';
+import type { ToneName } from '../../../theme/colors';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { countItemsByLabel, getQueueState } from '../queueGroups';
+import type { QueueGroup, QueueState } from '../queueGroups';
+
+const STATE_TONES: Record<QueueState, ToneName> = {
+  refused: 'danger',
+  flagged: 'danger',
+  retrying: 'orange',
+  held: 'violet',
+  queued: 'warning',
+  superseded: 'neutral',
+};
+
+const ITEM_ICONS = {
+  status: 'navigate-outline',
+  reopening: 'refresh-outline',
+  delivery: 'checkmark-circle-outline',
+  incident: 'alert-circle-outline',
+  photo: 'image-outline',
+  signature: 'create-outline',
+  assignment: 'swap-horizontal-outline',
+  priority: 'flag-outline',
+  review: 'shield-checkmark-outline',
+  alert: 'megaphone-outline',
+} as const;
+
+export function QueueGroupCard({
+  group: { items, primaryItem },
+}: {
+  group: QueueGroup;
+}): ReactElement {
+  const { t } = useTranslation('sync');
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const { formatDateTime, formatTimeWithSeconds } = useFormatter();
+  const getErrorText = useErrorText();
+  const showErrorToast = useErrorToast();
+  const session = useUserSession();
+
+  const { id, subject, attempts, nextAttemptAtMs, lastError, createdAt } = primaryItem;
+  const state = getQueueState(primaryItem);
+  const tone = STATE_TONES[state];
+  const hasStopped = state === 'flagged' || state === 'refused';
+  const canRetry = hasStopped || state === 'retrying';
+
+  return (
+    <Card testID="queue-card" stripeColor={tones[tone].solid} style={styles.card}>
+      <View style={styles.identity}>
+        <View style={styles.titleRow}>
+          <AppText variant="cardTitle" weight="extrabold">
+            {subject?.receiptNumber ?? t(`kind.${primaryItem.kind}`)}
+          </AppText>
+          <Badge label={t(`state.${state}`)} tone={tone} />
+        </View>
+        {subject && (
+          <AppText variant="small">{`${subject.customerName} · ${subject.address}`}</AppText>
+        )}
+        {primaryItem.kind === 'alert' && (
+          <AppText variant="small">{primaryItem.payload.message}</AppText>
+        )}
+        <AppText variant="footnote" color="secondary">
+          {formatDateTime(createdAt)}
+        </AppText>
+      </View>
+      <ChipGroup style={styles.items}>
+        {countItemsByLabel(items).map(([label, itemCount]) => (
+          <Badge
+            key={label}
+            icon={ITEM_ICONS[label]}
+            label={t(`kind.${label}`) + (itemCount > 1 ? ` × ${itemCount}` : '')}
+          />
+        ))}
+      </ChipGroup>
+      {state !== 'queued' && (
+        <View style={[styles.explanation, { backgroundColor: tones[tone].fill }]}>
+          <AppText variant="label" color={tone}>
+            {state === 'held' ? t('explanation.held') : getErrorText(lastError)}
+          </AppText>
+          {hasStopped && (
+            <AppText variant="footnote" color={tone}>
+              {t(`explanation.${state}`)}
+            </AppText>
+          )}
+        </View>
+      )}
+      {canRetry && (
+        <View style={styles.actionRow}>
+          <View style={styles.attempts}>
+            <AppText variant="label" color="secondary">
+              {t('attempts', { count: attempts })}
+            </AppText>
+            {nextAttemptAtMs !== null && (
+              <AppText variant="caption" color="secondary">
+                {t('nextAttempt', { time: formatTimeWithSeconds(nextAttemptAtMs) })}
+              </AppText>
+            )}
+          </View>
+          <Button
+            compact
+            variant="outlined"
+            icon="refresh-outline"
+            label={t('actions.retry', { ns: 'common' })}
+            disabled={!session.hasToken}
+            onPress={() => void session.retryOutboxItem(id).catch(showErrorToast)}
+            style={styles.retryButton}
+          />
+        </View>
+      )}
+      {state === 'superseded' && (
+        <Button
+          compact
+          variant="outlined"
+          label={t('dismiss')}
+          onPress={() =>
+            void Promise.all(items.map((item) => session.dismissOutboxItem(item.id))).catch(
+              showErrorToast,
+            )
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  card: { gap: 10, marginBottom: 10 },
+  identity: { gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  items: { gap: 6 },
+  explanation: { gap: 2, padding: 10, borderRadius: radii.sm },
+  actionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  attempts: { flex: 1 },
+  retryButton: { maxWidth: '60%', paddingHorizontal: spacing.sm },
+}));
