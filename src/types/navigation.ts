@@ -1,4 +1,4 @@
-import type { DateRange, IncidentReason, OrderStatus, VisitKind } from '@constancia/domain';
+import type { DateRange, IncidentReason, OrderStatus, ReviewListQuery } from '@constancia/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -13,7 +13,7 @@ export type CourierTabParamList = {
 export type SupervisorTabParamList = {
   Dashboard: undefined;
   Team: undefined;
-  Review: { kind?: VisitKind; outOfZone?: boolean } | undefined;
+  Review: Partial<Omit<ReviewListQuery, 'cursor' | 'limit'>> | undefined;
   Settings: undefined;
 };
 

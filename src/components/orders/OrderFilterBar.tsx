@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { isFilterActive, type OrderSort } from '../../services/orders/orderFilter';
 import { createThemedStyles } from '../../theme/theme';
+import { ChipRow } from '../ChipRow';
 import { ChoiceSheet } from '../ChoiceSheet';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -64,15 +65,9 @@ export function OrderFilterBar<Sort extends OrderSort>({
           onPress={() => setIsSortSheetOpen(true)}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow>
         <OrderFilterChips {...chipProps} />
-      </ScrollView>
+      </ChipRow>
       <SectionLabel
         label={[countText, getSortLabel(sort)].filter(Boolean).join(' · ')}
         action={canClear ? { label: t('filter.clear'), onPress: onClear } : undefined}
@@ -97,7 +92,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   bar: { gap: 10, paddingBottom: spacing.xs },
   searchLine: { flexDirection: 'row', gap: spacing.xs },
   searchField: { flex: 1 },
-  // The chips scroll through the list's padding, up to the edges of the screen.
-  chipScroller: { marginHorizontal: -spacing.md },
-  chips: { gap: 6, paddingHorizontal: spacing.md },
 }));

@@ -5,45 +5,9 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { resolveDateRange, type OrderFilter } from '../../services/orders/orderFilter';
 import { Chip } from '../Chip';
 import { DateRangeSheet } from '../DateRangeSheet';
-import { OptionSheet } from '../OptionSheet';
+import { OptionChip } from '../OptionChip';
 
 const DATE_PRESETS = ['today', 'tomorrow', 'next7Days', 'last7Days'] as const;
-
-interface OptionChipProps<Value extends string> {
-  title: string;
-  options: { value: Value; label: string }[];
-  countByValue: Record<string, number> | undefined;
-  selectedValues: Value[];
-  onApply: (values: Value[]) => void;
-}
-
-function OptionChip<Value extends string>({
-  options,
-  countByValue,
-  ...sheetProps
-}: OptionChipProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedCount = sheetProps.selectedValues.length;
-  return (
-    <>
-      <Chip
-        dropdown
-        label={selectedCount > 0 ? `${sheetProps.title} · ${selectedCount}` : sheetProps.title}
-        selected={selectedCount > 0}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        {...sheetProps}
-        visible={isOpen}
-        options={options.map((option) => ({
-          ...option,
-          count: countByValue && (countByValue[option.value] ?? 0),
-        }))}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
 
 export interface OrderFilterChipsProps {
   filter: OrderFilter;
