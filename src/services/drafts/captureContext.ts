@@ -1,0 +1,29 @@
+import type { DeviceAuditAction } from '@constancia/domain';
+import type { LocationTracker } from '../location/locationTracker';
+import type { CourierCommands } from '../outbox/courierCommands';
+import type { SessionContext } from '../session/sessionContext';
+import type { DraftRepository } from './draftRepository';
+
+export interface CaptureDependencies extends Pick<
+  SessionContext,
+  'platform' | 'database' | 'evidenceFiles' | 'stores' | 'signal'
+> {
+  commands: CourierCommands;
+  recordAudit(action: DeviceAuditAction, entityId: string): Promise<void>;
+}
+
+/** What the functions of this directory operate on. It lives as long as the user's session. */
+export interface CaptureContext extends CaptureDependencies {
+  location: LocationTracker;
+  drafts: DraftRepository;
+  /** Drafts whose confirmation has started, from the biometric prompt to the commit. */
+  confirmingDraftIds: Set<string>;
+}
+
+/** For work whose failure must not interrupt the courier, such as deleting a leftover file. */
+export async function runBestEffort(
+  operationName: string,
+  operation: Promise<unknown>,
+): Promise<void> {
+  await operation.catch((error: unknown) => console.warn(`${operationName} failed`, error));
+}

@@ -1,0 +1,48 @@
+import { getBusinessDate, getRescheduleRange, incidentReportSchema } from '@constancia/domain';
+import type { IncidentReport } from '@constancia/domain';
+import type { z } from 'zod';
+import type { LocationFix } from '../location/locationFix';
+import type { CaptureContext } from './captureContext';
+import { discardSupersededDrafts } from './discardDraft';
+import { incidentFieldsSchema, type IncidentDraft, type IncidentFields } from './draft';
+
+/** Applies the domain's rules to the form. The date range is that of the day on which it is parsed. */
+export function createIncidentFormSchema(
+  timeZone: string,
+): z.ZodType<IncidentReport, IncidentFields> {
+  return incidentFieldsSchema
+    .transform((fields): unknown => fields)
+    .pipe(incidentReportSchema)
+    .refine(
+      ({ rescheduledTo }) => {
+        const { from, to } = getRescheduleRange(getBusinessDate(Date.now(), timeZone));
+        return rescheduledTo === null || (rescheduledTo >= from && rescheduledTo <= to);
+      },
+      { path: ['rescheduledTo'], message: 'Outside the range of getRescheduleRange' },
+    );
+}
+
+/** Saves the incident with `fix`, or with no position: it never waits for one. Rejects on failure. */
+export async function submitIncident(
+  capture: CaptureContext,
+  draft: IncidentDraft,
+  fix: LocationFix | null,
+): Promise<void> {
+  const createdAt = new Date().toISOString();
+  const report = createIncidentFormSchema(capture.stores.profile.getState().businessTimeZone).parse(
+    draft,
+  );
+  await capture.drafts.commitDraft(draft, () =>
+    capture.commands.reportIncident({
+      ...report,
+      id: draft.id,
+      orderId: draft.order.id,
+      createdAt,
+      photoPaths: draft.photoPaths,
+      lat: fix?.lat,
+      lng: fix?.lng,
+      accuracyM: fix?.accuracyM,
+    }),
+  );
+  await discardSupersededDrafts(capture, draft.order.id);
+}
