@@ -28,7 +28,8 @@ export type CourierStackParamList = SharedStackParamList & {
   CourierTabs: NavigatorScreenParams<CourierTabParamList> | undefined;
   /** `orderId` accepts that order's code only. `draftId` adds receipts to an open Proof. */
   Scan: { orderId?: string; draftId?: string } | undefined;
-  Proof: { orderId: string };
+  /** `returnsToScan` resumes continuous scanning afterwards, instead of showing Orders. */
+  Proof: { orderId: string; returnsToScan?: boolean };
   Incident: { orderId: string; reason?: IncidentReason; note?: string };
   VisitDetail: { visitId: string };
 };

@@ -3,6 +3,7 @@ import { createApiClient } from '../api/apiClient';
 import { insertAuditEntry } from '../audit/deviceAudit';
 import { openLocalDatabase } from '../database/localDatabase';
 import { readSyncState } from '../database/syncState';
+import { closeCapture, openCapture } from '../drafts/openCapture';
 import { createEvidenceAccess } from '../evidence/evidenceAccess';
 import { loadNotifications, markNotificationsRead } from '../notifications/notificationInbox';
 import { createCourierCommands } from '../outbox/courierCommands';
@@ -92,20 +93,7 @@ export async function createUserSession(
   };
   const { database, queryClient } = context;
 
-  const [settings] = await Promise.all([
-    openSettingsService(context),
-    loadLocalState(context, hasToken),
-  ]).catch(async (error: unknown) => {
-    await database.close();
-    throw error;
-  });
-  const stopPersisting = profile.role === 'supervisor' ? await persistQueryCache(context) : null;
-  const stopBusinessDateTimer = startBusinessDateTimer(context);
-  persistUnsentCount(context);
-  const engine = hasToken
-    ? startSyncEngine(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
-    : null;
-
+  let engine: ReturnType<typeof startSyncEngine> | null = null;
   const commitWrite: typeof database.write = async (operation) => {
     const result = await database.write(operation);
     engine?.requestUpload();
@@ -115,6 +103,24 @@ export async function createUserSession(
     await database.write((db) => insertAuditEntry(db, platform.generateId(), action, entityId));
     engine?.requestMetadataUpload();
   };
+  const commands = createCourierCommands(context, commitWrite);
+
+  const [settings, capture] = await Promise.all([
+    openSettingsService(context),
+    loadLocalState(context, hasToken).then(() =>
+      openCapture({ ...context, commands, recordAudit }),
+    ),
+  ]).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  const stopPersisting = profile.role === 'supervisor' ? await persistQueryCache(context) : null;
+  const stopBusinessDateTimer = startBusinessDateTimer(context);
+  persistUnsentCount(context);
+  engine = hasToken
+    ? startSyncEngine(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
+    : null;
+
   let disposal: Promise<void> | undefined;
 
   return {
@@ -126,7 +132,8 @@ export async function createUserSession(
     evidenceFiles: context.evidenceFiles,
     evidence: createEvidenceAccess(context),
     onEvent: context.events.onEvent,
-    ...createCourierCommands(context, commitWrite),
+    capture,
+    ...commands,
     ...createSupervisorCommands(context, commitWrite),
     recordAudit,
     findOrder: (orderId) => database.read((db) => orders.findOrder(db, orderId)),
@@ -158,7 +165,7 @@ export async function createUserSession(
       stopBusinessDateTimer();
       stopPersisting?.();
       queryClient.clear();
-      disposal = database.close();
+      disposal = closeCapture(capture).then(database.close);
       return disposal;
     },
   };

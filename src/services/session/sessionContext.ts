@@ -20,6 +20,9 @@ export type SessionPlatform = Pick<
   | 'createPushChannel'
   | 'connectivity'
   | 'appLifecycle'
+  | 'location'
+  | 'biometrics'
+  | 'photoCapture'
 >;
 
 /** The resources that the services of one session share. */

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { EvidenceFiles } from '../../platform/storage';
 import type { ApiClient } from '../api/apiClient';
 import type { LocalDatabase } from '../database/localDatabase';
+import type { CaptureContext } from '../drafts/captureContext';
 import type { EvidenceAccess } from '../evidence/evidenceAccess';
 import type { CourierCommands } from '../outbox/courierCommands';
 import type { OutboxItem } from '../outbox/outboxItem';
@@ -22,6 +23,8 @@ export interface UserSession extends CourierCommands, SupervisorCommands {
   queryClient: QueryClient;
   evidenceFiles: EvidenceFiles;
   evidence: EvidenceAccess;
+  /** The first argument of the functions in `services/drafts`. */
+  capture: CaptureContext;
   onEvent: SessionEvents['onEvent'];
   /** Also finds an order that has left the courier. */
   findOrder(orderId: string): Promise<LocalOrder | null>;

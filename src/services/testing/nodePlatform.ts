@@ -95,6 +95,12 @@ export function createNodePlatform(overrides: Partial<SessionPlatform> = {}) {
         return () => foregroundHandlers.delete(handler);
       },
     },
+    location: { requestAccess: async () => 'denied', watchPosition: () => () => {} },
+    biometrics: { isAvailable: async () => false, authenticate: async () => 'unavailable' },
+    photoCapture: {
+      capturePhoto: async () => ({ type: 'denied' }),
+      recoverPendingPhoto: async () => null,
+    },
     ...overrides,
   };
 

@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+import type { CaptureContext } from '../services/drafts/captureContext';
+import { findProofDraft } from '../services/drafts/draft';
+import type { DraftsState } from '../services/drafts/draftRepository';
+import type { LocationState } from '../services/location/locationTracker';
+import { useUserSession } from './UserSessionProvider';
+
+export function useCapture(): CaptureContext {
+  return useUserSession().capture;
+}
+
+export function useDrafts<Selected>(selector: (state: DraftsState) => Selected): Selected {
+  return useStore(useCapture().drafts.store, selector);
+}
+
+/** True when the Proof screen has a draft to resume for this order. */
+export function useHasProofDraft(orderId: string): boolean {
+  return useDrafts(({ drafts }) => findProofDraft(drafts, orderId) !== undefined);
+}
+
+export function useLocationState<Selected>(selector: (state: LocationState) => Selected): Selected {
+  return useStore(useCapture().location.store, selector);
+}
