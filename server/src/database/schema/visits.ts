@@ -33,6 +33,8 @@ export const visitOutcomeEnum = pgEnum('visit_outcome', ['delivered', ...INCIDEN
 export const outcomeStateEnum = pgEnum('outcome_state', OUTCOME_STATES);
 export const reviewStateEnum = pgEnum('review_state', REVIEW_STATES);
 
+export const EVIDENCE_PATHS = sql`array_remove(array_append(photo_paths, signature_path), null)`;
+
 /** Deliveries and incidents. They share a table because history, review and sync treat them alike. */
 export const visits = pgTable(
   'visits',
@@ -104,9 +106,7 @@ export const visits = pgTable(
     index('visits_decided_review_index')
       .on(table.zoneId, table.reviewedAt)
       .where(sql`review_state in ('accepted', 'rejected')`),
-    index('visits_evidence_path_index')
-      .using('gin', sql`array_remove(array_append(photo_paths, signature_path), null)`)
-      .with({ fastupdate: false }),
+    index('visits_evidence_path_index').using('gin', EVIDENCE_PATHS).with({ fastupdate: false }),
     check(
       'visits_delivery_check',
       sql`kind <> 'delivery' or (outcome = 'delivered' and (lat, lng, scanned_value, scan_method, location_captured_at) is not null)`,

@@ -1,0 +1,55 @@
+import { and, eq } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import { computeSha256 } from '../checksum';
+import { getFirstRow, runTransaction, type Database, type QueryExecutor } from '../database/client';
+import { idempotencyKeys } from '../database/schema/audit';
+import { ProblemError } from './problem';
+
+export interface IdentifiedRequest {
+  id: string;
+  [field: string]: unknown;
+}
+
+/**
+ * Excludes `version`, which can change between attempts. Key order and null fields are ignored, so
+ * that a later release can add an optional field without changing stored hashes.
+ */
+export function computeRequestHash({ version, ...content }: IdentifiedRequest): string {
+  const fieldNames = Object.keys(content).filter((name) => content[name] !== null);
+  return computeSha256(JSON.stringify(content, fieldNames.sort()));
+}
+
+export function createIdReuseError(id: string): ProblemError {
+  return new ProblemError('idempotency_mismatch', `id=${id} was already used with other content`);
+}
+
+/** Runs `operation` in a transaction once per request id; a repeat returns the first result. */
+export function runIdempotentWrite<Result>(
+  database: Database,
+  caller: Caller,
+  request: IdentifiedRequest,
+  operation: (transaction: QueryExecutor) => Promise<Result>,
+): Promise<Result> {
+  const requestHash = computeRequestHash(request);
+  const keyCondition = and(
+    eq(idempotencyKeys.userId, caller.id),
+    eq(idempotencyKeys.id, request.id),
+  );
+  return runTransaction(database, async (transaction) => {
+    // A concurrent repeat waits on this insert until the first transaction ends.
+    const { rowCount } = await transaction
+      .insert(idempotencyKeys)
+      .values({ userId: caller.id, id: request.id, requestHash })
+      .onConflictDoNothing();
+    if (rowCount === 0) {
+      const stored = getFirstRow(
+        await transaction.select().from(idempotencyKeys).where(keyCondition),
+      );
+      if (stored.requestHash !== requestHash) throw createIdReuseError(request.id);
+      return stored.response as Result;
+    }
+    const response = await operation(transaction);
+    await transaction.update(idempotencyKeys).set({ response }).where(keyCondition);
+    return response;
+  });
+}

@@ -1,0 +1,128 @@
+import {
+  addCalendarDays,
+  entityIdSchema,
+  SYNC_WINDOW_DAYS,
+  type OrderChanges,
+} from '@constancia/domain';
+import { and, arrayContains, eq, gt, gte, inArray, or, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Caller } from '../auth/caller';
+import { readDatabasePosition } from '../database/epoch';
+import { orders } from '../database/schema/orders';
+import { customers, zones } from '../database/schema/organization';
+import { visits } from '../database/schema/visits';
+import { getToday, type AppDependencies } from '../dependencies';
+import { decodeCursor, encodeCursor } from '../http/cursor';
+import { selectHistoryEntries } from '../visits/list-history';
+import { buildOrderJson, IS_OPEN_ORDER, STATUS_HISTORY_JSON } from './order-expressions';
+
+const xidSchema = z.string().regex(/^\d{1,19}$/);
+
+/**
+ * One pass pages by id through the rows written by transactions from `sinceXid` on. `nextXid` is
+ * the oldest transaction still running when the pass began, so whatever commits during the pass,
+ * on an earlier page too, belongs to the next one.
+ */
+const positionSchema = z.object({
+  epoch: z.string(),
+  sinceXid: xidSchema.optional(),
+  nextXid: xidSchema.optional(),
+  lastOrderId: entityIdSchema.optional(),
+  lastVisitId: entityIdSchema.optional(),
+});
+type Position = z.infer<typeof positionSchema>;
+
+export async function listOrderChanges(
+  dependencies: AppDependencies,
+  caller: Caller,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<OrderChanges> {
+  const { database, config } = dependencies;
+  const today = getToday(dependencies);
+  const windowStart = addCalendarDays(today, -SYNC_WINDOW_DAYS);
+  const windowStartTime = sql`${windowStart}::timestamp at time zone ${config.BUSINESS_TIME_ZONE}`;
+
+  const receivedPosition = decodeCursor(cursor, positionSchema);
+  // Read before the rows: a later reading could pass a transaction that their snapshot missed.
+  const { epoch, oldestActiveXid } = await readDatabasePosition(database);
+  const position: Position = receivedPosition?.epoch === epoch ? receivedPosition : { epoch };
+  const { sinceXid, nextXid = oldestActiveXid, lastOrderId, lastVisitId } = position;
+
+  const isAssigned = eq(orders.courierId, caller.id);
+  const wasAssigned = and(
+    sql`${orders.formerCourierIds} <> '{}'`,
+    arrayContains(orders.formerCourierIds, [caller.id]),
+  );
+  const orderCondition = sinceXid
+    ? and(or(isAssigned, wasAssigned), gte(orders.changeXid, sinceXid))
+    : and(isAssigned, or(IS_OPEN_ORDER, gte(orders.statusChangedAt, windowStartTime)));
+  // A conflict is sent whatever its age, because the phone may be waiting for its decision.
+  const visitCondition = sinceXid
+    ? gte(visits.changeXid, sinceXid)
+    : or(
+        gte(visits.businessDate, windowStart),
+        arrayContains(visits.reviewReasons, ['order_conflict']),
+      );
+
+  const orderPage = database
+    .select()
+    .from(orders)
+    .where(and(orderCondition, lastOrderId ? gt(orders.id, lastOrderId) : undefined))
+    .orderBy(orders.id)
+    .limit(limit)
+    .as('orders');
+  // Orders are read first, so that the later snapshot holds the visit that finished each one.
+  const orderRows = await database
+    .select({ order: buildOrderJson(today), statusHistory: STATUS_HISTORY_JSON })
+    .from(orderPage)
+    .innerJoin(customers, eq(customers.id, orderPage.customerId))
+    .innerJoin(zones, eq(zones.id, orderPage.zoneId))
+    .orderBy(orderPage.id);
+  const historyEntries = await selectHistoryEntries(database, {
+    where: and(
+      eq(visits.courierId, caller.id),
+      visitCondition,
+      lastVisitId ? gt(visits.id, lastVisitId) : undefined,
+    ),
+    orderBy: [sql`${visits.id}`],
+    limit,
+  });
+
+  const changedOrders = orderRows.map(({ order, statusHistory }) => ({ ...order, statusHistory }));
+  const items = changedOrders.filter((order) => order.courierId === caller.id);
+  const { id, name, polygon, contractorId } = zones;
+  const changedZones = await database
+    .select({ id, name, polygon, contractorId })
+    .from(zones)
+    .where(
+      or(
+        inArray(zones.id, [...new Set(items.map((order) => order.zoneId))]),
+        and(
+          inArray(zones.id, caller.zoneIds ?? []),
+          sinceXid ? gte(zones.changeXid, sinceXid) : undefined,
+        ),
+      ),
+    );
+
+  const hasMore = changedOrders.length === limit || historyEntries.length === limit;
+  const nextPosition: Position = hasMore
+    ? {
+        epoch,
+        sinceXid,
+        nextXid,
+        lastOrderId: changedOrders.at(-1)?.id ?? lastOrderId,
+        lastVisitId: historyEntries.at(-1)?.visit.id ?? lastVisitId,
+      }
+    : { epoch, sinceXid: nextXid };
+  return {
+    items,
+    removedOrderIds: changedOrders
+      .filter((order) => order.courierId !== caller.id)
+      .map((order) => order.id),
+    zones: changedZones,
+    historyEntries,
+    nextCursor: encodeCursor(nextPosition),
+    hasMore,
+    databaseEpoch: epoch,
+  };
+}

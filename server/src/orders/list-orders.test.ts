@@ -1,0 +1,107 @@
+import { orderPageSchema } from '@constancia/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createTeamFixture } from '../testing/fixtures';
+import { setUpServerSuite } from '../testing/suite-server';
+
+const { server, team } = setUpServerSuite();
+
+async function listReceipts(query, user = team.courier) {
+  let receipts = '';
+  let cursor = '';
+  do {
+    const page = orderPageSchema.parse(
+      (await user.api.get(`/orders?limit=2&${query}${cursor}`)).body,
+    );
+    receipts += page.items.map((order) => order.receiptNumber).join('');
+    cursor = page.nextCursor && `&cursor=${page.nextCursor}`;
+  } while (cursor);
+  return receipts;
+}
+
+beforeEach(async () => {
+  await team.createOrder({
+    receiptNumber: 'A',
+    routeSequence: 1,
+    status: 'delivered',
+    dueDate: '2027-01-01',
+  });
+  await team.createOrder({
+    receiptNumber: 'B',
+    routeSequence: 2,
+    priority: 'low',
+    customer: { name: 'Elena Muñoz' },
+  });
+  await team.createOrder({
+    receiptNumber: 'C',
+    routeSequence: 3,
+    status: 'rescheduled',
+    rescheduledTo: '2027-01-09',
+  });
+  await team.createOrder({
+    receiptNumber: 'D',
+    routeSequence: 4,
+    status: 'rescheduled',
+    dueDate: '2027-01-02',
+    rescheduledTo: '2027-01-06',
+  });
+  await team.createOrder({
+    receiptNumber: 'E',
+    priority: 'high',
+    status: 'en_route',
+    dueDate: '2027-01-08',
+  });
+  await team.createOrder({ receiptNumber: 'F', routeSequence: 0, courierId: team.otherCourier.id });
+});
+
+describe('GET /orders', () => {
+  it.each([
+    ['', 'BDECA'],
+    ['sort=priority', 'EDBCA'],
+    ['sort=due_date', 'DBECA'],
+    ['status=pending', 'BD'],
+    ['status=pending,delivered&priority=normal', 'DA'],
+    ['priority=low&priority=high', 'BE'],
+    ['from=2027-01-08&to=2027-01-09', 'EC'],
+    ['overdue=true', 'D'],
+    ['search=MUNOZ%20arequipa', 'B'],
+    ['search=%25', ''],
+    ['zone=z_other', ''],
+  ])('pages through "%s" as "%s"', async (query, expectedReceipts) => {
+    expect(await listReceipts(query)).toBe(expectedReceipts);
+  });
+
+  it('limits a courier to their orders and a supervisor to their zones', async () => {
+    const otherTeam = await createTeamFixture(server);
+
+    expect(await listReceipts(`courier=${team.otherCourier.id}`)).toBe('');
+    expect(await listReceipts('', team.supervisor)).toBe('FBDECA');
+    expect(await listReceipts(`zone=${team.zone.id}`, otherTeam.supervisor)).toBe('');
+  });
+
+  it('counts each option under the other filters', async () => {
+    const { body } = await team.courier.api.get(
+      '/orders?includeCounts=true&status=pending&priority=normal',
+    );
+
+    expect(body.counts).toEqual({
+      total: 1,
+      status: { pending: 1, rescheduled: 1, delivered: 1 },
+      priority: { low: 1, normal: 1 },
+      zone: { [team.zone.id]: 1 },
+    });
+  });
+
+  it.each([
+    'status=lost',
+    'priority=',
+    'from=2027-02-30',
+    'to=2027-01-01&from=2027-01-02',
+    'limit=0',
+    'cursor=abc',
+  ])('names the parameter of %s', async (query) => {
+    const { status, body } = await team.courier.api.get(`/orders?${query}`);
+
+    expect(status).toBe(400);
+    expect(body.detail).toMatch(new RegExp(`^${query.split('=')[0]}`));
+  });
+});

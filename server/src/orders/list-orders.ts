@@ -1,0 +1,155 @@
+import {
+  entityIdSchema,
+  MAX_POSTGRES_INTEGER,
+  ORDER_STATUSES,
+  STATUS_SORT_RANKS,
+  type OrderCounts,
+  type OrderListQuery,
+  type OrderPage,
+} from '@constancia/domain';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lte,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { z } from 'zod';
+import type { Caller } from '../auth/caller';
+import type { QueryExecutor } from '../database/client';
+import { orders } from '../database/schema/orders';
+import { customers, zones } from '../database/schema/organization';
+import { createPage, decodeCursor } from '../http/cursor';
+import {
+  buildEffectiveStatus,
+  buildOrderAccessCondition,
+  buildOrderJson,
+  buildOverdueCondition,
+  buildSearchCondition,
+} from './order-expressions';
+
+const FACETS = ['status', 'zone', 'priority'] as const;
+const positionSchema = z.tuple([z.array(z.int32()).length(3), entityIdSchema]);
+
+const SORT_VALUES: Record<OrderListQuery['sort'], SQL> = {
+  route: sql`0`,
+  priority: sql`case ${orders.priority} when 'high' then 0 when 'normal' then 1 else 2 end`,
+  due_date: sql`${orders.scheduledDate} - date '2000-01-01'`,
+};
+
+// Byte order, which is also how the phone compares ids.
+const SORTED_ID = sql`${orders.id} collate "C"`;
+
+function buildSortKey(sort: OrderListQuery['sort'], today: string): SQL<number[]> {
+  const ranks = ORDER_STATUSES.map(
+    (status) => `when '${status}' then ${STATUS_SORT_RANKS[status]}`,
+  );
+  return sql`array[
+    case ${buildEffectiveStatus(today)} ${sql.raw(ranks.join(' '))} end,
+    ${SORT_VALUES[sort]},
+    coalesce(${orders.routeSequence}, ${MAX_POSTGRES_INTEGER})]`;
+}
+
+/** Every condition except those of `FACETS`. */
+function buildBaseCondition(caller: Caller, query: OrderListQuery, today: string): SQL | undefined {
+  const isOverdue = buildOverdueCondition(today);
+  return and(
+    buildOrderAccessCondition(caller),
+    query.courier ? eq(orders.courierId, query.courier) : undefined,
+    query.from ? gte(orders.scheduledDate, query.from) : undefined,
+    query.to ? lte(orders.scheduledDate, query.to) : undefined,
+    query.overdue ? isOverdue : undefined,
+    query.overdue === false ? not(isOverdue) : undefined,
+    buildSearchCondition(query.search),
+  );
+}
+
+async function countOrders(
+  executor: QueryExecutor,
+  caller: Caller,
+  query: OrderListQuery,
+  today: string,
+): Promise<OrderCounts> {
+  const groups = await executor
+    .select({
+      status: buildEffectiveStatus(today),
+      zone: orders.zoneId,
+      priority: orders.priority,
+      orderCount: count(),
+    })
+    .from(orders)
+    .where(buildBaseCondition(caller, query, today))
+    .groupBy(sql`1, 2, 3`);
+
+  const sumGroups = (matchingGroups: typeof groups): number =>
+    matchingGroups.reduce((total, group) => total + group.orderCount, 0);
+  const filterGroups = (ignoredFacet?: string): typeof groups =>
+    groups.filter((group) =>
+      FACETS.every(
+        (facet) =>
+          facet === ignoredFacet || (query[facet]?.some((value) => value === group[facet]) ?? true),
+      ),
+    );
+  const countByValue = (facet: (typeof FACETS)[number]): Record<string, number> => {
+    const counts = new Map<string, number>();
+    for (const group of filterGroups(facet)) {
+      counts.set(group[facet], (counts.get(group[facet]) ?? 0) + group.orderCount);
+    }
+    return Object.fromEntries(counts);
+  };
+  return {
+    total: sumGroups(filterGroups()),
+    status: countByValue('status'),
+    zone: countByValue('zone'),
+    priority: countByValue('priority'),
+  };
+}
+
+export async function listOrders(
+  executor: QueryExecutor,
+  caller: Caller,
+  query: OrderListQuery,
+  today: string,
+): Promise<OrderPage> {
+  const position = decodeCursor(query.cursor, positionSchema);
+  const sortKey = buildSortKey(query.sort, today);
+  // The page keeps the table's name, so that the joins and the JSON are computed for its rows only.
+  const page = executor
+    .select({ ...getTableColumns(orders), sortKey: sortKey.as('sort_key') })
+    .from(orders)
+    .where(
+      and(
+        buildBaseCondition(caller, query, today),
+        query.status && inArray(buildEffectiveStatus(today), query.status),
+        query.zone && inArray(orders.zoneId, query.zone),
+        query.priority && inArray(orders.priority, query.priority),
+        position &&
+          sql`(${sortKey}, ${SORTED_ID}) > (${sql.param(position[0])}::int[], ${position[1]})`,
+      ),
+    )
+    .orderBy(sql`sort_key`, SORTED_ID)
+    .limit(query.limit + 1)
+    .as('orders');
+
+  const [rows, counts] = await Promise.all([
+    executor
+      .select({ order: buildOrderJson(today), sortKey: sql<number[]>`to_json(${page.sortKey})` })
+      .from(page)
+      .innerJoin(customers, eq(customers.id, page.customerId))
+      .innerJoin(zones, eq(zones.id, page.zoneId))
+      .orderBy(sql`sort_key`, SORTED_ID),
+    query.includeCounts ? countOrders(executor, caller, query, today) : undefined,
+  ]);
+  return {
+    ...createPage(rows, query.limit, {
+      getItem: (row) => row.order,
+      getPosition: (row) => [row.sortKey, row.order.id],
+    }),
+    counts,
+  };
+}

@@ -1,0 +1,130 @@
+import type { OptionalCoordinates, OrderStatus, Polygon } from '@constancia/domain';
+import { and, DrizzleQueryError, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import pg from 'pg';
+import { CURRENT_TRANSACTION_ID } from '../database/column-types';
+import type { Database } from '../database/client';
+import { auditEntries } from '../database/schema/audit';
+import { orders, statusHistory } from '../database/schema/orders';
+import { customers, zones } from '../database/schema/organization';
+import { visits } from '../database/schema/visits';
+import { EVENT_CHANNEL, type ServerEvent } from '../notifications/events';
+import type { OrderRow } from '../orders/order-updates';
+import type { VisitRow } from './serialize-visit';
+
+const ORDER_COLUMNS = {
+  id: orders.id,
+  zoneId: orders.zoneId,
+  courierId: orders.courierId,
+  formerCourierIds: orders.formerCourierIds,
+  qrValue: orders.qrValue,
+  highValue: orders.highValue,
+  unattendedAllowed: orders.unattendedAllowed,
+  status: orders.status,
+  dueDate: orders.dueDate,
+  rescheduledTo: orders.rescheduledTo,
+  version: orders.version,
+};
+
+/** An order with its customer's coordinates and its zone's polygon. */
+export type VisitedOrder = Pick<OrderRow, keyof typeof ORDER_COLUMNS> &
+  OptionalCoordinates & { polygon: Polygon };
+
+export interface VisitStatements {
+  /** One snapshot answers both questions, so a concurrent repeat is never mistaken for a conflict. */
+  findOrder(
+    orderId: string,
+    visitId: string,
+  ): Promise<(VisitedOrder & { isVisitStored: boolean }) | undefined>;
+  /** Returns false, and writes nothing, when the order changed or the id was stored meanwhile. */
+  insertVisit(row: VisitRow, transitions: OrderStatus[], deviceId: string | null): Promise<boolean>;
+}
+
+function bindVisitField(field: keyof VisitRow): SQL {
+  return sql`${sql.param(sql.placeholder(field), visits[field])}::${sql.raw(visits[field].getSQLType())}`;
+}
+
+function isDuplicateVisitError(error: unknown): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : null;
+  return cause instanceof pg.DatabaseError && cause.constraint === 'visits_pkey';
+}
+
+/** The hot path: two prepared statements, the second of which is the whole transaction. */
+export function prepareVisitStatements(database: Database): VisitStatements {
+  const orderQuery = database
+    .select({
+      ...ORDER_COLUMNS,
+      lat: customers.lat,
+      lng: customers.lng,
+      polygon: zones.polygon,
+      isVisitStored: sql<boolean>`exists (select from ${visits} where ${visits.id} = ${sql.placeholder('visitId')})`,
+    })
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .innerJoin(zones, eq(zones.id, orders.zoneId))
+    .where(eq(orders.id, sql.placeholder('orderId')))
+    .prepare('find_visited_order');
+
+  const isApplied = sql`${bindVisitField('outcomeState')} = 'applied'`;
+  const updatedOrder = database.$with('updated_order').as(
+    database
+      .update(orders)
+      .set({
+        status: sql`${sql.placeholder('outcome')}::order_status`,
+        rescheduledTo: sql`coalesce(${bindVisitField('rescheduledTo')}, ${orders.rescheduledTo})`,
+        statusChangedAt: bindVisitField('occurredAt'),
+        updatedAt: bindVisitField('receivedAt'),
+        version: bindVisitField('orderVersion'),
+      })
+      .where(
+        and(
+          isApplied,
+          eq(orders.id, bindVisitField('orderId')),
+          eq(orders.version, sql`${bindVisitField('orderVersion')} - 1`),
+        ),
+      )
+      .returning({ id: orders.id }),
+  );
+  const columnValues = Object.entries(getTableColumns(visits)).map(([field, column]) =>
+    column.default === CURRENT_TRANSACTION_ID
+      ? CURRENT_TRANSACTION_ID
+      : bindVisitField(field as keyof VisitRow),
+  );
+  const { id, kind, orderId, courierId, occurredAt, receivedAt } = visits;
+  const visit = database.$with('visit').as(
+    database
+      .insert(visits)
+      .select(
+        sql`select ${sql.join(columnValues, sql`, `)} where not ${isApplied} or exists (select from updated_order)`,
+      )
+      .returning({ id, kind, orderId, courierId, occurredAt, receivedAt }),
+  );
+  const history = database.$with('history', {}).as(sql`
+    insert into ${statusHistory} (order_id, event, status, occurred_at, user_id)
+    select order_id, 'status_changed', unnest(${sql.placeholder('transitions')}::order_status[]), occurred_at, courier_id
+    from visit`);
+  const audit = database.$with('audit', {}).as(sql`
+    insert into ${auditEntries} (user_id, action, entity_id, at, device_id)
+    select courier_id, kind || '.recorded', id, received_at, ${sql.placeholder('deviceId')}::text
+    from visit`);
+  const insertStatement = database
+    .with(updatedOrder, visit, history, audit)
+    .select({ published: sql`pg_notify(${EVENT_CHANNEL}, ${sql.placeholder('event')})` })
+    .from(sql`visit`)
+    .prepare('insert_visit');
+
+  return {
+    findOrder: async (orderId, visitId) => (await orderQuery.execute({ orderId, visitId }))[0],
+    async insertVisit(row, transitions, deviceId) {
+      const event = JSON.stringify({
+        type: 'zone_changed',
+        zoneId: row.zoneId,
+      } satisfies ServerEvent);
+      try {
+        return (await insertStatement.execute({ transitions, deviceId, event, ...row })).length > 0;
+      } catch (error) {
+        if (isDuplicateVisitError(error)) return false;
+        throw error;
+      }
+    },
+  };
+}
