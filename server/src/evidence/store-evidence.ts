@@ -1,0 +1,69 @@
+import type { EvidenceFile } from '@constancia/domain';
+import { and, eq, sql } from 'drizzle-orm';
+import { recordAudit } from '../audit/record-audit';
+import type { Caller } from '../auth/caller';
+import { computeSha256 } from '../checksum';
+import { runTransaction } from '../database/client';
+import { EVIDENCE_PATHS, evidenceFiles, visits } from '../database/schema/visits';
+import type { AppDependencies } from '../dependencies';
+import { ProblemError } from '../http/problem';
+import { publishEvents } from '../notifications/events';
+import { validateEvidence } from './validate-evidence';
+
+/** Stores a file that one of the courier's visits lists. A stored file is never replaced. */
+export async function storeEvidence(
+  { database, evidenceStorage, clock }: AppDependencies,
+  caller: Caller,
+  path: string,
+  content: Buffer,
+): Promise<EvidenceFile> {
+  const [visit] = await database
+    .select({
+      id: visits.id,
+      zoneId: visits.zoneId,
+      reviewState: visits.reviewState,
+      storedSha256: evidenceFiles.sha256,
+    })
+    .from(visits)
+    .leftJoin(evidenceFiles, eq(evidenceFiles.path, path))
+    .where(and(sql`${EVIDENCE_PATHS} @> array[${path}]`, eq(visits.courierId, caller.id)));
+  await validateEvidence(path, content);
+  if (!visit)
+    throw new ProblemError(
+      'not_found',
+      `No delivery or incident of courierId=${caller.id} lists path=${path}`,
+    );
+
+  const file = { path, sha256: computeSha256(content), byteCount: content.length };
+  const assertSameContent = (storedSha256: string | null): void => {
+    if (storedSha256 === file.sha256) return;
+    throw new ProblemError(
+      'idempotency_mismatch',
+      `path=${path} already holds sha256=${storedSha256}`,
+    );
+  };
+  if (visit.storedSha256) assertSameContent(visit.storedSha256);
+  // The file is written before its row, so it can also be left from an interrupted attempt.
+  if (!(await evidenceStorage.createObject(path, content))) {
+    const storedContent = await evidenceStorage.readObject(path);
+    assertSameContent(storedContent && computeSha256(storedContent));
+  }
+
+  await runTransaction(database, async (transaction) => {
+    const now = clock.now();
+    const { rowCount } = await transaction
+      .insert(evidenceFiles)
+      .values({ ...file, visitId: visit.id, uploadedAt: now.toISOString() })
+      .onConflictDoNothing();
+    if (rowCount === 0) return;
+    await recordAudit(transaction, caller, {
+      action: 'evidence.uploaded',
+      entityId: path,
+      at: now,
+      details: { visitId: visit.id, sha256: file.sha256 },
+    });
+    if (visit.reviewState === 'pending')
+      await publishEvents(transaction, [{ type: 'zone_changed', zoneId: visit.zoneId }]);
+  });
+  return file;
+}
