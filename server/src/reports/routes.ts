@@ -1,0 +1,65 @@
+import {
+  heatMapQuerySchema,
+  heatMapSchema,
+  reportQuerySchema,
+  reportSchema,
+  teamPageSchema,
+} from '@constancia/domain';
+import { createRoute } from '@hono/zod-openapi';
+import { getToday, type AppDependencies } from '../dependencies';
+import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
+import { buildHeatMap } from './build-heat-map';
+import { buildReport } from './build-report';
+import { listTeam } from './list-team';
+
+const routeDefaults = {
+  method: 'get' as const,
+  tags: ['Reports'],
+  ...allowCallers(['supervisor', 'api_key']),
+};
+
+const reportRoute = createRoute({
+  ...routeDefaults,
+  path: '/reports',
+  summary: 'Read progress, counts and chart data for a period',
+  request: { query: reportQuerySchema },
+  responses: { 200: describeJsonResponse(reportSchema, 'The report'), ...PROBLEM_RESPONSES },
+});
+
+const heatMapRoute = createRoute({
+  ...routeDefaults,
+  path: '/reports/heat-map',
+  summary: "Aggregate a region's delivery points into cells",
+  request: { query: heatMapQuerySchema },
+  responses: { 200: describeJsonResponse(heatMapSchema, 'The cells'), ...PROBLEM_RESPONSES },
+});
+
+const teamRoute = createRoute({
+  ...routeDefaults,
+  path: '/team',
+  summary: "List couriers with today's figures",
+  responses: { 200: describeJsonResponse(teamPageSchema, 'Every courier'), ...PROBLEM_RESPONSES },
+});
+
+export function registerReportRoutes(app: App, dependencies: AppDependencies): void {
+  const { database } = dependencies;
+
+  app.openapi(reportRoute, async ({ req, json, get }) =>
+    json(
+      await buildReport(database, get('caller'), req.valid('query'), getToday(dependencies)),
+      200,
+    ),
+  );
+
+  app.openapi(heatMapRoute, async ({ req, json, get }) =>
+    json(
+      await buildHeatMap(database, get('caller'), req.valid('query'), getToday(dependencies)),
+      200,
+    ),
+  );
+
+  app.openapi(teamRoute, async ({ json, get }) => {
+    const items = await listTeam(database, get('caller'), getToday(dependencies));
+    return json({ items, nextCursor: null }, 200);
+  });
+}
