@@ -2,13 +2,20 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
+import { registerAuditRoutes } from './audit/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { registerAuthRoutes } from './auth/routes';
 import type { AppDependencies } from './dependencies';
+import { registerEvidenceRoutes } from './evidence/routes';
 import { createErrorHandler, sendProblem } from './http/error-handler';
 import { createValidationError, ProblemError } from './http/problem';
 import type { App, AppEnvironment } from './http/route';
+import { registerNotificationRoutes } from './notifications/routes';
+import { registerOrderRoutes } from './orders/routes';
 import { registerProfileRoutes } from './profile/routes';
+import { registerReportRoutes } from './reports/routes';
+import { registerReviewRoutes } from './reviews/routes';
+import { registerVisitRoutes } from './visits/routes';
 
 function registerOpenApiDocument(app: App): void {
   const bearerScheme = { type: 'http', scheme: 'bearer' } as const;
@@ -47,6 +54,13 @@ export function createApp(dependencies: AppDependencies): App {
 
   registerAuthRoutes(app, dependencies);
   registerProfileRoutes(app, dependencies);
+  registerOrderRoutes(app, dependencies);
+  registerVisitRoutes(app, dependencies);
+  registerEvidenceRoutes(app, dependencies);
+  registerReviewRoutes(app, dependencies);
+  registerReportRoutes(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
+  registerAuditRoutes(app, dependencies);
   registerOpenApiDocument(app);
   return app;
 }

@@ -13,6 +13,8 @@ import type { ServerEvent } from './events';
 
 /** A stream receives at most one `data_changed` in this time, however busy its zones are. */
 const COALESCING_WINDOW_MS = 250;
+/** Opening one more closes the user's oldest stream in this process. */
+export const MAX_STREAMS_PER_USER = 10;
 
 export interface PushSubscriber {
   caller: Caller;
@@ -125,8 +127,13 @@ export async function startPushHub(options: PushHubOptions): Promise<PushHub> {
 
   return {
     addSubscriber(subscriber) {
-      if (isClosed) subscriber.closeStream();
-      else subscribers.add(subscriber);
+      subscribers.add(subscriber);
+      const userStreams = [...subscribers].filter(
+        ({ caller }) => caller.id === subscriber.caller.id,
+      );
+      (isClosed ? userStreams : userStreams.slice(0, -MAX_STREAMS_PER_USER)).forEach(
+        closeSubscriber,
+      );
       return () => void subscribers.delete(subscriber);
     },
     countSubscribers: () => subscribers.size,

@@ -1,5 +1,6 @@
 import type { Signature } from '@constancia/domain';
 import sharp from 'sharp';
+import type { ApiClient } from './api-client';
 import { CUSTOMER_POSITION, generateTestId } from './fixtures';
 
 interface OrderReference {
@@ -67,4 +68,20 @@ export function createEvidenceForm(path: string, content: Uint8Array | string): 
   form.append('path', path);
   form.append('file', new Blob([new Uint8Array(Buffer.from(content))]), path);
   return form;
+}
+
+export function reassignOrder(supervisor: { api: ApiClient }, orderId: string, courierId: string) {
+  return supervisor.api.post(`/orders/${orderId}/assignment`, {
+    id: generateTestId('a'),
+    courierId,
+  });
+}
+
+export function decideReview(
+  supervisor: { api: ApiClient },
+  visitId: string,
+  decision: string,
+  comment?: string,
+) {
+  return supervisor.api.post('/reviews', { id: generateTestId('r'), visitId, decision, comment });
 }

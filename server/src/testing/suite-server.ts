@@ -1,0 +1,21 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createTeamFixture, type TeamFixture } from './fixtures';
+import { startTestServer, type TestServer } from './test-server';
+
+/** 10:00 in Lima. */
+export const SUITE_TIME = '2027-01-07T15:00:00.000Z';
+
+/** Gives a test file one server, and each test a team of its own and a clock set to SUITE_TIME. */
+export function setUpServerSuite(environment?: Record<string, string>) {
+  const server = {} as TestServer;
+  const team = {} as TeamFixture;
+  beforeAll(async () => void Object.assign(server, await startTestServer(environment)));
+  beforeEach(async () => {
+    server.setTime(SUITE_TIME);
+    Object.assign(team, await createTeamFixture(server));
+  });
+  afterAll(() => server.stop?.());
+  const queryRows = async (text: string, ...values: unknown[]) =>
+    (await server.database.$client.query(text, values)).rows;
+  return { server, team, queryRows };
+}
