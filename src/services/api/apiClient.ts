@@ -1,5 +1,6 @@
 import * as domain from '@constancia/domain';
 import { z } from 'zod';
+import type { ApiError } from './apiError';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
 
 const SIGN_IN_TIMEOUT_MS = 10_000;
@@ -39,6 +40,18 @@ export interface ApiClient {
   listReviews(query?: Partial<domain.ReviewListQuery>): Promise<domain.ReviewPage>;
   getReview(visitId: string): Promise<domain.ReviewItem>;
   decideReview(request: domain.ReviewRequest): Promise<domain.Visit>;
+}
+
+/** Resolves to whether the API itself answered within the sign-in timeout without a server error. */
+export function checkServerHealth(
+  options: Pick<HttpClientOptions, 'baseUrl' | 'deviceId'>,
+): Promise<boolean> {
+  return createHttpClient(options)
+    .requestJson(z.object({}), { url: '/health', timeout: SIGN_IN_TIMEOUT_MS })
+    .then(
+      () => true,
+      (error: ApiError) => error.kind === 'refused',
+    );
 }
 
 export function exchangeAuthorizationCode(

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Logo } from '../../../components/Logo';
+import { useLanguage } from '../../../i18n/i18n';
+import type { AuthController } from '../../../services/session/authController';
+import type { EndedSession } from '../../../services/session/authState';
+import { AuthNotices } from '../components/AuthNotices';
+import { AuthScreenLayout } from '../components/AuthScreenLayout';
+
+interface SignInScreenProps {
+  controller: AuthController;
+  expiredSession?: EndedSession;
+}
+
+export function SignInScreen({ controller, expiredSession }: SignInScreenProps): ReactElement {
+  const { t } = useTranslation(['auth', 'common', 'errors']);
+  const language = useLanguage();
+  const state = useStore(controller.store);
+  return (
+    <AuthScreenLayout
+      description={expiredSession ? t('errors:unauthenticated') : t('signIn.description')}
+      header={
+        <>
+          <Logo />
+          <View>
+            <AppText role="heading" variant="screenTitle" align="center">
+              {t('common:appName')}
+            </AppText>
+            <AppText variant="sectionLabel" color="secondary" align="center">
+              {t('signIn.tagline')}
+            </AppText>
+          </View>
+        </>
+      }
+    >
+      <AuthNotices state={state} endedSession={expiredSession} />
+      <Button
+        label={t('signIn.action')}
+        icon="business-outline"
+        loading={state.pendingAttempt !== null}
+        onPress={() => void controller.signIn(language)}
+        testID="sign-in-button"
+      />
+    </AuthScreenLayout>
+  );
+}
