@@ -4,18 +4,16 @@ import { showToast } from '../components/toast';
 import { usePlatform } from '../store/PlatformContext';
 import { useSettings } from '../store/sessionHooks';
 
+type IdentityCheck = () => Promise<boolean>;
+
 /**
- * Returns a function that resolves to whether a sensitive operation may proceed. It prompts only
- * if the user turned on the biometric option. That option follows the profile to other phones, so
- * a phone without enrolled biometrics does not block the operation.
+ * Returns a function that shows the biometric prompt and resolves to whether to proceed. The
+ * biometric option follows the profile to other phones, so one without an enrolment proceeds.
  */
-export function useSensitiveOperationGuard(): () => Promise<boolean> {
+export function useIdentityCheck(): IdentityCheck {
   const { t } = useTranslation();
   const { biometrics } = usePlatform();
-  const isEnabled = useSettings((settings) => settings.biometricEnabled);
-
   return useCallback(async () => {
-    if (!isEnabled) return true;
     const result = await biometrics
       .authenticate({ promptMessage: t('identityCheck.prompt'), cancelLabel: t('actions.cancel') })
       .catch(() => 'failed' as const);
@@ -26,5 +24,13 @@ export function useSensitiveOperationGuard(): () => Promise<boolean> {
       message: result === 'locked_out' ? t('identityCheck.lockedOut') : undefined,
     });
     return false;
-  }, [biometrics, isEnabled, t]);
+  }, [biometrics, t]);
+}
+
+const skipIdentityCheck: IdentityCheck = () => Promise.resolve(true);
+
+/** Guards export, reassignment, reopening and review, if the user turned on the biometric option. */
+export function useSensitiveOperationGuard(): IdentityCheck {
+  const confirmIdentity = useIdentityCheck();
+  return useSettings((settings) => settings.biometricEnabled) ? confirmIdentity : skipIdentityCheck;
 }

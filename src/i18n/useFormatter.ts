@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { createFormatter } from './formatter';
 import type { Formatter } from './formatter';
 
-/** `BusinessDateProvider` replaces the default once the company's time zone is known. */
+/** `UserPreferencesProvider` replaces the default once the company's time zone is known. */
 export const FormatterContext = createContext(
   createFormatter({ language: 'en', timeZone: 'UTC', today: getBusinessDate(Date.now(), 'UTC') }),
 );

@@ -8,6 +8,7 @@ import { IncidentScreen } from '../features/incidents/screens/IncidentScreen';
 import { OrderDetailScreen } from '../features/orders/screens/OrderDetailScreen';
 import { OrdersScreen } from '../features/orders/screens/OrdersScreen';
 import { ProductivityScreen } from '../features/productivity/screens/ProductivityScreen';
+import { ScannerTestScreen } from '../features/settings/screens/ScannerTestScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import type { StackScreenProps, TabParamList } from '../types/navigation';
 import { RoleStack, Stack } from './RoleStack';
@@ -39,6 +40,7 @@ export function CourierNavigator(): ReactElement {
       <Stack.Screen name="Proof" component={ProofScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Incident" component={IncidentScreen} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="ScannerTest" component={ScannerTestScreen} />
     </RoleStack>
   );
 }

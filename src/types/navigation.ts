@@ -32,6 +32,7 @@ export type CourierStackParamList = SharedStackParamList & {
   Proof: { orderId: string; returnsToScan?: boolean };
   Incident: { orderId: string; reason?: IncidentReason; note?: string };
   VisitDetail: { visitId: string };
+  ScannerTest: undefined;
 };
 
 export type SupervisorStackParamList = SharedStackParamList & {

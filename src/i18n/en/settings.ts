@@ -41,6 +41,7 @@ export const settings = {
     courier:
       'Asks for your fingerprint or face before an export. High-value deliveries always ask.',
     supervisor: 'Asks for your fingerprint or face before you reassign, reopen or review.',
+    offlineUnlock: 'It also unlocks the app when there is no connection.',
     unavailable: "First add a fingerprint or face in the phone's settings",
   },
   lastSync: 'Last sync',

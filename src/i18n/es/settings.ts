@@ -45,6 +45,7 @@ export const settings: Translation<typeof english> = {
     courier:
       'Pide tu huella o rostro antes de exportar. Las entregas de alto valor siempre la piden.',
     supervisor: 'Pide tu huella o rostro antes de reasignar, reabrir o revisar.',
+    offlineUnlock: 'También desbloquea la app cuando no hay conexión.',
     unavailable: 'Primero registra tu huella o rostro en los ajustes del teléfono',
   },
   lastSync: 'Última sincronización',

@@ -12,6 +12,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useSyncSummary } from '../../../hooks/useSyncSummary';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { useAuthActions } from '../../../store/AuthContext';
 import { useOutboxItems, useSyncStatus } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
@@ -46,6 +47,17 @@ function SyncButton(): ReactElement {
   const { t } = useTranslation('sync');
   const session = useUserSession();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
+  const { signIn, isSigningIn } = useAuthActions();
+  if (!session.hasToken) {
+    return (
+      <Button
+        icon="log-in-outline"
+        label={t('signInToUpload')}
+        loading={isSigningIn}
+        onPress={() => void signIn()}
+      />
+    );
+  }
   return (
     <Button
       icon="sync-outline"

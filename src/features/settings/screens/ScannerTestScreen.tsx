@@ -1,0 +1,130 @@
+import { SCAN_METHODS } from '@constancia/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { CameraViewfinder } from '../../../components/scanner/CameraViewfinder';
+import { RingScannerInput } from '../../../components/scanner/RingScannerInput';
+import { ScanFrame } from '../../../components/scanner/ScanFrame';
+import { useCameraAccess } from '../../../components/scanner/useCameraAccess';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useRecordActivity } from '../../../store/ActivityContext';
+import { usePlatform } from '../../../store/PlatformContext';
+import { useSettings } from '../../../store/sessionHooks';
+import { createThemedStyles } from '../../../theme/theme';
+import { SCAN_METHOD_ICONS } from '../components/ScannerSettings';
+import { ScannerTestResult } from '../components/ScannerTestResult';
+import { useUpdateSettings } from '../hooks/useUpdateSettings';
+
+function CameraPreview({ onCode }: { onCode: (code: string) => void }): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const styles = useStyles();
+  const { externalLinks } = usePlatform();
+  const showErrorToast = useErrorToast();
+  const access = useCameraAccess(true);
+  const isFocused = useIsFocused();
+  const [hasMountError, setHasMountError] = useState(false);
+
+  if (access === 'denied' || hasMountError) {
+    return (
+      <Card padded={false}>
+        <EmptyState
+          icon="videocam-off-outline"
+          tone="warning"
+          title={t('scannerTest.cameraUnavailable')}
+          message={t('scannerTest.cameraHint')}
+          action={{
+            label: t('common:actions.openSettings'),
+            onPress: () => void externalLinks.openAppSettings().catch(showErrorToast),
+          }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.preview}>
+      {access === 'granted' && isFocused && (
+        <CameraViewfinder onCode={onCode} onMountError={() => setHasMountError(true)} />
+      )}
+      <View>
+        <ScanFrame size={200} />
+      </View>
+    </View>
+  );
+}
+
+export function ScannerTestScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { feedback } = usePlatform();
+  const isFocused = useIsFocused();
+  const recordActivity = useRecordActivity();
+  const currentMode = useSettings((settings) => settings.scannerMode);
+  const withSound = useSettings((settings) => settings.soundEnabled);
+  const updateSettings = useUpdateSettings();
+  const [scannedCode, setScannedCode] = useState<string | null>(null);
+
+  function handleCode(code: string): void {
+    recordActivity();
+    feedback.playFeedback('success', { withSound });
+    setScannedCode(code);
+  }
+
+  return (
+    <StackScreenLayout title={t('scannerTest.title')}>
+      <SegmentedControl
+        accessibilityLabel={t('scannerMode.label')}
+        options={SCAN_METHODS.map((value) => ({
+          value,
+          label: t(`common:scanMethod.${value}`),
+          icon: SCAN_METHOD_ICONS[value],
+        }))}
+        value={currentMode}
+        onChange={(scannerMode) => {
+          setScannedCode(null);
+          updateSettings({ scannerMode });
+        }}
+      />
+      {currentMode === 'camera' ? (
+        <CameraPreview onCode={handleCode} />
+      ) : (
+        <Card padded={false}>
+          <EmptyState
+            icon="barcode-outline"
+            title={t('common:scanMethod.ring')}
+            message={scannedCode === null ? t('scannerTest.pairingHint') : undefined}
+          />
+        </Card>
+      )}
+      {scannedCode === null ? (
+        <Notice
+          tone="info"
+          icon="qr-code-outline"
+          title={t('scannerTest.waiting')}
+          message={t('scannerTest.waitingMessage')}
+        />
+      ) : (
+        <ScannerTestResult code={scannedCode} />
+      )}
+      {isFocused && (
+        <RingScannerInput accessibilityLabel={t('scannerTest.inputLabel')} onCode={handleCode} />
+      )}
+    </StackScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, scanner }) => ({
+  preview: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: 280,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: scanner.background,
+  },
+}));
