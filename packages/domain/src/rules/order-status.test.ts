@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+import { ORDER_STATUSES } from '../model/order';
+import { findVisitConflict } from './order-conflict';
+import {
+  getEffectiveStatus,
+  getRescheduleRange,
+  isOverdue,
+  planVisitTransitions,
+  validateStatusTransition,
+} from './order-status';
+
+const listTransitions = (role) =>
+  ORDER_STATUSES.flatMap((from) =>
+    ORDER_STATUSES.filter((to) => validateStatusTransition(from, to, role)).map(
+      (to) => `${from}>${to}`,
+    ),
+  );
+
+describe('order status', () => {
+  it('allows exactly these transitions', () => {
+    expect(listTransitions('courier')).toEqual([
+      'pending>en_route',
+      'pending>rejected',
+      'pending>rescheduled',
+      'en_route>delivered',
+      'en_route>rejected',
+      'en_route>rescheduled',
+    ]);
+    expect(listTransitions('supervisor')).toEqual([
+      'delivered>pending',
+      'rejected>pending',
+      'rescheduled>pending',
+    ]);
+  });
+
+  it('delivers a pending order through en route', () => {
+    expect(planVisitTransitions('pending', 'delivered')).toEqual(['en_route', 'delivered']);
+    expect(planVisitTransitions('pending', 'rejected')).toEqual(['rejected']);
+    expect(planVisitTransitions('rescheduled', 'delivered')).toBeNull();
+  });
+
+  it('makes only a rescheduled order pending, from its new date on', () => {
+    const order = { status: 'rescheduled', rescheduledTo: '2027-01-08' };
+
+    expect(
+      ['2027-01-07', '2027-01-08', '2027-02-01'].map((date) => getEffectiveStatus(order, date)),
+    ).toEqual(['rescheduled', 'pending', 'pending']);
+    expect(getEffectiveStatus({ ...order, status: 'delivered' }, '2027-01-09')).toBe('delivered');
+  });
+
+  it('counts an open order as overdue from the day after its due date', () => {
+    const listOverdueStatuses = (date) =>
+      ORDER_STATUSES.filter((status) => isOverdue({ status, dueDate: '2027-01-07' }, date));
+
+    expect(listOverdueStatuses('2027-01-07')).toEqual([]);
+    expect(listOverdueStatuses('2027-01-08')).toEqual(['pending', 'en_route', 'rescheduled']);
+  });
+
+  it('reschedules from tomorrow to 30 days ahead', () => {
+    expect(getRescheduleRange('2027-01-07')).toEqual({ from: '2027-01-08', to: '2027-02-06' });
+  });
+});
+
+describe('findVisitConflict', () => {
+  const order = {
+    id: 'o_17',
+    courierId: 'u_1',
+    version: 4,
+    status: 'en_route',
+    qrValue: 'GN1',
+    unattendedAllowed: false,
+    highValue: false,
+  };
+  const attempt = {
+    courierId: 'u_1',
+    version: 4,
+    outcome: 'delivered',
+    scannedValue: 'GN1',
+    handoverMethod: 'in_person',
+  };
+
+  it('accepts a visit that fits', () => {
+    expect(findVisitConflict(order, attempt)).toBeNull();
+  });
+
+  it.each([
+    [{ version: 3 }, 'expectedVersion=3, currentVersion=4'],
+    [{ courierId: 'u_2' }, 'courierId=u_2'],
+    [{ scannedValue: 'gn1' }, 'scannedValue'],
+    [{ handoverMethod: 'mailbox' }, 'handoverMethod=mailbox'],
+  ])('names the cause for %j', (values, expectedText) => {
+    expect(findVisitConflict(order, { ...attempt, ...values })).toContain(expectedText);
+  });
+});
