@@ -65,8 +65,9 @@ export const orders = {
     rejectedMessage: 'This order is closed. A supervisor can reopen it.',
     rescheduledMessage: 'This order is pending again on {{date}}.',
     reassignedTitle: 'Order reassigned',
-    reassignedMessage: 'This order is no longer on your route.',
-    reassignedVisitMessage: 'This order is no longer on your route. What you recorded is kept.',
+    reassignedMessage: 'Receipt {{receiptNumber}} is no longer on your route.',
+    reassignedVisitMessage:
+      'Receipt {{receiptNumber}} is no longer on your route. What you recorded is kept.',
     missingTitle: 'This order is not on your phone',
     missingMessage: 'It may not have downloaded yet, or it is no longer on your route.',
     backToOrders: 'Back to orders',

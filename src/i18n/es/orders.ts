@@ -69,8 +69,9 @@ export const orders: Translation<typeof english> = {
     rejectedMessage: 'Esta orden está cerrada. Un supervisor puede reabrirla.',
     rescheduledMessage: 'Esta orden vuelve a estar pendiente el {{date}}.',
     reassignedTitle: 'Orden reasignada',
-    reassignedMessage: 'Esta orden ya no está en tu ruta.',
-    reassignedVisitMessage: 'Esta orden ya no está en tu ruta. Lo que registraste se conserva.',
+    reassignedMessage: 'El recibo {{receiptNumber}} ya no está en tu ruta.',
+    reassignedVisitMessage:
+      'El recibo {{receiptNumber}} ya no está en tu ruta. Lo que registraste se conserva.',
     missingTitle: 'Esta orden no está en tu teléfono',
     missingMessage: 'Puede que aún no se haya descargado o que ya no esté en tu ruta.',
     backToOrders: 'Volver a las órdenes',

@@ -1,8 +1,183 @@
-import type { ReactElement } from 'react';
+import type { DateRange } from '@constancia/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardList } from '../../../components/CardList';
+import { Chip } from '../../../components/Chip';
+import {
+  DateRangeSheet,
+  getPresetRange,
+  type DateRangePreset,
+} from '../../../components/DateRangeSheet';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchField } from '../../../components/SearchField';
+import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useVisitQuery } from '../../../hooks/useVisitQuery';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { readHistoryListing, type HistoryListing } from '../../../services/history/historyQueries';
+import { createThemedStyles } from '../../../theme/theme';
+import type { TabScreenProps } from '../../../types/navigation';
+import { CoverageNotice } from '../components/CoverageNotice';
+import { DayHeader } from '../components/DayHeader';
+import { ExportButton } from '../components/ExportButton';
+import { VisitRow } from '../components/VisitRow';
+import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
 
-export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreenLayout title={t('tabs.history')} />;
+type HistoryItem = HistoryListing['items'][number];
+
+const PERIOD_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
+// A bounded default, because a new phone downloads the whole period.
+const DEFAULT_PERIOD = 'last30Days';
+const INITIAL_ROW_LIMIT = 40;
+
+const getItemKey = (item: HistoryItem): string =>
+  'entry' in item ? item.entry.visit.id : `day:${item.date}`;
+const getItemType = (item: HistoryItem): string => ('entry' in item ? 'visit' : 'day');
+
+export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
+  const { t } = useTranslation(['history', 'common']);
+  const { today, formatDateRange, formatNumber } = useFormatter();
+  const styles = useStyles();
+  const refreshProps = useSyncRefresh();
+  const unsentVisitIds = useUnsentVisitIds();
+  const [search, setSearch] = useState('');
+  const [period, setPeriod] = useState<DateRangePreset | DateRange>(DEFAULT_PERIOD);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(listRef);
+
+  const isPreset = typeof period === 'string';
+  const range = isPreset ? getPresetRange(period, today) : period;
+  const periodText = isPreset ? t(`common:dates.${period}`) : formatDateRange(period);
+  const filter = { range, search };
+  const {
+    data: listing,
+    isError,
+    refetch,
+  } = useVisitQuery(['history', filter, rowLimit], (db) =>
+    readHistoryListing(db, filter, rowLimit),
+  );
+  const visitCount = listing?.visitCount ?? 0;
+
+  const openVisit = useCallback(
+    (visitId: string) => navigation.navigate('VisitDetail', { visitId }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }) =>
+      'entry' in item ? (
+        <VisitRow
+          entry={item.entry}
+          isUnsent={unsentVisitIds.has(item.entry.visit.id)}
+          onPress={openVisit}
+        />
+      ) : (
+        <DayHeader {...item} />
+      ),
+    [openVisit, unsentVisitIds],
+  );
+
+  function renderPlaceholder(): ReactElement {
+    if (isError) {
+      const action = { label: t('common:actions.retry'), onPress: refetch };
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('loadFailed')}
+          action={action}
+        />
+      );
+    }
+    if (!listing) return <SkeletonList />;
+    return (
+      <EmptyState
+        icon={search ? 'search-outline' : 'time-outline'}
+        title={t(search ? 'noMatchTitle' : 'emptyTitle')}
+        message={t(search ? 'noMatchMessage' : 'emptyMessage')}
+        action={{ label: t('changePeriod'), onPress: () => setIsPeriodSheetOpen(true) }}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SearchField
+        value={search}
+        placeholder={t('searchPlaceholder')}
+        onChangeText={(text) => {
+          setSearch(text);
+          setRowLimit(INITIAL_ROW_LIMIT);
+        }}
+      />
+      <View style={styles.controls}>
+        <Chip
+          dropdown
+          icon="calendar-outline"
+          label={periodText}
+          accessibilityLabel={`${t('period')}: ${periodText}`}
+          selected={period !== DEFAULT_PERIOD}
+          onPress={() => setIsPeriodSheetOpen(true)}
+        />
+        <ExportButton filter={filter} disabled={visitCount === 0} />
+      </View>
+      <CoverageNotice {...range} />
+    </View>
+  );
+
+  return (
+    <TabScreenLayout
+      title={t('common:tabs.history')}
+      subtitle={
+        listing
+          ? t('visitCount', { count: visitCount, total: formatNumber(visitCount) })
+          : periodText
+      }
+      scrollable={false}
+    >
+      <CardList
+        {...refreshProps}
+        ref={listRef}
+        testID="history-list"
+        data={listing?.items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderPlaceholder()}
+        onEndReachedThreshold={2}
+        onEndReached={() => {
+          // Doubling keeps the total reading linear, although each query starts from the top.
+          if (rowLimit < visitCount) setRowLimit(rowLimit * 2);
+        }}
+      />
+      <DateRangeSheet
+        visible={isPeriodSheetOpen}
+        title={t('period')}
+        presets={PERIOD_PRESETS}
+        value={range}
+        maximumDate={today}
+        onApply={(chosenRange, preset) => {
+          setPeriod(preset ?? chosenRange ?? DEFAULT_PERIOD);
+          setRowLimit(INITIAL_ROW_LIMIT);
+        }}
+        onClose={() => setIsPeriodSheetOpen(false)}
+      />
+    </TabScreenLayout>
+  );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: { gap: 10, paddingBottom: spacing.xs },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+}));

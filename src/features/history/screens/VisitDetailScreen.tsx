@@ -1,8 +1,87 @@
+import { getVisitOutcome } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
+import { StatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
+import { RowDetail } from '../../../components/orders/StripedRow';
+import { SkeletonList } from '../../../components/Skeleton';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { useVisitQuery } from '../../../hooks/useVisitQuery';
+import { findHistoryEntry } from '../../../services/visits/visitQueries';
+import { useOrder } from '../../../store/sessionHooks';
+import { createThemedStyles } from '../../../theme/theme';
+import type { StackScreenProps } from '../../../types/navigation';
+import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
 
-export function VisitDetailScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreenLayout title={t('actions.details')} />;
+export function VisitDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'VisitDetail'>): ReactElement {
+  const { visitId } = route.params;
+  const { t } = useTranslation(['history', 'common']);
+  const styles = useStyles();
+  const isUnsent = useUnsentVisitIds().has(visitId);
+  const {
+    data: entry,
+    isPending,
+    refetch,
+  } = useVisitQuery(['visit', visitId], (db) => findHistoryEntry(db, visitId));
+  const order = useOrder(entry?.visit.orderId);
+
+  return (
+    <StackScreenLayout
+      title={t('detail.title')}
+      footer={
+        order && (
+          <Button
+            label={t('detail.viewOrder')}
+            icon="receipt-outline"
+            variant="outlined"
+            onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+          />
+        )
+      }
+    >
+      {isPending && <SkeletonList rowCount={3} />}
+      {!isPending && !entry && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('detail.missing')}
+          action={{ label: t('common:actions.retry'), onPress: refetch }}
+        />
+      )}
+      {entry && (
+        <>
+          <Card style={styles.summary}>
+            <View style={styles.badges}>
+              <StatusBadge status={getVisitOutcome(entry.visit)} />
+              {isUnsent && <UnsentBadge />}
+            </View>
+            <AppText role="heading" variant="title">
+              {entry.customerName}
+            </AppText>
+            <AppText variant="small">
+              {entry.address} · {entry.zoneName}
+            </AppText>
+            <RowDetail
+              icon="receipt-outline"
+              text={t('detail.receipt', { receiptNumber: entry.receiptNumber })}
+            />
+          </Card>
+          <VisitEvidenceCard visit={entry.visit} />
+        </>
+      )}
+    </StackScreenLayout>
+  );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { gap: spacing.xxs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+}));

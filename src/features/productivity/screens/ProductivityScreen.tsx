@@ -1,8 +1,59 @@
+import { computeProductivity } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
+import { useVisitQuery } from '../../../hooks/useVisitQuery';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { listDailyOutcomes } from '../../../services/productivity/dailyOutcomes';
+import { useProfile } from '../../../store/sessionHooks';
+import { GoalCard } from '../components/GoalCard';
+import { TodayMetrics } from '../components/TodayMetrics';
+import { WeekChartCard } from '../components/WeekChartCard';
 
 export function ProductivityScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreenLayout title={t('tabs.productivity')} />;
+  const { t } = useTranslation(['productivity', 'common']);
+  const { today, formatLongDate } = useFormatter();
+  const { dailyGoal } = useProfile();
+  const {
+    data: days,
+    isError,
+    refetch,
+  } = useVisitQuery(['dailyOutcomes', today], (db) => listDailyOutcomes(db, today));
+
+  function renderContent(): ReactElement {
+    if (isError) {
+      const action = { label: t('common:actions.retry'), onPress: refetch };
+      return (
+        <EmptyState
+          icon="stats-chart-outline"
+          tone="danger"
+          title={t('loadFailed')}
+          action={action}
+        />
+      );
+    }
+    const counts = days?.at(-1);
+    if (!days || !counts) return <SkeletonList rowCount={4} />;
+
+    const { efficiencyPercent, goalPercent } = computeProductivity(counts, dailyGoal);
+    return (
+      <>
+        <GoalCard
+          deliveredCount={counts.delivered}
+          dailyGoal={dailyGoal}
+          goalPercent={goalPercent}
+        />
+        <TodayMetrics counts={counts} efficiencyPercent={efficiencyPercent} />
+        <WeekChartCard days={days} dailyGoal={dailyGoal} />
+      </>
+    );
+  }
+
+  return (
+    <TabScreenLayout title={t('common:tabs.productivity')} subtitle={formatLongDate(today)}>
+      {renderContent()}
+    </TabScreenLayout>
+  );
 }

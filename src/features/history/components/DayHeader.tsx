@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { HistoryDay } from '../../../services/history/historyQueries';
+import { createThemedStyles } from '../../../theme/theme';
+
+export const DayHeader = memo(function DayHeader({ date, visitCount, deliveredCount }: HistoryDay) {
+  const { t } = useTranslation('history');
+  const { formatDayWithDate, formatNumber } = useFormatter();
+  const styles = useStyles();
+  const formatTotal = (key: 'deliveredCount' | 'incidentCount', count: number): string | false =>
+    count > 0 && t(key, { count, total: formatNumber(count) });
+  const totals = [
+    formatTotal('deliveredCount', deliveredCount),
+    formatTotal('incidentCount', visitCount - deliveredCount),
+  ];
+
+  return (
+    <View accessible role="heading" style={styles.header} testID="history-day">
+      <AppText variant="sectionLabel">{formatDayWithDate(date)}</AppText>
+      <AppText variant="caption" weight="medium" color="secondary">
+        {totals.filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+}));

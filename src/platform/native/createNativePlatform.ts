@@ -1,0 +1,58 @@
+import Constants from 'expo-constants';
+import { Platform as ReactNativePlatform } from 'react-native';
+import type { Platform } from '../platform';
+import { systemIdleClock } from '../systemIdleClock';
+import { parseApiBaseUrl } from './apiBaseUrl';
+import { appLifecycle } from './appLifecycle';
+import { biometrics } from './biometrics';
+import { createConnectivity } from './connectivity';
+import { deleteFileIfPresent, openEvidenceFiles } from './evidenceFiles';
+import { externalLinks } from './externalLinks';
+import { createFeedback } from './feedback';
+import { createFileSharing } from './fileSharing';
+import { generateId } from './ids';
+import { keyValueStorage } from './keyValueStorage';
+import { createLocalNotifications } from './localNotifications';
+import { location } from './location';
+import { NativeDatePicker } from './NativeDatePicker';
+import { NativeMapView } from './NativeMapView';
+import { createPhotoCapture } from './photoCapture';
+import { createNativePushChannel } from './pushChannel';
+import { createSignInBrowser } from './signInBrowser';
+import { openSqliteConnection } from './sqliteConnection';
+import { createTokenStorage } from './tokenStorage';
+
+interface NativePlatformOptions {
+  /** For an Android build without a Google Maps key, where the native map would crash. */
+  FallbackMapView: Platform['MapView'];
+}
+
+export function createNativePlatform({ FallbackMapView }: NativePlatformOptions): Platform {
+  const apiBaseUrl = parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL);
+  const hasNativeMap =
+    ReactNativePlatform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
+
+  return {
+    apiBaseUrl,
+    appVersion: Constants.expoConfig?.version ?? '',
+    generateId,
+    idleClock: systemIdleClock,
+    tokenStorage: createTokenStorage(),
+    keyValueStorage,
+    openSqliteConnection,
+    openEvidenceFiles,
+    createPushChannel: (options) => createNativePushChannel(apiBaseUrl, options),
+    signInBrowser: createSignInBrowser({ apiBaseUrl }),
+    location,
+    biometrics,
+    photoCapture: createPhotoCapture(deleteFileIfPresent),
+    fileSharing: createFileSharing(),
+    localNotifications: createLocalNotifications(),
+    connectivity: createConnectivity(),
+    appLifecycle,
+    feedback: createFeedback(),
+    externalLinks,
+    MapView: hasNativeMap ? NativeMapView : FallbackMapView,
+    DatePicker: NativeDatePicker,
+  };
+}
