@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE, type OrderChanges } from '@constancia/domain';
 import { ApiError } from '../api/apiError';
 import type { Transaction } from '../database/localDatabase';
 import { readSyncState, writeSyncState } from '../database/syncState';
+import { resetHistoryCoverage } from '../history/historyCoverage';
 import type { SessionContext } from '../session/sessionContext';
 import { storeVisits } from '../visits/visitStorage';
 import { adoptDatabaseEpoch } from './databaseEpoch';
@@ -21,6 +22,7 @@ async function storePage(
   await orders.storeDownloadedOrders(transaction, page, isFirstPage);
   await storeVisits(context, transaction, page.historyEntries, { isDownloaded: true });
   await writeSyncState(transaction, 'changesCursor', page.nextCursor);
+  if (isFirstPage) await resetHistoryCoverage(transaction, context.stores.businessDate.getState());
 
   const decidedItemIds = page.historyEntries
     .filter(({ visit }) => visit.reviewState !== 'pending')

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/toast';
+import { useHasProofDraft } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
@@ -18,7 +19,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const { externalLinks } = usePlatform();
   const styles = useStyles();
   const { id: orderId, customer, status } = order;
-  const hasDraft = false;
+  const hasDraft = useHasProofDraft(orderId);
   const point = getCoordinates(customer);
   const canVisit = planVisitTransitions(status, 'delivered') !== null;
   const routeStart = useMutation({

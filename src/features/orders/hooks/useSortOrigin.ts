@@ -1,12 +1,8 @@
 import type { Coordinates } from '@constancia/domain';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { LocationAccess } from '../../../platform/location';
-import {
-  createLocationTracker,
-  type LocationTracker,
-} from '../../../services/location/locationTracker';
-import { usePlatform } from '../../../store/PlatformContext';
+import { useCapture } from '../../../store/captureHooks';
 
 export interface SortOrigin {
   origin: Coordinates | null;
@@ -20,33 +16,20 @@ export interface SortOrigin {
  * following the courier would move rows under their thumb and keep the GPS on.
  */
 export function useSortOrigin(isEnabled: boolean): SortOrigin {
-  const { location } = usePlatform();
-  const trackerRef = useRef<LocationTracker | null>(null);
+  const { location } = useCapture();
   const [origin, setOrigin] = useState<Coordinates | null>(null);
   const [failedAccess, setFailedAccess] = useState<LocationAccess | null>(null);
 
-  const refreshOrigin = useCallback(async () => {
+  const refreshOrigin = useCallback(() => {
     if (!isEnabled) return;
-    trackerRef.current?.dispose();
-    const tracker = createLocationTracker(location);
-    trackerRef.current = tracker;
     setFailedAccess(null);
-    const access = await tracker.checkAccess();
-    const fix = access === 'granted' ? await tracker.acquireLocationFix(() => {}) : null;
-    if (trackerRef.current !== tracker) return;
-    setOrigin(fix);
-    if (!fix) setFailedAccess(access);
+    void location.checkAccess().then(async (access) => {
+      const fix = access === 'granted' ? await location.acquireLocationFix(() => {}) : null;
+      setOrigin(fix);
+      setFailedAccess(fix ? null : access);
+    });
   }, [isEnabled, location]);
-
-  useFocusEffect(
-    useCallback(() => {
-      void refreshOrigin();
-      return () => {
-        trackerRef.current?.dispose();
-        trackerRef.current = null;
-      };
-    }, [refreshOrigin]),
-  );
+  useFocusEffect(refreshOrigin);
 
   return { origin: isEnabled ? origin : null, failedAccess, refreshOrigin };
 }

@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { NoMatchingOrders } from '../../../components/orders/NoMatchingOrders';
 import { OrderFilterBar } from '../../../components/orders/OrderFilterBar';
 import { OrderList } from '../../../components/orders/OrderList';
@@ -72,6 +73,7 @@ function CourierOrderList({
   // The header scrolls with the rows, and shrinks for the keyboard, to leave a small screen room.
   const header = (
     <View style={styles.header}>
+      {!isKeyboardVisible && <DraftResumeBanner />}
       {!isKeyboardVisible && <DayProgressCard />}
       {sort === 'nearest' && !origin && <SortOriginNotice {...sortOrigin} />}
       <OrderFilterBar
