@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { auditEntrySchema } from '../model/audit';
+import { orderSchema, statusHistoryEntrySchema } from '../model/order';
+import { customerSchema, userSchema, zoneSchema } from '../model/organization';
+import { countSchema, entityIdSchema, timestampSchema } from '../model/primitives';
+import { deliverySchema, incidentSchema, visitSchema } from '../model/visit';
+import { findPolygonDefect } from '../rules/polygon-validity';
+import { createPagingFields } from './http';
+
+export const MAX_BATCH_ITEM_COUNT = 5000;
+export const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
+
+// An omitted optional field keeps its stored value, or takes its default in a new record.
+
+/** An item of `PUT /integration/zones`. */
+export const zoneItemSchema = zoneSchema.extend({
+  polygon: zoneSchema.shape.polygon.superRefine((polygon, context) => {
+    const message = context.issues.length === 0 && findPolygonDefect(polygon);
+    if (message) context.addIssue({ code: 'custom', message });
+  }),
+});
+export type ZoneItem = z.infer<typeof zoneItemSchema>;
+
+/** An item of `PUT /integration/users`. `language` and `biometricEnabled` are initial values. */
+export const userItemSchema = userSchema
+  .extend({ active: z.boolean() })
+  .partial({
+    zoneIds: true,
+    language: true,
+    dailyGoal: true,
+    biometricEnabled: true,
+    active: true,
+  });
+export type UserItem = z.infer<typeof userItemSchema>;
+
+/** An item of `PUT /integration/customers`. */
+export const customerItemSchema = customerSchema
+  .partial({ lat: true, lng: true })
+  .refine(({ lat, lng }) => typeof lat === typeof lng, {
+    path: ['lng'],
+    message: 'Expected both lat and lng, or neither',
+  });
+export type CustomerItem = z.infer<typeof customerItemSchema>;
+
+const order = orderSchema.shape;
+
+/** An item of `PUT /integration/orders`. */
+export const orderItemSchema = z.object({
+  id: order.id,
+  receiptNumber: order.receiptNumber,
+  qrValue: order.qrValue,
+  customerId: order.customerId,
+  courierId: order.courierId,
+  dueDate: order.dueDate,
+  /** Defaults to the customer's zone. */
+  zoneId: order.zoneId.optional(),
+  priority: order.priority.optional(),
+  highValue: order.highValue.optional(),
+  routeSequence: order.routeSequence.optional(),
+  unattendedAllowed: order.unattendedAllowed.optional(),
+  /** An existing order's courier or priority changes only when this is its current value. */
+  updatedAt: order.updatedAt.nullish(),
+});
+export type OrderItem = z.infer<typeof orderItemSchema>;
+
+const skippedChangeSchema = z.object({
+  index: countSchema,
+  id: entityIdSchema,
+  field: z.enum(['courierId', 'priority']),
+  cause: z.enum(['updated_at_mismatch', 'order_closed']),
+  currentValue: z.string(),
+  /** The order's `updatedAt` after this batch. */
+  updatedAt: timestampSchema,
+});
+export type SkippedChange = z.infer<typeof skippedChangeSchema>;
+
+export const batchResultSchema = z.object({
+  createdCount: countSchema,
+  updatedCount: countSchema,
+  unchangedCount: countSchema,
+});
+export type BatchResult = z.infer<typeof batchResultSchema>;
+
+export const orderBatchResultSchema = batchResultSchema.extend({
+  skippedChanges: z.array(skippedChangeSchema),
+});
+export type OrderBatchResult = z.infer<typeof orderBatchResultSchema>;
+
+/** `id` is unique and stable, also across a restore. */
+const eventFields = { id: z.string(), occurredAt: timestampSchema };
+const orderEventFields = { ...eventFields, orderId: entityIdSchema };
+
+export const integrationEventSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('status_change'),
+    ...orderEventFields,
+    /** Of one order's status changes, the highest `sequenceNumber` is the latest. */
+    data: statusHistoryEntrySchema
+      .pick({ event: true, status: true, userId: true })
+      .extend({ sequenceNumber: z.int() }),
+  }),
+  z.object({ type: z.literal('delivery'), ...orderEventFields, data: deliverySchema }),
+  z.object({ type: z.literal('incident'), ...orderEventFields, data: incidentSchema }),
+  /** A supervisor or the integrity job changed the visit's review state or reasons. */
+  z.object({ type: z.literal('review'), ...orderEventFields, data: visitSchema }),
+  z.object({ type: z.literal('audit_entry'), ...eventFields, data: auditEntrySchema }),
+]);
+export type IntegrationEvent = z.infer<typeof integrationEventSchema>;
+
+export const eventQuerySchema = z.object(createPagingFields(500));
+export type EventQuery = z.infer<typeof eventQuerySchema>;
+
+/** `GET /integration/events`. Store `nextCursor` after each page; ask again at once while `hasMore`. */
+export const eventPageSchema = z.object({
+  items: z.array(integrationEventSchema),
+  nextCursor: z.string(),
+  hasMore: z.boolean(),
+  databaseEpoch: z.string(),
+});
+export type EventPage = z.infer<typeof eventPageSchema>;
