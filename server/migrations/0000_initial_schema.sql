@@ -72,9 +72,17 @@ CREATE TABLE "notifications" (
 	"read" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "backups" (
+	"id" text PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"damaged_evidence_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "database_state" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"previous_epoch" uuid,
+	"previous_epoch_boundary_xid" text,
 	CONSTRAINT "database_state_singleton_check" CHECK (singleton)
 );
 --> statement-breakpoint
@@ -145,7 +153,8 @@ CREATE TABLE "evidence_files" (
 	"visit_id" text NOT NULL,
 	"sha256" text NOT NULL,
 	"byte_count" integer NOT NULL,
-	"uploaded_at" timestamp (3) with time zone NOT NULL
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"created_xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "visits" (
@@ -216,6 +225,7 @@ CREATE INDEX "orders_former_courier_index" ON "orders" USING gin ("former_courie
 CREATE INDEX "status_history_order_index" ON "status_history" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "status_history_feed_index" ON "status_history" USING btree ("created_xid","id");--> statement-breakpoint
 CREATE INDEX "evidence_files_visit_index" ON "evidence_files" USING btree ("visit_id");--> statement-breakpoint
+CREATE INDEX "evidence_files_backup_index" ON "evidence_files" USING btree ("created_xid","path");--> statement-breakpoint
 CREATE INDEX "visits_order_index" ON "visits" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "visits_courier_time_index" ON "visits" USING btree ("courier_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "visits_courier_change_index" ON "visits" USING btree ("courier_id","change_xid");--> statement-breakpoint

@@ -6,10 +6,13 @@ import { registerAuditRoutes } from './audit/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { registerAuthRoutes } from './auth/routes';
 import type { AppDependencies } from './dependencies';
+import { registerDocsRoutes } from './docs/routes';
 import { registerEvidenceRoutes } from './evidence/routes';
 import { createErrorHandler, sendProblem } from './http/error-handler';
 import { createValidationError, ProblemError } from './http/problem';
 import type { App, AppEnvironment } from './http/route';
+import { registerIntegrationRoutes } from './integration/routes';
+import { registerMonitoringRoutes } from './monitoring/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerOrderRoutes } from './orders/routes';
 import { registerProfileRoutes } from './profile/routes';
@@ -17,12 +20,13 @@ import { registerReportRoutes } from './reports/routes';
 import { registerReviewRoutes } from './reviews/routes';
 import { registerVisitRoutes } from './visits/routes';
 
-function registerOpenApiDocument(app: App): void {
-  const bearerScheme = { type: 'http', scheme: 'bearer' } as const;
-  app.openAPIRegistry.registerComponent('securitySchemes', 'session', bearerScheme);
-  app.openAPIRegistry.registerComponent('securitySchemes', 'apiKey', bearerScheme);
-  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Constancia API', version: '1' } });
-}
+// Only /docs is a page. Swagger UI sets inline styles and embeds its icons.
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:'],
+  frameAncestors: ["'none'"],
+};
 
 export function createApp(dependencies: AppDependencies): App {
   const { config, logger } = dependencies;
@@ -43,7 +47,7 @@ export function createApp(dependencies: AppDependencies): App {
     const durationMs = Math.round(performance.now() - startTime);
     logger.info({ method, path, status: context.res.status, durationMs }, 'Request completed');
   });
-  app.use(secureHeaders());
+  app.use(secureHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY, xFrameOptions: 'DENY' }));
   if (config.CORS_ORIGINS.length > 0) app.use(cors({ origin: config.CORS_ORIGINS, maxAge: 7200 }));
   app.get('*', compress({ encoding: 'gzip' }));
   app.onError(createErrorHandler(logger));
@@ -52,6 +56,7 @@ export function createApp(dependencies: AppDependencies): App {
     return sendProblem(context, new ProblemError('not_found', detail));
   });
 
+  registerMonitoringRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
   registerProfileRoutes(app, dependencies);
   registerOrderRoutes(app, dependencies);
@@ -61,6 +66,7 @@ export function createApp(dependencies: AppDependencies): App {
   registerReportRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
   registerAuditRoutes(app, dependencies);
-  registerOpenApiDocument(app);
+  registerIntegrationRoutes(app, dependencies);
+  registerDocsRoutes(app);
   return app;
 }

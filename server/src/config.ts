@@ -1,8 +1,22 @@
+import { existsSync } from 'node:fs';
+import { parseCronItem } from 'graphile-worker';
 import { z } from 'zod';
+import { isStorageUrl } from './storage/create-storage';
+
+export const BACKUP_DISABLED = 'disabled';
 
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isCronSchedule(schedule: string): boolean {
+  try {
+    parseCronItem({ task: 'validation', match: schedule });
     return true;
   } catch {
     return false;
@@ -17,6 +31,9 @@ const commaSeparatedSchema = z.string().transform((list) =>
 );
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const STORAGE_URL_MESSAGE = 'Expected a directory, or https://KEY:SECRET@HOST/BUCKET';
+const createStorageUrlSchema = (message: string): z.ZodString =>
+  z.string(message).refine(isStorageUrl, message);
 
 export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address'),
@@ -30,7 +47,12 @@ export const configSchema = z.object({
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(6000),
   BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA name such as America/Lima'),
   OFFLINE_UNLOCK_HOURS: z.coerce.number().min(0).max(72).default(0),
-  EVIDENCE_URL: z.string().min(1),
+  EVIDENCE_URL: createStorageUrlSchema(STORAGE_URL_MESSAGE),
+  BACKUP_URL: createStorageUrlSchema(`${STORAGE_URL_MESSAGE}, or "${BACKUP_DISABLED}"`),
+  BACKUP_SCHEDULE: z
+    .string()
+    .refine(isCronSchedule, 'Expected five cron fields in UTC, such as "0 7 * * *"')
+    .default('0 7 * * *'),
   OIDC_ISSUER: httpUrlSchema.regex(
     /^https:|^http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$)/,
     'Expected https://, or http:// on a loopback address',
@@ -56,11 +78,28 @@ export const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
+type Environment = Record<string, string | undefined>;
+
+/** Returns the process's variables, and those of `./.env` that the process lacks. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
 /** Throws one error that names every invalid variable. An empty variable counts as unset. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+export function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Environment,
+): Settings {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = configSchema.safeParse(Object.fromEntries(variables));
+  const result = schema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? 'Required' : undefined),
+  });
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new Error(`Invalid configuration:\n${lines.join('\n')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseSettings(configSchema, environment);
 }

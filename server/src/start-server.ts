@@ -8,7 +8,7 @@ import type { Config } from './config';
 import { createDatabase } from './database/client';
 import { systemClock, type AppDependencies } from './dependencies';
 import { startPushHub } from './notifications/push-hub';
-import { createDirectoryStorage } from './storage/directory-storage';
+import { createEvidenceStorage } from './storage/evidence-storage';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
@@ -32,7 +32,7 @@ export async function startServer(
   const {
     clock = systemClock,
     logger = pino({ level: config.LOG_LEVEL }),
-    evidenceStorage = createDirectoryStorage(config.EVIDENCE_URL),
+    evidenceStorage = createEvidenceStorage(config.EVIDENCE_URL),
   } = overrides;
   const database = createDatabase(config.DATABASE_URL, {
     poolSize: config.DATABASE_POOL_SIZE,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { ObjectStorage } from './object-storage';
+import type { ListableStorage } from './object-storage';
 
 const hasErrorCode = (error: unknown, code: string): boolean =>
   (error as NodeJS.ErrnoException).code === code;
@@ -11,7 +11,7 @@ async function flushDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
+export function createDirectoryStorage(rootDirectory: string): ListableStorage {
   return {
     async createObject(key, content) {
       const filePath = join(rootDirectory, key);
@@ -36,6 +36,15 @@ export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
         return await readFile(join(rootDirectory, key));
       } catch (error) {
         if (hasErrorCode(error, 'ENOENT')) return null;
+        throw error;
+      }
+    },
+
+    async listObjectNames(directory) {
+      try {
+        return await readdir(join(rootDirectory, directory));
+      } catch (error) {
+        if (hasErrorCode(error, 'ENOENT')) return [];
         throw error;
       }
     },

@@ -12,6 +12,7 @@ export const TEST_ENVIRONMENT = {
   LOG_LEVEL: 'error',
   DATABASE_POOL_SIZE: '8',
   BUSINESS_TIME_ZONE: 'America/Lima',
+  BACKUP_URL: 'disabled',
   OIDC_ISSUER: 'https://identity.invalid',
   OIDC_CLIENT_ID: 'constancia',
   OIDC_CLIENT_SECRET: 'test-client-secret',

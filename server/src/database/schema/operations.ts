@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../column-types';
 
 /** One row. A restore replaces `epoch`, which invalidates every cursor. */
 export const databaseState = pgTable(
@@ -7,6 +8,17 @@ export const databaseState = pgTable(
   {
     singleton: boolean().primaryKey().default(true),
     epoch: uuid().notNull().defaultRandom(),
+    /** The epoch of the restored backup. */
+    previousEpoch: uuid(),
+    /** Transaction ids of `previousEpoch` from this one on became `RESTORED_RECENT_XID`. */
+    previousEpochBoundaryXid: text(),
   },
   () => [check('database_state_singleton_check', sql`singleton`)],
 );
+
+/** Completed backups. */
+export const backups = pgTable('backups', {
+  id: text().primaryKey(),
+  startedAt: isoTimestamp().notNull(),
+  damagedEvidenceCount: integer().notNull(),
+});

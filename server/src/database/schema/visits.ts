@@ -129,6 +129,10 @@ export const evidenceFiles = pgTable(
     sha256: text().notNull(),
     byteCount: integer().notNull(),
     uploadedAt: isoTimestamp().notNull(),
+    createdXid: transactionId().notNull().default(CURRENT_TRANSACTION_ID),
   },
-  (table) => [index('evidence_files_visit_index').on(table.visitId)],
+  (table) => [
+    index('evidence_files_visit_index').on(table.visitId),
+    index('evidence_files_backup_index').on(table.createdXid, table.path),
+  ],
 );

@@ -1,0 +1,13 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, pgTable } from 'drizzle-orm/pg-core';
+import { transactionId } from '../column-types';
+
+/** At most one row. The routes of deliveries with a lower `createdXid` have been evaluated. */
+export const integrityProgress = pgTable(
+  'integrity_progress',
+  {
+    singleton: boolean().primaryKey().default(true),
+    nextXid: transactionId().notNull(),
+  },
+  () => [check('integrity_progress_singleton_check', sql`singleton`)],
+);

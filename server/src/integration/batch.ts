@@ -1,0 +1,109 @@
+import { MAX_POLYGON_POINTS } from '@constancia/domain';
+import type { z } from 'zod';
+import type { Caller } from '../auth/caller';
+import { buildAnyCondition } from '../database/bulk-write';
+import type { QueryExecutor } from '../database/client';
+import { zones } from '../database/schema/organization';
+import type { AppDependencies } from '../dependencies';
+import { ProblemError } from '../http/problem';
+
+const MAX_ISSUE_COUNT_PER_ITEM = 12;
+
+export interface ItemError {
+  index: number;
+  field: string;
+  cause: string;
+}
+
+export interface ParsedBatch<Item> {
+  /** The well-formed items, each with its index in the request. */
+  entries: { index: number; item: Item }[];
+  /** Checks against the database append to this, so that one response names every error. */
+  errors: ItemError[];
+}
+
+export interface BatchContext {
+  dependencies: AppDependencies;
+  transaction: QueryExecutor;
+  caller: Caller;
+  now: Date;
+}
+
+export type Batch<Item> = ParsedBatch<Item> & BatchContext;
+
+/** Records an error on `field` for each item for which `findCause` returns one. */
+export function checkItems<Item>(
+  { entries, errors }: ParsedBatch<Item>,
+  field: keyof Item & string,
+  findCause: (item: Item, index: number) => string | null,
+): void {
+  for (const { index, item } of entries) {
+    const cause = findCause(item, index);
+    if (cause) errors.push({ index, field, cause });
+  }
+}
+
+export function checkUniqueField<Item>(batch: ParsedBatch<Item>, field: keyof Item & string): void {
+  const firstIndexByValue = new Map<unknown, number>();
+  checkItems(batch, field, (item, index) => {
+    const firstIndex = firstIndexByValue.get(item[field]);
+    if (firstIndex !== undefined) return `Duplicate ${field}=${item[field]} of index=${firstIndex}`;
+    firstIndexByValue.set(item[field], index);
+    return null;
+  });
+}
+
+export async function checkZoneReferences<Field extends string>(
+  batch: Batch<Partial<Record<Field, string | string[]>>>,
+  field: Field,
+): Promise<void> {
+  const listIds = (value: string | string[] = []): string[] => [value].flat();
+  const referencedIds = batch.entries.flatMap(({ item }) => listIds(item[field]));
+  const rows = await batch.transaction
+    .select({ id: zones.id })
+    .from(zones)
+    .where(buildAnyCondition(zones.id, referencedIds));
+  const knownIds = new Set(rows.map(({ id }) => id));
+  checkItems(batch, field, (item) => {
+    const unknownIds = listIds(item[field]).filter((id) => !knownIds.has(id));
+    return unknownIds.length > 0 ? `Unknown zone with id=${unknownIds.join(', ')}` : null;
+  });
+}
+
+/** zod reports every element of an array before its length, so a huge one is refused first. */
+function findOversizedField(input: unknown): string | undefined {
+  if (typeof input !== 'object' || input === null || Array.isArray(input)) return undefined;
+  return Object.entries(input).find(
+    ([, value]) => Array.isArray(value) && value.length > MAX_POLYGON_POINTS,
+  )?.[0];
+}
+
+export function parseBatch<Item extends { id: string }>(
+  itemSchema: z.ZodType<Item>,
+  inputs: unknown[],
+): ParsedBatch<Item> {
+  const batch: ParsedBatch<Item> = { entries: [], errors: [] };
+  for (const [index, input] of inputs.entries()) {
+    const field = findOversizedField(input);
+    if (field !== undefined) {
+      batch.errors.push({ index, field, cause: `Expected at most ${MAX_POLYGON_POINTS} elements` });
+      continue;
+    }
+    const { data: item, error } = itemSchema.safeParse(input);
+    if (item) batch.entries.push({ index, item });
+    for (const { path, message } of error?.issues.slice(0, MAX_ISSUE_COUNT_PER_ITEM) ?? []) {
+      batch.errors.push({ index, field: path.join('.') || 'item', cause: message });
+    }
+  }
+  checkUniqueField(batch, 'id');
+  return batch;
+}
+
+/** Returns the items of a batch without errors, and refuses any other batch whole. */
+export function getValidItems<Item>({ entries, errors }: ParsedBatch<Item>): Item[] {
+  if (errors.length === 0) return entries.map(({ item }) => item);
+  const invalidItemCount = new Set(errors.map(({ index }) => index)).size;
+  throw new ProblemError('invalid_batch', `Stored nothing: invalidItemCount=${invalidItemCount}`, {
+    errors: errors.toSorted((left, right) => left.index - right.index),
+  });
+}

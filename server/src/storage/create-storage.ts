@@ -1,0 +1,14 @@
+import { createDirectoryStorage } from './directory-storage';
+import type { ListableStorage } from './object-storage';
+import { createS3Storage } from './s3-storage';
+
+const S3_URL_PATTERN = /^https?:\/\/[^:@/]+:[^@/]+@/;
+
+export function isStorageUrl(url: string): boolean {
+  return !url.includes('://') || (S3_URL_PATTERN.test(url) && URL.canParse(url));
+}
+
+/** `url` is a directory path or an S3 address with credentials. */
+export function createStorage(url: string): ListableStorage {
+  return S3_URL_PATTERN.test(url) ? createS3Storage(url) : createDirectoryStorage(url);
+}
