@@ -24,6 +24,14 @@ export function useSyncSummary(): SyncSummary {
       ? { title: t('summary.pending', { count: pendingCount }), detail }
       : { title: detail };
 
+  if (!hasToken) {
+    return {
+      state: 'signInRequired',
+      tone: 'warning',
+      icon: 'log-in-outline',
+      ...buildText(t('signInToUpload')),
+    };
+  }
   if (!isOnline) {
     const tone = pendingCount > 0 ? 'warning' : 'neutral';
     return {
@@ -31,14 +39,6 @@ export function useSyncSummary(): SyncSummary {
       tone,
       icon: 'cloud-offline-outline',
       ...buildText(t('summary.offline')),
-    };
-  }
-  if (!hasToken) {
-    return {
-      state: 'signInRequired',
-      tone: 'warning',
-      icon: 'log-in-outline',
-      ...buildText(t('signInToUpload')),
     };
   }
   if (failedCount > 0) {

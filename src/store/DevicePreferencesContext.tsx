@@ -48,7 +48,12 @@ export function DevicePreferencesProvider({
     createStore<StoredPreferences>()(
       persist(() => DEFAULT_PREFERENCES, {
         name: 'device-preferences',
-        storage: createJSONStorage(() => keyValueStorage),
+        storage: createJSONStorage(() => ({
+          getItem: (key) => keyValueStorage.getItem(key),
+          removeItem: (key) => keyValueStorage.removeItem(key),
+          // On a full disk the preferences still apply until the app restarts.
+          setItem: (key, value) => keyValueStorage.setItem(key, value).catch(() => {}),
+        })),
         skipHydration: true,
       }),
     ),

@@ -27,7 +27,7 @@ export function SignOutButton(): ReactElement {
         title={t('signOut.title')}
         message={t('signOut.message')}
         confirmLabel={t('signOut.label')}
-        onConfirm={() => void signOut()}
+        onConfirm={signOut}
         onCancel={() => setIsDialogOpen(false)}
       >
         {pendingCount > 0 && (

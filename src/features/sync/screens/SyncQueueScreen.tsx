@@ -54,7 +54,7 @@ function SyncButton(): ReactElement {
         icon="log-in-outline"
         label={t('signInToUpload')}
         loading={isSigningIn}
-        onPress={() => void signIn()}
+        onPress={signIn}
       />
     );
   }

@@ -1,0 +1,51 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { createSessionFixture } from '../store/testing/sessionFixture';
+import { SyncBanner } from './SyncBanner';
+
+jest.mock('./Icon', () => ({ Icon: () => null }));
+jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
+jest.useFakeTimers();
+
+function renderBanner(syncStatus, { hasToken = true } = {}) {
+  const { session, stores, wrapper } = createSessionFixture();
+  session.hasToken = hasToken;
+  stores.syncStatus.setState(syncStatus);
+  render(<SyncBanner />, { wrapper });
+  return (changes) => act(() => stores.syncStatus.setState(changes));
+}
+
+it.each([
+  [{ pendingCount: 2, isOnline: false }, '2 pending · No connection'],
+  [{ isOnline: false }, 'No connection'],
+  [{ pendingCount: 3, failedCount: 1 }, '3 pending · 1 needs attention'],
+  [{ heldCount: 2 }, '2 waiting for review'],
+])('describes %j as "%s"', (syncStatus, expectedText) => {
+  renderBanner(syncStatus);
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('asks for a sign-in after an offline unlock, since a connection alone uploads nothing', () => {
+  renderBanner({ pendingCount: 1, isOnline: false }, { hasToken: false });
+  expect(screen.getByText('1 pending · Sign in to upload')).toBeVisible();
+});
+
+it('appears for a slow upload, and not for a fast one', () => {
+  const updateStatus = renderBanner({ pendingCount: 1, isSyncing: true });
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByRole('button')).toBeNull();
+  updateStatus({ pendingCount: 0 });
+  act(() => jest.advanceTimersByTime(5000));
+  expect(screen.queryByRole('button')).toBeNull();
+
+  updateStatus({ pendingCount: 1 });
+  act(() => jest.advanceTimersByTime(1500));
+  expect(screen.getByText('1 pending · Uploading…')).toBeVisible();
+});
+
+it('stays visible from the reconnection until the last upload', () => {
+  const updateStatus = renderBanner({ pendingCount: 2, isOnline: false });
+  updateStatus({ isOnline: true, isSyncing: true });
+  expect(screen.getByText('2 pending · Uploading…')).toBeVisible();
+  updateStatus({ pendingCount: 0 });
+  expect(screen.queryByRole('button')).toBeNull();
+});

@@ -1,0 +1,66 @@
+import { renderHook } from '@testing-library/react-native';
+import { showToast } from '../../../components/toast';
+import { createSessionFixture } from '../../../store/testing/sessionFixture';
+import { useNotificationAlerts } from './useNotificationAlerts';
+
+const mockNavigation = { navigate: jest.fn() };
+jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
+jest.mock('../../../components/toast', () => ({ showToast: jest.fn() }));
+
+const NOTIFICATION = {
+  id: 'notification-1',
+  orderId: 'order-1',
+  title: 'Nueva orden asignada',
+  content: { event: 'order_assigned', receiptNumber: 'S001-1', address: 'Jr. Risso 318' },
+};
+
+function receiveNotification({ isForeground, localOrderIds = ['order-1'] }) {
+  const localNotifications = {
+    requestPermission: async () => true,
+    scheduleNotification: jest.fn(async () => {}),
+    onNotificationPress: jest.fn(),
+  };
+  const { session, stores, emitEvent, wrapper } = createSessionFixture({
+    platform: {
+      localNotifications,
+      appLifecycle: { isForeground: () => isForeground },
+      feedback: { playFeedback() {} },
+    },
+  });
+  stores.orders.setState({ orderById: new Map(localOrderIds.map((id) => [id, { id }])) });
+  stores.notifications.setState([NOTIFICATION], true);
+  renderHook(useNotificationAlerts, { wrapper });
+  emitEvent({ type: 'notification_received', notification: NOTIFICATION });
+  return { session, localNotifications };
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it("shows a toast in the app's language, which opens the order and marks it read", () => {
+  const { session, localNotifications } = receiveNotification({ isForeground: true });
+  const [toast] = jest.mocked(showToast).mock.lastCall;
+  expect(toast).toMatchObject({ title: 'New order assigned', message: 'S001-1 · Jr. Risso 318' });
+  expect(localNotifications.scheduleNotification).not.toHaveBeenCalled();
+
+  toast.onPress();
+  expect(mockNavigation.navigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
+  expect(session.markNotificationsRead).toHaveBeenCalledWith(['notification-1']);
+});
+
+it('shows a system notification in the background, which opens the order', () => {
+  const { localNotifications } = receiveNotification({ isForeground: false });
+  expect(showToast).not.toHaveBeenCalled();
+  expect(localNotifications.scheduleNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'New order assigned', orderId: 'order-1' }),
+  );
+
+  const [handlePress] = localNotifications.onNotificationPress.mock.lastCall;
+  handlePress('order-1');
+  expect(mockNavigation.navigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
+});
+
+it('opens the inbox when the order has left the courier', () => {
+  receiveNotification({ isForeground: true, localOrderIds: [] });
+  jest.mocked(showToast).mock.lastCall[0].onPress();
+  expect(mockNavigation.navigate).toHaveBeenCalledWith('Notifications');
+});

@@ -1,0 +1,23 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SearchField } from '../components/SearchField';
+import { TextField } from '../components/TextField';
+import '../i18n/i18n';
+import { ActivityContext } from './ActivityContext';
+
+jest.mock('../components/Icon', () => ({ Icon: () => null }));
+
+it.each([
+  ['TextField', TextField, { label: 'Name' }],
+  ['SearchField', SearchField, { placeholder: 'Name' }],
+])('records typing in a %s as activity', (_name, Field, props) => {
+  const recordActivity = jest.fn();
+  const onChangeText = jest.fn();
+  render(
+    <ActivityContext value={recordActivity}>
+      <Field {...props} value="" onChangeText={onChangeText} />
+    </ActivityContext>,
+  );
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Rosa');
+  expect(recordActivity).toHaveBeenCalledTimes(1);
+  expect(onChangeText).toHaveBeenCalledWith('Rosa');
+});
