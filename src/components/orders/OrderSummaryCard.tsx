@@ -10,7 +10,7 @@ import type { Coordinates, Order } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBusinessDate } from '../../store/BusinessDateContext';
+import { useBusinessDate } from '../../store/sessionHooks';
 import { usePlatform } from '../../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';

@@ -1,4 +1,9 @@
-import { computeCustomerDistanceM, PRIORITIES, STATUS_SORT_RANKS } from '@constancia/domain';
+import {
+  computeCustomerDistanceM,
+  getScheduledDate,
+  PRIORITIES,
+  STATUS_SORT_RANKS,
+} from '@constancia/domain';
 import type { Coordinates } from '@constancia/domain';
 import type { LocalOrder } from '../sync/localOrder';
 import type { OrderSort } from './orderFilter';
@@ -12,7 +17,7 @@ function getSortKey(order: LocalOrder, sort: OrderSort, origin: Coordinates | nu
     case 'priority':
       return -PRIORITIES.indexOf(order.priority);
     case 'due_date':
-      return Date.parse(order.dueDate);
+      return Date.parse(getScheduledDate(order));
     case 'nearest':
       return (origin && computeCustomerDistanceM(origin, order.customer)) ?? MISSING_SORT_KEY;
   }

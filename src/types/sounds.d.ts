@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** The id under which Metro registers the asset. */
+  const assetId: number;
+  export default assetId;
+}
