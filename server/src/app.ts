@@ -47,7 +47,14 @@ export function createApp(dependencies: AppDependencies): App {
     const durationMs = Math.round(performance.now() - startTime);
     logger.info({ method, path, status: context.res.status, durationMs }, 'Request completed');
   });
-  app.use(secureHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY, xFrameOptions: 'DENY' }));
+  app.use(
+    secureHeaders({
+      contentSecurityPolicy: CONTENT_SECURITY_POLICY,
+      xFrameOptions: 'DENY',
+      // On a sign-in redirect, this header would cut a popup off from the window that opened it.
+      crossOriginOpenerPolicy: false,
+    }),
+  );
   if (config.CORS_ORIGINS.length > 0) app.use(cors({ origin: config.CORS_ORIGINS, maxAge: 7200 }));
   app.get('*', compress({ encoding: 'gzip' }));
   app.onError(createErrorHandler(logger));
