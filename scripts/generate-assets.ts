@@ -1,8 +1,8 @@
 // Writes assets/images and assets/sounds. Run `npx tsx scripts/generate-assets.ts` after a change.
 import { writeFile } from 'node:fs/promises';
+import { LOGO } from '@constancia/domain';
 import sharp from 'sharp';
 import { FIXED_COLORS } from '../src/theme/colors';
-import { LOGO } from '../src/theme/logo';
 
 const { navy, flameGradient } = FIXED_COLORS.brand;
 

@@ -5,6 +5,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import { registerAuditRoutes } from './audit/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCertificateRoutes } from './certificate/routes';
 import type { AppDependencies } from './dependencies';
 import { registerDocsRoutes } from './docs/routes';
 import { registerEvidenceRoutes } from './evidence/routes';
@@ -69,6 +70,7 @@ export function createApp(dependencies: AppDependencies): App {
   registerOrderRoutes(app, dependencies);
   registerVisitRoutes(app, dependencies);
   registerEvidenceRoutes(app, dependencies);
+  registerCertificateRoutes(app, dependencies);
   registerReviewRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);

@@ -1,8 +1,8 @@
+import { LOGO } from '@constancia/domain';
 import { useId } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { LOGO } from '../theme/logo';
 import { useTheme } from '../theme/theme';
 
 export function Logo({ size = 92 }: { size?: number }): ReactElement {

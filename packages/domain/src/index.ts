@@ -1,3 +1,4 @@
+export * from './logo';
 export * from './model/audit';
 export * from './model/notification';
 export * from './model/order';

@@ -1,0 +1,111 @@
+import { buildStrokePath, type Signature } from '@constancia/domain';
+import type { CertificateData, CertificateFile } from './certificate-data';
+import type { CertificateText } from './certificate-text';
+import { COLORS, createRowBox, drawText, LABEL_STYLE, TONES, type Box } from './page-layout';
+
+const TILE_GAP = 8;
+const TILE_RADIUS = 6;
+const MAX_TILE_HEIGHT = 164;
+const EMPTY_TILE_HEIGHT = 56;
+const CAPTION_HEIGHT = 22;
+const CHECKSUM_ROW_HEIGHT = 11;
+const CHECKSUM_LABEL_WIDTH = 48;
+const SIGNATURE_PADDING = 6;
+const SIGNATURE_LINE_WIDTH = 1.1;
+
+type Content = Signature | Buffer;
+
+interface Tile {
+  label: string;
+  file: CertificateFile<Content> | null;
+  absenceText: string;
+}
+
+function drawSignature(document: PDFKit.PDFDocument, signature: Signature, box: Box): void {
+  const scale = Math.min(
+    (box.width - 2 * SIGNATURE_PADDING) / signature.width,
+    (box.height - 2 * SIGNATURE_PADDING) / signature.height,
+  );
+  document
+    .translate(box.x + box.width / 2, box.y + box.height / 2)
+    .scale(scale)
+    .translate(-signature.width / 2, -signature.height / 2)
+    .lineWidth(SIGNATURE_LINE_WIDTH / scale)
+    .lineCap('round')
+    .lineJoin('round');
+  for (const stroke of signature.strokes)
+    document.path(buildStrokePath(stroke)).stroke(COLORS.navy);
+}
+
+function drawTile(
+  document: PDFKit.PDFDocument,
+  { label, file, absenceText }: Tile,
+  box: Box,
+  text: CertificateText,
+): void {
+  const { x, y, width, height } = box;
+  const traceOutline = (): PDFKit.PDFDocument =>
+    document.roundedRect(x, y, width, height, TILE_RADIUS);
+  const content = file?.upload?.content;
+  traceOutline().fill(COLORS.surface);
+  document.save();
+  traceOutline().clip();
+  if (Buffer.isBuffer(content)) {
+    document.image(content, x, y, { fit: [width, height], align: 'center', valign: 'center' });
+  } else if (content) {
+    drawSignature(document, content, box);
+  } else {
+    const messageBox = { ...box, y: y + height / 2 - 6, height: 12 };
+    const color = file ? TONES.warning.text : COLORS.secondaryText;
+    const style = { size: 9, font: 'medium', align: 'center', color } as const;
+    drawText(document, file ? text.notUploaded : absenceText, messageBox, style);
+  }
+  document.restore().lineWidth(0.6);
+  traceOutline().stroke(COLORS.border);
+  const captionBox = { ...box, y: y + height + 4, height: CAPTION_HEIGHT };
+  if (file) drawText(document, label, captionBox, { ...LABEL_STYLE, align: 'center' });
+}
+
+function drawChecksums(
+  document: PDFKit.PDFDocument,
+  tiles: Tile[],
+  top: number,
+  text: CertificateText,
+): void {
+  drawText(document, text.checksums, createRowBox(top, CHECKSUM_ROW_HEIGHT), LABEL_STYLE);
+  for (const [index, { label, file }] of tiles.entries()) {
+    const box = createRowBox(top + (index + 1) * CHECKSUM_ROW_HEIGHT + 1, CHECKSUM_ROW_HEIGHT);
+    const valueBox = { ...box, x: box.x + CHECKSUM_LABEL_WIDTH };
+    drawText(document, label, box, { size: 8, font: 'medium' });
+    drawText(document, file?.upload?.sha256 ?? text.notUploaded, valueBox, { size: 8 });
+  }
+}
+
+/** Draws the signature and the photos as large as `area` allows, above their checksums. */
+export function drawEvidence(
+  document: PDFKit.PDFDocument,
+  { signature, photos }: CertificateData,
+  area: Box,
+  text: CertificateText,
+): void {
+  const tiles: Tile[] = [
+    { label: text.signature, file: signature, absenceText: text.noSignature },
+    ...(photos.length > 0 ? photos : [null]).map((file, index) => {
+      return { label: `${text.photo} ${index + 1}`, file, absenceText: text.noPhotos };
+    }),
+  ];
+  const fileTiles = tiles.filter(({ file }) => file);
+  const checksumsHeight = (fileTiles.length + 1) * CHECKSUM_ROW_HEIGHT;
+  const hasContent = tiles.some(({ file }) => file?.upload);
+  const height = Math.min(
+    hasContent ? MAX_TILE_HEIGHT : EMPTY_TILE_HEIGHT,
+    area.height - CAPTION_HEIGHT - checksumsHeight,
+  );
+  const pitch = (area.width + TILE_GAP) / tiles.length;
+  for (const [index, tile] of tiles.entries()) {
+    const box = { x: area.x + index * pitch, y: area.y, width: pitch - TILE_GAP, height };
+    drawTile(document, tile, box, text);
+  }
+  if (fileTiles.length === 0) return;
+  drawChecksums(document, fileTiles, area.y + height + CAPTION_HEIGHT, text);
+}
