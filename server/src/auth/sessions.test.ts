@@ -1,18 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { auditEntries } from '../database/schema/audit';
+import { sessions } from '../database/schema/auth';
 import { createApiClient } from '../testing/api-client';
 import { createSessionFixture, createUserFixture, TEST_DEVICE_ID } from '../testing/fixtures';
-import { startTestServer, type TestServer } from '../testing/test-server';
-import { sessions } from '../database/schema/auth';
+import { setUpServerSuite } from '../testing/suite-server';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-afterEach(() => server.setTime(null));
+const { server } = setUpServerSuite();
 
 describe('a session token', () => {
   it('expires after 12 hours', async () => {

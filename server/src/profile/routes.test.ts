@@ -1,15 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { auditEntries } from '../database/schema/audit';
 import { createTeamFixture } from '../testing/fixtures';
-import { startTestServer, type TestServer } from '../testing/test-server';
+import { setUpServerSuite } from '../testing/suite-server';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({ OFFLINE_UNLOCK_HOURS: '10' });
-});
-afterAll(() => server.stop());
+const { server } = setUpServerSuite({ OFFLINE_UNLOCK_HOURS: '10' });
 
 describe('/me', () => {
   it("returns the caller's own zones and the company's offline unlock policy", async () => {

@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../../../components/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { AuthState, EndedSession } from '../../../services/session/authState';
 
 interface AuthNoticesProps {
@@ -13,11 +12,7 @@ interface AuthNoticesProps {
 export function AuthNotices({ state, endedSession }: AuthNoticesProps): ReactElement {
   const { t } = useTranslation('auth');
   const failureText = state.failure && t(`failure.${state.failure}`);
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (failureText) AccessibilityInfo.announceForAccessibility(failureText);
-  }, [failureText]);
+  useAnnouncement(failureText);
 
   return (
     <>

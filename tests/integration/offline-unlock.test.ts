@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../src/services/session/testing/authPlatform';
+import { setUpDeviceSuite, WAIT_OPTIONS } from './testing/auth-device';
+
+const { startSignedInDevice } = setUpDeviceSuite({ OFFLINE_UNLOCK_HOURS: '8' });
+const LABELS = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
+
+const waitForReachability = (device, isReachable) =>
+  expect.poll(() => device.getState().isServerReachable, WAIT_OPTIONS).toBe(isReachable);
+
+async function lockOffline({
+  biometricEnabled = true,
+  biometricResult = 'passed',
+  idleMinutes = 15,
+} = {}) {
+  const device = await startSignedInDevice();
+  device.platform.deviceState.biometricResult = biometricResult;
+  await device.queueDelivery();
+  await device.getSession().updateSettings({ biometricEnabled });
+  device.advanceIdleMinutes(idleMinutes);
+  await waitForReachability(device, false);
+  return device;
+}
+
+describe('offline unlock', () => {
+  it('opens local work without a token, and uploads only after a sign-in', async () => {
+    const device = await lockOffline();
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getSession().hasToken).toBe(false);
+    expect(device.platform.deviceState.token).toBeNull();
+
+    device.network.requests.length = 0;
+    device.setOnline(true);
+    await device.getSession().syncNow();
+    expect(device.network.requests.filter(({ url }) => url === '/deliveries')).toEqual([]);
+    expect(device.getSession().stores.syncStatus.getState().pendingCount).toBe(1);
+
+    await device.signIn();
+    await device.waitForUploads();
+    await device.waitForAuditActions([
+      'session.signed_in',
+      'session.locked',
+      'session.unlocked_offline',
+      'session.revoked_on_lock',
+      'session.signed_in',
+    ]);
+  });
+
+  it('survives a restart, locks again, and does not extend its own window', async () => {
+    const device = await lockOffline({ idleMinutes: 7 * 60 + 50 });
+    await device.restartApp();
+    await waitForReachability(device, false);
+    await device.controller.unlockOffline(LABELS);
+    await device.restartApp(5);
+    expect(device.getStatus()).toBe('signed_in');
+
+    device.advanceIdleMinutes(10);
+    await waitForReachability(device, false);
+    expect(device.getState()).toMatchObject({
+      phase: { status: 'locked' },
+      canUnlockOffline: false,
+    });
+  });
+
+  it.each([
+    ['the user has not enabled biometrics', { biometricEnabled: false }, null],
+    ['the device has no biometrics', { biometricResult: 'unavailable' }, null],
+    ['the window has closed', { idleMinutes: 8 * 60 }, null],
+    ['the prompt is cancelled', { biometricResult: 'cancelled' }, null],
+    ['the check fails', { biometricResult: 'failed' }, 'biometric_failed'],
+    ['the sensor is locked out', { biometricResult: 'locked_out' }, 'biometric_locked_out'],
+  ])('stays locked when %s', async (_name, options, failure) => {
+    const device = await lockOffline(options);
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getState()).toMatchObject({ phase: { status: 'locked' }, failure });
+  });
+
+  it.each([
+    ['the window closes', 8 * 60],
+    ['the clock is set back', -16],
+  ])('is withdrawn when %s on the lock screen', async (_name, offsetMinutes) => {
+    const device = await lockOffline();
+    expect(device.getState().canUnlockOffline).toBe(true);
+    device.platform.idleClock.shiftWallTime(offsetMinutes * MINUTE_MS);
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getStatus()).toBe('locked');
+    expect(device.getState().canUnlockOffline).toBe(false);
+  });
+
+  it('depends on reaching the server, not on the reported connectivity', async () => {
+    const device = await lockOffline();
+    device.setOnline(true);
+    await waitForReachability(device, true);
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getStatus()).toBe('locked');
+
+    device.network.isOnline = false;
+    await device.signIn();
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getStatus()).toBe('signed_in');
+  });
+
+  it('keeps local work open after a failed sign-in, and closes it for another user', async () => {
+    const device = await lockOffline();
+    await device.controller.unlockOffline(LABELS);
+    const offlineSession = device.getSession();
+    await device.signIn();
+    expect(device.getSession()).toBe(offlineSession);
+
+    device.setOnline(true);
+    await device.signIn(device.team.otherCourier.id);
+    expect(device.getSession().listOutboxItems()).toEqual([]);
+    await expect(offlineSession.findOrder('o_1')).rejects.toThrow();
+  });
+
+  it('is not offered after a sign-out', async () => {
+    const device = await lockOffline();
+    await device.controller.unlockOffline(LABELS);
+    await device.controller.signOut();
+    await waitForReachability(device, false);
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getStatus()).toBe('signed_out');
+  });
+});
