@@ -143,6 +143,15 @@ describe('a restart', () => {
     await waitForRevocation(token);
   });
 
+  it('with a damaged sign-in record still allows signing in', async () => {
+    const device = await startDevice();
+    mockConsoleError();
+    await device.platform.keyValueStorage.setItem('auth/sign-in', '{"profile":');
+    await device.restartApp();
+    await device.signIn();
+    expect(device.getStatus()).toBe('signed_in');
+  });
+
   it('with an unreadable keychain does not sign the user out', async () => {
     const device = await startSignedInDevice();
     vi.spyOn(device.platform.tokenStorage, 'readToken').mockRejectedValueOnce(new Error('Locked'));

@@ -63,8 +63,9 @@ export function createAuthController(platform: AuthPlatform): AuthController {
   async function publishServerCheck(isReachable: boolean): Promise<void> {
     if (isReachable) tokenRevoker.retryRevocations();
     await lifecycle.waitForStorage();
-    const isOfflineUnlockPermitted = (await findOfflineUnlockRecord(platform, storage)) !== null;
-    dispatch({ type: 'server_checked', isReachable, isOfflineUnlockPermitted });
+    // An unreadable record must not block the sign-in that replaces it.
+    const record = await findOfflineUnlockRecord(platform, storage).catch(() => null);
+    dispatch({ type: 'server_checked', isReachable, isOfflineUnlockPermitted: record !== null });
   }
 
   function beginSession(record: SignInRecord, token: string | null): Promise<AuthFailure | null> {

@@ -1,4 +1,4 @@
-import type { SessionEndReason } from '@constancia/domain';
+import type { DeviceAuditAction, SessionEndReason } from '@constancia/domain';
 import { Mutex } from 'async-mutex';
 import type { Platform } from '../../platform/platform';
 import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
@@ -122,10 +122,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
   }
 
   /** Stores the entry in the user's own database, from which it uploads when they return. */
-  function recordSessionEnd(
-    record: SignInRecord,
-    action: 'session.locked' | 'session.signed_out_offline',
-  ): Promise<void> {
+  function recordSessionEvent(record: SignInRecord, action: DeviceAuditAction): Promise<void> {
     const userId = record.profile.id;
     return mutex.runExclusive(async () => {
       if (current?.getRecord().profile.id === userId) {
@@ -142,9 +139,9 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
     reason: SessionEndReason,
   ): Promise<void> {
     if (reason === 'lock') {
-      await Promise.all([revokeToken(token, reason), recordSessionEnd(record, 'session.locked')]);
+      await Promise.all([revokeToken(token, reason), recordSessionEvent(record, 'session.locked')]);
     } else if (!(await revokeToken(token, reason))) {
-      await recordSessionEnd(record, 'session.signed_out_offline');
+      await recordSessionEvent(record, 'session.signed_out_offline');
     }
   }
 
@@ -213,6 +210,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       await storage.writeLastActivity(idleClock.getWallTimeMs());
       await storage.writeRecord(record);
       await attachSession(record, token);
+      if (!token) runInBackground(recordSessionEvent(record, 'session.unlocked_offline'));
     } catch (error) {
       await clearCredentials(null);
       runInBackground(revokeToken(token, 'sign_out'));
