@@ -2,7 +2,6 @@ import type { MapBounds } from '@constancia/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { SimultaneousGesture } from 'react-native-gesture-handler';
-import { useRecordActivity } from '../../store/ActivityContext';
 import { createProjection, fitCamera, panCamera, zoomCamera } from './mapProjection';
 import type { MapCamera, MapProjection, MapSize } from './mapProjection';
 
@@ -21,7 +20,6 @@ export function useMapCamera(
   size: MapSize,
   onBoundsChange?: (bounds: MapBounds) => void,
 ): MapCameraControl {
-  const recordActivity = useRecordActivity();
   const fittedCamera = useMemo(
     () => fitCamera({ south, west, north, east }, size),
     [south, west, north, east, size],
@@ -35,7 +33,6 @@ export function useMapCamera(
   );
 
   const reportBounds = useEffectEvent(() => {
-    recordActivity();
     onBoundsChange?.(committedProjection.bounds);
   });
   useEffect(() => {

@@ -1,0 +1,47 @@
+import type { Report } from '@constancia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { SplitRow } from '../../../components/supervision/SplitRow';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { createThemedStyles } from '../../../theme/theme';
+import { ReportCard } from './ReportCard';
+
+export function IncidentReasonsCard({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { formatNumber } = useFormatter();
+  const styles = useStyles();
+  const reasons = [...report.incidentsByReason].sort((left, right) => right.count - left.count);
+  const total = reasons.reduce((sum, { count }) => sum + count, 0);
+  return (
+    <ReportCard
+      title={t('incidentsByReason')}
+      isEmpty={total === 0}
+      emptyMessage={t('noIncidents')}
+    >
+      {reasons.map(({ reason, count }) => (
+        <View key={reason} style={styles.reason}>
+          <SplitRow>
+            <AppText variant="small" weight="medium">
+              {t(`common:incidentReason.${reason}`)}
+            </AppText>
+            <AppText variant="label" weight="bold">
+              {formatNumber(count)}
+            </AppText>
+          </SplitRow>
+          <ProgressBar
+            total={total}
+            segments={[{ value: count, tone: 'violet' }]}
+            accessibilityLabel={t(`common:incidentReason.${reason}`)}
+          />
+        </View>
+      ))}
+    </ReportCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  reason: { gap: spacing.xxs, paddingBottom: 2 },
+}));

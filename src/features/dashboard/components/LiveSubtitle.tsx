@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
+import type { DashboardScope } from '../hooks/useDashboardQueries';
+
+export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatDateRange } = useFormatter();
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const { zones } = useProfile();
+  const isLive = useSyncStatus(({ isOnline, isPushConnected }) => isOnline && isPushConnected);
+  const parts = [
+    t(isLive ? 'live' : 'notLive'),
+    zones.find(({ id }) => id === scope.zoneId)?.name ?? t('zoneCount', { count: zones.length }),
+    formatDateRange(scope.dateRange),
+  ];
+  return (
+    <View style={styles.row}>
+      <View
+        style={[styles.dot, { backgroundColor: tones[isLive ? 'success' : 'neutral'].solid }]}
+      />
+      <AppText variant="small" weight="medium" color="secondary" style={styles.text}>
+        {parts.join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { createThemedStyles } from '../../../theme/theme';
+
+interface ReportCardProps {
+  title: string;
+  isEmpty: boolean;
+  emptyMessage: string;
+  children: ReactNode;
+}
+
+export function ReportCard({
+  title,
+  isEmpty,
+  emptyMessage,
+  children,
+}: ReportCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card accessibilityLabel={title} style={styles.card}>
+      <SectionLabel label={title} />
+      {isEmpty ? (
+        <AppText variant="small" color="secondary">
+          {emptyMessage}
+        </AppText>
+      ) : (
+        children
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ card: { gap: spacing.xs } }));

@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { QueryKey, QueryObserverBaseResult, UseQueryOptions } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ApiError } from '../services/api/apiError';
+
+/** A server result that the session refreshes on each push event and keeps for offline use. */
+export interface LiveResult<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  updatedAtMs: number;
+  /** True while `data` still belongs to the previous query key. */
+  isPlaceholder: boolean;
+  retry: () => void;
+}
+
+export interface PagedLiveResult<Data> extends LiveResult<Data> {
+  hasNextPage: boolean;
+  requestNextPage: () => void;
+}
+
+function buildLiveResult<Data>(query: QueryObserverBaseResult<Data>): LiveResult<Data> {
+  // After a refusal, such as the loss of a zone, the stored result is no longer the user's to see.
+  const isRefused = query.error instanceof ApiError && query.error.kind === 'refused';
+  return {
+    data: isRefused ? undefined : query.data,
+    error: query.error,
+    updatedAtMs: query.dataUpdatedAt,
+    isPlaceholder: query.isPlaceholderData,
+    retry: () => void query.refetch(),
+  };
+}
+
+/** Only the focused screen refetches on an event. The others refetch when they regain focus. */
+export function useLiveQuery<Data>(options: UseQueryOptions<Data>): LiveResult<Data> {
+  return buildLiveResult(useQuery({ ...options, subscribed: useIsFocused() }));
+}
+
+export function useLivePages<Page extends { nextCursor: string | null }>({
+  fetchPage,
+  ...options
+}: {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<Page>;
+  enabled?: boolean;
+  gcTime?: number;
+}): PagedLiveResult<Page[]> {
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
+  const { data, ...result } = buildLiveResult(query);
+  const { fetchNextPage, hasNextPage } = query;
+
+  // A push event cancels a page request in flight, so the request is repeated until it completes.
+  const [requestedPageKey, setRequestedPageKey] = useState<string>();
+  const nextPageKey = hashKey([options.queryKey, data?.pages.length]);
+  const shouldFetchPage =
+    hasNextPage && requestedPageKey === nextPageKey && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (shouldFetchPage) void fetchNextPage();
+  }, [shouldFetchPage, fetchNextPage]);
+
+  return {
+    ...result,
+    data: data?.pages,
+    hasNextPage,
+    requestNextPage: () => setRequestedPageKey(nextPageKey),
+  };
+}

@@ -1,0 +1,8 @@
+import type { TeamMember } from '@constancia/domain';
+import { useUserSession } from '../store/UserSessionProvider';
+import { useLiveQuery, type LiveResult } from './useLiveQuery';
+
+export function useTeam(): LiveResult<TeamMember[]> {
+  const { api } = useUserSession();
+  return useLiveQuery({ queryKey: ['team'], queryFn: async () => (await api.listTeam()).items });
+}
