@@ -27,6 +27,7 @@ export const review = {
   card: {
     fromAddress: '{{distance}} from address',
     rescheduledTo: 'Rescheduled to {{date}}',
+    orderRejected: 'Order rejected',
     acceptLabel: 'Accept: {{name}}',
     rejectLabel: 'Reject: {{name}}',
   },
@@ -54,9 +55,8 @@ export const review = {
   },
   detail: {
     loadFailed: 'This record could not be loaded',
-    reasons: 'Why it needs review',
+    reasons: 'Why it was sent to review',
     recordedBy: 'Recorded by',
-    orderStatus: 'Order status',
     openOrder: 'View order',
   },
   map: {

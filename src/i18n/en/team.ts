@@ -54,7 +54,7 @@ export const team = {
     confirmMessage: 'Receipt {{receiptNumber}} moves to their route. Both couriers are notified.',
     done: 'Reassigned to {{name}}',
   },
-  priority: { action: 'Priority', title: 'Change priority', done: 'Priority changed' },
+  priority: { action: 'Change priority', done: 'Priority changed' },
   reopen: {
     action: 'Reopen',
     confirmTitle: 'Reopen this order?',
@@ -71,6 +71,7 @@ export const team = {
     recipientKind: 'Send to',
     kind: { courier: 'A courier', zone: 'A whole zone' },
     choose: { courier: 'Choose a courier', zone: 'Choose a zone' },
+    recipientRequired: 'Choose who receives the alert',
     message: 'Message',
     messageRequired: 'Write the message',
     templatesLabel: 'Quick messages',

@@ -27,6 +27,7 @@ export const review: Translation<typeof english> = {
   card: {
     fromAddress: 'a {{distance}} de la dirección',
     rescheduledTo: 'Reprogramada para el {{date}}',
+    orderRejected: 'Orden rechazada',
     acceptLabel: 'Aceptar: {{name}}',
     rejectLabel: 'Rechazar: {{name}}',
   },
@@ -54,9 +55,8 @@ export const review: Translation<typeof english> = {
   },
   detail: {
     loadFailed: 'No se pudo cargar este registro',
-    reasons: 'Por qué necesita revisión',
+    reasons: 'Por qué pasó a revisión',
     recordedBy: 'Registrada por',
-    orderStatus: 'Estado de la orden',
     openOrder: 'Ver orden',
   },
   map: {

@@ -57,7 +57,7 @@ export const team: Translation<typeof english> = {
     confirmMessage: 'El recibo {{receiptNumber}} pasa a su ruta. Se avisa a ambos repartidores.',
     done: 'Reasignada a {{name}}',
   },
-  priority: { action: 'Prioridad', title: 'Cambiar prioridad', done: 'Prioridad cambiada' },
+  priority: { action: 'Cambiar prioridad', done: 'Prioridad cambiada' },
   reopen: {
     action: 'Reabrir',
     confirmTitle: '¿Reabrir esta orden?',
@@ -75,6 +75,7 @@ export const team: Translation<typeof english> = {
     recipientKind: 'Enviar a',
     kind: { courier: 'Un repartidor', zone: 'Toda una zona' },
     choose: { courier: 'Elige un repartidor', zone: 'Elige una zona' },
+    recipientRequired: 'Elige quién recibe la alerta',
     message: 'Mensaje',
     messageRequired: 'Escribe el mensaje',
     templatesLabel: 'Mensajes rápidos',

@@ -13,7 +13,7 @@ export function IncidentReasonsCard({ report }: { report: Report }): ReactElemen
   const { t } = useTranslation(['dashboard', 'common']);
   const { formatNumber } = useFormatter();
   const styles = useStyles();
-  const reasons = [...report.incidentsByReason].sort((left, right) => right.count - left.count);
+  const reasons = report.incidentsByReason;
   const total = reasons.reduce((sum, { count }) => sum + count, 0);
   return (
     <ReportCard

@@ -1,0 +1,49 @@
+import type { ReviewItem } from '@constancia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconCircle } from '../../../components/IconCircle';
+import { Notice } from '../../../components/Notice';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { createThemedStyles } from '../../../theme/theme';
+import { explainAcceptance, explainReviewReason } from '../reviewExplanations';
+import { REASON_APPEARANCES } from './ReviewBadges';
+
+export function ReasonsCard({ item }: { item: ReviewItem }): ReactElement {
+  const { t } = useTranslation('review');
+  const { t: translateCommon } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const acceptanceText = explainAcceptance(item, t);
+  return (
+    <Card accessibilityLabel={t('detail.reasons')} style={styles.card}>
+      <AppText role="heading" variant="button">
+        {t('detail.reasons')}
+      </AppText>
+      {item.visit.reviewReasons.map((reason) => (
+        <View key={reason} accessible style={styles.reason}>
+          <IconCircle {...REASON_APPEARANCES[reason]} size={32} />
+          <View style={styles.text}>
+            <AppText variant="small" weight="bold">
+              {translateCommon(`reviewReason.${reason}`)}
+            </AppText>
+            <AppText variant="small" color="secondary">
+              {explainReviewReason(reason, item, { t, formatter })}
+            </AppText>
+          </View>
+        </View>
+      ))}
+      {acceptanceText !== undefined && (
+        <Notice tone="info" icon="information-circle-outline" message={acceptanceText} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.sm },
+  reason: { flexDirection: 'row', gap: 10 },
+  text: { flex: 1 },
+}));

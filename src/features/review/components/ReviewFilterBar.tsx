@@ -1,0 +1,101 @@
+import { INCIDENT_REASONS, REVIEW_REASONS, type ReviewPage } from '@constancia/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { OptionChip } from '../../../components/OptionChip';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useTeam } from '../../../hooks/useTeam';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { omitEmptyList } from '../../../services/orders/orderFilter';
+import { useProfile } from '../../../store/sessionHooks';
+import type { ReviewFilter } from '../hooks/useReviewQueries';
+
+const KIND_OPTIONS = ['all', 'delivery', 'incident'] as const;
+const STATE_OPTIONS = [
+  { value: 'pending', icon: 'hourglass-outline' },
+  { value: 'decided', icon: 'checkmark-done-outline' },
+] as const;
+
+interface ReviewFilterBarProps {
+  filter: ReviewFilter;
+  counts: ReviewPage['counts'] | undefined;
+  onChange: (changes: Partial<ReviewFilter>) => void;
+}
+
+export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarProps): ReactElement {
+  const { t } = useTranslation(['review', 'common']);
+  const { formatNumber } = useFormatter();
+  const { zones } = useProfile();
+  const couriers = useTeam().data ?? [];
+  const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
+  const countByKind = counts && { ...counts, all: counts.delivery + counts.incident };
+  return (
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('kind.label')}
+        options={KIND_OPTIONS.map((value) => ({
+          value,
+          label: [t(`kind.${value}`), countByKind && formatNumber(countByKind[value])]
+            .filter(Boolean)
+            .join(' '),
+        }))}
+        value={filter.kind ?? 'all'}
+        onChange={(value) => onChange({ kind: value === 'all' ? undefined : value })}
+      />
+      <ChipRow>
+        {filter.outOfZone && (
+          <Chip
+            selected
+            role="checkbox"
+            icon="close"
+            label={t('common:reviewReason.outside_zone_polygon')}
+            onPress={() => onChange({ outOfZone: undefined })}
+          />
+        )}
+        <Chip
+          dropdown
+          label={t(`state.${filter.state}`)}
+          accessibilityLabel={`${t('state.label')}: ${t(`state.${filter.state}`)}`}
+          selected={filter.state === 'decided'}
+          onPress={() => setIsStateSheetOpen(true)}
+        />
+        <OptionChip
+          title={t('filter.reason')}
+          options={[
+            ...REVIEW_REASONS.map((value) => ({ value, label: t(`common:reviewReason.${value}`) })),
+            ...INCIDENT_REASONS.map((value) => ({
+              value,
+              label: t(`common:incidentReason.${value}`),
+            })),
+          ]}
+          selectedValues={filter.reason ?? []}
+          onApply={(values) => onChange({ reason: omitEmptyList(values) })}
+        />
+        <OptionChip
+          title={t('filter.courier')}
+          options={couriers.map(({ id, name }) => ({ value: id, label: name }))}
+          selectedValues={filter.courier ?? []}
+          onApply={(values) => onChange({ courier: omitEmptyList(values) })}
+        />
+        {zones.length > 1 && (
+          <OptionChip
+            title={t('filter.zone')}
+            options={zones.map(({ id, name }) => ({ value: id, label: name }))}
+            selectedValues={filter.zone ?? []}
+            onApply={(values) => onChange({ zone: omitEmptyList(values) })}
+          />
+        )}
+      </ChipRow>
+      <ChoiceSheet
+        visible={isStateSheetOpen}
+        title={t('state.label')}
+        options={STATE_OPTIONS.map((option) => ({ ...option, label: t(`state.${option.value}`) }))}
+        value={filter.state}
+        onSelect={(state) => onChange({ state })}
+        onClose={() => setIsStateSheetOpen(false)}
+      />
+    </>
+  );
+}

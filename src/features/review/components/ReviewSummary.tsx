@@ -1,0 +1,105 @@
+import { getBusinessDate, getVisitTime, type ReviewItem } from '@constancia/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { PhotoThumbnail } from '../../../components/evidence/PhotoTile';
+import { ReviewResult } from '../../../components/evidence/ReviewResult';
+import { Icon } from '../../../components/Icon';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useProfile } from '../../../store/sessionHooks';
+import { createThemedStyles } from '../../../theme/theme';
+import { explainAcceptance, explainReviewReason } from '../reviewExplanations';
+import { listOtherReasons, ReviewBadges } from './ReviewBadges';
+
+const THUMBNAIL_SIZE = 56;
+
+/** The content of a review card. It has a checkbox when `isSelected` is defined. */
+export function ReviewSummary({
+  item,
+  isSelected,
+}: {
+  item: ReviewItem;
+  isSelected?: boolean;
+}): ReactElement {
+  const { t } = useTranslation('review');
+  const { t: translateCommon } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const { visit, order, courierName, reviewerName } = item;
+  const time = getVisitTime(visit);
+  const isToday = getBusinessDate(time, useProfile().businessTimeZone) === formatter.today;
+  const [photoPath] = visit.photoPaths;
+
+  const facts =
+    visit.kind === 'delivery'
+      ? [
+          translateCommon(`scanMethod.${visit.scanMethod}`),
+          visit.accuracyM !== null && `±${formatter.formatDistance(visit.accuracyM)}`,
+        ]
+      : [
+          visit.rescheduledTo
+            ? t('card.rescheduledTo', { date: formatter.formatDate(visit.rescheduledTo) })
+            : t('card.orderRejected'),
+        ];
+  const explanation = [
+    visit.kind === 'incident' && visit.note,
+    ...listOtherReasons(visit).map((reason) => explainReviewReason(reason, item, { t, formatter })),
+    explainAcceptance(item, t),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        {isSelected !== undefined && (
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            size={22}
+            color={isSelected ? 'accent' : 'secondary'}
+          />
+        )}
+        <ReviewBadges visit={visit} />
+        <AppText variant="footnote" color="secondary" style={styles.time}>
+          {isToday ? formatter.formatTime(time) : formatter.formatDateTime(time)}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <View style={styles.identity}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {order.customer.name}
+          </AppText>
+          <AppText variant="small" numberOfLines={2}>
+            {order.customer.address}
+          </AppText>
+          <AppText variant="footnote" color="secondary">
+            {[courierName, ...facts].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {photoPath !== undefined && <PhotoThumbnail path={photoPath} size={THUMBNAIL_SIZE} />}
+      </View>
+      {explanation !== '' && (
+        <View style={styles.explanation}>
+          <AppText variant="small">{explanation}</AppText>
+        </View>
+      )}
+      {visit.reviewState !== 'pending' && (
+        <ReviewResult visit={{ ...visit, reviewReasons: [] }} reviewerName={reviewerName} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
+  summary: { gap: spacing.xs, padding: 14 },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  time: { maxWidth: '40%', paddingTop: 2 },
+  identity: { flex: 1 },
+  explanation: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: tones.neutral.fill,
+  },
+}));

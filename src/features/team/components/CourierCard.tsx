@@ -1,0 +1,115 @@
+import type { TeamMember } from '@constancia/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { OutcomeBar } from '../../../components/charts/OutcomeBar';
+import { RowDetail } from '../../../components/orders/StripedRow';
+import { SplitRow } from '../../../components/supervision/SplitRow';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useProfile } from '../../../store/sessionHooks';
+import type { ToneName } from '../../../theme/colors';
+import { createThemedStyles } from '../../../theme/theme';
+import { getRouteState, type RouteState } from '../teamMembers';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+const ROUTE_STATE_TONES: Record<RouteState, ToneName> = {
+  no_orders: 'neutral',
+  not_started: 'warning',
+  en_route: 'orange',
+  finished: 'success',
+};
+
+interface CourierCardProps {
+  courier: TeamMember;
+  onPress?: (courier: TeamMember) => void;
+}
+
+export const CourierCard = memo(function CourierCard({ courier, onPress }: CourierCardProps) {
+  const { t } = useTranslation('team');
+  const { formatNumber, formatPercent, formatRelativeTime } = useFormatter();
+  const styles = useStyles();
+  const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
+  const { name, progress, overdueCount, lastActivityAt } = courier;
+  const zones = useProfile().zones.filter(({ id }) => courier.zoneIds.includes(id));
+  const routeState = getRouteState(progress);
+
+  const stateText =
+    overdueCount > 0
+      ? t('courier.overdue', { count: overdueCount, total: formatNumber(overdueCount) })
+      : t(`courier.state.${routeState}`);
+  const deliveredText = t('courier.delivered', {
+    part: formatNumber(progress.delivered),
+    total: formatNumber(progress.total),
+  });
+  const activityText = lastActivityAt
+    ? t('courier.lastActivity', { time: formatRelativeTime(lastActivityAt, nowMs) })
+    : t('courier.noActivity');
+  const efficiencyText = t('courier.efficiency', {
+    percent: formatPercent(courier.efficiencyPercent),
+  });
+  const goalText = t('courier.goal', { percent: formatPercent(courier.goalPercent) });
+
+  return (
+    <Card
+      testID="courier-card"
+      accessibilityLabel={[
+        name,
+        stateText,
+        deliveredText,
+        efficiencyText,
+        goalText,
+        activityText,
+      ].join(', ')}
+      onPress={onPress && (() => onPress(courier))}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Avatar name={name} />
+        <View style={styles.identity}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="footnote" color="secondary" numberOfLines={2}>
+            {zones.map((zone) => zone.name).join(' · ')}
+          </AppText>
+        </View>
+        <View style={styles.state}>
+          <Badge
+            label={stateText}
+            tone={overdueCount > 0 ? 'danger' : ROUTE_STATE_TONES[routeState]}
+          />
+        </View>
+      </View>
+      <OutcomeBar progress={progress} accessibilityLabel={deliveredText} />
+      <View style={styles.figures}>
+        <SplitRow>
+          <AppText variant="small" weight="bold">
+            {deliveredText}
+          </AppText>
+          <AppText variant="footnote" color="secondary">
+            {activityText}
+          </AppText>
+        </SplitRow>
+        <View style={styles.details}>
+          <RowDetail icon="flash-outline" text={efficiencyText} />
+          <RowDetail icon="flag-outline" text={goalText} />
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 2 },
+  identity: { flex: 1 },
+  state: { maxWidth: '40%' },
+  figures: { gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

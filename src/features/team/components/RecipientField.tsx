@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { FieldError } from '../../../components/FieldError';
+import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { QueryFallback } from '../../../components/supervision/QueryFallback';
+import { useTeam } from '../../../hooks/useTeam';
+import { useProfile } from '../../../store/sessionHooks';
+import { createThemedStyles } from '../../../theme/theme';
+
+export const RECIPIENT_KINDS = ['courier', 'zone'] as const;
+
+export interface Recipient {
+  kind: (typeof RECIPIENT_KINDS)[number];
+  /** Empty until the user chooses one. */
+  id: string;
+}
+
+interface RecipientFieldProps {
+  value: Recipient;
+  onChange: (recipient: Recipient) => void;
+  isInvalid: boolean;
+}
+
+export function RecipientField({ value, onChange, isInvalid }: RecipientFieldProps): ReactElement {
+  const { t } = useTranslation('team');
+  const styles = useStyles();
+  const team = useTeam();
+  const { zones } = useProfile();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const couriers = team.data;
+  if (!couriers) return <QueryFallback result={team} errorTitle={t('loadFailed')} />;
+
+  const options =
+    value.kind === 'courier'
+      ? couriers.map(({ id, name, zoneIds }) => ({
+          value: id,
+          label: name,
+          description: zones
+            .filter((zone) => zoneIds.includes(zone.id))
+            .map((zone) => zone.name)
+            .join(' · '),
+        }))
+      : zones.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          description: t('courierCount', {
+            count: couriers.filter(({ zoneIds }) => zoneIds.includes(id)).length,
+          }),
+        }));
+  const selectedOption = options.find((option) => option.value === value.id);
+  const prompt = t(`alert.choose.${value.kind}`);
+  return (
+    <View style={styles.field}>
+      <SectionLabel label={t('alert.recipientKind')} />
+      <SegmentedControl
+        accessibilityLabel={t('alert.recipientKind')}
+        options={RECIPIENT_KINDS.map((kind) => ({ value: kind, label: t(`alert.kind.${kind}`) }))}
+        value={value.kind}
+        onChange={(kind) => onChange(kind === value.kind ? value : { kind, id: '' })}
+      />
+      <Card
+        accessibilityLabel={[prompt, selectedOption?.label].filter(Boolean).join(': ')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.picker}
+      >
+        <IconCircle icon={value.kind === 'courier' ? 'person-outline' : 'map-outline'} size={40} />
+        <View style={styles.text}>
+          <AppText weight="semibold" color={selectedOption ? 'text' : 'secondary'}>
+            {selectedOption?.label ?? prompt}
+          </AppText>
+          {selectedOption && (
+            <AppText variant="footnote" color="secondary">
+              {selectedOption.description}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-down" color="secondary" />
+      </Card>
+      <FieldError message={isInvalid ? t('alert.recipientRequired') : undefined} />
+      <ChoiceSheet
+        visible={isSheetOpen}
+        title={prompt}
+        options={options}
+        value={value.id}
+        onSelect={(id) => onChange({ ...value, id })}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  field: { gap: spacing.xs, marginBottom: spacing.xxs },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
+  text: { flex: 1 },
+}));
