@@ -11,6 +11,35 @@ import { EvidencePlaceholder, getEvidenceErrorKey } from './EvidencePlaceholder'
 
 const DEFAULT_SIZE = 80;
 
+/** A photo that cannot be pressed, for use inside a pressable card. */
+export function PhotoThumbnail({
+  path,
+  size,
+  accessibilityLabel = '',
+}: {
+  path: string;
+  size: number;
+  accessibilityLabel?: string;
+}): ReactElement {
+  const { evidence } = useUserSession();
+  const styles = useStyles();
+  const { data: uri, error } = useEvidenceFile(path, evidence.getPhotoUri);
+  return (
+    <View style={[styles.tile, { width: size, height: size }]}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={path}
+          accessibilityLabel={accessibilityLabel}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <EvidencePlaceholder error={error} iconOnly={size < DEFAULT_SIZE} />
+      )}
+    </View>
+  );
+}
+
 interface PhotoTileProps {
   /** All the photos of the visit, so that the viewer can move between them. */
   paths: string[];
@@ -22,9 +51,8 @@ export function PhotoTile({ paths, index, size = DEFAULT_SIZE }: PhotoTileProps)
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const { evidence } = useUserSession();
-  const styles = useStyles();
   const path = paths[index] ?? '';
-  const { data: uri, error, refetch } = useEvidenceFile(path, evidence.getPhotoUri);
+  const { error, refetch } = useEvidenceFile(path, evidence.getPhotoUri);
   const label = t('evidence.photo', { position: index + 1, total: paths.length });
 
   return (
@@ -33,18 +61,8 @@ export function PhotoTile({ paths, index, size = DEFAULT_SIZE }: PhotoTileProps)
       onPress={() =>
         error ? refetch() : navigation.navigate('PhotoViewer', { paths, initialIndex: index })
       }
-      style={[styles.tile, { width: size, height: size }]}
     >
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={path}
-          accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <EvidencePlaceholder error={error} iconOnly={size < DEFAULT_SIZE} />
-      )}
+      <PhotoThumbnail path={path} size={size} accessibilityLabel={label} />
     </Touchable>
   );
 }

@@ -29,7 +29,7 @@ export function resolveDateRange({ date }: OrderFilter, today: string): DateRang
   return date === 'today' ? { from: today, to: today } : date;
 }
 
-const omitEmptyList = <Value>(values: Value[]): Value[] | undefined =>
+export const omitEmptyList = <Value>(values: Value[]): Value[] | undefined =>
   values.length > 0 ? values : undefined;
 
 /** Returns the `GET /orders` parameters that select the same orders as `filterOrders`. */

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { useDayProgress } from '../../../hooks/useDayProgress';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { createThemedStyles, STATUS_TONES } from '../../../theme/theme';
-
-const OUTCOMES = ['delivered', 'rescheduled', 'rejected'] as const;
+import { createThemedStyles } from '../../../theme/theme';
 
 export const DayProgressCard = memo(function DayProgressCard() {
   const { t } = useTranslation('orders');
@@ -38,14 +36,7 @@ export const DayProgressCard = memo(function DayProgressCard() {
           </AppText>
         )}
       </View>
-      <ProgressBar
-        accessibilityLabel={t('progress.label')}
-        total={total}
-        segments={OUTCOMES.map((outcome) => ({
-          value: progress[outcome],
-          tone: STATUS_TONES[outcome],
-        }))}
-      />
+      <OutcomeBar accessibilityLabel={t('progress.label')} progress={progress} />
     </Card>
   );
 });
