@@ -1,1 +1,22 @@
-export const incidents = {} as const;
+export const incidents = {
+  reason: 'What happened',
+  reasonError: 'Choose a reason',
+  outcome: 'What happens to the order',
+  reschedule: 'Reschedule',
+  newDate: 'New date',
+  otherDate: 'Another date',
+  dateError: 'Choose a date from tomorrow to {{maxDays}} days ahead',
+  rescheduledSummary: 'Next visit: {{date}}',
+  rejectedSummary: 'Rejected: only a supervisor can reopen it',
+  optionalNote: 'Note (optional)',
+  requiredNote: 'Note (required)',
+  notePlaceholder: 'What should your supervisor know?',
+  noteError: 'Describe what happened',
+  withPosition: 'Location recorded',
+  withoutPosition: 'No GPS yet, you can still save',
+  save: 'Save incident',
+  saved: 'Incident saved',
+  notSaved: 'The incident was not saved',
+  discardTitle: 'Discard this incident?',
+  discardMessage: 'Its note and photos are deleted.',
+} as const;

@@ -35,7 +35,8 @@ export function findScanBlocker(scans: DraftScan[], nowMs: number): ScanBlocker 
   return scans.some(({ fix }) => !fix) ? 'no_fix' : null;
 }
 
-function getCurrentOrder({ stores }: CaptureContext, { order }: DraftScan): OrderSnapshot {
+/** Returns the order as last downloaded, or its snapshot once it has left the courier. */
+export function getCurrentOrder({ stores }: CaptureContext, { order }: DraftScan): OrderSnapshot {
   return stores.orders.getState().orderById.get(order.id) ?? order;
 }
 

@@ -1,0 +1,130 @@
+import { MAX_PHOTO_COUNT } from '@constancia/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { addPhoto, removePhoto } from '../services/drafts/draftPhotos';
+import { useCapture } from '../store/captureHooks';
+import { usePlatform } from '../store/PlatformContext';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { PhotoTile } from './evidence/PhotoTile';
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Notice } from './Notice';
+import { SectionLabel } from './SectionLabel';
+import { Touchable } from './Touchable';
+
+const TILE_SIZE = 88;
+
+interface DraftPhotosProps {
+  draftId: string;
+  photoPaths: string[];
+  /** True from the tap until the photo is stored. The form must not be submitted meanwhile. */
+  isCapturing: boolean;
+  onCapturingChange: (isCapturing: boolean) => void;
+}
+
+export function DraftPhotos({
+  draftId,
+  photoPaths,
+  isCapturing,
+  onCapturingChange,
+}: DraftPhotosProps): ReactElement {
+  const { t } = useTranslation(['delivery', 'common']);
+  const { colors, scanner } = useTheme();
+  const styles = useStyles();
+  const capture = useCapture();
+  const { externalLinks } = usePlatform();
+  const [failure, setFailure] = useState<'denied' | 'failed' | null>(null);
+
+  async function takePhoto(): Promise<void> {
+    onCapturingChange(true);
+    try {
+      setFailure((await addPhoto(capture, draftId)) === 'denied' ? 'denied' : null);
+    } catch (error) {
+      console.warn(`addPhoto failed for draftId=${draftId}`, error);
+      setFailure('failed');
+    }
+    onCapturingChange(false);
+  }
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel
+        label={t('photos.label', { photoCount: photoPaths.length, maxCount: MAX_PHOTO_COUNT })}
+      />
+      <View style={styles.tiles}>
+        {photoPaths.map((path, index) => (
+          <View key={path}>
+            <PhotoTile paths={photoPaths} index={index} size={TILE_SIZE} />
+            <Touchable
+              aria-label={t('photos.remove', { position: index + 1 })}
+              onPress={() => void removePhoto(capture, draftId, path)}
+              style={styles.removeTarget}
+            >
+              <View style={styles.removeBadge}>
+                <Icon name="close" size={16} color={scanner.text} />
+              </View>
+            </Touchable>
+          </View>
+        ))}
+        {photoPaths.length < MAX_PHOTO_COUNT && (
+          <Touchable
+            aria-label={t('photos.addLabel')}
+            aria-busy={isCapturing}
+            disabled={isCapturing}
+            onPress={() => void takePhoto()}
+            style={styles.addTile}
+          >
+            {isCapturing ? (
+              <ActivityIndicator aria-hidden color={colors.accent} />
+            ) : (
+              <Icon name="camera-outline" size={26} color="accent" />
+            )}
+            <AppText variant="caption" weight="bold" color="accent">
+              {t('photos.add')}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {failure === 'failed' && <FieldError message={t('photos.failed')} />}
+      {failure === 'denied' && (
+        <Notice
+          icon="camera-outline"
+          message={t('photos.denied')}
+          action={{
+            label: t('common:actions.openSettings'),
+            onPress: () => void externalLinks.openAppSettings(),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, scanner, sizes, spacing, tones }) => ({
+  section: { gap: spacing.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  addTile: {
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.xxs,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: tones.neutral.solid,
+  },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xxs,
+  },
+  removeBadge: { padding: spacing.xxs, borderRadius: radii.pill, backgroundColor: scanner.control },
+}));

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { showToast } from '../../../components/toast';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { confirmProof, type ConfirmationResult } from '../../../services/drafts/confirmProof';
+import type { ProofDraft } from '../../../services/drafts/draft';
+import { useCapture } from '../../../store/captureHooks';
+
+const SAVED_TOAST_DURATION_MS = 2500;
+
+/** `saving` lasts until the screen has closed. The others after `editing` are failures. */
+export type ConfirmationState =
+  'editing' | 'saving' | Exclude<ConfirmationResult, 'saved' | 'ignored'>;
+
+export function useProofConfirmation(
+  draft: ProofDraft,
+  onSaved: () => void,
+): { confirmationState: ConfirmationState; confirmDelivery: () => Promise<void> } {
+  const { t } = useTranslation(['delivery', 'common']);
+  const capture = useCapture();
+  const playFeedback = useFeedback();
+  const [confirmationState, setConfirmationState] = useState<ConfirmationState>('editing');
+
+  async function confirmDelivery(): Promise<void> {
+    Keyboard.dismiss();
+    setConfirmationState('saving');
+    const result = await confirmProof(capture, draft.id, {
+      promptMessage: t('proof.biometricPrompt'),
+      cancelLabel: t('common:actions.cancel'),
+    });
+    if (result === 'ignored' || capture.signal.aborted) return;
+    if (result !== 'saved') {
+      playFeedback('error');
+      return setConfirmationState(result);
+    }
+    playFeedback('success');
+    showToast({
+      tone: 'success',
+      title: t('proof.saved', { count: draft.scans.length }),
+      message: draft.scans[0].order.customer.address,
+      durationMs: SAVED_TOAST_DURATION_MS,
+    });
+    onSaved();
+  }
+
+  return { confirmationState, confirmDelivery };
+}

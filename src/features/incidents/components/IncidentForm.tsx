@@ -1,0 +1,177 @@
+import { MAX_NOTE_LENGTH, MAX_RESCHEDULE_DAYS } from '@constancia/domain';
+import { useRef, useState, type ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { DraftPhotos } from '../../../components/DraftPhotos';
+import { DraftWriteWarning } from '../../../components/DraftWriteWarning';
+import { FieldError } from '../../../components/FieldError';
+import { Notice } from '../../../components/Notice';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { TextField } from '../../../components/TextField';
+import { showToast } from '../../../components/toast';
+import { useLastDefinedValue } from '../../../hooks/useLastDefinedValue';
+import { useLocationWatch } from '../../../hooks/useLocationWatch';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { OrderSnapshot } from '../../../services/drafts/draft';
+import { submitIncident } from '../../../services/drafts/submitIncident';
+import { useCapture, useLocationState } from '../../../store/captureHooks';
+import { createThemedStyles } from '../../../theme/theme';
+import { useIncidentForm, type IncidentPrefill } from '../hooks/useIncidentForm';
+import { DiscardIncidentDialog } from './DiscardIncidentDialog';
+import { IncidentOrderCard } from './IncidentOrderCard';
+import { ReasonList } from './ReasonList';
+import { RescheduleDateChips } from './RescheduleDateChips';
+
+interface IncidentFormProps {
+  order: OrderSnapshot;
+  prefill: IncidentPrefill;
+  onSaved: () => void;
+}
+
+export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): ReactElement {
+  const { t } = useTranslation(['incidents', 'common', 'delivery']);
+  const { formatDayWithDate } = useFormatter();
+  const styles = useStyles();
+  const capture = useCapture();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isCapturingPhoto, setIsCapturingPhoto] = useState(false);
+  const [saveState, setSaveState] = useState<'editing' | 'saving' | 'failed'>('editing');
+  const { form, draftId, storedDraft, buildDraft, selectReason, selectOutcome } = useIncidentForm(
+    order,
+    prefill,
+  );
+  const [reason, outcome, rescheduledTo] = useWatch({
+    control: form.control,
+    name: ['reason', 'outcome', 'rescheduledTo'],
+  });
+  const { errors } = form.formState;
+
+  useLocationWatch();
+  const fix = useLastDefinedValue(useLocationState(({ latestFix }) => latestFix ?? undefined));
+
+  const outcomeSummary = rescheduledTo
+    ? t('rescheduledSummary', { date: formatDayWithDate(rescheduledTo) })
+    : t('rejectedSummary');
+
+  async function saveIncident(): Promise<void> {
+    setSaveState('saving');
+    try {
+      await submitIncident(capture, buildDraft(), fix ?? null);
+    } catch (error) {
+      console.warn(`submitIncident failed for draftId=${draftId}`, error);
+      return setSaveState('failed');
+    }
+    showToast({ tone: 'success', title: t('saved'), message: outcomeSummary });
+    onSaved();
+  }
+
+  function submitForm(): void {
+    void form.handleSubmit(saveIncident, (fieldErrors) => {
+      if (fieldErrors.reason) scrollViewRef.current?.scrollTo({ y: 0 });
+      else if (fieldErrors.rescheduledTo) scrollViewRef.current?.scrollToEnd();
+    })();
+  }
+
+  function handleCapturingChange(isCapturing: boolean): void {
+    // A photo attaches to a stored draft.
+    if (isCapturing) capture.drafts.saveDraft(buildDraft());
+    setIsCapturingPhoto(isCapturing);
+  }
+
+  return (
+    <StackScreenLayout
+      title={t('common:visitKind.incident')}
+      scrollViewRef={scrollViewRef}
+      footer={
+        <>
+          {saveState === 'failed' && (
+            <Notice
+              tone="danger"
+              icon="alert-circle-outline"
+              title={t('notSaved')}
+              message={t('delivery:storageAdvice')}
+            />
+          )}
+          {outcome !== null && (
+            <AppText
+              variant="label"
+              color={outcome === 'rejected' ? 'danger' : 'violet'}
+              align="center"
+            >
+              {outcomeSummary}
+            </AppText>
+          )}
+          <Button
+            testID="save-incident"
+            label={t('save')}
+            loading={saveState === 'saving'}
+            disabled={isCapturingPhoto}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <DraftWriteWarning />
+      <IncidentOrderCard order={order} hasPosition={fix !== undefined} />
+      <View style={styles.section}>
+        <SectionLabel label={t('reason')} />
+        <FieldError message={errors.reason && t('reasonError')} />
+        <ReasonList value={reason} onChange={selectReason} />
+      </View>
+      <View style={styles.section}>
+        <SectionLabel label={t('outcome')} />
+        <SegmentedControl
+          accessibilityLabel={t('outcome')}
+          options={[
+            { value: 'rescheduled', label: t('reschedule'), icon: 'calendar-outline' },
+            { value: 'rejected', label: t('common:actions.reject'), icon: 'close-circle-outline' },
+          ]}
+          value={outcome}
+          onChange={selectOutcome}
+        />
+        {outcome === 'rescheduled' && (
+          <RescheduleDateChips
+            value={rescheduledTo}
+            onChange={(date) => form.setValue('rescheduledTo', date, { shouldValidate: true })}
+          />
+        )}
+        <FieldError
+          message={errors.rescheduledTo && t('dateError', { maxDays: MAX_RESCHEDULE_DAYS })}
+        />
+      </View>
+      <Controller
+        control={form.control}
+        name="note"
+        render={({ field: { ref, value, onChange, onBlur } }) => (
+          <TextField
+            ref={ref}
+            testID="incident-note"
+            label={t(reason === 'other' ? 'requiredNote' : 'optionalNote')}
+            placeholder={t('notePlaceholder')}
+            multiline
+            showCounter
+            maxLength={MAX_NOTE_LENGTH}
+            value={value}
+            error={errors.note && t('noteError')}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        )}
+      />
+      <DraftPhotos
+        draftId={draftId}
+        photoPaths={storedDraft?.photoPaths ?? []}
+        isCapturing={isCapturingPhoto}
+        onCapturingChange={handleCapturingChange}
+      />
+      <DiscardIncidentDialog draftId={draftId} />
+    </StackScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ section: { gap: spacing.xs } }));

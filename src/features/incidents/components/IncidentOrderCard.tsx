@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import type { OrderSnapshot } from '../../../services/drafts/draft';
+import { createThemedStyles } from '../../../theme/theme';
+
+interface IncidentOrderCardProps {
+  order: OrderSnapshot;
+  hasPosition: boolean;
+}
+
+export function IncidentOrderCard({ order, hasPosition }: IncidentOrderCardProps): ReactElement {
+  const { t } = useTranslation('incidents');
+  const styles = useStyles();
+  return (
+    <Card>
+      <AppText variant="cardTitle">{order.customer.name}</AppText>
+      <AppText variant="small" color="secondary">
+        {order.customer.address}
+      </AppText>
+      <View style={styles.badges}>
+        <Badge icon="receipt-outline" label={order.receiptNumber} />
+        <Badge
+          icon="locate-outline"
+          tone={hasPosition ? 'success' : 'neutral'}
+          label={t(hasPosition ? 'withPosition' : 'withoutPosition')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+}));
