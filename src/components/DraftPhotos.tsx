@@ -58,6 +58,7 @@ export function DraftPhotos({
           <View key={path}>
             <PhotoTile paths={photoPaths} index={index} size={TILE_SIZE} />
             <Touchable
+              testID="remove-photo"
               aria-label={t('photos.remove', { position: index + 1 })}
               onPress={() => void removePhoto(capture, draftId, path)}
               style={styles.removeTarget}
@@ -70,6 +71,7 @@ export function DraftPhotos({
         ))}
         {photoPaths.length < MAX_PHOTO_COUNT && (
           <Touchable
+            testID="add-photo"
             aria-label={t('photos.addLabel')}
             aria-busy={isCapturing}
             disabled={isCapturing}
