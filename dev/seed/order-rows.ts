@@ -1,0 +1,142 @@
+import {
+  buildOrderSearchText,
+  getEffectiveStatus,
+  planVisitTransitions,
+  type OrderStatus,
+  type OutcomeState,
+  type StatusHistoryEvent,
+} from '@constancia/domain';
+import type { auditEntries } from '../../server/src/database/schema/audit';
+import type { orders, statusHistory } from '../../server/src/database/schema/orders';
+import type { customers } from '../../server/src/database/schema/organization';
+import { formatTimestamp, getBusinessTimeMs } from './business-time';
+import { SUPERVISORS } from './organization';
+import { getOrderId, type PlannedOrder, type PlannedVisit } from './plan';
+import type { PlanContext } from './plan-routes';
+import { buildVisitRow, type VisitRow } from './visit-rows';
+
+export interface OrderRows {
+  customer: typeof customers.$inferInsert;
+  order: Omit<typeof orders.$inferSelect, 'scheduledDate' | 'changeXid'>;
+  statusHistory: (typeof statusHistory.$inferInsert)[];
+  visits: VisitRow[];
+  auditEntries: (typeof auditEntries.$inferInsert)[];
+}
+
+function createAssignedOrder(plan: PlannedOrder): OrderRows {
+  const {
+    customer: { premises, ...customer },
+    zone,
+    assignedAtMs,
+    reassignment,
+    visits,
+    routeStartedAtMs,
+    ...values
+  } = plan;
+  const id = getOrderId(plan);
+  const customerId = `c_${plan.receiptNumber}`;
+  const assignedAt = formatTimestamp(assignedAtMs);
+  return {
+    customer: { ...customer, id: customerId, zoneId: zone.id },
+    order: {
+      ...values,
+      id,
+      customerId,
+      zoneId: zone.id,
+      formerCourierIds: [],
+      status: 'pending',
+      rescheduledTo: null,
+      searchText: buildOrderSearchText(plan.receiptNumber, customer),
+      statusChangedAt: assignedAt,
+      updatedAt: assignedAt,
+      version: 1,
+    },
+    statusHistory: [{ orderId: id, event: 'assigned', status: 'pending', occurredAt: assignedAt }],
+    visits: [],
+    auditEntries: [],
+  };
+}
+
+/** Replays the plan of one order, and returns the rows that the server would hold after it. */
+export function buildOrderRows({ random, today }: PlanContext, plan: PlannedOrder): OrderRows {
+  const rows = createAssignedOrder(plan);
+  const { order } = rows;
+
+  function recordStatus(
+    event: StatusHistoryEvent,
+    status: OrderStatus,
+    timeMs: number,
+    userId: string | null,
+  ): void {
+    const occurredAt = formatTimestamp(timeMs);
+    if (status !== order.status) order.statusChangedAt = occurredAt;
+    Object.assign(order, { status, updatedAt: occurredAt });
+    rows.statusHistory.push({ orderId: order.id, event, status, occurredAt, userId });
+  }
+
+  function recordAudit(
+    action: string,
+    entityId: string,
+    timeMs: number,
+    userId: string | null,
+  ): void {
+    rows.auditEntries.push({
+      action,
+      entityId,
+      at: formatTimestamp(timeMs),
+      userId,
+      deviceId: userId && `phone-${userId}`,
+    });
+  }
+
+  function returnToPendingIfDue(): void {
+    if (!order.rescheduledTo || getEffectiveStatus(order, today) === order.status) return;
+    const timeMs = getBusinessTimeMs(order.rescheduledTo, 0);
+    recordStatus('returned_to_pending', 'pending', timeMs, null);
+    recordAudit('order.returned_to_pending', order.id, timeMs, null);
+  }
+
+  function recordVisit(visit: PlannedVisit): void {
+    const { review, timeMs } = visit;
+    const row = buildVisitRow(random, plan, visit);
+    const isApplied = !plan.reassignment || review?.decision === 'accepted';
+    let outcomeState: OutcomeState = isApplied ? 'applied' : 'not_applied';
+    if (isApplied) {
+      for (const status of planVisitTransitions(order.status, row.outcome) ?? []) {
+        recordStatus('status_changed', status, timeMs, plan.courierId);
+      }
+      order.rescheduledTo = row.rescheduledTo ?? order.rescheduledTo;
+      order.version++;
+    }
+    const orderVersion = order.version;
+    recordAudit(`${row.kind}.recorded`, row.id, timeMs, plan.courierId);
+    if (review)
+      recordAudit(`review.${review.decision}`, row.id, review.timeMs, SUPERVISORS.sofia.id);
+    if (review?.reopensOrder) {
+      outcomeState = 'reopened';
+      order.version++;
+      recordStatus('reopened', 'pending', review.timeMs, SUPERVISORS.sofia.id);
+      recordAudit('order.reopened', order.id, review.timeMs, SUPERVISORS.sofia.id);
+    }
+    rows.visits.push({ ...row, orderVersion, outcomeState });
+    returnToPendingIfDue();
+  }
+
+  if (plan.reassignment) {
+    const { courierId, timeMs, userId } = plan.reassignment;
+    Object.assign(order, {
+      courierId,
+      formerCourierIds: [plan.courierId],
+      version: order.version + 1,
+    });
+    recordStatus('reassigned', 'pending', timeMs, userId);
+    recordAudit('order.reassigned', order.id, timeMs, userId);
+  }
+  plan.visits.forEach(recordVisit);
+  if (plan.routeStartedAtMs) {
+    order.version++;
+    recordStatus('status_changed', 'en_route', plan.routeStartedAtMs, order.courierId);
+    recordAudit('order.route_started', order.id, plan.routeStartedAtMs, order.courierId);
+  }
+  return rows;
+}

@@ -1,0 +1,57 @@
+import type {
+  Coordinates,
+  IncidentReason,
+  IntegritySignal,
+  Priority,
+  Zone,
+} from '@constancia/domain';
+import type { RouteAddress } from './route-addresses';
+
+export interface PlannedIncident {
+  reason: IncidentReason;
+  /** Null when the outcome is rejected. */
+  rescheduledTo: string | null;
+}
+
+export interface PlannedReview {
+  decision: 'accepted' | 'rejected';
+  timeMs: number;
+  comment?: string;
+  reopensOrder?: boolean;
+}
+
+export interface PlannedVisit {
+  timeMs: number;
+  position: Coordinates;
+  incident?: PlannedIncident;
+  review?: PlannedReview;
+  photoCount?: number;
+  fixDelayMs?: number;
+  isBiometricUnavailable?: boolean;
+  deviceSignals?: IntegritySignal[];
+}
+
+/** What happens to one order. `buildOrderRows` derives its rows by the domain's rules. */
+export interface PlannedOrder {
+  receiptNumber: string;
+  qrValue: string;
+  customer: RouteAddress;
+  zone: Zone;
+  /** The first assignee, who makes every visit. */
+  courierId: string;
+  assignedAtMs: number;
+  dueDate: string;
+  routeSequence: number;
+  priority: Priority;
+  highValue: boolean;
+  unattendedAllowed: boolean;
+  /** Precedes the visits, which therefore conflict. `userId` is null for the company's systems. */
+  reassignment?: { courierId: string; timeMs: number; userId: string | null };
+  visits: PlannedVisit[];
+  /** Follows the visits. */
+  routeStartedAtMs?: number;
+}
+
+export function getOrderId({ receiptNumber }: PlannedOrder): string {
+  return `o_${receiptNumber}`;
+}
