@@ -1,0 +1,62 @@
+import { version as appVersion } from '../package.json';
+import { createFeedback } from '../src/platform/native/feedback';
+import { generateId } from '../src/platform/native/ids';
+import { keyValueStorage } from '../src/platform/native/keyValueStorage';
+import { createSignInBrowser } from '../src/platform/native/signInBrowser';
+import { openSqliteConnection } from '../src/platform/native/sqliteConnection';
+import type { Platform } from '../src/platform/platform';
+import { API_BASE_URL } from './apiBaseUrl';
+import { appLifecycle } from './fakes/appLifecycle';
+import { biometrics } from './fakes/biometrics';
+import { installCamera } from './fakes/camera';
+import { trackScannedCode } from './fakes/courierRoute';
+import { DatePicker } from './fakes/DatePicker';
+import { openEvidenceFiles } from './fakes/evidenceFiles';
+import { externalLinks } from './fakes/externalLinks';
+import { fileSharing } from './fakes/fileSharing';
+import { idleClock } from './fakes/idleClock';
+import { localNotifications } from './fakes/localNotifications';
+import { location } from './fakes/location';
+import { connectivity, installOfflineSwitch } from './fakes/network';
+import { photoCapture } from './fakes/photoCapture';
+import { createPushChannel } from './fakes/pushChannel';
+import { installQrDecoder } from './fakes/qrDecoder';
+import { onRingCode } from './fakes/ringScanner';
+import { StreetMap } from './fakes/StreetMap';
+import { tokenStorage } from './fakes/tokenStorage';
+import { SIGN_IN_REDIRECT_PATH } from './signInRedirect';
+
+/** Returns the real adapters that work in a browser, and stand-ins for the rest. Call it once. */
+export function createDevPlatform(): Platform {
+  installOfflineSwitch();
+  installCamera();
+  installQrDecoder(trackScannedCode);
+  onRingCode(trackScannedCode);
+
+  return {
+    apiBaseUrl: API_BASE_URL,
+    appVersion,
+    generateId,
+    keyValueStorage,
+    openSqliteConnection,
+    feedback: createFeedback(),
+    signInBrowser: createSignInBrowser({
+      apiBaseUrl: API_BASE_URL,
+      redirectUri: window.location.origin + SIGN_IN_REDIRECT_PATH,
+    }),
+    tokenStorage,
+    openEvidenceFiles,
+    createPushChannel,
+    location,
+    biometrics,
+    photoCapture,
+    fileSharing,
+    localNotifications,
+    connectivity,
+    appLifecycle,
+    idleClock,
+    externalLinks,
+    MapView: StreetMap,
+    DatePicker,
+  };
+}

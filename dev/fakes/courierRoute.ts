@@ -1,0 +1,74 @@
+import { STATUS_SORT_RANKS, type Order, type Role, type Zone } from '@constancia/domain';
+import { createStore } from 'zustand/vanilla';
+import type { UserSession } from '../../src/services/session/userSession';
+
+export interface CourierRoute {
+  role: Role | null;
+  orders: readonly Order[];
+  /** The order at whose door the simulated courier stands, with its receipt in hand. */
+  currentOrder: Order | null;
+}
+
+export const courierRoute = createStore<CourierRoute>(() => ({
+  role: null,
+  orders: [],
+  currentOrder: null,
+}));
+
+let session: UserSession | null = null;
+let unsubscribeFromOrders: (() => void) | undefined;
+let selectedOrderId: string | undefined;
+
+const isDeliverable = ({ status }: Order): boolean => STATUS_SORT_RANKS[status] === 0;
+const getSequence = ({ routeSequence }: Order): number => routeSequence ?? Number.MAX_SAFE_INTEGER;
+
+export function listDeliverableOrders(orders: readonly Order[]): Order[] {
+  return orders.filter(isDeliverable).sort((left, right) => getSequence(left) - getSequence(right));
+}
+
+/** Without `orderId`, or with one that the phone lacks, the route's next stop is current. */
+function selectOrder(orderId?: string): void {
+  selectedOrderId = orderId;
+  const { orders = [], orderById } = session?.stores.orders.getState() ?? {};
+  const currentOrder = orderById?.get(orderId ?? '') ?? listDeliverableOrders(orders)[0] ?? null;
+  courierRoute.setState({
+    role: session?.stores.profile.getState().role ?? null,
+    orders,
+    currentOrder,
+  });
+}
+
+export function selectAdjacentOrder(offset: 1 | -1): void {
+  const { orders, currentOrder } = courierRoute.getState();
+  const candidates = listDeliverableOrders(orders);
+  const index = candidates.findIndex(({ id }) => id === currentOrder?.id);
+  selectOrder(candidates.at((index + offset) % candidates.length)?.id);
+}
+
+export function trackSession(nextSession: UserSession | null): void {
+  unsubscribeFromOrders?.();
+  session = nextSession;
+  unsubscribeFromOrders = session?.stores.orders.subscribe(({ orderById }) => {
+    const { currentOrder } = courierRoute.getState();
+    const selectedOrder = orderById.get(selectedOrderId ?? '');
+    const isJustFinished =
+      currentOrder && selectedOrder && isDeliverable(currentOrder) && !isDeliverable(selectedOrder);
+    if (isJustFinished) selectAdjacentOrder(1);
+    else selectOrder(selectedOrderId);
+  });
+  selectOrder();
+}
+
+export function trackScreen(screen?: { params?: { orderId?: string } }): void {
+  selectOrder(screen?.params?.orderId);
+}
+
+/** Moves the courier to the address of a receipt just before the app learns of its scan. */
+export function trackScannedCode(code: string): void {
+  const order = session?.stores.orders.getState().orderByQrValue.get(code.trim());
+  if (order) selectOrder(order.id);
+}
+
+export function findZone(zoneId: string): Zone | undefined {
+  return session?.stores.zones.getState().find(({ id }) => id === zoneId);
+}

@@ -1,0 +1,48 @@
+import type { Coordinates } from '@constancia/domain';
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+import type { BiometricResult } from '../../src/platform/device';
+import type { LocationAccess } from '../../src/platform/location';
+
+export type LocationMode =
+  'at_address' | 'outside_zone' | 'weak' | 'mocked' | 'none' | Exclude<LocationAccess, 'granted'>;
+
+export interface FixedPosition extends Coordinates {
+  accuracyM?: number | null;
+  mocked?: boolean;
+}
+
+export interface DeviceSettings {
+  location: LocationMode | FixedPosition;
+  isOffline: boolean;
+  biometricResult: BiometricResult;
+  /** `webcam` uses the browser's own video device and file picker. */
+  camera: 'simulated' | 'webcam' | 'denied';
+  /** `interrupted` restarts the app while the system camera is open, as Android can. */
+  photoResult: 'captured' | 'cancelled' | 'interrupted';
+  isStorageFull: boolean;
+  /** How far the inactivity lock's clock runs ahead of the real one. */
+  idleOffsetMs: number;
+}
+
+/** The state of the simulated phone. Like a phone's, it survives a restart of the app. */
+export const deviceSettings = createStore<DeviceSettings>()(
+  persist(
+    (): DeviceSettings => ({
+      location: 'at_address',
+      isOffline: false,
+      biometricResult: 'passed',
+      camera: 'simulated',
+      photoResult: 'captured',
+      isStorageFull: false,
+      idleOffsetMs: 0,
+    }),
+    { name: 'dev.deviceSettings' },
+  ),
+);
+
+export function onSettingChange(key: keyof DeviceSettings, handler: () => void): () => void {
+  return deviceSettings.subscribe((settings, previousSettings) => {
+    if (settings[key] !== previousSettings[key]) handler();
+  });
+}

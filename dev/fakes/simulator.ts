@@ -1,0 +1,29 @@
+import type { NotificationType } from '@constancia/domain';
+import { presentCodeToCamera } from './camera';
+import { courierRoute, selectAdjacentOrder } from './courierRoute';
+import { deviceSettings } from './deviceSettings';
+import { advanceIdleTime } from './idleClock';
+import { emitPushMessage } from './pushChannel';
+import { createFakePushMessage } from './pushMessages';
+import { typeRingCode } from './ringScanner';
+import { systemEvents } from './systemEvents';
+
+/** The controls of the stand-ins. The panel and the browser tests reach them as `window.simulator`. */
+export const simulator = {
+  deviceSettings,
+  courierRoute,
+  systemEvents,
+  typeRingCode,
+  presentCodeToCamera,
+  selectAdjacentOrder,
+  advanceIdleTime,
+  emitPush: (type: NotificationType): void =>
+    emitPushMessage(createFakePushMessage(type, courierRoute.getState().currentOrder)),
+};
+export type Simulator = typeof simulator;
+
+declare global {
+  interface Window {
+    simulator?: Simulator;
+  }
+}

@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const asset: string;
+  export default asset;
+}
