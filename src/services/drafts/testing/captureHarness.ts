@@ -54,7 +54,10 @@ export async function openCaptureHarness(...orderOverrides: Partial<SyncedOrder>
 
   let session: UserSession = await openOfflineSession({ platform, orders });
   await session.capture.location.checkAccess();
-  onTestFinished(() => session.dispose());
+  onTestFinished(() => {
+    disk.isFull = false;
+    return session.dispose();
+  });
 
   return {
     orders,
