@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { pino } from 'pino';
 import { createApp } from './app';
@@ -46,9 +46,21 @@ export async function startServer(
     getRequestListener(createApp(dependencies).fetch),
   );
 
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+
+  function closeIdleConnections(): void {
+    server.closeIdleConnections();
+    // Node counts a connection as idle only after its first request.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   async function stop(): Promise<void> {
     const closed = new Promise((resolve) => server.close(resolve));
-    const sweepTimer = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+    const sweepTimer = setInterval(closeIdleConnections, IDLE_SWEEP_INTERVAL_MS);
     const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([pushHub.close(), closed]);
     clearInterval(sweepTimer);
