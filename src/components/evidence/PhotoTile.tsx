@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEvidenceFile } from '../../hooks/useEvidenceFile';
 import { useUserSession } from '../../store/UserSessionProvider';
 import { createThemedStyles } from '../../theme/theme';
