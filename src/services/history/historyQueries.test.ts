@@ -1,0 +1,52 @@
+import { describe, expect, it } from 'vitest';
+import { createHistoryEntry, openSessionWithVisits } from '../testing/openSessionWithVisits';
+import { readHistoryListing } from './historyQueries';
+
+const entries = [
+  createHistoryEntry('delivered', '2027-01-07T09:00:00-05:00', { receiptNumber: 'R3' }),
+  createHistoryEntry('rescheduled', '2027-01-06T23:59:59-05:00', {
+    receiptNumber: 'R2',
+    address: 'Jr. Junín 40',
+  }),
+  createHistoryEntry('rejected', '2027-01-07T10:00:00-05:00', { receiptNumber: 'R4' }),
+  createHistoryEntry('delivered', '2027-01-05T12:00:00-05:00', { receiptNumber: 'R1' }),
+];
+
+async function readListing({ search = '', limit = 10 }) {
+  const { database } = await openSessionWithVisits(entries);
+  const filter = { range: { from: '2027-01-06', to: '2027-01-07' }, search };
+  const { items, visitCount } = await database.read((db) => readHistoryListing(db, filter, limit));
+  return { visitCount, items: items.map((item) => item.entry?.receiptNumber ?? item) };
+}
+
+describe('readHistoryListing', () => {
+  const newestDay = { date: '2027-01-07', visitCount: 2, deliveredCount: 1 };
+
+  it("groups the range's visits under their day, newest first", async () => {
+    expect(await readListing({})).toEqual({
+      visitCount: 3,
+      items: [
+        newestDay,
+        'R4',
+        'R3',
+        { date: '2027-01-06', visitCount: 1, deliveredCount: 0 },
+        'R2',
+      ],
+    });
+  });
+
+  it('counts rows beyond the limit in the totals', async () => {
+    expect(await readListing({ limit: 1 })).toEqual({ visitCount: 3, items: [newestDay, 'R4'] });
+  });
+
+  it.each([
+    ['r3', 1],
+    ['40 JUNIN', 1],
+    ['r1', 0],
+    ['%', 0],
+    ['_', 0],
+    ["' or 1=1 --", 0],
+  ])('matches search=%j literally, in %i visits', async (search, expectedCount) => {
+    expect((await readListing({ search })).visitCount).toBe(expectedCount);
+  });
+});
