@@ -10,6 +10,16 @@ export interface PhoneOptions extends BrowserContextOptions {
   clockTime?: string | number | Date;
 }
 
+/** Chromium drops the change event of a media query whose `matches` is read before the next frame. */
+function preserveMediaQueryEvents() {
+  const readMatches = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches')!.get!;
+  Object.defineProperty(MediaQueryList.prototype, 'matches', {
+    get() {
+      return readMatches.call(matchMedia(this.media));
+    },
+  });
+}
+
 /** Opens the app, signed out, in a browser context of its own. */
 export async function createPhone(browser: Browser, appUrl: string, options: PhoneOptions = {}) {
   const { device, clockTime, ...contextOptions } = options;
@@ -20,6 +30,7 @@ export async function createPhone(browser: Browser, appUrl: string, options: Pho
     ...contextOptions,
   });
   const errorMonitor = monitorErrors(context);
+  await context.addInitScript(preserveMediaQueryEvents);
   const page = await context.newPage();
   if (clockTime !== undefined) await page.clock.install({ time: clockTime });
   await page.goto(appUrl);
