@@ -3,7 +3,7 @@ import { createSession } from '../../server/src/auth/sessions';
 import { createDatabase } from '../../server/src/database/client';
 import { users } from '../../server/src/database/schema/organization';
 import { prepareDatabase } from './development-database';
-import { runScript } from './run-script';
+import { runScript } from '../../scripts/run-script';
 import { readDevSettings } from './settings';
 
 const MAX_LISTED_USER_COUNT = 20;

@@ -1,5 +1,5 @@
 import { dropDatabase, prepareDatabase } from './development-database';
-import { runScript } from './run-script';
+import { runScript } from '../../scripts/run-script';
 import { readDevSettings } from './settings';
 
 await runScript(async () => {

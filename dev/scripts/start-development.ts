@@ -4,7 +4,7 @@ import { startAppServer } from './app-server';
 import { startBackend, type Backend } from './backend';
 import { prepareDatabase } from './development-database';
 import { assertPortFree, LOOPBACK_ADDRESS } from './ports';
-import { runScript } from './run-script';
+import { runScript } from '../../scripts/run-script';
 import { readDevSettings } from './settings';
 
 /** The handlers stay, because npm and tsx each relay the terminal's signal again. */
