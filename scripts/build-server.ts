@@ -3,35 +3,21 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { assertProductionSources } from './bundle-contents';
 import { ROOT_DIRECTORY } from './root-directory';
+import { selectRuntimePackages, type LockedPackages } from './runtime-packages';
 
 const MAIN_ENTRY_PATH = 'server/src/main.ts';
 const BUNDLED_WORKSPACES = ['server', 'packages/domain'];
 
-interface Lockfile {
-  version: string;
-  packages: Record<string, { version?: string; dependencies?: Record<string, string> }>;
+function writeJson(path: string, value: object): Promise<void> {
+  return writeFile(path, `${JSON.stringify(value, null, 2)}\n`);
 }
 
-/** Returns the locked version of each npm package that the bundled workspaces import. */
-function listRuntimeDependencies({ packages }: Lockfile): Record<string, string> {
-  return Object.fromEntries(
-    BUNDLED_WORKSPACES.flatMap((workspace) =>
-      Object.keys(packages[workspace]?.dependencies ?? {}).flatMap((name) => {
-        const entry =
-          packages[`${workspace}/node_modules/${name}`] ?? packages[`node_modules/${name}`];
-        // A link to another workspace has no version.
-        return entry?.version ? [[name, entry.version]] : [];
-      }),
-    ),
-  );
-}
-
-/** Writes a server that runs outside the checkout after `npm install` in `outputDirectory`. */
+/** Writes a server that runs outside the checkout after `npm ci` in `outputDirectory`. */
 export async function buildServer(outputDirectory: string): Promise<void> {
-  const lockfile: Lockfile = JSON.parse(
+  const lockfile: { version: string; packages: LockedPackages } = JSON.parse(
     await readFile(join(ROOT_DIRECTORY, 'package-lock.json'), 'utf8'),
   );
-  const dependencies = listRuntimeDependencies(lockfile);
+  const { dependencies, packages } = selectRuntimePackages(lockfile.packages, BUNDLED_WORKSPACES);
   await rm(outputDirectory, { recursive: true, force: true });
 
   const { metafile } = await build({
@@ -51,15 +37,19 @@ export async function buildServer(outputDirectory: string): Promise<void> {
   await cp(join(ROOT_DIRECTORY, 'server/migrations'), join(outputDirectory, 'migrations'), {
     recursive: true,
   });
-  const manifest = {
-    name: 'constancia-server',
-    version: lockfile.version,
+  const identity = { name: 'constancia-server', version: lockfile.version };
+  await writeJson(join(outputDirectory, 'package.json'), {
+    ...identity,
     private: true,
     type: 'module',
     scripts: { start: 'node bin/main.js', cli: 'node bin/cli.js' },
     dependencies,
     // swagger-ui-dist reports each installation to a third party unless this is set.
     scarfSettings: { enabled: false },
-  };
-  await writeFile(join(outputDirectory, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
+  });
+  await writeJson(join(outputDirectory, 'package-lock.json'), {
+    ...identity,
+    lockfileVersion: 3,
+    packages: { '': { ...identity, dependencies }, ...packages },
+  });
 }
