@@ -52,6 +52,8 @@ export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAG
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .max(40)
+  // PostgreSQL refuses a larger offset, and no time zone has one.
+  .refine((value) => !/[+-](1[6-9]|2\d):\d\d$/.test(value), 'Expected a UTC offset below 16:00')
   .refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 
 export const latitudeSchema = z.number().min(-90).max(90);
