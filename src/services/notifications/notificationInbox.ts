@@ -7,6 +7,8 @@ import type { SessionContext } from '../session/sessionContext';
 
 /** The inbox shows this many of the newest notifications. */
 const INBOX_SIZE = 100;
+/** After a long time offline, only the newest notifications interrupt the user. */
+const MAX_ANNOUNCEMENT_COUNT = 3;
 
 export async function loadNotifications(
   { stores }: SessionContext,
@@ -48,7 +50,8 @@ export function storeNotifications(
     await upsertRows(transaction, notifications, rows);
     await loadNotifications(context, transaction);
     if (!shouldAnnounce) return;
-    for (const notification of changed.filter(({ read }) => !read).reverse()) {
+    const announced = changed.filter(({ read }) => !read).slice(0, MAX_ANNOUNCEMENT_COUNT);
+    for (const notification of announced.reverse()) {
       transaction.afterCommit(() =>
         context.events.emitEvent({ type: 'notification_received', notification }),
       );

@@ -1,3 +1,4 @@
+import { refreshQueries } from '../session/queryCache';
 import type { SessionContext } from '../session/sessionContext';
 import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
 import { isUnsent, type OutboxItem } from './outboxItem';
@@ -139,7 +140,7 @@ export class OutboxUploader {
     try {
       // Screens overlay a supervisor's queued writes; refetching first avoids a flash of old data.
       if (!hasFailed && context.stores.profile.getState().role === 'supervisor') {
-        await context.queryClient.invalidateQueries();
+        await refreshQueries(context.queryClient);
       }
       await settleItem(context, item, result);
       this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;

@@ -1,7 +1,7 @@
 import type { Transaction } from '../database/localDatabase';
 import { recordEvidenceCopy } from '../evidence/evidenceAccess';
 import type { SessionContext } from '../session/sessionContext';
-import { applyStatusChange } from '../sync/localOrder';
+import { applyStatusChange, isStatusChange } from '../sync/localOrder';
 import { storeAcknowledgedVisit } from '../visits/visitStorage';
 import type { OutboxItem, OutboxProgress } from './outboxItem';
 import type { SendResult } from './sendItem';
@@ -22,6 +22,19 @@ function buildFinalProgress(
   return { state, lastError, nextAttemptAtMs: null, completedAt: new Date().toISOString() };
 }
 
+/** Moves the item's effect from the in-memory overlay into the stored order. */
+async function storeStatusChange(
+  { orders, stores }: SessionContext,
+  transaction: Transaction,
+  item: OutboxItem,
+  orderVersion: number,
+): Promise<void> {
+  if (!isStatusChange(item)) return;
+  await orders.storeAcknowledgedOrder(transaction, item.orderId, orderVersion, (order) =>
+    applyStatusChange(order, item, stores.profile.getState()),
+  );
+}
+
 async function settleAccepted(
   context: SessionContext,
   transaction: Transaction,
@@ -32,14 +45,7 @@ async function settleAccepted(
   if (visit) await storeAcknowledgedVisit(context, transaction, visit);
   if (orderVersion !== undefined) {
     await context.outbox.propagateVersion(transaction, item, orderVersion);
-    if (item.kind === 'status' || item.kind === 'delivery' || item.kind === 'incident') {
-      await context.orders.storeAcknowledgedOrder(
-        transaction,
-        item.orderId,
-        orderVersion,
-        (order) => applyStatusChange(order, item, context.stores.profile.getState()),
-      );
-    }
+    await storeStatusChange(context, transaction, item, orderVersion);
   }
   return { progress: buildFinalProgress('sent', null) };
 }
@@ -48,9 +54,14 @@ async function settleAccepted(
 async function settleHeld(
   context: SessionContext,
   transaction: Transaction,
+  item: OutboxItem,
   { visit }: ResultOf<'held'>,
 ): Promise<Settlement> {
   const storedVisit = await storeAcknowledgedVisit(context, transaction, visit);
+  // A replay can find that a supervisor has accepted the visit meanwhile.
+  if (visit.outcomeState === 'applied') {
+    await storeStatusChange(context, transaction, item, visit.orderVersion);
+  }
   const isDecided = visit.reviewState !== 'pending' || storedVisit.reviewState !== 'pending';
   if (isDecided) return { progress: buildFinalProgress('sent', null) };
   return { progress: buildFinalProgress('held', 'order_conflict'), eventType: 'order_reassigned' };
@@ -105,7 +116,7 @@ export function settleItem(
       case 'accepted':
         return settleAccepted(context, transaction, item, result);
       case 'held':
-        return settleHeld(context, transaction, result);
+        return settleHeld(context, transaction, item, result);
       case 'refused':
         return settleRefused(context, transaction, item, result);
       case 'failed':

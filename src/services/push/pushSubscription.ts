@@ -6,6 +6,9 @@ import { runInBackground } from '../sync/backgroundTasks';
 /** The first change refreshes at once; further ones share one refresh at the end of this time. */
 export const DATA_CHANGE_INTERVAL_MS = 2000;
 
+// Faster than polling, because a network is often unusable for a moment after it connects.
+export const REGISTRATION_RETRY_DELAY_MS = 20_000;
+
 export type PushCredentials = Omit<PushChannelOptions, 'onConnectionChange'>;
 
 export interface PushHandlers {
@@ -24,11 +27,12 @@ export interface PushSubscription {
 
 /** The subscription ends when `context.signal` aborts. */
 export function subscribeToPush(
-  { platform, signal, stores }: SessionContext,
+  { platform, reachability, signal, stores }: SessionContext,
   credentials: PushCredentials,
   handlers: PushHandlers,
 ): PushSubscription {
   let registration: Promise<void> | null = null;
+  let registrationTimer: ReturnType<typeof setTimeout> | undefined;
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
   let hasDeferredChange = false;
 
@@ -52,13 +56,21 @@ export function subscribeToPush(
   }
 
   function registerAfter(precondition: Promise<void>): void {
+    clearTimeout(registrationTimer);
     const attempt = precondition
       .then(() => (signal.aborted ? undefined : channel.register()))
       .catch(() => {
-        // Each sync polls GET /notifications and tries to register again.
-        if (registration === attempt) registration = null;
+        if (registration !== attempt || signal.aborted) return;
+        // Meanwhile, each sync polls GET /notifications.
+        registration = null;
+        if (reachability.isDisconnected) return;
+        registrationTimer = setTimeout(ensureRegistered, REGISTRATION_RETRY_DELAY_MS);
       });
     registration = attempt;
+  }
+
+  function ensureRegistered(): void {
+    if (!registration) registerAfter(Promise.resolve());
   }
 
   const removeMessageHandler = channel.onMessage((message) => {
@@ -66,15 +78,14 @@ export function subscribeToPush(
     reportDataChange();
   });
   signal.addEventListener('abort', () => {
+    clearTimeout(registrationTimer);
     clearTimeout(throttleTimer);
     removeMessageHandler();
     runInBackground(channel.unregister());
   });
 
   return {
-    ensureRegistered() {
-      if (!registration) registerAfter(Promise.resolve());
-    },
+    ensureRegistered,
     reconnect: () => registerAfter(channel.unregister()),
   };
 }

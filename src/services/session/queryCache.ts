@@ -1,4 +1,10 @@
-import { dehydrate, hydrate, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  QueryClient,
+  type DehydratedState,
+  type Query,
+} from '@tanstack/react-query';
 import { readSyncState, writeSyncState } from '../database/syncState';
 import { runInBackground } from '../sync/backgroundTasks';
 import type { SessionContext } from './sessionContext';
@@ -12,6 +18,9 @@ interface StoredQueryCache {
   queries: DehydratedState['queries'];
 }
 
+/** A query whose key starts with `local` reads the phone's own data. */
+const isLocalQuery = ({ queryKey }: Query): boolean => queryKey[0] === 'local';
+
 export function createQueryClient(): QueryClient {
   // The sync engine decides when the server is reachable, and invalidates the queries then.
   return new QueryClient({
@@ -22,10 +31,16 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Refetches what came from the server, and any local query that failed, such as a download. */
+export function refreshQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: (query) => !isLocalQuery(query) || query.state.status === 'error',
+  });
+}
+
 /**
  * Restores the last results and saves later ones, until the returned function is called. They are
- * kept in SQLite because AsyncStorage cannot read a value over 2 MB on Android. A query whose key
- * starts with `local` reads the phone's own data, and is not saved.
+ * kept in SQLite because AsyncStorage cannot read a value over 2 MB on Android.
  */
 export async function persistQueryCache(context: SessionContext): Promise<() => void> {
   const { database, queryClient } = context;
@@ -46,8 +61,7 @@ export async function persistQueryCache(context: SessionContext): Promise<() => 
     saveTimer = undefined;
     const { queries } = dehydrate(queryClient, {
       // The default drops a result as soon as its refetch fails, which is when it is needed.
-      shouldDehydrateQuery: ({ state, queryKey }) =>
-        state.data !== undefined && queryKey[0] !== 'local',
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !isLocalQuery(query),
     });
     const value = JSON.stringify({ appVersion, queries } satisfies StoredQueryCache);
     runInBackground(database.write((db) => writeSyncState(db, 'queryCache', value)));

@@ -15,7 +15,11 @@ export interface LocalOrder extends SyncedOrder {
   isUnsent: boolean;
 }
 
-export type StatusChangingItem = Extract<OutboxItem, { kind: 'status' | 'delivery' | 'incident' }>;
+type StatusChangingItem = Extract<OutboxItem, { kind: 'status' | 'delivery' | 'incident' }>;
+
+export function isStatusChange(item: OutboxItem): item is StatusChangingItem {
+  return item.kind === 'status' || item.kind === 'delivery' || item.kind === 'incident';
+}
 
 function getStatusChange(item: StatusChangingItem): { status: OrderStatus; occurredAt: string } {
   switch (item.kind) {
@@ -66,8 +70,7 @@ export function buildLocalOrder(
 ): LocalOrder {
   const unsentItems = items.filter(isUnsent);
   let order = stored.content;
-  for (const item of unsentItems) {
-    if (item.kind !== 'status' && item.kind !== 'delivery' && item.kind !== 'incident') continue;
+  for (const item of unsentItems.filter(isStatusChange)) {
     // A refused record can stay indefinitely, and must not mask what happened to the order since.
     if (item.state === 'refused' && item.payload.version < order.version) continue;
     order = applyStatusChange(order, item, user);

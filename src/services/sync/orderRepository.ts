@@ -92,11 +92,14 @@ export class OrderRepository {
   async deleteExpiredOrders(transaction: Transaction): Promise<void> {
     const { businessTimeZone } = this.stores.profile.getState();
     const firstDate = addCalendarDays(this.stores.businessDate.getState(), -SYNC_WINDOW_DAYS);
+    const latestExpiryBound = addCalendarDays(firstDate, 2);
     const draftRows = await transaction.select({ orderId: drafts.orderId }).from(drafts);
     const draftOrderIds = new Set(draftRows.map(({ orderId }) => orderId));
     const expiredIds = [...this.orderById.values()]
       .filter(({ id, status }) => !isOpenStatus(status) && !draftOrderIds.has(id))
       .filter(({ id }) => this.listOutboxItems(id).length === 0)
+      // Spares most orders the time zone conversion, which is slow on Hermes.
+      .filter((order) => order.statusChangedAt < latestExpiryBound)
       .filter((order) => getBusinessDate(order.statusChangedAt, businessTimeZone) < firstDate)
       .map(({ id }) => id);
     await transaction.delete(orders).where(matchAnyValue(orders.id, expiredIds));

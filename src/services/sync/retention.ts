@@ -3,8 +3,10 @@ import { matchAnyValue } from '../database/batchStatements';
 import { auditEntries, evidenceCopies, outbox } from '../database/schema';
 import type { SessionContext } from '../session/sessionContext';
 
+const DAY_MS = 24 * 60 * 60_000;
 /** How long the phone can send an acknowledged write again after a restore from backup. */
-const RETENTION_MS = 30 * 24 * 60 * 60_000;
+const RETENTION_MS = 30 * DAY_MS;
+const SUPERSEDED_ITEM_DISPLAY_MS = 7 * DAY_MS;
 
 async function evictEvidenceCopies(context: SessionContext, cutoff: string): Promise<void> {
   const { database, evidenceFiles } = context;
@@ -25,7 +27,16 @@ async function evictEvidenceCopies(context: SessionContext, cutoff: string): Pro
 /** Deletes expired local copies of what the server holds. Visits and unsent items are kept. */
 export async function deleteExpiredData(context: SessionContext): Promise<void> {
   const cutoff = new Date(Date.now() - RETENTION_MS).toISOString();
+  const displayCutoff = new Date(Date.now() - SUPERSEDED_ITEM_DISPLAY_MS).toISOString();
   await context.database.write(async (transaction) => {
+    const expiredItemIds = context.outbox
+      .listItems()
+      .filter(
+        ({ state, completedAt }) =>
+          state === 'superseded' && completedAt && completedAt < displayCutoff,
+      )
+      .map(({ id }) => id);
+    await context.outbox.updateItems(transaction, expiredItemIds, { state: 'dismissed' });
     await transaction
       .delete(outbox)
       .where(and(inArray(outbox.state, ['sent', 'dismissed']), lt(outbox.completedAt, cutoff)));

@@ -8,6 +8,7 @@ import {
 import { getGroupKey } from '../outbox/outboxRepository';
 import { OutboxUploader } from '../outbox/outboxUploader';
 import { subscribeToPush, type PushCredentials } from '../push/pushSubscription';
+import { refreshQueries } from '../session/queryCache';
 import type { SessionContext } from '../session/sessionContext';
 import type { SettingsService } from '../settings/settingsService';
 import { coalesceRuns, reportUnexpectedError, runInBackground } from './backgroundTasks';
@@ -63,11 +64,10 @@ export function startSyncEngine(
     await deleteExpiredData(context);
   }
 
-  const refreshData = coalesceRuns(() =>
-    isCourier
-      ? recordDownload(downloadOrderChanges(context, requestUpload))
-      : context.queryClient.invalidateQueries(),
-  );
+  const refreshData = coalesceRuns(async () => {
+    if (isCourier) await recordDownload(downloadOrderChanges(context, requestUpload));
+    await refreshQueries(context.queryClient);
+  });
   const refreshNotifications = coalesceRuns(() => downloadNotifications(context));
   const syncProfile = coalesceRuns(async () => {
     // A supervisor has no order download, so the profile request marks the last sync.

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import initSqlJs, { type Database } from 'sql.js';
 import { createStreamPushChannel } from '../../platform/push-stream/streamPushChannel';
 import type { EvidenceFiles, KeyValueStorage, SqliteConnection } from '../../platform/storage';
 import { systemIdleClock } from '../../platform/systemIdleClock';
 import type { SessionPlatform } from '../session/sessionContext';
+
+// Each request in flight listens to its session's AbortSignal, and Node warns above 10.
+setMaxListeners(30);
 
 function connectToDatabase(database: Database): SqliteConnection {
   let isClosed = false;

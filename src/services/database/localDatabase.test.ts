@@ -1,0 +1,75 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
+import { describe, expect, it, vi } from 'vitest';
+import { createNodePlatform } from '../testing/nodePlatform';
+import { DatabaseClosedError, openLocalDatabase } from './localDatabase';
+import migrationScripts from './migrations/scripts.json';
+import * as schema from './schema';
+import { readSyncState, writeSyncState } from './syncState';
+
+async function openDatabase() {
+  const connection = await createNodePlatform().openSqliteConnection('test');
+  return { connection, database: await openLocalDatabase(connection) };
+}
+
+const readValue = (database) => database.read((db) => readSyncState(db, 'changesCursor'));
+
+describe('migrations', () => {
+  it('bundles every generated file', () => {
+    const directory = new URL('migrations/', import.meta.url);
+    const fileNames = readdirSync(directory).filter((name) => name.endsWith('.sql'));
+    expect(migrationScripts).toEqual(
+      fileNames.sort().map((name) => readFileSync(new URL(name, directory), 'utf8')),
+    );
+  });
+
+  it('create every column and index of the schema', async () => {
+    const { connection } = await openDatabase();
+    const listNames = async (pragma, tableName) =>
+      (await connection.executeStatement(`select name from ${pragma}(?)`, [tableName])).flat();
+    for (const { name, columns, indexes } of Object.values(schema).map(getTableConfig)) {
+      expect((await listNames('pragma_table_info', name)).sort()).toEqual(
+        columns.map((column) => column.name).sort(),
+      );
+      expect(await listNames('pragma_index_list', name)).toEqual(
+        expect.arrayContaining(indexes.map(({ config }) => config.name)),
+      );
+    }
+  });
+});
+
+describe('openLocalDatabase', () => {
+  it('runs overlapping transactions one after another', async () => {
+    const { database } = await openDatabase();
+    const incrementValue = () =>
+      database.write(async (db) => {
+        const value = Number(await readSyncState(db, 'changesCursor'));
+        await writeSyncState(db, 'changesCursor', String(value + 1));
+      });
+    await Promise.all(Array.from({ length: 20 }, incrementValue));
+    expect(await readValue(database)).toBe('20');
+  });
+
+  it('reports a full disk, rolls back, and stays usable', async () => {
+    const { connection, database } = await openDatabase();
+    await connection.executeScript('PRAGMA max_page_count = 1');
+    const onCommit = vi.fn();
+    const write = database.write(async (transaction) => {
+      await writeSyncState(transaction, 'changesCursor', 'uncommitted');
+      transaction.afterCommit(onCommit);
+      await writeSyncState(transaction, 'queryCache', 'x'.repeat(100_000));
+    });
+    await expect(write).rejects.toMatchObject({ cause: { message: 'database or disk is full' } });
+    expect(await readValue(database)).toBeNull();
+
+    await database.write((db) => writeSyncState(db, 'changesCursor', 'committed'));
+    expect(await readValue(database)).toBe('committed');
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
+  it('rejects an operation that is requested after close', async () => {
+    const { database } = await openDatabase();
+    await database.close();
+    await expect(readValue(database)).rejects.toBeInstanceOf(DatabaseClosedError);
+  });
+});

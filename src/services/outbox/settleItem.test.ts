@@ -1,0 +1,191 @@
+import { addCalendarDays } from '@constancia/domain';
+import { QueryObserver } from '@tanstack/react-query';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import {
+  dropRequest,
+  dropResponse,
+  interceptRoute,
+  respondWithProblem,
+} from '../testing/faultProxy';
+import { createIncidentInput, createOrderFixture } from '../testing/fixtures';
+import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
+import { waitUntil } from '../testing/waitUntil';
+import { findHistoryEntry } from '../visits/visitQueries';
+
+const listStates = (phone) => phone.listItems().map(({ kind, state }) => `${kind}:${state}`);
+const readVisit = async (phone, visitId) =>
+  (await phone.session.database.read((db) => findHistoryEntry(db, visitId))).visit;
+
+async function rescheduleAndWaitOneDay(phone) {
+  const rescheduledTo = addCalendarDays(phone.session.stores.businessDate.getState(), 1);
+  await phone.session.reportIncident(
+    createIncidentInput(phone.getOrder('o1'), { outcome: 'rescheduled', rescheduledTo }),
+  );
+  await phone.waitUntilIdle();
+  vi.setSystemTime(Date.now() + 24 * 60 * 60_000);
+  phone.platform.setForeground(true);
+  await phone.waitUntilIdle();
+}
+
+describe('versions', () => {
+  it("sends each item with its predecessor's version", async () => {
+    const { phone, server } = await startScenario();
+    phone.setOnline(false);
+    await phone.session.startRoute('o1');
+    await rescheduleAndWaitOneDay(phone);
+    await phone.session.startRoute('o1');
+    await phone.deliverOrder('o1');
+    expect(phone.listItems().map(({ payload }) => payload.version)).toEqual([1, 1, 1, 1]);
+
+    phone.setOnline(true);
+    await phone.waitUntilUploaded();
+    expect(server.orders.get('o1')).toMatchObject({ status: 'delivered', version: 5 });
+    expect(phone.listItems()).toEqual([]);
+  });
+
+  it("never uses a conflicting predecessor's version to make the delivery look fresh", async () => {
+    const { phone, server, reassignOrder } = await startScenario();
+    phone.setOnline(false);
+    await phone.session.startRoute('o1');
+    await rescheduleAndWaitOneDay(phone);
+    await phone.deliverOrder('o1');
+    await reassignOrder('o1', OTHER_COURIER);
+    await reassignOrder('o1', COURIER);
+
+    phone.setOnline(true);
+    await phone.waitUntilIdle();
+    expect(listStates(phone)).toEqual(['status:superseded', 'incident:held', 'delivery:held']);
+    expect(server.orders.get('o1')).toMatchObject({ status: 'pending', version: 3 });
+    expect(phone.getOrder('o1')).toMatchObject({ status: 'pending', version: 3 });
+  });
+
+  it('sends a later visit past a refused one, which then masks nothing', async () => {
+    const { phone, network } = await startScenario();
+    const refuse = respondWithProblem('invalid_reschedule_date');
+    network.interceptor = interceptRoute('POST /incidents', refuse);
+    await rescheduleAndWaitOneDay(phone);
+    await phone.deliverOrder('o1');
+    await phone.waitUntilIdle();
+    expect(listStates(phone)).toEqual(['incident:refused']);
+    expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', version: 2 });
+  });
+});
+
+describe('a visit that is held for review', () => {
+  it('uploads its files, is not counted as pending, and leaves with the decision', async () => {
+    const { phone, server, decideReview } = await startScenario();
+    server.failureMode = 'conflict';
+    const { id } = await phone.deliverOrder('o1', { isSigned: true });
+    await phone.waitUntilIdle();
+    expect(phone.getStatus()).toMatchObject({ pendingCount: 0, heldCount: 1 });
+    expect(phone.events).toMatchObject([{ type: 'order_reassigned', item: { id, state: 'held' } }]);
+    expect(server.files.size).toBe(1);
+
+    await decideReview(id, 'rejected');
+    await phone.session.syncNow();
+    expect(phone.listItems()).toEqual([]);
+    expect(await readVisit(phone, id)).toMatchObject({ reviewComment: 'Checked' });
+  });
+
+  it('can be confirmed after the order has left the courier', async () => {
+    const { phone, server, reassignOrder } = await startScenario();
+    await reassignOrder('o1', OTHER_COURIER);
+    await phone.session.syncNow();
+
+    const { id } = await phone.deliverOrder('o1');
+    await phone.waitUntilUploaded();
+    expect(server.visits.get(id).reviewReasons).toEqual(['order_conflict']);
+    expect(phone.getOrder('o1')).toBeUndefined();
+  });
+
+  it('clears at once when a replay finds it decided', async () => {
+    const { phone, network, server, decideReview } = await startScenario();
+    server.failureMode = 'conflict';
+    network.interceptor = dropResponse;
+    const { id } = await phone.deliverOrder('o1');
+    await phone.waitUntilIdle();
+    await decideReview(id, 'accepted');
+
+    network.interceptor = interceptRoute('GET /orders/changes', dropRequest);
+    await phone.session.retryOutboxItem(id);
+    expect(phone.listItems()).toEqual([]);
+    expect(phone.getOrder('o1').status).toBe('delivered');
+    expect(phone.events).toEqual([]);
+  });
+
+  it('clears when the decision is downloaded before the 409 arrives', async () => {
+    const { phone, server, decideReview, holdResponses } = await startScenario();
+    server.failureMode = 'conflict';
+    const { waitUntilHeld, releaseResponses } = holdResponses('POST /deliveries');
+    const { id } = await phone.deliverOrder('o1');
+    await waitUntilHeld();
+    await decideReview(id, 'accepted');
+    phone.platform.setForeground(true);
+    await waitUntil(async () => (await readVisit(phone, id)).reviewState === 'accepted');
+
+    releaseResponses();
+    await phone.waitUntilUploaded();
+    expect(phone.listItems()).toEqual([]);
+    expect(await readVisit(phone, id)).toMatchObject({ reviewState: 'accepted' });
+  });
+});
+
+describe("a supervisor's writes", () => {
+  it('supersedes a refused write, tells the user, and sends the next one', async () => {
+    const order = createOrderFixture({ id: 'o1', status: 'delivered' });
+    const { phone, server } = await startScenario({ orders: [order], credentials: SUPERVISOR });
+    await phone.session.reassignOrder(order, 'courier-2');
+    await phone.session.changePriority(order, 'high');
+    await phone.waitUntilUploaded();
+
+    expect(server.orders.get('o1')).toMatchObject({ courierId: 'courier-1', priority: 'high' });
+    expect(phone.events).toMatchObject([
+      { type: 'write_superseded', item: { kind: 'assignment', lastError: 'invalid_transition' } },
+    ]);
+    await phone.session.dismissOutboxItem(phone.listItems()[0].id);
+    expect(phone.listItems()).toEqual([]);
+  });
+
+  it("does not give a stale reopening the version in a priority change's response", async () => {
+    const order = createOrderFixture({ id: 'o1', status: 'delivered', version: 4 });
+    const { phone, server } = await startScenario({ orders: [order], credentials: SUPERVISOR });
+    await phone.session.changePriority(order, 'high');
+    await phone.session.reopenOrder({ ...order, status: 'rejected', version: 2 });
+    await phone.waitUntilUploaded();
+    expect(server.orders.get('o1').status).toBe('delivered');
+    expect(listStates(phone)).toEqual(['status:superseded']);
+  });
+
+  it('reports a review that another supervisor has decided', async () => {
+    const { phone, server, decideReview } = await startScenario();
+    const incident = createIncidentInput(phone.getOrder('o1'));
+    await phone.session.reportIncident(incident);
+    await phone.waitUntilUploaded();
+    await decideReview(incident.id, 'rejected');
+
+    await phone.openSession(SUPERVISOR);
+    const review = { visitId: incident.id, decision: 'accepted' } as const;
+    await phone.session.decideReview(server.orders.get('o1'), review);
+    await phone.waitUntilUploaded();
+    expect(phone.events).toMatchObject([{ type: 'review_already_decided' }]);
+  });
+
+  it('keeps a write listed until the active queries show its effect', async () => {
+    const { phone, server } = await startScenario({ credentials: SUPERVISOR });
+    const { api, queryClient, stores } = phone.session;
+    const queryFn = async () => (await api.listOrders()).items[0].priority;
+    const observer = new QueryObserver(queryClient, { queryKey: ['priority'], queryFn });
+    onTestFinished(observer.subscribe(() => {}));
+    await waitUntil(() => observer.getCurrentResult().data);
+    const displayedValues = [];
+    stores.outboxRevision.subscribe(() =>
+      displayedValues.push(
+        phone.listItems()[0]?.payload.priority ?? queryClient.getQueryData(['priority']),
+      ),
+    );
+
+    await phone.session.changePriority(server.orders.get('o1'), 'high');
+    await phone.waitUntilUploaded();
+    expect(displayedValues).toEqual(['high', 'high']);
+  });
+});
