@@ -98,6 +98,14 @@ export class OutboxRepository {
     this.indexAfterCommit(transaction, rows);
   }
 
+  /** A decided conflict leaves nothing to explain about the route start that preceded it. */
+  dismissSupersededPredecessors(transaction: Transaction, item: OutboxItem): Promise<void> {
+    const itemIds = this.listOrderItems(getGroupKey(item))
+      .filter(({ state, sequence }) => state === 'superseded' && sequence < item.sequence)
+      .map(({ id }) => id);
+    return this.updateItems(transaction, itemIds, { state: 'dismissed' });
+  }
+
   /** Gives the later items of the same order the version that an applied write returned. */
   async propagateVersion(
     transaction: Transaction,

@@ -62,9 +62,14 @@ async function settleHeld(
   if (visit.outcomeState === 'applied') {
     await storeStatusChange(context, transaction, item, visit.orderVersion);
   }
-  const isDecided = visit.reviewState !== 'pending' || storedVisit.reviewState !== 'pending';
-  if (isDecided) return { progress: buildFinalProgress('sent', null) };
-  return { progress: buildFinalProgress('held', 'order_conflict'), eventType: 'order_reassigned' };
+  if (visit.reviewState === 'pending' && storedVisit.reviewState === 'pending') {
+    return {
+      progress: buildFinalProgress('held', 'order_conflict'),
+      eventType: 'order_reassigned',
+    };
+  }
+  await context.outbox.dismissSupersededPredecessors(transaction, item);
+  return { progress: buildFinalProgress('sent', null) };
 }
 
 async function settleRefused(

@@ -1,10 +1,13 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { ApiError } from '../api/apiError';
 import { DatabaseClosedError } from '../database/localDatabase';
 
 /** Request failures appear in the sync status, and a closed database means the session ended. */
 export function reportUnexpectedError(error: unknown): void {
-  if (error instanceof ApiError || error instanceof DatabaseClosedError) return;
-  console.error('Background sync task failed', error);
+  // Drizzle's own message lists the query's parameters, which would put customers in the log.
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  if (cause instanceof ApiError || cause instanceof DatabaseClosedError) return;
+  console.error('Background sync task failed', cause);
 }
 
 export function runInBackground(task: Promise<unknown>): void {

@@ -24,15 +24,13 @@ async function storePage(
   await writeSyncState(transaction, 'changesCursor', page.nextCursor);
   if (isFirstPage) await resetHistoryCoverage(transaction, context.stores.businessDate.getState());
 
-  const decidedItemIds = page.historyEntries
-    .filter(({ visit }) => visit.reviewState !== 'pending')
-    .flatMap(({ visit }) =>
-      outbox
-        .listOrderItems(visit.orderId)
-        .filter(({ id, state }) => id === visit.id && state === 'held'),
-    )
-    .map(({ id }) => id);
-  await outbox.updateItems(transaction, decidedItemIds, { state: 'sent', lastError: null });
+  for (const { visit } of page.historyEntries) {
+    if (visit.reviewState === 'pending') continue;
+    const item = outbox.listOrderItems(visit.orderId).find(({ id }) => id === visit.id);
+    if (item?.state !== 'held') continue;
+    await outbox.dismissSupersededPredecessors(transaction, item);
+    await outbox.updateItems(transaction, [item.id], { state: 'sent', lastError: null });
+  }
 }
 
 async function requestPage(
