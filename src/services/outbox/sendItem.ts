@@ -3,6 +3,8 @@ import { ApiError } from '../api/apiError';
 import type { SessionContext } from '../session/sessionContext';
 import type { OutboxItem } from './outboxItem';
 
+type Transport = Pick<SessionContext, 'api' | 'evidenceFiles'>;
+
 export type SendResult =
   /** `orderVersion` is present when the write itself produced that version. */
   | { type: 'accepted'; orderVersion?: number; visit?: Visit }
@@ -13,7 +15,7 @@ export type SendResult =
   /** The session ended. The item is unchanged, and the next session sends it. */
   | { type: 'interrupted' };
 
-async function sendFile(context: SessionContext, path: string): Promise<SendResult> {
+async function sendFile(context: Transport, path: string): Promise<SendResult> {
   const { api, evidenceFiles } = context;
   // Android reports a missing file as a network error, which would be retried indefinitely.
   if (!(await evidenceFiles.hasFile(path))) return { type: 'refused', errorCode: 'file_missing' };
@@ -24,7 +26,7 @@ async function sendFile(context: SessionContext, path: string): Promise<SendResu
   return { type: 'accepted' };
 }
 
-async function sendRequest(context: SessionContext, item: OutboxItem): Promise<SendResult> {
+async function sendRequest(context: Transport, item: OutboxItem): Promise<SendResult> {
   const { api } = context;
   const acceptOrder = (order: Order): SendResult => ({
     type: 'accepted',
@@ -59,7 +61,7 @@ async function sendRequest(context: SessionContext, item: OutboxItem): Promise<S
 }
 
 /** Makes one attempt, and never rejects. */
-export async function sendItem(context: SessionContext, item: OutboxItem): Promise<SendResult> {
+export async function sendItem(context: Transport, item: OutboxItem): Promise<SendResult> {
   try {
     return await sendRequest(context, item);
   } catch (error) {

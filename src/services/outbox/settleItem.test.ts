@@ -156,17 +156,19 @@ describe("a supervisor's writes", () => {
     expect(listStates(phone)).toEqual(['status:superseded']);
   });
 
-  it('reports a review that another supervisor has decided', async () => {
+  it('drops a rejection and its reopening when another supervisor decided first', async () => {
     const { phone, server, decideReview } = await startScenario();
     const incident = createIncidentInput(phone.getOrder('o1'));
     await phone.session.reportIncident(incident);
     await phone.waitUntilUploaded();
-    await decideReview(incident.id, 'rejected');
+    await decideReview(incident.id, 'accepted');
 
     await phone.openSession(SUPERVISOR);
-    const review = { visitId: incident.id, decision: 'accepted' } as const;
+    const review = { visitId: incident.id, decision: 'rejected', comment: 'Go again' } as const;
     await phone.session.decideReview(server.orders.get('o1'), review);
+    await phone.session.reopenOrder(server.orders.get('o1'));
     await phone.waitUntilUploaded();
+    expect(server.orders.get('o1').status).toBe('rejected');
     expect(phone.events).toMatchObject([{ type: 'review_already_decided' }]);
   });
 

@@ -73,7 +73,7 @@ async function settleHeld(
 }
 
 async function settleRefused(
-  { orders, stores }: SessionContext,
+  { orders, outbox, stores }: SessionContext,
   transaction: Transaction,
   item: OutboxItem,
   { errorCode, currentOrder }: ResultOf<'refused'>,
@@ -92,6 +92,13 @@ async function settleRefused(
     }));
   }
   const progress = buildFinalProgress('superseded', errorCode);
+  if (item.kind === 'review' && item.payload.decision === 'rejected') {
+    // The reopening that accompanies a rejection must not undo a visit that someone else accepted.
+    const next = outbox
+      .listOrderItems(item.orderId)
+      .find(({ sequence }) => sequence > item.sequence);
+    if (next?.kind === 'status') await outbox.updateItems(transaction, [next.id], progress);
+  }
   if (errorCode === 'review_already_decided') return { progress, eventType: errorCode };
   const isReassigned =
     errorCode === 'order_conflict' && stores.profile.getState().role === 'courier';
