@@ -4,6 +4,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/toast';
 import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useLanguage } from '../../../i18n/i18n';
 import { runInBackground } from '../../../services/sync/backgroundTasks';
 import { usePlatform } from '../../../store/PlatformContext';
@@ -17,9 +18,10 @@ const TOAST_DURATION_MS = 6000;
 export function useNotificationAlerts(): void {
   const { t } = useTranslation('notifications');
   const language = useLanguage();
-  const { appLifecycle, feedback, localNotifications } = usePlatform();
+  const { appLifecycle, localNotifications } = usePlatform();
   const session = useUserSession();
   const navigation = useNavigation();
+  const playFeedback = useFeedback();
   const showErrorToast = useErrorToast();
 
   const openOrderOrInbox = useCallback(
@@ -57,9 +59,7 @@ export function useNotificationAlerts(): void {
       runInBackground(localNotifications.scheduleNotification({ id, title, body, orderId }));
       return;
     }
-    feedback.playFeedback('warning', {
-      withSound: session.stores.settings.getState().soundEnabled,
-    });
+    playFeedback('warning');
     showToast({
       tone: type === 'alert' ? 'warning' : 'info',
       title,

@@ -14,6 +14,7 @@ import { useCameraAccess } from '../../../components/scanner/useCameraAccess';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useRecordActivity } from '../../../store/ActivityContext';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useSettings } from '../../../store/sessionHooks';
@@ -61,17 +62,16 @@ function CameraPreview({ onCode }: { onCode: (code: string) => void }): ReactEle
 
 export function ScannerTestScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { feedback } = usePlatform();
+  const playFeedback = useFeedback();
   const isFocused = useIsFocused();
   const recordActivity = useRecordActivity();
   const currentMode = useSettings((settings) => settings.scannerMode);
-  const withSound = useSettings((settings) => settings.soundEnabled);
   const updateSettings = useUpdateSettings();
   const [scannedCode, setScannedCode] = useState<string | null>(null);
 
   function handleCode(code: string): void {
     recordActivity();
-    feedback.playFeedback('success', { withSound });
+    playFeedback('success');
     setScannedCode(code);
   }
 

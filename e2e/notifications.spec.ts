@@ -1,0 +1,42 @@
+import { generateTestId } from '../server/src/testing/fixtures';
+import { reassignOrder } from '../server/src/testing/requests';
+import { expect, test } from './testing/fixtures';
+
+test('the inbox counts unread notifications and opens their order, and a lock removes a toast', async ({
+  team,
+  openPhone,
+}) => {
+  const order = await team.createOrder({ courierId: team.otherCourier.id });
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  const toast = page.getByTestId('toast');
+  const sendAlert = (message: string) =>
+    team.supervisor.api.post('/alerts', {
+      id: generateTestId('a'),
+      courierId: team.courier.id,
+      message,
+    });
+  await expect(page.getByText('No orders assigned')).toBeVisible();
+
+  await reassignOrder(team.supervisor, order.id, team.courier.id);
+  await expect(toast).toContainText('New order assigned');
+  await sendAlert('<b>Road works</b> on {{street}}');
+  await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
+  const cards = page.getByTestId('notification-card');
+  await expect(cards.filter({ hasText: '<b>Road works</b> on {{street}}' })).toBeVisible();
+
+  await cards.filter({ hasText: order.receiptNumber }).click();
+  await expect(page.getByText(order.qrValue)).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: '1 unread' })).toBeVisible();
+  await page.getByRole('button', { name: 'Mark all as read' }).click();
+  await expect
+    .poll(async () => (await team.courier.api.get('/notifications')).body.items)
+    .toMatchObject([{ read: true }, { read: true }]);
+
+  await sendAlert('Call the depot');
+  await expect(toast).toContainText('Call the depot');
+  await phone.advanceIdleTime(15 * 60_000);
+  await expect(page.getByText('Session locked')).toBeVisible();
+  expect(await toast.count()).toBe(0);
+});

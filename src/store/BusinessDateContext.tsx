@@ -1,1 +1,0 @@
-export { useBusinessDate } from './sessionHooks';
