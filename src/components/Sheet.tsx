@@ -5,7 +5,7 @@ import {
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -16,6 +16,7 @@ import { useTouchObserver } from '../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OpenSheetContext } from './SheetProvider';
 
 export interface SheetControlProps {
   visible: boolean;
@@ -65,12 +66,15 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const observeTouch = useTouchObserver();
+  const registerOpenSheet = useContext(OpenSheetContext);
   const presentationProps = useSheetPresentation(visible, onClose);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
 
   useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
+    if (!visible) return;
+    Keyboard.dismiss();
+    return registerOpenSheet?.();
+  }, [visible, registerOpenSheet]);
 
   useHardwareBack(visible, onClose);
 

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
+import { SheetProvider } from '../components/SheetProvider';
 import { ToastHost } from '../components/ToastHost';
 import { useNotificationAlerts } from '../features/notifications/hooks/useNotificationAlerts';
 import { useOutboxToasts } from '../features/sync/hooks/useOutboxToasts';
@@ -69,9 +69,9 @@ export function RootNavigator({ onSessionChange, onRouteChange }: AppObservers):
         onRouteChange?.(navigationRef.getCurrentRoute());
       }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {role === 'courier' ? <CourierNavigator /> : <SupervisorNavigator />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
       {/* A notification that launched the app navigates as soon as its handler subscribes. */}
       {isReady && <SessionAlerts />}

@@ -58,6 +58,7 @@ function TabButton({
         weight="semibold"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {t(labelKey)}
@@ -104,7 +105,7 @@ export function TabBar({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
@@ -114,7 +115,14 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   half: { flex: 1, flexDirection: 'row' },
   center: { minWidth: '18%' },
   // Tabs grow from their content's width, so that a long label takes room from its neighbour.
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 1, paddingVertical: spacing.xs },
-  iconArea: { width: 48, height: 30, alignItems: 'center', justifyContent: 'center' },
-  scanPill: { borderRadius: radii.pill, backgroundColor: colors.accent },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    gap: 1,
+    paddingVertical: spacing.xs,
+  },
+  iconArea: { minWidth: 40, height: 30, alignItems: 'center', justifyContent: 'center' },
+  scanPill: { width: 48, borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

@@ -14,7 +14,8 @@ export const settings = {
   sound: 'Sound',
   defaultFilters: {
     label: 'Default filters',
-    description: 'The order list starts with these filters.',
+    courier: 'Your order list starts with these filters.',
+    supervisor: "A courier's order list starts with these filters.",
   },
   scannerMode: {
     label: 'Scanner mode',

@@ -14,7 +14,7 @@ export const sync = {
     offline: 'No connection',
     uploading: 'Uploading…',
     willRetry: 'Will retry soon',
-    upToDate: 'Up to date',
+    upToDate: 'Nothing pending',
   },
   emptyTitle: 'Everything is uploaded',
   emptyMessage: 'Work that you record without a connection waits here and uploads by itself.',

@@ -17,7 +17,8 @@ export const settings: Translation<typeof english> = {
   sound: 'Sonido',
   defaultFilters: {
     label: 'Filtros predeterminados',
-    description: 'La lista de órdenes empieza con estos filtros.',
+    courier: 'Tu lista de órdenes empieza con estos filtros.',
+    supervisor: 'Las órdenes de cada repartidor se abren con estos filtros.',
   },
   scannerMode: {
     label: 'Modo de escaneo',

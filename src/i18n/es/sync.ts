@@ -17,7 +17,7 @@ export const sync: Translation<typeof english> = {
     offline: 'Sin conexión',
     uploading: 'Enviando…',
     willRetry: 'Se reintentará pronto',
-    upToDate: 'Al día',
+    upToDate: 'Sin pendientes',
   },
   emptyTitle: 'Todo está enviado',
   emptyMessage: 'Lo que registres sin conexión espera aquí y se envía automáticamente.',

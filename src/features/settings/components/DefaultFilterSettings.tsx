@@ -4,39 +4,39 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { OrderFilterChips } from '../../../components/orders/OrderFilterChips';
-import { useSettings, useZones } from '../../../store/sessionHooks';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useProfile, useSettings, useZones } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
-import { SettingsGroup } from './SettingsGroup';
 
 export function DefaultFilterSettings(): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const { role } = useProfile();
   const zones = useZones();
   const filter = useSettings((settings) => settings.defaultOrderFilter);
   const updateSettings = useUpdateSettings();
   return (
-    <SettingsGroup label={t('defaultFilters.label')}>
-      <View style={styles.content}>
-        <AppText variant="footnote" color="secondary">
-          {t('defaultFilters.description')}
-        </AppText>
-        <ChipGroup style={styles.chips}>
-          <OrderFilterChips
-            filter={filter}
-            zones={zones}
-            // Resetting the list's own filter makes the new default take effect at once.
-            onFilterChange={(defaultOrderFilter) =>
-              updateSettings({ defaultOrderFilter, orderFilter: null })
-            }
-          />
-        </ChipGroup>
-      </View>
-    </SettingsGroup>
+    <View style={styles.group}>
+      <SectionLabel label={t('defaultFilters.label')} />
+      <ChipGroup style={styles.chips}>
+        <OrderFilterChips
+          filter={filter}
+          zones={zones}
+          // Resetting the list's own filter makes the new default take effect at once.
+          onFilterChange={(defaultOrderFilter) =>
+            updateSettings({ defaultOrderFilter, orderFilter: null })
+          }
+        />
+      </ChipGroup>
+      <AppText variant="footnote" color="secondary">
+        {t(`defaultFilters.${role}`)}
+      </AppText>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
-  content: { gap: 10, padding: 14 },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  group: { gap: 6, marginTop: spacing.xxs },
   chips: { gap: 6 },
 }));
