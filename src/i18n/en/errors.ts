@@ -3,7 +3,6 @@ export const errors = {
   network_error: 'The server could not be reached. Check your connection.',
   invalid_response:
     'The network did not let the request through. If this is Wi-Fi, try mobile data.',
-  storage_full: 'The phone is out of space. Free some up and try again.',
   file_missing: 'The file is no longer on this phone. Tell your supervisor.',
   validation_failed: 'The server did not accept some of the details.',
   invalid_cursor: 'This list is out of date. Refresh it.',

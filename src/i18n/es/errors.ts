@@ -5,7 +5,6 @@ export const errors: Translation<typeof english> = {
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
   network_error: 'No se pudo conectar con el servidor. Revisa tu conexión.',
   invalid_response: 'La red no dejó pasar la solicitud. Si usas wifi, prueba con datos móviles.',
-  storage_full: 'El teléfono no tiene espacio. Libera un poco e inténtalo de nuevo.',
   file_missing: 'El archivo ya no está en este teléfono. Avisa a tu supervisor.',
   validation_failed: 'El servidor no aceptó algunos de los datos.',
   invalid_cursor: 'Esta lista está desactualizada. Actualízala.',

@@ -18,7 +18,12 @@ import {
   isFilterActive,
   type OrderFilter,
 } from '../../../services/orders/orderFilter';
-import { useBusinessDate, useProfile, useSyncStatus } from '../../../store/sessionHooks';
+import {
+  useBusinessDate,
+  useProfile,
+  useSettings,
+  useSyncStatus,
+} from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import type { StackScreenProps } from '../../../types/navigation';
 import { CourierCard } from '../components/CourierCard';
@@ -40,12 +45,18 @@ export function TeamOrdersScreen({
   const today = useBusinessDate();
   const { zones } = useProfile();
   const unsentOrderIds = useSyncStatus((status) => status.unsentOrderIds);
-  const [filter, setFilter] = useState<OrderFilter>({
-    ...EMPTY_ORDER_FILTER,
-    statuses,
-    zoneIds: zoneId === undefined ? [] : [zoneId],
-    date: dateRange,
-  });
+  const defaultFilter = useSettings((settings) => settings.defaultOrderFilter);
+  // The list behind a Dashboard figure ignores the defaults, so that its length equals the figure.
+  const [filter, setFilter] = useState<OrderFilter>(
+    courierId
+      ? defaultFilter
+      : {
+          ...EMPTY_ORDER_FILTER,
+          statuses,
+          zoneIds: zoneId === undefined ? [] : [zoneId],
+          date: dateRange,
+        },
+  );
   const [sort, setSort] = useState<OrderListQuery['sort']>(overdue ? 'due_date' : 'route');
   const [searchInput, setSearchInput] = useState('');
   const search = useDebouncedValue(searchInput.trim());
