@@ -1,0 +1,62 @@
+import { createUserFixture } from '../../server/src/testing/fixtures';
+import {
+  confirmDialog,
+  getButton,
+  getVisibleText,
+  openOrder,
+  openTab,
+} from '../testing/supervisor-steps';
+import { captureScreen, expect, test } from './fixtures';
+
+test("Team and a courier's orders", async ({ seed, openPhone }) => {
+  const { page, setDevice } = await openPhone(seed.sofia);
+  await openTab(page, 'Team');
+  await expect(getButton(page, /^Ana Quispe/)).toBeVisible();
+  await captureScreen(page, 'team');
+  await getButton(page, /^Ana Quispe/).click();
+  await expect(page.getByTestId('order-row').first()).toBeVisible();
+  await captureScreen(page, 'team-orders');
+  await page.getByTestId('order-row').first().click();
+  await expect(getButton(page, 'Reassign')).toBeVisible();
+  await captureScreen(page, 'team-order');
+  await getButton(page, 'Reassign').click();
+  await expect(getButton(page, /^Luis Mendoza/)).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'team-reassign');
+
+  // Offline, so that the shared seed stays unchanged.
+  await setDevice({ isOffline: true });
+  await confirmDialog(page, 'Reassign to', /^Luis Mendoza/);
+  await confirmDialog(page, 'Reassign to Luis Mendoza?', 'Reassign');
+  await expect(getVisibleText(page, 'Not sent yet')).toBeVisible();
+  await captureScreen(page, 'team-order-offline');
+});
+
+test('a delivered order and an alert', async ({ seed, server, openPhone }) => {
+  const [order] = await server.queryRows(
+    `select receipt_number from orders join visits on visits.order_id = orders.id
+     where cardinality(photo_paths) = 3 and visits.courier_id = $1`,
+    [seed.ana.id],
+  );
+  const { page } = await openPhone(seed.sofia);
+  await openOrder(page, order.receipt_number);
+  await captureScreen(page, 'team-order-delivered');
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('order-row')).toBeVisible();
+  await captureScreen(page, 'team-search');
+
+  await getButton(page, 'Send alert').click();
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Write the message')).toBeVisible();
+  await captureScreen(page, 'send-alert-errors');
+});
+
+test('Team when failing and empty', async ({ server, openPhone }) => {
+  const { page, setDevice } = await openPhone(await createUserFixture(server, 'supervisor'));
+  await setDevice({ isOffline: true });
+  await openTab(page, 'Team');
+  await expect(page.getByText('The team could not be loaded')).toBeVisible();
+  await captureScreen(page, 'team-error');
+  await setDevice({ isOffline: false });
+  await expect(page.getByText('No couriers in your zones')).toBeVisible();
+  await captureScreen(page, 'team-empty');
+});
