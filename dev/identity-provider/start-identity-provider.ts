@@ -17,6 +17,8 @@ export interface IdentityProviderOptions {
   port: number;
   /** The listening address, which is also the host of the issuer URL. */
   host: string;
+  /** Replaces the issuer URL when a TLS proxy stands in front of the provider. */
+  publicUrl?: string;
   clientId: string;
   clientSecret: string;
   /** The API's `/auth/callback` URLs. */
@@ -129,9 +131,11 @@ export async function startIdentityProvider(
 
   const server = createServer().listen(options.port, options.host);
   await once(server, 'listening');
-  const issuer = `http://${options.host}:${(server.address() as AddressInfo).port}`;
+  const issuer =
+    options.publicUrl || `http://${options.host}:${(server.address() as AddressInfo).port}`;
 
   const provider = new OidcProvider(issuer, configuration);
+  provider.proxy = Boolean(options.publicUrl);
   addPageRoutes(provider, options);
   server.on('request', provider.callback());
 

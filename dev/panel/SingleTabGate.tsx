@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Logo } from '../../src/components/Logo';
 import { FONT_ASSETS } from '../../src/theme/fontAssets';
+import { eraseStalePhone } from '../fakes/phoneStorage';
 import { getSecondOriginUrl } from './secondOrigin';
 
 const LOCK_NAME = 'constancia-app';
@@ -37,6 +38,7 @@ export function SingleTabGate({ children }: { children: ReactNode }): ReactNode 
     void navigator.locks.request(LOCK_NAME, async () => {
       if (signal.aborted) return;
       clearTimeout(timer);
+      await eraseStalePhone().catch(console.error);
       setHasLock(true);
       await new Promise((resolve) => signal.addEventListener('abort', resolve));
     });

@@ -25,12 +25,13 @@ async function waitForBundle(appUrl: string, signal: AbortSignal): Promise<void>
 }
 
 /** Serves the dev entry point through Metro. */
-export function startAppServer(port: number, apiUrl: string): AppServer {
+export function startAppServer(port: number, apiUrl: string, databaseEpoch: string): AppServer {
   const child = spawnExpo(
     DEV_DIRECTORY,
     ['start', '--web', '--localhost', '--port', String(port)],
     {
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_PUBLIC_DATABASE_EPOCH: databaseEpoch,
       // Metro does not watch files when CI is set.
       CI: undefined,
     },

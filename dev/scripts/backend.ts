@@ -60,6 +60,7 @@ export async function startBackend(
     ...OIDC_CLIENT,
     host: LOOPBACK_ADDRESS,
     port: options.identityPort,
+    publicUrl: environment.IDENTITY_PUBLIC_URL,
     redirectUris: [`${publicUrl}/auth/callback`],
     listAccounts: () => listAccounts(server.database),
   });

@@ -6,5 +6,5 @@ await runScript(async () => {
   const settings = readDevSettings(process.env);
   await dropDatabase(settings);
   await prepareDatabase(settings);
-  console.log(`Recreated ${settings.databaseName}.`);
+  console.log(`Recreated ${settings.databaseName}. Restart \`npm run dev\` if it is running.`);
 });

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { readDatabasePosition } from '../../server/src/database/epoch';
 import { startJobs } from '../../server/src/jobs/start-jobs';
 import { startAppServer } from './app-server';
 import { startBackend, type Backend } from './backend';
@@ -30,7 +31,8 @@ async function serveApp(
   stopSignal: Promise<unknown>,
 ): Promise<void> {
   console.log('Bundling the app. The first time takes about a minute…');
-  const { ready, failure, stop } = startAppServer(appPort, backend.url);
+  const { epoch } = await readDatabasePosition(backend.database);
+  const { ready, failure, stop } = startAppServer(appPort, backend.url, epoch);
   const serving = ready.then(() => printAddresses(backend, appPort)).then(() => failure);
   await Promise.race([stopSignal, failure, serving]).finally(stop);
 }

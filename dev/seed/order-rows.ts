@@ -2,21 +2,21 @@ import {
   buildOrderSearchText,
   getEffectiveStatus,
   planVisitTransitions,
+  type Customer,
   type OrderStatus,
-  type OutcomeState,
   type StatusHistoryEvent,
 } from '@constancia/domain';
 import type { auditEntries } from '../../server/src/database/schema/audit';
 import type { orders, statusHistory } from '../../server/src/database/schema/orders';
-import type { customers } from '../../server/src/database/schema/organization';
+import type { VisitRow } from '../../server/src/visits/serialize-visit';
 import { formatTimestamp, getBusinessTimeMs } from './business-time';
 import { SUPERVISORS } from './organization';
-import { getOrderId, type PlannedOrder, type PlannedVisit } from './plan';
+import { getOrderId, type PlannedOrder, type PlannedReview, type PlannedVisit } from './plan';
 import type { PlanContext } from './plan-routes';
-import { buildVisitRow, type VisitRow } from './visit-rows';
+import { evaluateVisit } from './visit-uploads';
 
 export interface OrderRows {
-  customer: typeof customers.$inferInsert;
+  customer: Customer;
   order: Omit<typeof orders.$inferSelect, 'scheduledDate' | 'changeXid'>;
   statusHistory: (typeof statusHistory.$inferInsert)[];
   visits: VisitRow[];
@@ -96,29 +96,40 @@ export function buildOrderRows({ random, today }: PlanContext, plan: PlannedOrde
     recordAudit('order.returned_to_pending', order.id, timeMs, null);
   }
 
+  function applyOutcome(row: VisitRow, timeMs: number): void {
+    for (const status of planVisitTransitions(order.status, row.outcome) ?? []) {
+      recordStatus('status_changed', status, timeMs, row.courierId);
+    }
+    row.outcomeState = 'applied';
+    order.rescheduledTo = row.rescheduledTo ?? order.rescheduledTo;
+    order.version++;
+  }
+
+  function recordReview(
+    row: VisitRow,
+    { decision, timeMs, comment, reopensOrder }: PlannedReview,
+  ): void {
+    const reviewerId = SUPERVISORS.sofia.id;
+    row.reviewState = decision;
+    row.reviewComment = comment ?? null;
+    row.reviewedBy = reviewerId;
+    row.reviewedAt = formatTimestamp(timeMs);
+    recordAudit(`review.${decision}`, row.id, timeMs, reviewerId);
+    if (!reopensOrder) return;
+    row.outcomeState = 'reopened';
+    order.version++;
+    recordStatus('reopened', 'pending', timeMs, reviewerId);
+    recordAudit('order.reopened', order.id, timeMs, reviewerId);
+  }
+
   function recordVisit(visit: PlannedVisit): void {
     const { review, timeMs } = visit;
-    const row = buildVisitRow(random, plan, visit);
-    const isApplied = !plan.reassignment || review?.decision === 'accepted';
-    let outcomeState: OutcomeState = isApplied ? 'applied' : 'not_applied';
-    if (isApplied) {
-      for (const status of planVisitTransitions(order.status, row.outcome) ?? []) {
-        recordStatus('status_changed', status, timeMs, plan.courierId);
-      }
-      order.rescheduledTo = row.rescheduledTo ?? order.rescheduledTo;
-      order.version++;
-    }
-    const orderVersion = order.version;
-    recordAudit(`${row.kind}.recorded`, row.id, timeMs, plan.courierId);
-    if (review)
-      recordAudit(`review.${review.decision}`, row.id, review.timeMs, SUPERVISORS.sofia.id);
-    if (review?.reopensOrder) {
-      outcomeState = 'reopened';
-      order.version++;
-      recordStatus('reopened', 'pending', review.timeMs, SUPERVISORS.sofia.id);
-      recordAudit('order.reopened', order.id, review.timeMs, SUPERVISORS.sofia.id);
-    }
-    rows.visits.push({ ...row, orderVersion, outcomeState });
+    const visitedOrder = { ...plan.customer, ...order, polygon: plan.zone.polygon };
+    const { row, conflict } = evaluateVisit(random, plan, visit, visitedOrder);
+    rows.visits.push(row);
+    recordAudit(`${row.kind}.recorded`, row.id, timeMs, row.courierId);
+    if (!conflict || review?.decision === 'accepted') applyOutcome(row, timeMs);
+    if (review) recordReview(row, review);
     returnToPendingIfDue();
   }
 

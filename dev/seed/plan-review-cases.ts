@@ -63,8 +63,8 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
   }
 
   getStop(luis, 14).visit.fixDelayMs = 42_000;
-  getStop(diego, 12).visit.deviceSignals = [{ type: 'mock_location' }];
-  getStop(luis, 30).visit.deviceSignals = [{ type: 'clock_skew', skewSeconds: -1260 }];
+  getStop(diego, 12).visit.isLocationMocked = true;
+  getStop(luis, 30).visit.clockSkewMs = 21 * MINUTE_MS;
 
   const highValue = getStop(carla, 16);
   highValue.order.highValue = true;

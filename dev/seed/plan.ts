@@ -1,10 +1,4 @@
-import type {
-  Coordinates,
-  IncidentReason,
-  IntegritySignal,
-  Priority,
-  Zone,
-} from '@constancia/domain';
+import type { Coordinates, IncidentReason, Priority, Zone } from '@constancia/domain';
 import type { RouteAddress } from './route-addresses';
 
 export interface PlannedIncident {
@@ -28,10 +22,11 @@ export interface PlannedVisit {
   photoCount?: number;
   fixDelayMs?: number;
   isBiometricUnavailable?: boolean;
-  deviceSignals?: IntegritySignal[];
+  isLocationMocked?: boolean;
+  clockSkewMs?: number;
 }
 
-/** What happens to one order. `buildOrderRows` derives its rows by the domain's rules. */
+/** What happens to one order. `buildOrderRows` derives its rows by the server's rules. */
 export interface PlannedOrder {
   receiptNumber: string;
   qrValue: string;

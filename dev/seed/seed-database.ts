@@ -10,13 +10,13 @@ import { customers, users, zones } from '../../server/src/database/schema/organi
 import { evidenceFiles, visits } from '../../server/src/database/schema/visits';
 import type { AppDependencies } from '../../server/src/dependencies';
 import type { ObjectStorage } from '../../server/src/storage/object-storage';
+import type { VisitRow } from '../../server/src/visits/serialize-visit';
 import { drawDoorSvg } from './door-drawing';
 import { insertRows } from './insert-rows';
 import { COURIERS, SUPERVISORS, ZONES } from './organization';
 import { createRandom } from './random';
 import { buildSeedRows, RANDOM_SEED } from './seed-rows';
 import { drawSignature } from './signature-drawing';
-import type { VisitRow } from './visit-rows';
 
 const DOOR_VARIANT_COUNT = 12;
 const CONCURRENT_WRITE_COUNT = 64;

@@ -1,4 +1,5 @@
-import { computeRouteSignals } from '@constancia/domain';
+import { computeRouteSignals, type RouteDelivery } from '@constancia/domain';
+import { serializeVisit, type VisitRow } from '../../server/src/visits/serialize-visit';
 import { buildNotificationRows, type NotificationRow } from './notification-rows';
 import { buildOrderRows, type OrderRows } from './order-rows';
 import { COURIERS } from './organization';
@@ -14,21 +15,24 @@ export interface SeedRows {
   notifications: NotificationRow[];
 }
 
-/** Adds what the server's integrity job would find in one courier's deliveries of one date. */
-function addRouteSignals(orders: OrderRows[], courierId: string, date: string): void {
-  const deliveries = orders.flatMap(({ visits, customer: { lat = null, lng = null } }) =>
-    visits.flatMap((visit) =>
-      visit.courierId === courierId && visit.businessDate === date && visit.locationCapturedAt
-        ? { ...visit, locationCapturedAt: visit.locationCapturedAt, customer: { lat, lng }, visit }
-        : [],
-    ),
-  );
-  const signalsById = computeRouteSignals(deliveries);
-  for (const { visit } of deliveries) {
-    for (const signal of signalsById.get(visit.id) ?? []) {
-      visit.integritySignals.push(signal);
-      visit.reviewReasons.push(signal.type);
-      visit.reviewState = 'pending';
+/** Adds what the server's integrity job would find in each courier's deliveries of each date. */
+function addRouteSignals(orders: OrderRows[]): void {
+  const routes: Record<string, (RouteDelivery & { row: VisitRow })[]> = {};
+  for (const { visits, customer } of orders) {
+    for (const row of visits) {
+      const visit = serializeVisit(row);
+      if (visit.kind !== 'delivery') continue;
+      (routes[`${row.courierId}/${row.businessDate}`] ??= []).push({ ...visit, customer, row });
+    }
+  }
+  for (const deliveries of Object.values(routes)) {
+    const signalsById = computeRouteSignals(deliveries);
+    for (const { row } of deliveries) {
+      for (const signal of signalsById.get(row.id) ?? []) {
+        row.integritySignals.push(signal);
+        row.reviewReasons.push(signal.type);
+        row.reviewState = 'pending';
+      }
     }
   }
 }
@@ -40,8 +44,6 @@ export function buildSeedRows(now: Date): SeedRows {
   planReviewCases(context);
   planOpenOrders(context);
   const orders = context.orders.map((plan) => buildOrderRows(context, plan));
-  for (const { id } of Object.values(COURIERS)) {
-    for (const date of context.workingDates) addRouteSignals(orders, id, date);
-  }
+  addRouteSignals(orders);
   return { orders, notifications: buildNotificationRows(context) };
 }
