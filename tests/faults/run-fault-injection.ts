@@ -1,0 +1,150 @@
+// Usage: npm run test:faults -- [--short] [--seed N]
+import { randomInt } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { createRandom } from '../../dev/seed/random';
+import {
+  createOrderFixture,
+  createUserFixture,
+  createZoneFixture,
+} from '../../server/src/testing/fixtures';
+import { createJpegFixture } from '../../server/src/testing/requests';
+import { startTestServer, type TestServer } from '../../server/src/testing/test-server';
+import { forwardUnchanged } from '../../src/services/testing/faultProxy';
+import { startApiCluster } from './api-cluster';
+import { createFaultCounts } from './fault-counts';
+import { injectServerFaults, reassignOrders } from './server-faults';
+import { startCourier, type SimulatedCourier, type Simulation } from './simulated-courier';
+import { verifyResults, type Violations } from './verify-results';
+
+const FULL_SIZE = { phoneCount: 50, deliveriesPerPhone: 200 };
+const SHORT_SIZE = { phoneCount: 5, deliveriesPerPhone: 120 };
+// Reassignments can leave a courier with fewer orders than they started with.
+const SPARE_ORDER_COUNT = 30;
+const RUN_TIMEOUT_MS = 30 * 60_000;
+const MAX_PRINTED_VIOLATION_COUNT = 5;
+
+const cleanups: (() => Promise<unknown>)[] = [];
+const abortController = new AbortController();
+
+async function seedCourier(server: TestServer, zoneId: string, orderCount: number) {
+  const { id: courierId } = await createUserFixture(server, 'courier', { zoneIds: [zoneId] });
+  for (let index = 0; index < orderCount; index += 1) {
+    await createOrderFixture(server, { zoneId, courierId });
+  }
+  return courierId;
+}
+
+/** Ends the faults and reconnects each phone. Nobody taps Retry or Sync now. */
+async function drainOutboxes(couriers: SimulatedCourier[], signal: AbortSignal): Promise<void> {
+  const waitUntilIdle = async () => {
+    while (couriers.some(({ phone }) => phone.getStatus().isSyncing)) {
+      await sleep(100, undefined, { signal });
+    }
+  };
+  for (const { phone } of couriers) phone.network.interceptor = forwardUnchanged;
+  await waitUntilIdle();
+  for (const { phone } of couriers) [false, true].forEach(phone.setOnline);
+  await waitUntilIdle();
+  for (const { phone } of couriers) phone.platform.setForeground(true);
+  await waitUntilIdle();
+}
+
+async function runSimulation(size: typeof FULL_SIZE, seed: number): Promise<Violations> {
+  const { phoneCount, deliveriesPerPhone } = size;
+  const { signal } = abortController;
+  setMaxListeners(2 * phoneCount, signal);
+  const faultCounts = createFaultCounts();
+  // It seeds, reassigns and verifies. No phone talks to it, and no fault is aimed at it.
+  const controlServer = await startTestServer();
+  cleanups.push(controlServer.stop);
+  const cluster = await startApiCluster(controlServer, faultCounts);
+  cleanups.push(cluster.stop);
+  const photo = await createJpegFixture();
+  const simulation: Simulation = {
+    controlServer,
+    cluster,
+    faultCounts,
+    photo,
+    signal,
+    confirmedDeliveries: [],
+  };
+
+  const zone = await createZoneFixture(controlServer);
+  const supervisor = await createUserFixture(controlServer, 'supervisor', { zoneIds: [zone.id] });
+  const courierIds = await Promise.all(
+    Array.from({ length: phoneCount }, () =>
+      seedCourier(controlServer, zone.id, deliveriesPerPhone + SPARE_ORDER_COUNT),
+    ),
+  );
+  const couriers: SimulatedCourier[] = [];
+  for (const [index, courierId] of courierIds.entries()) {
+    const courier = await startCourier(simulation, courierId, createRandom(seed + index + 1));
+    cleanups.push(courier.phone.stop);
+    couriers.push(courier);
+  }
+
+  const deliveryCount = phoneCount * deliveriesPerPhone;
+  const isRunning = () => !signal.aborted && simulation.confirmedDeliveries.length < deliveryCount;
+  const random = createRandom(seed);
+  const serverFaults = injectServerFaults(simulation, random, isRunning);
+  // A process that is restarting when the run aborts must be up before the cluster can stop it.
+  cleanups.push(() => Promise.allSettled([serverFaults]));
+  const [reassignedOrderIds] = await Promise.all([
+    reassignOrders(simulation, supervisor, couriers, random, isRunning),
+    serverFaults,
+    ...couriers.map((courier) => courier.deliverOrders(deliveriesPerPhone)),
+  ]);
+  await drainOutboxes(couriers, signal);
+  await cluster.stop();
+
+  const violations = await verifyResults(simulation, couriers, reassignedOrderIds);
+  console.table({ confirmedDeliveries: simulation.confirmedDeliveries.length, ...faultCounts });
+  return violations;
+}
+
+function printResults(violations: Violations): number {
+  const entries = Object.entries(violations);
+  for (const [requirement, cases] of entries) {
+    const examples = cases.slice(0, MAX_PRINTED_VIOLATION_COUNT).join(', ');
+    console.log(
+      cases.length
+        ? `FAIL ${requirement}: count=${cases.length}, ${examples}`
+        : `ok   ${requirement}`,
+    );
+  }
+  const failedCount = entries.filter(([, cases]) => cases.length > 0).length;
+  console.log(`${entries.length - failedCount} passed, ${failedCount} failed`);
+  return failedCount;
+}
+
+async function runCommand(): Promise<void> {
+  const { values } = parseArgs({
+    options: { short: { type: 'boolean' }, seed: { type: 'string' } },
+  });
+  const seed = Number(values.seed ?? randomInt(2 ** 31));
+  if (!z.uint32().safeParse(seed).success) {
+    throw new Error(`Expected an unsigned 32-bit integer, received --seed=${values.seed}`);
+  }
+  const size = values.short ? SHORT_SIZE : FULL_SIZE;
+  console.log(
+    `Fault injection: seed=${seed}, phoneCount=${size.phoneCount}, deliveriesPerPhone=${size.deliveriesPerPhone}`,
+  );
+
+  const abortRun = (reason: string) => abortController.abort(new Error(reason));
+  process.once('SIGINT', abortRun).once('SIGTERM', abortRun);
+  setTimeout(abortRun, RUN_TIMEOUT_MS, `The run exceeded timeoutMs=${RUN_TIMEOUT_MS}`).unref();
+  try {
+    if (printResults(await runSimulation(size, seed)) > 0) process.exitCode = 1;
+  } finally {
+    abortRun('The run has ended');
+    for (const cleanup of cleanups.reverse()) await cleanup();
+  }
+}
+
+runCommand().catch((error) => {
+  console.error(error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Random } from '../../dev/seed/random';
+import type { UserFixture } from '../../server/src/testing/fixtures';
+import { API_PROCESS_COUNT } from './api-cluster';
+import type { SimulatedCourier, Simulation } from './simulated-courier';
+
+const FAULT_INTERVAL_MS = 2500;
+const FAULT_POLL_INTERVAL_MS = 20;
+const MAX_FAULT_DURATION_MS = 3000;
+const REASSIGNMENT_INTERVAL_MS = 400;
+
+/** Cycles through the server's faults once, and then while `isRunning` returns true. */
+export async function injectServerFaults(
+  { cluster, faultCounts }: Simulation,
+  random: Random,
+  isRunning: () => boolean,
+): Promise<void> {
+  /** Repeats `action` until the fault has taken effect `hitCount` more times. */
+  async function sustainFault(
+    name: keyof typeof faultCounts,
+    hitCount: number,
+    action: () => Promise<void>,
+  ): Promise<void> {
+    const targetCount = faultCounts[name] + hitCount;
+    const deadlineMs = Date.now() + MAX_FAULT_DURATION_MS;
+    while (faultCounts[name] < targetCount && Date.now() < deadlineMs) {
+      await action();
+      await sleep(FAULT_POLL_INTERVAL_MS);
+    }
+  }
+
+  const faults = [
+    () =>
+      sustainFault('interruptedTransactions', 10, () =>
+        cluster.terminateConnections({ includeIdle: false }),
+      ),
+    async () => {
+      await sustainFault('fullStorageErrors', 20, () => cluster.setStorageFull(true));
+      await cluster.setStorageFull(false);
+    },
+    () => cluster.restartProcess(random.drawInteger(0, API_PROCESS_COUNT - 1)),
+    () => cluster.terminateConnections({ includeIdle: true }),
+  ];
+  for (let index = 0; index < faults.length || isRunning(); index += 1) {
+    await faults[index % faults.length]!();
+    await sleep(FAULT_INTERVAL_MS);
+  }
+}
+
+/**
+ * Swaps orders between two couriers while `isRunning` returns true, choosing orders that are
+ * delivered but unsent, or next on the route. Returns the ids of the reassigned orders.
+ */
+export async function reassignOrders(
+  { faultCounts }: Simulation,
+  supervisor: UserFixture,
+  couriers: SimulatedCourier[],
+  random: Random,
+  isRunning: () => boolean,
+): Promise<Set<string>> {
+  const reassignedOrderIds = new Set<string>();
+
+  async function moveOrder(orderId: string | undefined, courierId: string): Promise<boolean> {
+    if (!orderId || reassignedOrderIds.has(orderId)) return false;
+    const request = { id: randomUUID(), courierId };
+    const { status, body } = await supervisor.api.post(`/orders/${orderId}/assignment`, request);
+    if (body.code === 'invalid_transition') return false;
+    if (status !== 200) throw new Error(`Reassignment failed: ${JSON.stringify(body)}`);
+    reassignedOrderIds.add(orderId);
+    faultCounts.reassignments += 1;
+    return true;
+  }
+
+  while (isRunning()) {
+    const index = random.drawInteger(0, couriers.length - 1);
+    const [source, target] = [couriers[index]!, couriers[(index + 1) % couriers.length]!];
+    const orders = source.phone.listOrders();
+    const contestedOrder =
+      orders.findLast(({ isUnsent }) => isUnsent) ??
+      orders.find(({ status }) => status === 'pending');
+    if (await moveOrder(contestedOrder?.id, target.id)) {
+      const replacement = target.phone
+        .listOrders()
+        .findLast(({ id, status }) => status === 'pending' && !reassignedOrderIds.has(id));
+      await moveOrder(replacement?.id, source.id);
+    }
+    await sleep(REASSIGNMENT_INTERVAL_MS);
+  }
+  return reassignedOrderIds;
+}
