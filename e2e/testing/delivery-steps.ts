@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { Phone } from './phone';
+import type { TestStack } from './test-stack';
 
 interface ScannableOrder {
   qrValue: string;
@@ -63,4 +64,26 @@ export async function addPhotos(phone: Phone, photoCount: number) {
     await app.getByTestId('add-photo').filter({ visible: true }).click();
     await expect(removeButtons).toHaveCount(initialCount + index);
   }
+}
+
+/** Opens the first order of the list, and presses one of its actions. */
+export async function pressOrderAction({ page }: Phone, actionName: string) {
+  await page.getByTestId('order-row').first().click();
+  await page.getByRole('button', { name: actionName, exact: true }).click();
+}
+
+/** Returns the courier's rows of the visits table, oldest first, once there are `expectedCount`. */
+export async function waitForVisits(
+  server: TestStack,
+  courier: { id: string },
+  expectedCount: number,
+) {
+  const listVisits = () =>
+    server.queryRows('select * from visits where courier_id = $1 order by occurred_at', [
+      courier.id,
+    ]);
+  await expect
+    .poll(async () => (await listVisits()).length, { timeout: 60_000 })
+    .toBe(expectedCount);
+  return listVisits();
 }

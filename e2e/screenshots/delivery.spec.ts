@@ -1,0 +1,108 @@
+import { addPhotos, drawSignature, openProof, pressOrderAction } from '../testing/delivery-steps';
+import { captureScreen, expect, test } from './fixtures';
+
+test('scan', async ({ team, openPhone }) => {
+  await team.createOrders(1, () => ({ status: 'en_route' }));
+  const phone = await openPhone(team.courier, {
+    device: { location: 'services_disabled', camera: 'denied' },
+  });
+  const { page } = phone;
+  await pressOrderAction(phone, 'Deliver');
+  await captureScreen(page, 'scan-location-off');
+  await phone.setDevice({ location: 'at_address' });
+  await page.getByRole('button', { name: 'Check again' }).click();
+  await captureScreen(page, 'scan-camera-denied');
+  await page.getByRole('radio', { name: 'Ring scanner' }).click();
+  await captureScreen(page, 'scan-ring');
+  await phone.setDevice({ camera: 'simulated' });
+  await page.getByRole('radio', { name: 'Camera' }).click();
+  await captureScreen(page, 'scan');
+  await phone.sendRingCode('GN0000000');
+  await captureScreen(page, 'scan-mismatch');
+  await page.getByRole('radio', { name: 'Ring scanner' }).click();
+  await captureScreen(page, 'scan-ring-mismatch');
+});
+
+test('continuous scanning', async ({ team, openPhone }) => {
+  const orders = await team.createOrders(40, (index) => ({ unattendedAllowed: index !== 14 }));
+  const phone = await openPhone(team.courier, { clockTime: Date.now() });
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await page.getByRole('radio', { name: 'Mailbox' }).click();
+  for (const { qrValue } of orders.slice(0, 12)) await phone.sendRingCode(qrValue);
+  await expect(page.getByTestId('continuous-count')).toHaveText('12');
+  await captureScreen(page, 'scan-continuous');
+
+  await page.getByRole('radio', { name: 'Ring scanner' }).click();
+  await phone.setDevice({ location: 'none' });
+  await page.clock.fastForward(11_000);
+  for (const { qrValue } of orders.slice(12, 14)) await phone.sendRingCode(qrValue);
+  await page.clock.fastForward(16_000);
+  await captureScreen(page, 'scan-continuous-no-fix');
+  await page.getByRole('button', { name: 'Resume' }).click();
+  await captureScreen(page, 'drafts');
+});
+
+test('proof', async ({ team, openPhone }) => {
+  const orders = await team.createOrders(3);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await openProof(phone, orders[0]);
+  await captureScreen(page, 'proof-empty');
+  await page.getByRole('radio', { name: 'Holder' }).click();
+  await drawSignature(phone);
+  await addPhotos(phone, 1);
+  await captureScreen(page, 'proof');
+
+  await page.getByRole('button', { name: 'Add receipt' }).click();
+  for (const { qrValue } of orders.slice(1)) await phone.sendRingCode(qrValue);
+  await captureScreen(page, 'scan-add-receipts');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await captureScreen(page, 'proof-several-receipts');
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await captureScreen(page, 'proof-discard');
+});
+
+test('proof warnings', async ({ team, openPhone }) => {
+  const [order] = await team.createOrders(1, () => ({ unattendedAllowed: true }));
+  const phone = await openPhone(team.courier, {
+    clockTime: Date.now(),
+    device: { location: 'none' },
+  });
+  const { page } = phone;
+  await openProof(phone, order);
+  await page.clock.fastForward(16_000);
+  await captureScreen(page, 'proof-no-fix');
+  await phone.setDevice({ location: 'outside_zone' });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: 'Confirm delivery' }).click();
+  await captureScreen(page, 'proof-out-of-zone-invalid');
+
+  // A tap between the steps keeps the session from locking.
+  for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+    await page.clock.fastForward('10:10');
+    await page.getByRole('radio', { name: 'Mailbox' }).click();
+  }
+  await captureScreen(page, 'proof-expired');
+  await phone.setDevice({ location: 'weak' });
+  await page.getByRole('button', { name: 'Scan again' }).click();
+  await phone.sendRingCode(order.qrValue);
+  await page.clock.fastForward(16_000);
+  await expect(page.getByText('Weak GPS signal')).toBeVisible();
+  await captureScreen(page, 'proof-weak-fix');
+});
+
+test('incident', async ({ team, openPhone }) => {
+  await team.createOrders(1);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await pressOrderAction(phone, 'Incident');
+  await page.getByRole('button', { name: 'Save incident' }).click();
+  await captureScreen(page, 'incident-invalid');
+  await page.getByRole('radio', { name: 'Customer absent' }).click();
+  await captureScreen(page, 'incident');
+  await page.getByRole('radio', { name: 'Refused' }).click();
+  await page.getByTestId('incident-note').fill('Dice que ya no es cliente y no quiso recibirlo.');
+  await addPhotos(phone, 2);
+  await captureScreen(page, 'incident-rejected');
+});
