@@ -9,6 +9,11 @@ interface ScannableOrder {
 /** Scans from the centre tab with the ring, and waits for Proof. */
 export async function openProof(phone: Phone, order: ScannableOrder) {
   const app = phone.getAppFrame();
+  await app.waitForFunction(
+    (code) =>
+      window.simulator!.courierRoute.getState().orders.some(({ qrValue }) => qrValue === code),
+    order.qrValue,
+  );
   await app.getByRole('tab', { name: /^(Scan|Escanear)$/ }).click();
   await phone.sendRingCode(order.qrValue);
   await expect(app.getByTestId('confirm-delivery')).toBeVisible();

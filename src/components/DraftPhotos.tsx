@@ -13,6 +13,7 @@ import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
+import { logFailure } from '../services/drafts/failureLog';
 
 const TILE_SIZE = 88;
 
@@ -42,7 +43,7 @@ export function DraftPhotos({
     try {
       setFailure((await addPhoto(capture, draftId)) === 'denied' ? 'denied' : null);
     } catch (error) {
-      console.warn(`addPhoto failed for draftId=${draftId}`, error);
+      logFailure(`addPhoto with draftId=${draftId}`, error);
       setFailure('failed');
     }
     onCapturingChange(false);

@@ -35,6 +35,8 @@ export const delivery = {
     mismatched: 'Code does not match this order',
     unknown: 'This code is not on your route',
     unknownAdvice: 'Check that the receipt is yours, or ask your supervisor.',
+    notDownloaded: 'Your orders have not finished downloading',
+    notDownloadedAdvice: 'Check your connection and scan again in a moment.',
     layoutAdvice:
       "The scanner and the phone use different keyboard layouts. Set the phone's physical keyboard to English (US).",
     delivered: 'Already delivered at {{time}}',

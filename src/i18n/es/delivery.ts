@@ -38,6 +38,8 @@ export const delivery: Translation<typeof english> = {
     mismatched: 'El código no corresponde a esta orden',
     unknown: 'Este código no es de tu ruta',
     unknownAdvice: 'Revisa que el recibo sea tuyo o consulta a tu supervisor.',
+    notDownloaded: 'Tus órdenes aún no terminan de descargarse',
+    notDownloadedAdvice: 'Revisa tu conexión y vuelve a escanear en un momento.',
     layoutAdvice:
       'El lector y el teléfono usan distribuciones de teclado distintas. Cambia el teclado físico del teléfono a inglés (EE. UU.).',
     delivered: 'Ya se entregó a las {{time}}',

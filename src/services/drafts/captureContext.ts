@@ -19,11 +19,3 @@ export interface CaptureContext extends CaptureDependencies {
   /** Drafts whose confirmation has started, from the biometric prompt to the commit. */
   confirmingDraftIds: Set<string>;
 }
-
-/** For work whose failure must not interrupt the courier, such as deleting a leftover file. */
-export async function runBestEffort(
-  operationName: string,
-  operation: Promise<unknown>,
-): Promise<void> {
-  await operation.catch((error: unknown) => console.warn(`${operationName} failed`, error));
-}

@@ -7,6 +7,7 @@ import { discardSupersededDrafts } from './discardDraft';
 import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
 import type { DraftScan, OrderSnapshot, ProofDraft } from './draft';
 import { getEvidencePaths, writeEvidenceFiles } from './proofEvidence';
+import { logFailure } from './failureLog';
 
 type BiometricLabels = Parameters<Biometrics['authenticate']>[0];
 
@@ -88,7 +89,7 @@ export async function commitProof(
       await capture.commands.confirmDelivery(deliveries);
     });
   } catch (error) {
-    console.warn(`confirmDelivery failed for draftId=${draftId}`, error);
+    logFailure(`confirmDelivery with draftId=${draftId}`, error);
     return 'write_failed';
   }
   for (const { orderId } of deliveries) await discardSupersededDrafts(capture, orderId);
@@ -127,7 +128,7 @@ async function checkIdentity(
   try {
     return (await biometrics.isAvailable()) ? await biometrics.authenticate(labels) : 'unavailable';
   } catch (error) {
-    console.warn('Biometric prompt failed', error);
+    logFailure('authenticate', error);
     return 'failed';
   }
 }

@@ -1,4 +1,5 @@
-import { runBestEffort, type CaptureContext } from './captureContext';
+import { runBestEffort } from './failureLog';
+import type { CaptureContext } from './captureContext';
 import { listDraftOrderIds } from './draft';
 import { listDraftFiles } from './proofEvidence';
 

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT } from '@constancia/domain';
 import type { PhotoCaptureResult } from '../../platform/device';
-import { runBestEffort, type CaptureContext } from './captureContext';
+import { runBestEffort } from './failureLog';
+import type { CaptureContext } from './captureContext';
 import { deleteUnreferencedFiles } from './discardDraft';
 import { findProofDraftById } from './draft';
 

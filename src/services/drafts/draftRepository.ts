@@ -5,6 +5,7 @@ import type { LocalDatabase } from '../database/localDatabase';
 import { drafts as draftsTable } from '../database/schema';
 import { draftRowContentSchema, findProofDraftById, getDraftOrder } from './draft';
 import type { Draft, DraftRowContent, ProofDraft } from './draft';
+import { logFailure } from './failureLog';
 
 export interface DraftsState {
   /** Oldest first. */
@@ -86,7 +87,7 @@ export class DraftRepository {
         this.publishState({ hasWriteFailed: false });
         return true;
       } catch (error) {
-        console.warn(`Draft write failed for orderIds=${orderIds.join(',')}`, error);
+        logFailure(`writeRows with orderIds=${orderIds.join(',')}`, error);
         for (const orderId of orderIds) this.changedOrderIds.add(orderId);
         this.publishState({ hasWriteFailed: true });
         return false;

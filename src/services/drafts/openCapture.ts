@@ -1,5 +1,6 @@
 import { createLocationTracker } from '../location/locationTracker';
-import { runBestEffort, type CaptureContext, type CaptureDependencies } from './captureContext';
+import { runBestEffort } from './failureLog';
+import type { CaptureContext, CaptureDependencies } from './captureContext';
 import { settleAutomaticDraft } from './continuousScanning';
 import { recoverPendingPhoto } from './draftPhotos';
 import { DraftRepository } from './draftRepository';

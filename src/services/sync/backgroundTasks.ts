@@ -2,10 +2,14 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { ApiError } from '../api/apiError';
 import { DatabaseClosedError } from '../database/localDatabase';
 
+/** Drizzle's own message lists the query's parameters, which would put customers in the log. */
+export function getLoggableError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
 /** Request failures appear in the sync status, and a closed database means the session ended. */
 export function reportUnexpectedError(error: unknown): void {
-  // Drizzle's own message lists the query's parameters, which would put customers in the log.
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  const cause = getLoggableError(error);
   if (cause instanceof ApiError || cause instanceof DatabaseClosedError) return;
   console.error('Background sync task failed', cause);
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { runBestEffort } from '../../../services/drafts/captureContext';
+import { runBestEffort } from '../../../services/drafts/failureLog';
 import { deliverUnattended } from '../../../services/drafts/continuousScanning';
 import type {
   AutomaticResult,
@@ -129,6 +129,16 @@ export function useScanHandler(
     if (navigationTimerRef.current !== undefined && !unattendedMethod) return;
     const result = classifyScan(code, capture.stores.orders.getState(), expectedOrderId);
     if (result.type === 'matched') return handleMatchedScan({ order: result.order, scanMethod });
+    if (
+      result.type === 'unknown' &&
+      capture.stores.syncStatus.getState().firstDownload !== 'done'
+    ) {
+      return announceNotice({
+        kind: 'error',
+        title: t('result.notDownloaded'),
+        message: t('result.notDownloadedAdvice'),
+      });
+    }
     announceNotice(describeRefusal(result, t, formatter));
     if (result.type === 'mismatched' && expectedOrderId !== undefined) {
       void runBestEffort('recordAudit', capture.recordAudit('scan.mismatched', expectedOrderId));

@@ -1,5 +1,5 @@
 import type { ScanMethod } from '@constancia/domain';
-import { runBestEffort } from '../../../services/drafts/captureContext';
+import { runBestEffort } from '../../../services/drafts/failureLog';
 import { useSettings } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 

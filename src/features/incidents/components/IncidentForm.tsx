@@ -26,6 +26,7 @@ import { DiscardIncidentDialog } from './DiscardIncidentDialog';
 import { IncidentOrderCard } from './IncidentOrderCard';
 import { ReasonList } from './ReasonList';
 import { RescheduleDateChips } from './RescheduleDateChips';
+import { logFailure } from '../../../services/drafts/failureLog';
 
 interface IncidentFormProps {
   order: OrderSnapshot;
@@ -63,7 +64,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
     try {
       await submitIncident(capture, buildDraft(), fix ?? null);
     } catch (error) {
-      console.warn(`submitIncident failed for draftId=${draftId}`, error);
+      logFailure(`submitIncident with draftId=${draftId}`, error);
       return setSaveState('failed');
     }
     showToast({ tone: 'success', title: t('saved'), message: outcomeSummary });
