@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
+import { expect, test } from './testing/fixtures';
+import { createPastDeliveries } from './testing/history-fixture';
+
+const DAY_MS = 86_400_000;
+
+test('acceptance 12: export', async ({ server, team, openPhone }) => {
+  // Two days apart, so that most of them are older than a new phone's first download.
+  const timesMs = Array.from({ length: 12 }, (_, index) => Date.now() - index * 2 * DAY_MS);
+  const orders = await createPastDeliveries(server, team, timesMs);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByText('12 visits')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export CSV' }).click(),
+  ]);
+  const rows = parse(await readFile(await download.path()), { bom: true });
+  expect(rows).toHaveLength(13);
+  expect(rows.map((row) => row[2])).toEqual([
+    'Receipt number',
+    ...orders.map(({ receiptNumber }) => receiptNumber),
+  ]);
+  await expect
+    .poll(() =>
+      server.queryRows('select action from audit_entries where user_id = $1', [team.courier.id]),
+    )
+    .toContainEqual({ action: 'history.exported' });
+
+  await test.step('offline, History names its period and opens the oldest visit', async () => {
+    await phone.setDevice({ isOffline: true });
+    await expect(page.getByText(/This phone holds your history since/)).toBeVisible();
+    await page.getByRole('searchbox').fill(orders[11].receiptNumber);
+    await expect(page.getByTestId('history-row')).toHaveCount(1);
+    await page.getByTestId('history-row').click();
+    await expect(page.getByTestId('visit-evidence')).toContainText(orders[11].customer.name);
+  });
+});

@@ -1,0 +1,99 @@
+import { generateTestId } from '../server/src/testing/fixtures';
+import { reassignOrder } from '../server/src/testing/requests';
+import { deliverOrder } from './testing/delivery-steps';
+import { expect, test } from './testing/fixtures';
+
+test('acceptance 2: status filter', async ({ team, openPhone }) => {
+  await team.createOrders(5, (index) => ({
+    status: index < 3 ? 'pending' : 'delivered',
+    customer: { name: index === 0 ? 'Elena Muñoz Vega' : `Cliente ${index}` },
+  }));
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  const rows = page.getByTestId('order-row');
+  await expect(rows).toHaveCount(5);
+
+  await page.getByRole('button', { name: 'Status', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Pending 3' }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(rows).toHaveText([/Pending/, /Pending/, /Pending/]);
+
+  await test.step('the filter and the orders survive an offline restart', async () => {
+    await phone.setDevice({ isOffline: true });
+    await page.reload();
+    await expect(rows).toHaveCount(3);
+    await page.getByRole('searchbox').pressSequentially('munoz');
+    await expect(rows).toHaveText([/Elena Muñoz Vega/]);
+    await page.getByRole('button', { name: 'Clear filters' }).click();
+    await expect(rows).toHaveCount(5);
+  });
+});
+
+test('the scroll position survives a delivery and a sync', async ({ team, openPhone }) => {
+  const orders = await team.createOrders(60, (index) => ({ customer: { name: `Stop ${index}` } }));
+  const phone = await openPhone(team.courier, { viewport: { width: 320, height: 568 } });
+  const { page } = phone;
+  const list = page.getByTestId('order-list');
+  const getRow = (index) => list.getByRole('button', { name: `Stop ${index},` });
+  const readScrollOffset = () => list.evaluate((element) => element.scrollTop);
+  await expect(getRow(0)).toBeInViewport({ ratio: 1 });
+
+  await list.evaluate((element) => (element.scrollTop = 2400));
+  await getRow(20).evaluate((element) => element.scrollIntoView());
+  const expectedOffset = await readScrollOffset();
+  expect(expectedOffset).toBeGreaterThan(2000);
+
+  await deliverOrder(phone, orders[20]);
+  await expect(getRow(21)).toBeInViewport();
+  await expect(getRow(20)).not.toBeInViewport();
+  expect(await readScrollOffset()).toBe(expectedOffset);
+
+  await team.supervisor.api.post(`/orders/${orders[21].id}/priority`, {
+    id: generateTestId('p'),
+    priority: 'high',
+  });
+  await expect(getRow(21)).toContainText('High');
+  expect(await readScrollOffset()).toBe(expectedOffset);
+});
+
+test('Order detail starts the route, opens maps, and shows evidence and a reassignment', async ({
+  team,
+  openPhone,
+}) => {
+  const [order, otherOrder] = await team.createOrders(2);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  const clickButton = (name) => page.getByRole('button', { name }).click();
+
+  await clickButton(otherOrder.customer.name);
+  await expect(page.getByText(otherOrder.qrValue)).toBeVisible();
+  await clickButton('Start route');
+  await expect(page.getByRole('listitem')).toHaveText([/En route.*You/, /Assigned/]);
+  await clickButton('Open in maps');
+  const { lat, lng } = otherOrder.customer;
+  expect(await phone.listSystemEvents()).toContainEqual(
+    expect.objectContaining({ type: 'maps', destination: { lat, lng } }),
+  );
+
+  const readServerStatus = async () =>
+    (await team.courier.api.get(`/orders/${otherOrder.id}`)).body.status;
+  await expect.poll(readServerStatus).toBe('en_route');
+  await reassignOrder(team.supervisor, otherOrder.id, team.otherCourier.id);
+  await expect(
+    page.getByText(`Receipt ${otherOrder.receiptNumber} is no longer on your route.`),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Deliver' })).toBeHidden();
+  await clickButton('Back to orders');
+
+  await deliverOrder(phone, order, { withSignature: true, photoCount: 2 });
+  await clickButton(`${order.customer.name}, ${order.customer.address}`);
+  await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
+  await clickButton('Photo 1 of 2');
+  await clickButton('Next photo');
+  await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
+  await page.mouse.move(80, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: 'Photo 1 of 2' })).toBeVisible();
+});
