@@ -19,6 +19,7 @@ export function CardList<Item>({
   return (
     <FlashList
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const orders: Translation<typeof english> = {
   filter: {
-    searchPlaceholder: 'Nombre, dirección o recibo',
+    searchPlaceholder: 'Nombre, calle o recibo',
     status: 'Estado',
     zone: 'Zona',
     date: 'Fecha',

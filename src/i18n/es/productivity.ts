@@ -10,7 +10,7 @@ export const productivity: Translation<typeof english> = {
     reached: 'Llegaste a tu meta',
     none: 'No tienes una meta asignada',
   },
-  completed: { label: 'Completadas', caption: 'Entregadas hoy' },
+  completed: { label: 'Entregadas', caption: 'Completadas hoy' },
   pending: { label: 'Pendientes', caption: 'Por visitar hoy' },
   efficiency: {
     label: 'Eficiencia',

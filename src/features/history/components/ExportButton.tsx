@@ -10,9 +10,11 @@ import { useHistoryExport } from '../hooks/useHistoryExport';
 export function ExportButton({
   filter,
   disabled,
+  hasIcon,
 }: {
   filter: HistoryFilter;
   disabled: boolean;
+  hasIcon: boolean;
 }): ReactElement {
   const { t } = useTranslation('history');
   const { formatNumber } = useFormatter();
@@ -33,7 +35,7 @@ export function ExportButton({
       <Button
         compact
         label={t('export.action')}
-        icon="share-outline"
+        icon={hasIcon ? 'share-outline' : undefined}
         loading={isExporting}
         disabled={disabled}
         onPress={() => startExport(filter)}

@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
 import {
@@ -33,6 +33,8 @@ const PERIOD_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days'] as cons
 // A bounded default, because a new phone downloads the whole period.
 const DEFAULT_PERIOD = 'last30Days';
 const INITIAL_ROW_LIMIT = 40;
+// On a narrower screen, the period and the export button share a line only without their icons.
+const MIN_WIDTH_WITH_ICONS = 360;
 
 const getItemKey = (item: HistoryItem): string =>
   'entry' in item ? item.entry.visit.id : `day:${item.date}`;
@@ -42,6 +44,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const { t } = useTranslation(['history', 'common']);
   const { today, formatDateRange, formatNumber } = useFormatter();
   const styles = useStyles();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const refreshProps = useSyncRefresh();
   const unsentVisitIds = useUnsentVisitIds();
   const [search, setSearch] = useState('');
@@ -118,13 +121,13 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       <View style={styles.controls}>
         <Chip
           dropdown
-          icon="calendar-outline"
+          icon={hasIcons ? 'calendar-outline' : undefined}
           label={periodText}
           accessibilityLabel={`${t('period')}: ${periodText}`}
           selected={period !== DEFAULT_PERIOD}
           onPress={() => setIsPeriodSheetOpen(true)}
         />
-        <ExportButton filter={filter} disabled={visitCount === 0} />
+        <ExportButton filter={filter} disabled={visitCount === 0} hasIcon={hasIcons} />
       </View>
       <CoverageNotice {...range} />
     </View>
