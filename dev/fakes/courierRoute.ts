@@ -59,6 +59,10 @@ export function trackSession(nextSession: UserSession | null): void {
   selectOrder();
 }
 
+export function getSession(): UserSession | null {
+  return session;
+}
+
 export function trackScreen(screen?: { params?: { orderId?: string } }): void {
   selectOrder(screen?.params?.orderId);
 }

@@ -1,6 +1,6 @@
 import type { NotificationType } from '@constancia/domain';
 import { presentCodeToCamera } from './camera';
-import { courierRoute, selectAdjacentOrder } from './courierRoute';
+import { courierRoute, getSession, selectAdjacentOrder } from './courierRoute';
 import { deviceSettings } from './deviceSettings';
 import { advanceIdleTime } from './idleClock';
 import { emitPushMessage } from './pushChannel';
@@ -13,6 +13,7 @@ export const simulator = {
   deviceSettings,
   courierRoute,
   systemEvents,
+  getSession,
   typeRingCode,
   presentCodeToCamera,
   selectAdjacentOrder,
