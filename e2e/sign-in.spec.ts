@@ -1,0 +1,55 @@
+import { deliverOrder } from './testing/delivery-steps';
+import { expect, test } from './testing/fixtures';
+
+test('acceptance 1: sign-in routing', async ({ team, openPhone }) => {
+  await team.createOrder({ routeSequence: 1, customer: { name: 'Julio Paredes' } });
+  await team.createOrder({ routeSequence: 2, customer: { name: 'Elena Muñoz' } });
+  await team.createOrder({ courierId: team.otherCourier.id });
+  const { page, submitSignIn, signIn } = await openPhone(null);
+
+  await submitSignIn({ id: 'no-role' });
+  await expect(page.getByRole('alert')).toContainText('This account has no access');
+
+  await signIn(team.courier);
+  await expect(page.getByRole('tab', { name: 'Orders', selected: true })).toBeVisible();
+  await expect(page.getByTestId('order-row')).toHaveText([/Julio Paredes/, /Elena Muñoz/]);
+});
+
+test('a shared phone keeps unsent work for its owner, through sign-out and a 401', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const order = await team.createOrder();
+  const getServerStatus = async () =>
+    (await team.supervisor.api.get(`/orders/${order.id}`)).body.status;
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await phone.waitForOrders(1);
+  await phone.setDevice({ isOffline: true });
+  await deliverOrder(phone, order);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('dialog')).toContainText('1 order has not been uploaded yet');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Corporate sign-in' }).click();
+  await expect(page.getByRole('alert')).toContainText('Sign-in failed, try again');
+
+  await phone.setDevice({ isOffline: false });
+  await phone.signIn(team.supervisor);
+  await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
+  await expect(page.getByTestId('sync-banner')).toHaveCount(0);
+
+  phone.allowRequestFailures(401);
+  await server.queryRows(
+    `update sessions set revoked_at = now() where user_id = $1 and device_id <> 'test-device'`,
+    [team.supervisor.id],
+  );
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Corporate sign-in' })).toBeVisible();
+  expect(await getServerStatus()).toBe('pending');
+
+  await phone.signIn(team.courier);
+  await expect.poll(getServerStatus).toBe('delivered');
+});
