@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { applyOpacity } from '../theme/colors';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles, useTheme } from '../theme/theme';
@@ -20,6 +20,9 @@ interface MetricCardProps {
   testID?: string;
 }
 
+// Below this window width, divided by the font scale, a long word does not fit beside the icon.
+const MIN_INLINE_LABEL_WIDTH = 350;
+
 /** Shares the width of a row equally with its siblings. */
 export function MetricCard({
   tone,
@@ -31,6 +34,8 @@ export function MetricCard({
 }: MetricCardProps): ReactElement {
   const { border, fill, text } = useTheme().tones[tone];
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isLabelInline = width / fontScale >= MIN_INLINE_LABEL_WIDTH;
   return (
     <Card
       {...cardProps}
@@ -43,11 +48,11 @@ export function MetricCard({
         {...DIAGONAL_GRADIENT}
         style={styles.content}
       >
-        <View style={styles.header}>
+        <View style={[styles.header, isLabelInline && styles.inlineHeader]}>
           <View style={[styles.iconTile, { backgroundColor: applyOpacity(text, 0.13) }]}>
             <Icon name={icon} size={18} color={tone} />
           </View>
-          <AppText variant="label" style={styles.label}>
+          <AppText variant="label" style={isLabelInline && styles.inlineLabel}>
             {label}
           </AppText>
         </View>
@@ -67,12 +72,8 @@ export function MetricCard({
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginBottom: spacing.xxs,
-  },
+  header: { gap: spacing.xs, marginBottom: spacing.xxs },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
   iconTile: {
     width: 30,
     height: 30,
@@ -80,5 +81,5 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     justifyContent: 'center',
     borderRadius: radii.sm,
   },
-  label: { flex: 1 },
+  inlineLabel: { flex: 1 },
 }));

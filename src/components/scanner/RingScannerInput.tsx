@@ -64,5 +64,14 @@ export function RingScannerInput({
 
 const styles = StyleSheet.create({
   // A field with no size or no opacity can refuse the focus.
-  input: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, padding: 0, opacity: 0.02 },
+  input: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: 1,
+    height: 1,
+    padding: 0,
+    opacity: 0.02,
+    color: 'transparent',
+  },
 });

@@ -5,7 +5,7 @@ export const sync: Translation<typeof english> = {
   title: 'Envíos pendientes',
   syncNow: 'Sincronizar ahora',
   signInToUpload: 'Inicia sesión para enviar',
-  lastSync: 'Última sincronización: {{time}}',
+  lastSync: 'Sincronizado: {{time}}',
   neverSynced: 'Aún sin sincronizar',
   summary: {
     pending_one: '{{count}} pendiente',

@@ -66,7 +66,7 @@ export function QueueGroupCard({
           <Badge label={t(`state.${state}`)} tone={tone} />
         </View>
         {subject && (
-          <AppText variant="small">{`${subject.customerName} · ${subject.address}`}</AppText>
+          <AppText variant="small">{`${subject.customerName}\n${subject.address}`}</AppText>
         )}
         {primaryItem.kind === 'alert' && (
           <AppText variant="small">{primaryItem.payload.message}</AppText>
