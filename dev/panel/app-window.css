@@ -3,6 +3,15 @@
   padding: 44px 0 20px !important;
 }
 
+/*
+ * On a phone, a covered stack screen keeps its layout. In a browser it gets `display: none`, where
+ * a list measures every row as empty and loses its scroll position.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .dev-app-window * {
   scrollbar-width: none;
 }

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { computeDayProgress, type DayProgress } from '../services/orders/dayProgress';
-import { useBusinessDate, useOrders, useProfile } from '../store/sessionHooks';
+import { useBusinessDate, useProfile } from '../store/sessionHooks';
+import { useOrdersWhileFocused } from './useOrdersWhileFocused';
 
 export function useDayProgress(): DayProgress {
-  const orders = useOrders();
+  const orders = useOrdersWhileFocused();
   const today = useBusinessDate();
   const { businessTimeZone } = useProfile();
   return useMemo(

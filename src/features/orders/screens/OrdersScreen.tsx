@@ -10,6 +10,7 @@ import { OrderFilterBar } from '../../../components/orders/OrderFilterBar';
 import { OrderList } from '../../../components/orders/OrderList';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
+import { useOrdersWhileFocused } from '../../../hooks/useOrdersWhileFocused';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { filterOrders } from '../../../services/orders/filterOrders';
@@ -20,7 +21,7 @@ import {
 } from '../../../services/orders/orderFilter';
 import { sortOrders } from '../../../services/orders/sortOrders';
 import { runInBackground } from '../../../services/sync/backgroundTasks';
-import { useOrders, useSettings, useSyncStatus, useZones } from '../../../store/sessionHooks';
+import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
@@ -38,9 +39,8 @@ function CourierOrderList({
   const session = useUserSession();
   const styles = useStyles();
   const { today } = useFormatter();
-  const allOrders = useOrders();
+  const allOrders = useOrdersWhileFocused();
   const zones = useZones();
-  const unsentOrderIds = useSyncStatus((status) => status.unsentOrderIds);
   const filter = useSettings((settings) => settings.orderFilter ?? settings.defaultOrderFilter);
   const sort = useSettings((settings) => settings.orderSort);
   const [search, setSearch] = useState('');
@@ -58,6 +58,10 @@ function CourierOrderList({
   const { orders, counts } = useMemo(
     () => filterOrders(sortedOrders, filter, search, today),
     [sortedOrders, filter, search, today],
+  );
+  const unsentOrderIds = useMemo(
+    () => new Set(allOrders.filter(({ isUnsent }) => isUnsent).map(({ id }) => id)),
+    [allOrders],
   );
   const hasOrders = allOrders.length > 0;
 
