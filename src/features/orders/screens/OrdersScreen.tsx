@@ -77,7 +77,6 @@ function CourierOrderList({
   // The header scrolls with the rows, and shrinks for the keyboard, to leave a small screen room.
   const header = (
     <View style={styles.header}>
-      {!isKeyboardVisible && <DraftResumeBanner />}
       {!isKeyboardVisible && <DayProgressCard />}
       {sort === 'nearest' && !origin && <SortOriginNotice {...sortOrigin} />}
       <OrderFilterBar
@@ -126,6 +125,7 @@ export function OrdersScreen({ navigation }: TabScreenProps<'Orders'>): ReactEle
   return (
     <TabScreenLayout title={t('tabs.orders')} subtitle={formatLongDate(today)} scrollable={false}>
       <SyncBanner style={styles.banner} />
+      <DraftResumeBanner style={styles.banner} />
       <CourierOrderList onOrderPress={openOrder} />
     </TabScreenLayout>
   );
