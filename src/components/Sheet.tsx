@@ -82,6 +82,8 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
     <BottomSheetModal
       {...presentationProps}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + spacing.xl}
       animationConfigs={animationConfigs}
       backdropComponent={SheetBackdrop}
