@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path, Text } from 'react-native-svg';
-import type { MapProjection } from '../../src/components/map/mapProjection';
+import type { MapProjection, ScreenPoint } from '../../src/components/map/mapProjection';
 import { SchematicMap } from '../../src/components/map/SchematicMap';
 import type { MapViewProps } from '../../src/platform/views';
 import { useTheme } from '../../src/theme/theme';
@@ -15,8 +15,9 @@ import {
 
 const AXES = ['row', 'column'] as const;
 // Detail appears as the size of a block on the screen reaches these values.
-const MIN_BLOCK_PIXELS = { avenues: 2, streets: 7, streetNames: 38 };
+const MIN_BLOCK_PIXELS = { avenues: 2, streets: 7, centralName: 26, streetNames: 48 };
 const LABEL_FONT_SIZE = 9;
+const LABEL_INSET = 62;
 
 function listIntegers(from: number, to: number): number[] {
   const first = Math.floor(from);
@@ -74,25 +75,27 @@ function StreetLayer({ projection }: { projection: MapProjection }): ReactElemen
       )
       .join('');
 
-  // Names keep away from the centre, where the pin is: rows at the left, columns in the right half.
+  // Names keep away from the centre, where the pin is: rows at the left, columns at the top right.
   function renderName({
     name,
     axis,
     index,
     isAvenue,
   }: (typeof streets)[number]): ReactElement | null {
-    if (blockPixels < MIN_BLOCK_PIXELS[isAvenue ? 'streets' : 'streetNames']) return null;
-    const offset =
-      axis === 'row'
-        ? center.column - (width / 2 - 62) / blockPixels
-        : center.row + (height / 2 - 62) / blockPixels;
-    const projectOffset = (value: number): { x: number; y: number } =>
-      projection.projectPoint(convertToCoordinates(createGridPoint(axis, index, value)));
-    const [{ x, y }, next] = [projectOffset(offset), projectOffset(offset + 1)];
+    const isCentral = axis === 'row' && index === Math.round(center.row);
+    const detail = isAvenue ? 'streets' : isCentral ? 'centralName' : 'streetNames';
+    if (blockPixels < MIN_BLOCK_PIXELS[detail]) return null;
+    const projectOffset = (offset: number): ScreenPoint =>
+      projection.projectPoint(convertToCoordinates(createGridPoint(axis, index, offset)));
+    const [start, next] = [projectOffset(0), projectOffset(1)];
+    const screenAxis = axis === 'row' ? 'x' : 'y';
+    const { x, y } = projectOffset(
+      (LABEL_INSET - start[screenAxis]) / (next[screenAxis] - start[screenAxis]),
+    );
     const isVisible =
       axis === 'row' ? y > 18 && y < height - 34 : x > width * 0.6 && x < width - 18;
     if (!isVisible) return null;
-    const angle = (Math.atan2(next.y - y, next.x - x) * 180) / Math.PI;
+    const angle = (Math.atan2(next.y - start.y, next.x - start.x) * 180) / Math.PI;
     return (
       <Text key={`${axis}${index}`} transform={`translate(${x} ${y}) rotate(${angle})`} y={3}>
         {name}

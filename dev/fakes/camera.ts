@@ -8,6 +8,7 @@ const HEIGHT = 854;
 const FRAME_INTERVAL_MS = 200;
 const CODE_VISIBLE_MS = 2000;
 const CODE_SIZE = 170;
+const DOOR_VARIANT = 17;
 
 let latestStream: MediaStream | null = null;
 let presentedCode: { image: HTMLCanvasElement; untilMs: number } | null = null;
@@ -26,14 +27,15 @@ function createContext(): CanvasRenderingContext2D {
 
 async function drawBackground(): Promise<HTMLCanvasElement> {
   const context = createContext();
-  context.filter = 'blur(9px) brightness(0.45)';
-  context.drawImage(await loadDoorImage(0), -120, -50, WIDTH + 240, HEIGHT + 100);
+  context.filter = 'blur(5px) brightness(0.5)';
+  context.drawImage(await loadDoorImage(DOOR_VARIANT), -90, -20, WIDTH + 180, HEIGHT + 40);
   return context.canvas;
 }
 
 function drawReceipt(context: CanvasRenderingContext2D, codeImage: HTMLCanvasElement): void {
   context.save();
-  context.translate(WIDTH / 2, HEIGHT * 0.44);
+  context.translate(WIDTH / 2, HEIGHT * 0.41);
+  context.scale(0.8, 0.8);
   context.rotate(-0.04);
   context.fillStyle = '#FFFFFF';
   context.fillRect(-100, -130, 200, 236);

@@ -20,12 +20,12 @@ export function ReceiptSection({ simulator, onAction }: ReceiptSectionProps): Re
     return (
       <section className="dev-card">
         <h2>Receipt</h2>
-        <p className="dev-empty">
+        <div className="dev-empty">
           <PanelIcon name="receipt-outline" size={28} />
           {role === 'courier'
             ? 'This courier has no receipts left to deliver.'
             : 'Sign in as a courier, and the receipt in their hand appears here.'}
-        </p>
+        </div>
       </section>
     );
   }

@@ -155,3 +155,9 @@
     font-size: 20px;
   }
 }
+
+@media (height < 790px) {
+  .dev-page .dev-panel {
+    zoom: 0.9;
+  }
+}

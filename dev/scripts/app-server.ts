@@ -39,15 +39,12 @@ export function startAppServer(port: number, apiUrl: string, databaseEpoch: stri
   const controller = new AbortController();
   const exit = once(child, 'exit').finally(() => controller.abort());
 
-  let isReady = false;
   child.stderr.pipe(process.stderr);
-  // Metro's start-up lines announce the address before it can serve the app.
-  child.stdout.on('data', (chunk: Buffer) => isReady && process.stdout.write(chunk));
+  // Standard output repeats the browser's console, and names the address before it is ready.
+  child.stdout.resume();
 
   return {
-    ready: waitForBundle(`http://${LOOPBACK_ADDRESS}:${port}`, controller.signal).then(() => {
-      isReady = true;
-    }),
+    ready: waitForBundle(`http://${LOOPBACK_ADDRESS}:${port}`, controller.signal),
     failure: exit.then(([exitCode]) => {
       throw new Error(`The app bundler stopped: exitCode=${exitCode}.`);
     }),

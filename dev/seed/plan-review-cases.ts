@@ -41,7 +41,7 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
     return { order, visit: Object.assign(visit, { incident: undefined, review: undefined }) };
   }
 
-  const outOfZone = getStop(ana, 1).visit;
+  const outOfZone = getStop(ana, 0).visit;
   outOfZone.position = moveOutsideZone(outOfZone.position);
   outOfZone.photoCount = 3;
 
@@ -101,7 +101,7 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
   }
 
   INCIDENT_REASONS.forEach((reason, index) => {
-    const { visit } = getStop(getCyclicItem([ana, luis, diego], index), 3 + index);
+    const { visit } = getStop(getCyclicItem([ana, luis, diego], index), 15 + index);
     visit.incident = planIncident(reason, addCalendarDays(today, 1));
   });
 }
