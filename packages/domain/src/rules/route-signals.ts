@@ -14,7 +14,7 @@ export type RouteSignal = Extract<IntegritySignal, { type: (typeof ROUTE_SIGNAL_
 /** Door to door in a straight line, which a motorcycle in a city does not reach. */
 export const MAX_ROUTE_SPEED_KMH = 90;
 /** A reflected GPS signal can move a fix this far while it reports a good accuracy. */
-export const POSITION_OUTLIER_TOLERANCE_M = 400;
+export const POSITION_OUTLIER_TOLERANCE_M = 300;
 /** Reported accuracy is a 68 % radius; twice that radius holds about 99 % of fixes. */
 const ACCURACY_MULTIPLIER = 2;
 
@@ -22,7 +22,7 @@ export const SCAN_CLUSTER_RADIUS_M = 40;
 export const SCAN_CLUSTER_WINDOW_MS = 3_600_000;
 export const MIN_CLUSTER_SCAN_COUNT = 8;
 /** Limit on the median distance of a cluster's addresses from their centre, before accuracy. */
-export const MAX_ADDRESS_DEVIATION_M = 60;
+export const MAX_ADDRESS_DEVIATION_M = 50;
 
 export interface RouteDelivery extends Pick<
   Delivery,
@@ -45,7 +45,8 @@ function computeMedian(values: number[]): number {
 function computeSpeedSignal(previous: Scan, current: Scan): RouteSignal | null {
   const distanceM = computeDistanceM(previous, current);
   const toleranceM =
-    POSITION_OUTLIER_TOLERANCE_M + ACCURACY_MULTIPLIER * (previous.accuracyM + current.accuracyM);
+    POSITION_OUTLIER_TOLERANCE_M +
+    ACCURACY_MULTIPLIER * Math.hypot(previous.accuracyM, current.accuracyM);
   const elapsedSeconds = Math.max(1, Math.round((current.timeMs - previous.timeMs) / 1000));
   const computeSpeedKmh = (meters: number): number => (meters / elapsedSeconds) * 3.6;
   if (computeSpeedKmh(distanceM - toleranceM) <= MAX_ROUTE_SPEED_KMH) return null;
@@ -87,6 +88,21 @@ function computeClusterSignal(cluster: Scan[]): RouteSignal | null {
   };
 }
 
+function listClusterSignals(scans: Scan[]): (RouteSignal | null)[] {
+  const results = scans.map((scan) => ({
+    scan,
+    signal: computeClusterSignal(listClusterScans(scans, scan)),
+  }));
+  return results.map(({ signal }, index) => {
+    const [previous, next] = [results[index - 1], results[index + 1]];
+    if (signal || !previous?.signal || !next?.signal) return signal;
+    // A scan between two of the same cluster belongs to it, wherever its own fix strayed.
+    return computeDistanceM(previous.scan, next.scan) <= SCAN_CLUSTER_RADIUS_M
+      ? previous.signal
+      : null;
+  });
+}
+
 /** Returns the signals of each of one courier's deliveries, by id. Input order has no effect. */
 export function computeRouteSignals(deliveries: RouteDelivery[]): Map<string, RouteSignal[]> {
   const scans = deliveries
@@ -99,13 +115,14 @@ export function computeRouteSignals(deliveries: RouteDelivery[]): Map<string, Ro
       address: getCoordinates(customer),
     }))
     .sort((left, right) => left.timeMs - right.timeMs || (left.id < right.id ? -1 : 1));
+  const clusterSignals = listClusterSignals(scans);
 
   return new Map(
     scans.map((scan, index) => {
       const previous = scans[index - 1];
       const signals = [
         previous ? computeSpeedSignal(previous, scan) : null,
-        computeClusterSignal(listClusterScans(scans, scan)),
+        clusterSignals[index] ?? null,
       ];
       return [scan.id, signals.filter((signal) => signal !== null)];
     }),
