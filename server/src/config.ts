@@ -31,9 +31,8 @@ const commaSeparatedSchema = z.string().transform((list) =>
 );
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
-const STORAGE_URL_MESSAGE = 'Expected a directory, or https://KEY:SECRET@HOST/BUCKET';
-const createStorageUrlSchema = (message: string): z.ZodString =>
-  z.string(message).refine(isStorageUrl, message);
+const STORAGE_URL_MESSAGE = 'Expected /DIRECTORY, ./DIRECTORY or https://KEY:SECRET@HOST/BUCKET';
+const BACKUP_URL_MESSAGE = `${STORAGE_URL_MESSAGE}, or "${BACKUP_DISABLED}"`;
 
 export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address'),
@@ -47,8 +46,10 @@ export const configSchema = z.object({
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(6000),
   BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA name such as America/Lima'),
   OFFLINE_UNLOCK_HOURS: z.coerce.number().min(0).max(72).default(0),
-  EVIDENCE_URL: createStorageUrlSchema(STORAGE_URL_MESSAGE),
-  BACKUP_URL: createStorageUrlSchema(`${STORAGE_URL_MESSAGE}, or "${BACKUP_DISABLED}"`),
+  EVIDENCE_URL: z.string(STORAGE_URL_MESSAGE).refine(isStorageUrl, STORAGE_URL_MESSAGE),
+  BACKUP_URL: z
+    .string(BACKUP_URL_MESSAGE)
+    .refine((url) => url === BACKUP_DISABLED || isStorageUrl(url), BACKUP_URL_MESSAGE),
   BACKUP_SCHEDULE: z
     .string()
     .refine(isCronSchedule, 'Expected five cron fields in UTC, such as "0 7 * * *"')

@@ -1,4 +1,4 @@
-import { gte, inArray, sql } from 'drizzle-orm';
+import { and, gte, inArray, lt, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import { runExclusively } from '../database/advisory-lock';
 import { getFirstRow, runTransaction, type Database, type QueryExecutor } from '../database/client';
@@ -45,7 +45,10 @@ async function copyNewEvidence(
   const conditions =
     previous?.databaseEpoch === epoch
       ? [
-          inArray(evidenceFiles.path, previous.damagedEvidencePaths),
+          and(
+            inArray(evidenceFiles.path, previous.damagedEvidencePaths),
+            lt(evidenceFiles.createdXid, previous.oldestActiveXid),
+          ),
           gte(evidenceFiles.createdXid, previous.oldestActiveXid),
         ]
       : [undefined];

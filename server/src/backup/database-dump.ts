@@ -20,6 +20,7 @@ async function runPostgresCommand<Result>(
   { program, options, databaseUrl, signal }: PostgresCommand,
   transferData: (child: ChildProcessWithoutNullStreams) => Promise<Result>,
 ): Promise<Result> {
+  signal?.throwIfAborted();
   // Any local user can read a process's arguments, so the password travels in its environment.
   const password = decodeURIComponent(URL.parse(databaseUrl)?.password ?? '');
   const address = databaseUrl.replace(/^([^/]+\/\/[^:/]*):[^/]*@/, '$1@');

@@ -32,6 +32,10 @@ export const FONTS = {
   bold: resolveFont('700Bold'),
 };
 
+// Contextual alternates would draw the x of an id such as 1x2 as a multiplication sign, and decoding
+// the positioning tables would take most of the rendering time. pdfkit's types lack this form,
+// which is the only one that turns a feature off.
+const FONT_FEATURES = { calt: false, kern: false, mark: false, mkmk: false } as never;
 const MIN_FONT_SIZE = 3;
 const FONT_SIZE_STEP = 0.5;
 const LABEL_HEIGHT = 12;
@@ -67,7 +71,7 @@ export function drawText(
   { size, font = 'regular', color = COLORS.text, ...style }: TextStyle,
 ): number {
   const content = text.normalize().replace(/[\s\p{Cc}]+/gu, ' ');
-  const options = { ...style, width };
+  const options = { ...style, width, features: FONT_FEATURES };
   const measureHeight = (fontSize: number): number =>
     document.font(FONTS[font], fontSize).heightOfString(content, options);
   let fontSize = size;

@@ -41,7 +41,7 @@ export function createMetrics({ database, pushHub, clock }: AppDependencies): Me
       const stopTimer = requestDuration.startTimer();
       await next();
       // The route's pattern keeps ids and unknown paths out of the labels.
-      const route = routePath(context, -1);
+      const route = routePath(context);
       stopTimer({ method: context.req.method, route, status: context.res.status });
     },
 

@@ -1,11 +1,13 @@
+import { isAbsolute } from 'node:path';
 import { createDirectoryStorage } from './directory-storage';
 import type { ListableStorage } from './object-storage';
 import { createS3Storage } from './s3-storage';
 
-const S3_URL_PATTERN = /^https?:\/\/[^:@/]+:[^@/]+@/;
+const S3_URL_PATTERN = /^https?:\/\/[^:@/]+:[^@/]+@[^/]+\/[^/?]/;
 
+/** A relative directory starts with a dot, so that a word such as "off" is not taken for one. */
 export function isStorageUrl(url: string): boolean {
-  return !url.includes('://') || (S3_URL_PATTERN.test(url) && URL.canParse(url));
+  return isAbsolute(url) || url.startsWith('.') || (S3_URL_PATTERN.test(url) && URL.canParse(url));
 }
 
 /** `url` is a directory path or an S3 address with credentials. */

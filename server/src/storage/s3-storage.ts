@@ -15,7 +15,6 @@ function listElementTexts(xml: string, elementName: string): string[] {
 export function createS3Storage(url: string): ListableStorage {
   const { origin, pathname, username, password, searchParams } = new URL(url);
   const [bucket, ...prefixSegments] = pathname.split('/').filter(Boolean);
-  if (!bucket) throw new Error(`Expected a bucket name after origin=${origin}`);
   const prefix = prefixSegments.map((segment) => `${segment}/`).join('');
   const client = new AwsClient({
     accessKeyId: decodeURIComponent(username),
