@@ -15,7 +15,7 @@ import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
 import { logFailure } from '../services/drafts/failureLog';
 
-const TILE_SIZE = 88;
+const TILE_SIZE = 76;
 
 interface DraftPhotosProps {
   draftId: string;
@@ -107,7 +107,7 @@ export function DraftPhotos({
 
 const useStyles = createThemedStyles(({ radii, scanner, sizes, spacing, tones }) => ({
   section: { gap: spacing.xs },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   addTile: {
     minWidth: TILE_SIZE,
     minHeight: TILE_SIZE,
@@ -120,14 +120,15 @@ const useStyles = createThemedStyles(({ radii, scanner, sizes, spacing, tones })
     borderStyle: 'dashed',
     borderColor: tones.neutral.solid,
   },
+  // Overhangs the corner, so that a tap on the middle of the photo opens it.
   removeTarget: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -spacing.md,
+    right: -spacing.md,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    padding: spacing.xxs,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  removeBadge: { padding: spacing.xxs, borderRadius: radii.pill, backgroundColor: scanner.control },
+  removeBadge: { padding: spacing.xxs, borderRadius: radii.pill, backgroundColor: scanner.track },
 }));

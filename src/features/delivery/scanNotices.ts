@@ -1,87 +1,77 @@
 import type { Zone } from '@constancia/domain';
-import type { TFunction } from 'i18next';
-import type { Formatter } from '../../i18n/formatter';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/useFormatter';
 import type { FeedbackKind } from '../../platform/device';
 import {
   MAX_RECEIPTS_PER_PROOF,
   type DraftScan,
   type OrderSnapshot,
 } from '../../services/drafts/draft';
-import type { AddReceiptResult } from '../../services/drafts/proofScans';
 import type { ScanRefusal } from '../../services/scanning/classifyScan';
 import { evaluateScan } from './evaluateScan';
 
-/** What the courier sees and hears after a scan. */
-export interface ScanNotice {
-  kind: FeedbackKind;
-  title: string;
-  message?: string;
-}
-
-type Translate = TFunction<'delivery'>;
-
-const FEEDBACK_BY_ADD_RESULT: Record<AddReceiptResult, FeedbackKind> = {
+export const FEEDBACK_BY_NOTICE_TYPE = {
+  matched: 'success',
   added: 'success',
-  already_added: 'duplicate',
+  saved: 'success',
+  delivered: 'duplicate',
+  already_scanned: 'duplicate',
+  // Not the usual sound, on which a courier who is scanning continuously walks on.
+  needs_proof: 'warning',
+  saved_out_of_zone: 'warning',
+  saved_weak_fix: 'warning',
+  mismatched: 'error',
+  unknown: 'error',
+  not_downloaded: 'error',
+  rejected: 'error',
+  rescheduled: 'error',
+  reassigned: 'error',
   in_other_proof: 'error',
   limit_reached: 'error',
-};
+  no_fix: 'error',
+  not_saved: 'error',
+} as const satisfies Record<string, FeedbackKind>;
 
-export function describeRefusal(
-  refusal: ScanRefusal,
-  t: Translate,
-  formatter: Formatter,
-): ScanNotice {
-  switch (refusal.type) {
-    case 'delivered': {
-      const { statusChangedAt, customer } = refusal.order;
-      return {
-        kind: 'duplicate',
-        title: t('result.delivered', { time: formatter.formatTime(statusChangedAt) }),
-        message: `${customer.address} · ${formatter.formatDateTime(statusChangedAt)}`,
-      };
-    }
-    case 'rejected':
-    case 'rescheduled':
-      return {
-        kind: 'error',
-        title: t(`result.${refusal.type}`),
-        message: t('result.reopenAdvice'),
-      };
-    case 'reassigned':
-      return {
-        kind: 'error',
-        title: t('result.reassigned'),
-        message: t('result.reassignedAdvice'),
-      };
-    case 'mismatched':
-    case 'unknown': {
-      const advice = refusal.type === 'unknown' ? t('result.unknownAdvice') : undefined;
-      return {
-        kind: 'error',
-        title: t(`result.${refusal.type}`),
-        message: refusal.isLayoutSuspected ? t('result.layoutAdvice') : advice,
-      };
-    }
-  }
-}
+/** What the courier sees and hears after a scan. */
+export type ScanNotice =
+  | ScanRefusal
+  | {
+      type: Exclude<keyof typeof FEEDBACK_BY_NOTICE_TYPE, ScanRefusal['type']>;
+      order?: OrderSnapshot;
+    };
 
-export function describeAddResult(
-  result: AddReceiptResult,
-  order: OrderSnapshot,
-  t: Translate,
-): ScanNotice {
-  return {
-    kind: FEEDBACK_BY_ADD_RESULT[result],
-    title: t(`result.${result}`, { maxCount: MAX_RECEIPTS_PER_PROOF }),
-    message: order.customer.address,
-  };
-}
-
-export function describeSavedScan(scan: DraftScan, zones: Zone[], t: Translate): ScanNotice {
+export function buildSavedNotice(scan: DraftScan, zones: Zone[]): ScanNotice {
   const { location, isWeakFix } = evaluateScan(scan, zones);
-  const message = scan.order.customer.address;
-  if (location?.outOfZone) return { kind: 'warning', title: t('result.savedOutOfZone'), message };
-  if (isWeakFix) return { kind: 'warning', title: t('result.savedWeakFix'), message };
-  return { kind: 'success', title: t('result.saved'), message };
+  if (location?.outOfZone) return { type: 'saved_out_of_zone', order: scan.order };
+  return { type: isWeakFix ? 'saved_weak_fix' : 'saved', order: scan.order };
+}
+
+export function useScanNoticeText(): (notice: ScanNotice) => { title: string; message?: string } {
+  const { t } = useTranslation('delivery');
+  const { formatTime, formatDateTime } = useFormatter();
+  return (notice) => {
+    if (notice.type === 'delivered') {
+      const { statusChangedAt, customer } = notice.order;
+      return {
+        title: t('result.delivered', { time: formatTime(statusChangedAt) }),
+        message: `${customer.address} · ${formatDateTime(statusChangedAt)}`,
+      };
+    }
+    const title = t(`result.${notice.type}`, { maxCount: MAX_RECEIPTS_PER_PROOF });
+    if ('isLayoutSuspected' in notice && notice.isLayoutSuspected)
+      return { title, message: t('result.layoutAdvice') };
+    switch (notice.type) {
+      case 'mismatched':
+        return { title };
+      case 'unknown':
+      case 'not_downloaded':
+      case 'reassigned':
+        return { title, message: t(`result.${notice.type}Advice`) };
+      case 'rejected':
+      case 'rescheduled':
+        return { title, message: t('result.reopenAdvice') };
+      default:
+        return { title, message: notice.order?.customer.address };
+    }
+  };
 }

@@ -1,7 +1,7 @@
 import { MAX_STROKE_POINTS, type SignatureStroke } from '@constancia/domain';
 
 /** Strokes are stored in these units, whatever the size of the screen. */
-export const SIGNATURE_CANVAS = { width: 360, height: 150 };
+export const SIGNATURE_CANVAS = { width: 360, height: 138 };
 
 const MIN_POINT_DISTANCE = 1;
 

@@ -210,7 +210,7 @@ describe('several receipts for one receiver', () => {
     await advanceTime(20_000);
     const secondScan = { order: phone.orders[1], scanMethod: 'camera' };
     expect(addReceipt(phone.capture, draftId, secondScan)).toBe('added');
-    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('already_added');
+    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('already_scanned');
     phone.gps.emitReading({ lat: -12.1201 });
     await advanceTime(0);
     await phone.confirmProof(draftId);

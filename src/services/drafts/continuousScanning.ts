@@ -12,7 +12,7 @@ export type AutomaticResult =
   { type: 'saved' | 'no_fix' | 'not_saved'; scan: DraftScan } | { type: 'interrupted' };
 
 export type UnattendedScanResult =
-  | { type: 'accepted'; result: Promise<AutomaticResult> }
+  | { type: 'matched'; result: Promise<AutomaticResult> }
   | { type: 'already_scanned' }
   | { type: 'needs_proof' };
 
@@ -70,7 +70,7 @@ export function deliverUnattended(
   const { draftId, fixSettled } = recordScan(capture, matchedScan);
   capture.drafts.updateProof(draftId, () => ({ handoverMethod, isAutomatic: true }));
   return {
-    type: 'accepted',
+    type: 'matched',
     result: fixSettled.then(() => settleAutomaticDraft(capture, draftId)),
   };
 }

@@ -15,7 +15,7 @@ export interface MatchedScan {
   scanMethod: ScanMethod;
 }
 
-export type AddReceiptResult = 'added' | 'already_added' | 'in_other_proof' | 'limit_reached';
+export type AddReceiptResult = 'added' | 'already_scanned' | 'in_other_proof' | 'limit_reached';
 
 function createScan({ platform }: CaptureContext, { order, scanMethod }: MatchedScan): DraftScan {
   return {
@@ -88,7 +88,7 @@ export function addReceipt(
   const previousScan = scans.find(({ order }) => order.id === orderId);
   if (previousScan) {
     const isLocated = previousScan.fix !== null || previousScan.isLocating;
-    if (isLocated && !isScanExpired(previousScan, Date.now())) return 'already_added';
+    if (isLocated && !isScanExpired(previousScan, Date.now())) return 'already_scanned';
   } else {
     if (scans.length >= MAX_RECEIPTS_PER_PROOF) return 'limit_reached';
     const otherDraft = findProofDraft(drafts.listDrafts(), orderId);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScanFrame } from '../../../components/scanner/ScanFrame';
 import { getTheme, ThemeContext, useTheme } from '../../../theme/theme';
-import type { ScanNotice } from '../scanNotices';
+import { FEEDBACK_BY_NOTICE_TYPE, type ScanNotice } from '../scanNotices';
 import { ScanResultCard } from './ScanResultCard';
 
 const MAX_FRAME_SIZE = 264;
@@ -17,6 +17,7 @@ export function CameraStage({ notice }: { notice: ScanNotice | null }): ReactEle
     MIN_FRAME_SIZE,
     Math.min(MAX_FRAME_SIZE, stageHeight - RESULT_AREA_HEIGHT),
   );
+  const isSuccess = notice !== null && FEEDBACK_BY_NOTICE_TYPE[notice.type] === 'success';
   return (
     <View
       style={styles.stage}
@@ -25,10 +26,7 @@ export function CameraStage({ notice }: { notice: ScanNotice | null }): ReactEle
       <View
         style={[styles.content, { height: Math.min(stageHeight, frameSize + RESULT_AREA_HEIGHT) }]}
       >
-        <ScanFrame
-          size={frameSize}
-          color={notice?.kind === 'success' ? tones.success.text : undefined}
-        />
+        <ScanFrame size={frameSize} color={isSuccess ? tones.success.text : undefined} />
         {notice && (
           <View style={styles.result}>
             <ThemeContext value={getTheme('light', 'courier')}>

@@ -152,6 +152,7 @@ export function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
       <View style={styles.secondaryActions}>
         {isInPerson && (
           <Button
+            compact
             variant="outlined"
             icon="add-circle-outline"
             label={t('proof.addReceipt')}
@@ -160,6 +161,7 @@ export function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
           />
         )}
         <Button
+          compact
           variant="danger"
           icon="alert-circle-outline"
           label={t('common:visitKind.incident')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -9,22 +9,32 @@ import { createThemedStyles } from '../../../theme/theme';
 import type { ScanNotice } from '../scanNotices';
 import { ScanResultCard, useScanResultStyles } from './ScanResultCard';
 
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 interface RingStageProps {
   notice: ScanNotice | null;
   /** Pairing cannot be detected, so its hint stays until the ring sends something. */
   hasRingInput: boolean;
-  /** Omits the illustration, to leave room for the progress of continuous scanning. */
-  compact: boolean;
+  isContinuous: boolean;
 }
 
-export function RingStage({ notice, hasRingInput, compact }: RingStageProps): ReactElement {
+export function RingStage({ notice, hasRingInput, isContinuous }: RingStageProps): ReactElement {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
   const resultStyles = useScanResultStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
+  if (isContinuous && notice) {
+    return (
+      <View style={styles.stage}>
+        <ScanResultCard notice={notice} variant={isShortScreen ? 'compact' : 'large'} />
+      </View>
+    );
+  }
   return (
     <View style={styles.stage}>
       <View style={styles.introduction}>
-        {!compact && (
+        {!isContinuous && !isShortScreen && (
           <>
             <IconCircle icon="barcode-outline" />
             <AppText variant="title" align="center">

@@ -22,8 +22,8 @@ export function ScanBlockedState({
   return (
     <View style={useStyles().container}>
       <EmptyState {...content} tone="warning" />
-      <Button {...secondaryAction} variant="outlined" />
       <Button {...primaryAction} />
+      <Button {...secondaryAction} variant="text" />
     </View>
   );
 }

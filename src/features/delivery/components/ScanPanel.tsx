@@ -89,7 +89,7 @@ export const ScanPanel = memo(function ScanPanel({
         accessibilityLabel={t('scan.scannerMode')}
         options={[
           { value: 'camera', label: t('common:scanMethod.camera'), icon: 'camera-outline' },
-          { value: 'ring', label: t('common:scanMethod.ring'), icon: 'bluetooth' },
+          { value: 'ring', label: t('scan.ringMode'), icon: 'bluetooth' },
         ]}
         value={scannerMode}
         onChange={setScannerMode}

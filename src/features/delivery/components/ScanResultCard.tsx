@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import type { FeedbackKind } from '../../../platform/device';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
-import type { ScanNotice } from '../scanNotices';
+import { FEEDBACK_BY_NOTICE_TYPE, useScanNoticeText, type ScanNotice } from '../scanNotices';
 
 const NOTICE_APPEARANCES: Record<FeedbackKind, { tone: ToneName; icon: IconName }> = {
   success: { tone: 'success', icon: 'checkmark-circle' },
@@ -23,7 +23,8 @@ interface ScanResultCardProps {
 
 export function ScanResultCard({ notice, variant }: ScanResultCardProps): ReactElement {
   const styles = useScanResultStyles();
-  const { tone, icon } = NOTICE_APPEARANCES[notice.kind];
+  const { tone, icon } = NOTICE_APPEARANCES[FEEDBACK_BY_NOTICE_TYPE[notice.type]];
+  const { title, message } = useScanNoticeText()(notice);
   const isLarge = variant === 'large';
   const align = isLarge ? 'center' : undefined;
   return (
@@ -31,11 +32,11 @@ export function ScanResultCard({ notice, variant }: ScanResultCardProps): ReactE
       <Icon name={icon} size={isLarge ? 36 : 24} color={tone} />
       <View role="alert" style={styles.text}>
         <AppText variant={isLarge ? 'heading' : 'button'} color={tone} align={align}>
-          {notice.title}
+          {title}
         </AppText>
-        {notice.message !== undefined && (
+        {message !== undefined && (
           <AppText variant={isLarge ? 'small' : 'footnote'} align={align}>
-            {notice.message}
+            {message}
           </AppText>
         )}
       </View>

@@ -115,7 +115,7 @@ export const ScanSummaryCard = memo(function ScanSummaryCard({
 });
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.xs },
+  card: { gap: 6, paddingVertical: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   titles: { flex: 1 },
   removeButton: { margin: -spacing.xs },

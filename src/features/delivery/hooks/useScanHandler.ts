@@ -1,10 +1,8 @@
 import type { Order, ScanMethod } from '@constancia/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFormatter } from '../../../i18n/useFormatter';
 import { runBestEffort } from '../../../services/drafts/failureLog';
 import { deliverUnattended } from '../../../services/drafts/continuousScanning';
 import type {
@@ -17,9 +15,9 @@ import { useRecordActivity } from '../../../store/ActivityContext';
 import { useCapture } from '../../../store/captureHooks';
 import type { StackScreenProps } from '../../../types/navigation';
 import {
-  describeAddResult,
-  describeRefusal,
-  describeSavedScan,
+  buildSavedNotice,
+  FEEDBACK_BY_NOTICE_TYPE,
+  useScanNoticeText,
   type ScanNotice,
 } from '../scanNotices';
 
@@ -40,8 +38,7 @@ export function useScanHandler(
   unattendedMethod: UnattendedMethod | null,
 ): ScanHandler {
   const { orderId: expectedOrderId, draftId } = route.params ?? {};
-  const { t } = useTranslation('delivery');
-  const formatter = useFormatter();
+  const getNoticeText = useScanNoticeText();
   const capture = useCapture();
   const playFeedback = useFeedback();
   const recordActivity = useRecordActivity();
@@ -63,58 +60,46 @@ export function useScanHandler(
   }
 
   function announceNotice(nextNotice: ScanNotice): void {
+    const { title, message = '' } = getNoticeText(nextNotice);
     setNotice(nextNotice);
-    playFeedback(nextNotice.kind);
-    AccessibilityInfo.announceForAccessibility(`${nextNotice.title}. ${nextNotice.message ?? ''}`);
+    playFeedback(FEEDBACK_BY_NOTICE_TYPE[nextNotice.type]);
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }
 
-  function reportAutomaticResult(result: AutomaticResult, scanNotice: ScanNotice): void {
+  function reportAutomaticResult(result: AutomaticResult, matchNotice: ScanNotice): void {
     if (result.type === 'interrupted') return;
-    if (result.type !== 'saved') {
-      const message = result.scan.order.customer.address;
-      return announceNotice({ kind: 'error', title: t(`result.${result.type}`), message });
-    }
+    if (result.type !== 'saved')
+      return announceNotice({ type: result.type, order: result.scan.order });
     setDeliveredCount((count) => count + 1);
     // The scan has already beeped, and the result of a later one must stay on screen.
-    const savedNotice = describeSavedScan(result.scan, capture.stores.zones.getState(), t);
-    setNotice((current) => (current === scanNotice ? savedNotice : current));
+    const savedNotice = buildSavedNotice(result.scan, capture.stores.zones.getState());
+    setNotice((current) => (current === matchNotice ? savedNotice : current));
   }
 
-  function handleContinuousScan(
-    scan: MatchedScan,
-    method: UnattendedMethod,
-    matchNotice: ScanNotice,
-  ): void {
+  function handleContinuousScan(scan: MatchedScan, method: UnattendedMethod): void {
+    const { order } = scan;
     const outcome = deliverUnattended(capture, scan, method);
-    if (outcome.type === 'accepted') {
-      announceNotice(matchNotice);
-      void outcome.result.then((result) => reportAutomaticResult(result, matchNotice));
-    } else if (outcome.type === 'already_scanned') {
-      announceNotice(describeAddResult('already_added', scan.order, t));
-    } else {
-      // A different sound, because a courier who hears the usual one walks on.
+    const scanNotice: ScanNotice = { type: outcome.type, order };
+    announceNotice(scanNotice);
+    if (outcome.type === 'matched') {
+      void outcome.result.then((result) => reportAutomaticResult(result, scanNotice));
+    } else if (outcome.type === 'needs_proof') {
       recordScan(capture, scan);
-      announceNotice({ ...matchNotice, kind: 'warning', title: t('continuous.inPerson') });
       scheduleNavigation(() =>
-        navigation.push('Proof', { orderId: scan.order.id, returnsToScan: true }),
+        navigation.push('Proof', { orderId: order.id, returnsToScan: true }),
       );
     }
   }
 
   function handleMatchedScan(scan: MatchedScan): void {
     const { order } = scan;
-    const matchNotice: ScanNotice = {
-      kind: 'success',
-      title: t('result.matched'),
-      message: order.customer.address,
-    };
     setLastOrder(order);
-    if (unattendedMethod) return handleContinuousScan(scan, unattendedMethod, matchNotice);
+    if (unattendedMethod) return handleContinuousScan(scan, unattendedMethod);
     if (draftId !== undefined && expectedOrderId === undefined) {
-      return announceNotice(describeAddResult(addReceipt(capture, draftId, scan), order, t));
+      return announceNotice({ type: addReceipt(capture, draftId, scan), order });
     }
     recordScan(capture, scan);
-    announceNotice(matchNotice);
+    announceNotice({ type: 'matched', order });
     scheduleNavigation(() =>
       draftId === undefined
         ? navigation.replace('Proof', { orderId: order.id })
@@ -129,17 +114,10 @@ export function useScanHandler(
     if (navigationTimerRef.current !== undefined && !unattendedMethod) return;
     const result = classifyScan(code, capture.stores.orders.getState(), expectedOrderId);
     if (result.type === 'matched') return handleMatchedScan({ order: result.order, scanMethod });
-    if (
-      result.type === 'unknown' &&
-      capture.stores.syncStatus.getState().firstDownload !== 'done'
-    ) {
-      return announceNotice({
-        kind: 'error',
-        title: t('result.notDownloaded'),
-        message: t('result.notDownloadedAdvice'),
-      });
-    }
-    announceNotice(describeRefusal(result, t, formatter));
+    const hasAllOrders = capture.stores.syncStatus.getState().firstDownload === 'done';
+    announceNotice(
+      result.type === 'unknown' && !hasAllOrders ? { type: 'not_downloaded' } : result,
+    );
     if (result.type === 'mismatched' && expectedOrderId !== undefined) {
       void runBestEffort('recordAudit', capture.recordAudit('scan.mismatched', expectedOrderId));
     }

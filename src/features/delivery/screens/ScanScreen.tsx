@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { IconButton } from '../../../components/IconButton';
 import { CameraViewfinder } from '../../../components/scanner/CameraViewfinder';
@@ -23,13 +22,10 @@ import { useLocationSettings } from '../hooks/useLocationSettings';
 import { useScanHandler } from '../hooks/useScanHandler';
 import { useScannerMode } from '../hooks/useScannerMode';
 
-const MIN_ILLUSTRATED_HEIGHT = 700;
-
 export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
   const { orderId, draftId } = props.route.params ?? {};
   const { t } = useTranslation(['delivery', 'common']);
   const { externalLinks } = usePlatform();
-  const { height, fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const [scannerMode, setScannerMode] = useScannerMode();
   const [unattendedMethod, setUnattendedMethod] = useState<UnattendedMethod | null>(null);
@@ -64,8 +60,13 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
 
   function renderStage(): ReactElement {
     if (!isCameraMode) {
-      const compact = unattendedMethod !== null || height / fontScale < MIN_ILLUSTRATED_HEIGHT;
-      return <RingStage notice={notice} hasRingInput={hasRingInput} compact={compact} />;
+      return (
+        <RingStage
+          notice={notice}
+          hasRingInput={hasRingInput}
+          isContinuous={unattendedMethod !== null}
+        />
+      );
     }
     if (cameraAccess !== 'denied' && !hasCameraFailed) return <CameraStage notice={notice} />;
     const problem = hasCameraFailed ? 'cameraFailed' : 'cameraDenied';
@@ -136,12 +137,10 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
       }
     >
       {unattendedMethod && (
-        <>
-          <ContinuousProgress deliveredCount={deliveredCount} lastOrder={lastOrder} />
-          <DraftResumeBanner returnsToScan />
-        </>
+        <ContinuousProgress deliveredCount={deliveredCount} lastOrder={lastOrder} />
       )}
       {renderStage()}
+      {unattendedMethod && <DraftResumeBanner returnsToScan />}
     </ScanLayout>
   );
 }

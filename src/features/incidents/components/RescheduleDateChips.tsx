@@ -6,7 +6,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePlatform } from '../../../store/PlatformContext';
 
-const SHORTCUT_DAY_OFFSETS = [1, 2, 3];
+const SHORTCUT_DAY_OFFSETS = [1, 2];
 
 interface RescheduleDateChipsProps {
   value: string | null;
