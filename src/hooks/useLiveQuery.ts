@@ -3,6 +3,10 @@ import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack
 import type { QueryKey, QueryObserverBaseResult, UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ApiError } from '../services/api/apiError';
+import { useSyncStatus } from '../store/sessionHooks';
+
+// For a network that blocks the push stream.
+const POLL_INTERVAL_MS = 30_000;
 
 /** A server result that the session refreshes on each push event and keeps for offline use. */
 export interface LiveResult<Data> {
@@ -32,8 +36,15 @@ function buildLiveResult<Data>(query: QueryObserverBaseResult<Data>): LiveResult
 }
 
 /** Only the focused screen refetches on an event. The others refetch when they regain focus. */
+function useRefreshOptions(): { subscribed: boolean; refetchInterval: number | false } {
+  const needsPolling = useSyncStatus(
+    ({ isOnline, isPushConnected }) => isOnline && !isPushConnected,
+  );
+  return { subscribed: useIsFocused(), refetchInterval: needsPolling && POLL_INTERVAL_MS };
+}
+
 export function useLiveQuery<Data>(options: UseQueryOptions<Data>): LiveResult<Data> {
-  return buildLiveResult(useQuery({ ...options, subscribed: useIsFocused() }));
+  return buildLiveResult(useQuery({ ...options, ...useRefreshOptions() }));
 }
 
 export function useLivePages<Page extends { nextCursor: string | null }>({
@@ -51,7 +62,7 @@ export function useLivePages<Page extends { nextCursor: string | null }>({
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    ...useRefreshOptions(),
   });
   const { data, ...result } = buildLiveResult(query);
   const { fetchNextPage, hasNextPage } = query;

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { useFormatter } from '../../i18n/useFormatter';
+import { estimateTextWidth } from '../../theme/textWidth';
 import { useTheme } from '../../theme/theme';
-import { clampLabelCenter, computeLabelStep, estimateTextWidth } from './barChartLayout';
+import { clampLabelCenter, computeLabelStep } from './barChartLayout';
 
 const MAX_BAR_WIDTH = 32;
 const MIN_BAR_HEIGHT = 3;
@@ -48,7 +49,7 @@ export function BarChart({
   const peakValue = Math.max(...values);
   const scaleValue = (value: number): number => (value / Math.max(1, goal, peakValue)) * plotHeight;
 
-  const showsAllValues = computeLabelStep(values.map(formatNumber), slotWidth - 2, fontSize) === 1;
+  const showsAllValues = computeLabelStep(values.map(formatNumber), slotWidth, fontSize) === 1;
   const axisStep = computeLabelStep(
     bars.map(({ label }) => label),
     slotWidth,

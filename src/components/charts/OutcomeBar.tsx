@@ -1,9 +1,6 @@
 import type { Progress } from '@constancia/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, STATUS_TONES, useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { STATUS_TONES } from '../../theme/theme';
 import { ProgressBar } from '../ProgressBar';
 
 const OUTCOMES = ['delivered', 'rescheduled', 'rejected'] as const;
@@ -26,27 +23,3 @@ export function OutcomeBar({
     />
   );
 }
-
-export function OutcomeLegend(): ReactElement {
-  const { t } = useTranslation();
-  const { tones } = useTheme();
-  const styles = useStyles();
-  return (
-    <View style={styles.legend} aria-hidden>
-      {OUTCOMES.map((outcome) => (
-        <View key={outcome} style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: tones[STATUS_TONES[outcome]].solid }]} />
-          <AppText variant="caption" color="secondary">
-            {t(`status.${outcome}`)}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  swatch: { width: spacing.xs, height: spacing.xs, borderRadius: radii.pill },
-}));

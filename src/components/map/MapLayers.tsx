@@ -2,15 +2,16 @@ import { computeBounds, listPolygonPoints } from '@constancia/domain';
 import type { Zone } from '@constancia/domain';
 import { memo, useId } from 'react';
 import type { ReactElement } from 'react';
-import { Circle, Defs, G, Line, Polygon, RadialGradient, Stop, Text } from 'react-native-svg';
+import { Circle, Defs, G, Line, Polygon, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 import type { MapViewProps } from '../../platform/views';
 import { buildHeatLayers } from '../../theme/heatScale';
 import type { HeatLayer } from '../../theme/heatScale';
+import { estimateTextWidth } from '../../theme/textWidth';
 import { useTheme } from '../../theme/theme';
 import type { MapProjection } from './mapProjection';
 
 // A radius above the cell size makes neighbouring cells blend.
-const HEAT_RADIUS_RATIO = 1.25;
+const HEAT_RADIUS_RATIO = 1.15;
 const MIN_HEAT_RADIUS = 16;
 
 function HeatCircles({
@@ -50,21 +51,39 @@ function HeatCircles({
   );
 }
 
+/** Drawn inside the zone, between its centre and its northern edge. */
 function ZoneLabel({ zone, projection }: { zone: Zone; projection: MapProjection }): ReactElement {
   const { colors, typography, spacing } = useTheme();
-  const { north, west, east } = computeBounds(listPolygonPoints([zone]), 0);
-  const { x, y } = projection.projectPoint({ lat: north, lng: (west + east) / 2 });
+  const { fontFamily, fontSize } = typography.badge;
+  const { south, west, north, east } = computeBounds(listPolygonPoints([zone]), 0);
+  const { x, y } = projection.projectPoint({
+    lat: (south + 3 * north) / 4,
+    lng: (west + east) / 2,
+  });
+  const width = estimateTextWidth(zone.name, fontSize) + spacing.xs;
+  const height = spacing.md;
   return (
-    <Text
-      x={x}
-      y={y - spacing.xxs}
-      textAnchor="middle"
-      fill={colors.accent}
-      fontFamily={typography.badge.fontFamily}
-      fontSize={typography.badge.fontSize}
-    >
-      {zone.name}
-    </Text>
+    <G>
+      <Rect
+        x={x - width / 2}
+        y={y - height / 2}
+        width={width}
+        height={height}
+        rx={height / 2}
+        fill={colors.card}
+        fillOpacity={0.85}
+      />
+      <Text
+        x={x}
+        y={y + fontSize * 0.35}
+        textAnchor="middle"
+        fill={colors.accent}
+        fontFamily={fontFamily}
+        fontSize={fontSize}
+      >
+        {zone.name}
+      </Text>
+    </G>
   );
 }
 

@@ -10,7 +10,7 @@ import type { IntegritySignal, ReviewItem, ReviewReason } from '@constancia/doma
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
 
-export interface TextContext {
+interface TextContext {
   t: TFunction<'review'>;
   formatter: Formatter;
 }
@@ -68,7 +68,8 @@ export function explainReviewReason(
       return t('explanation.outside_zone_polygon', { zone: order.zoneName });
     case 'customer_distance_exceeded':
       return t('explanation.customer_distance_exceeded', {
-        distance: formatter.formatDistance(visit.distanceM ?? 0),
+        // Rounded up, so that the text never shows an exceeded distance as equal to the limit.
+        distance: formatter.formatDistance(Math.ceil(visit.distanceM ?? 0)),
         limit: formatter.formatDistance(MAX_CUSTOMER_DISTANCE_M),
       });
     case 'late_location_fix': {

@@ -24,6 +24,7 @@ export const dashboard = {
   deliveryCount_one: '{{total}} delivery',
   deliveryCount_other: '{{total}} deliveries',
   zoneProgress: 'Progress by zone',
+  legend: { delivered: 'Delivered', rejected: 'Rejected', open: 'Open' },
   perHour: 'Deliveries per hour',
   perDay: 'Deliveries per day',
   onTime: { title: 'On-time rate', caption: 'Delivered on or before the due date' },

@@ -33,7 +33,7 @@ export const review = {
   },
   selection: {
     start: 'Select incidents',
-    selectAll: 'Select all {{total}} listed',
+    selectAll: 'Select all ({{total}})',
     selectNone: 'Select none',
     accept_zero: 'Accept',
     accept_one: 'Accept {{count}} incident',

@@ -43,6 +43,7 @@ export const team = {
   },
   order: {
     loadFailed: 'The order could not be loaded',
+    historyLoadFailed: 'History and evidence could not be loaded',
     openReview: 'Open in Review',
   },
   reassign: {
@@ -58,7 +59,8 @@ export const team = {
   reopen: {
     action: 'Reopen',
     confirmTitle: 'Reopen this order?',
-    confirmMessage: 'It returns to pending for {{name}}. Its history and evidence are kept.',
+    confirmMessage:
+      'It returns to pending on its courier’s route. Its history and evidence are kept.',
     done: 'Order reopened',
   },
   certificate: {

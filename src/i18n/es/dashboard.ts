@@ -27,6 +27,7 @@ export const dashboard: Translation<typeof english> = {
   deliveryCount_one: '{{total}} entrega',
   deliveryCount_other: '{{total}} entregas',
   zoneProgress: 'Avance por zona',
+  legend: { delivered: 'Entregadas', rejected: 'Rechazadas', open: 'Abiertas' },
   perHour: 'Entregas por hora',
   perDay: 'Entregas por día',
   onTime: { title: 'Entregas a tiempo', caption: 'Entregadas dentro del plazo' },

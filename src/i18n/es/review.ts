@@ -33,11 +33,11 @@ export const review: Translation<typeof english> = {
   },
   selection: {
     start: 'Elegir incidencias',
-    selectAll: 'Elegir toda la lista ({{total}})',
+    selectAll: 'Elegir todas ({{total}})',
     selectNone: 'Quitar selección',
     accept_zero: 'Aceptar',
-    accept_one: 'Aceptar {{count}} incidencia',
-    accept_other: 'Aceptar {{count}} incidencias',
+    accept_one: 'Aceptar ({{count}})',
+    accept_other: 'Aceptar ({{count}})',
   },
   accepted: {
     delivery_one: 'Entrega aceptada',

@@ -46,6 +46,7 @@ export const team: Translation<typeof english> = {
   },
   order: {
     loadFailed: 'No se pudo cargar la orden',
+    historyLoadFailed: 'No se pudieron cargar el historial ni la evidencia',
     openReview: 'Abrir en Revisión',
   },
   reassign: {
@@ -62,7 +63,7 @@ export const team: Translation<typeof english> = {
     action: 'Reabrir',
     confirmTitle: '¿Reabrir esta orden?',
     confirmMessage:
-      'Vuelve a estar pendiente para {{name}}. Se conservan su historial y su evidencia.',
+      'Vuelve a estar pendiente en la ruta de su repartidor. Se conservan su historial y su evidencia.',
     done: 'Orden reabierta',
   },
   certificate: {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { SplitRow } from '../../../components/supervision/SplitRow';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 
@@ -19,34 +18,39 @@ export function HeatMapLegend({ heatMap }: { heatMap: HeatMap | undefined }): Re
   const count = heatMap?.deliveryCount;
   return (
     <View style={styles.legend}>
-      <View style={styles.row} aria-hidden>
-        <AppText variant="footnote" color="secondary">
+      <View style={styles.row}>
+        <AppText aria-hidden variant="footnote" color="secondary">
           {t('heatMap.fewer')}
         </AppText>
         <LinearGradient colors={heat} {...HORIZONTAL_GRADIENT} style={styles.scale} />
-        <AppText variant="footnote" color="secondary">
+        <AppText aria-hidden variant="footnote" color="secondary">
           {t('heatMap.more')}
         </AppText>
-      </View>
-      <SplitRow>
-        <View style={styles.row}>
-          <Icon name="location" size={16} color="danger" />
-          <AppText variant="footnote" color="secondary">
-            {t('metric.outOfZone')}
-          </AppText>
-        </View>
-        <AppText variant="label" weight="bold">
+        <AppText variant="label" weight="bold" style={styles.count}>
           {count === undefined
             ? t('common:loading')
             : t('deliveryCount', { count, total: formatNumber(count) })}
         </AppText>
-      </SplitRow>
+      </View>
+      <View style={styles.row} aria-hidden>
+        <Icon name="location" size={16} color="danger" />
+        <AppText variant="footnote" color="secondary">
+          {t('heatMap.outOfZonePin')}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   legend: { gap: 6, paddingHorizontal: 14, paddingVertical: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  scale: { flex: 1, height: spacing.xs, marginHorizontal: spacing.xxs, borderRadius: radii.pill },
+  count: { marginLeft: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
+  scale: {
+    flex: 1,
+    minWidth: spacing.xxl,
+    height: spacing.xs,
+    marginHorizontal: spacing.xxs,
+    borderRadius: radii.pill,
+  },
 }));

@@ -1,18 +1,46 @@
-import { computePercent, type Report } from '@constancia/domain';
+import { computePercent, type Progress, type Report } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { OutcomeBar, OutcomeLegend } from '../../../components/charts/OutcomeBar';
+import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { SplitRow } from '../../../components/supervision/SplitRow';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { createThemedStyles } from '../../../theme/theme';
+import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { ReportCard } from './ReportCard';
 
+function ProgressLegend({
+  progress: { total, delivered, rejected },
+}: {
+  progress: Progress;
+}): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatNumber } = useFormatter();
+  const { colors, tones } = useTheme();
+  const styles = useStyles();
+  const entries = [
+    { name: 'delivered', count: delivered, color: tones.success.solid },
+    { name: 'rejected', count: rejected, color: tones.danger.solid },
+    { name: 'open', count: total - delivered - rejected, color: colors.inputBorder },
+  ] as const;
+  return (
+    <View style={styles.legend}>
+      {entries.map(({ name, count, color }) => (
+        <View key={name} style={styles.legendEntry}>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <AppText variant="caption" color="secondary">
+            {t(`legend.${name}`)} {formatNumber(count)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function ZoneProgressCard({
-  report: { zones, from, to },
+  report: { zones, from, to, progress: overallProgress },
 }: {
   report: Report;
 }): ReactElement {
@@ -60,11 +88,14 @@ export function ZoneProgressCard({
           );
         })}
       </View>
-      <OutcomeLegend />
+      <ProgressLegend progress={overallProgress} />
     </ReportCard>
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  swatch: { width: spacing.xs, height: spacing.xs, borderRadius: radii.pill },
   zone: { gap: 6, minHeight: sizes.touchTarget, paddingBottom: spacing.sm },
 }));

@@ -9,17 +9,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { AppText } from '../../../components/AppText';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
+import { Touchable } from '../../../components/Touchable';
 import { useBusinessDate } from '../../../store/sessionHooks';
+import { createThemedStyles } from '../../../theme/theme';
 
 export interface Rejection {
   comment: string;
   shouldReopen: boolean;
 }
 
-export interface RejectionDialogProps {
+interface RejectionDialogProps {
   visible: boolean;
   item: ReviewItem;
   onConfirm: (rejection: Rejection) => void;
@@ -33,6 +36,7 @@ export function RejectionDialog({
   onCancel,
 }: RejectionDialogProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
+  const styles = useStyles();
   const today = useBusinessDate();
   const [isReopenChecked, setIsReopenChecked] = useState(false);
   // The form is the request itself, so the server's rule for the comment applies to it.
@@ -72,14 +76,34 @@ export function RejectionDialog({
         )}
       />
       {canReopen && (
-        <Chip
+        <Touchable
           role="checkbox"
-          icon={isReopenChecked ? 'checkbox' : 'square-outline'}
-          label={t('rejection.reopen')}
-          selected={isReopenChecked}
+          aria-label={t('rejection.reopen')}
+          aria-checked={isReopenChecked}
           onPress={() => setIsReopenChecked(!isReopenChecked)}
-        />
+          style={styles.checkbox}
+        >
+          <Icon
+            name={isReopenChecked ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isReopenChecked ? 'accent' : 'secondary'}
+          />
+          <AppText weight="medium" style={styles.label}>
+            {t('rejection.reopen')}
+          </AppText>
+        </Touchable>
       )}
     </ConfirmDialog>
   );
 }
+
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
+  },
+  label: { flex: 1 },
+}));

@@ -1,5 +1,10 @@
-import { computeBounds, getCoordinates, MAX_CUSTOMER_DISTANCE_M } from '@constancia/domain';
-import type { ReviewItem } from '@constancia/domain';
+import {
+  computeBounds,
+  getCoordinates,
+  MAX_CUSTOMER_DISTANCE_M,
+  METERS_PER_DEGREE_LATITUDE,
+} from '@constancia/domain';
+import type { Coordinates, MapBounds, ReviewItem } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,8 +14,13 @@ import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 
 const MIN_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.2;
-// Leaves room for the height of a pin when the two points are far apart.
-const MARGIN_RATIO = 0.9;
+
+/** The margin grows most with the north-south extent, because a pin is drawn above its point. */
+function computePinBounds(points: Coordinates[], distanceM: number): MapBounds {
+  const { south, north } = computeBounds(points, 0);
+  const heightM = (north - south) * METERS_PER_DEGREE_LATITUDE;
+  return computeBounds(points, Math.max(MIN_MARGIN_M, heightM, distanceM / 3));
+}
 
 interface VisitMapProps {
   item: ReviewItem;
@@ -44,10 +54,7 @@ export function VisitMap({
       <View style={{ height }}>
         <MapView
           accessibilityLabel={t('map.description', { address: order.customer.address })}
-          bounds={computeBounds(
-            pins,
-            Math.max(MIN_MARGIN_M, (visit.distanceM ?? 0) * MARGIN_RATIO),
-          )}
+          bounds={computePinBounds(pins, visit.distanceM ?? 0)}
           zones={zones.filter(({ id }) => id === order.zoneId)}
           pins={pins}
           radius={address ? { center: address, radiusM: MAX_CUSTOMER_DISTANCE_M } : undefined}

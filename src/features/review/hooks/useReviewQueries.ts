@@ -1,9 +1,9 @@
-import type { ReviewItem, ReviewListQuery, ReviewPage } from '@constancia/domain';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { ReviewItem, ReviewListQuery } from '@constancia/domain';
 import { useMemo } from 'react';
 import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import type { LiveResult, PagedLiveResult } from '../../../hooks/useLiveQuery';
 import { useUnsentItems } from '../../../hooks/useUnsentItems';
+import { findCachedListItem } from '../../../services/supervision/cachedListItem';
 import {
   applyQueuedDecision,
   applyQueuedOrderWrites,
@@ -27,31 +27,23 @@ export function useReviewList(filter: ReviewFilter): PagedLiveResult<ReviewList>
   return { ...result, data };
 }
 
-/** Finds the item's latest copy in the cached lists, so that it opens at once, and offline. */
-function findListedItem(
-  queryClient: QueryClient,
-  visitId: string,
-): { initialData?: ReviewItem; initialDataUpdatedAt?: number } | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ReviewPage>>({ queryKey: LIST_QUERY_KEY })
-    .map(([queryKey, list]) => ({
-      initialData: list?.pages
-        .flatMap(({ items }) => items)
-        .find(({ visit }) => visit.id === visitId),
-      initialDataUpdatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
-    }))
-    .filter(({ initialData }) => initialData !== undefined)
-    .sort((left, right) => right.initialDataUpdatedAt - left.initialDataUpdatedAt)[0];
-}
-
 export function useReviewItem(visitId: string): LiveResult<ReviewItem> {
   const { api, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
-  const listedItem = useMemo(() => findListedItem(queryClient, visitId), [queryClient, visitId]);
+  const cached = useMemo(
+    () =>
+      findCachedListItem<ReviewItem>(
+        queryClient,
+        LIST_QUERY_KEY,
+        ({ visit }) => visit.id === visitId,
+      ),
+    [queryClient, visitId],
+  );
   const { data: item, ...result } = useLiveQuery({
-    ...listedItem,
     queryKey: ['review', visitId],
     queryFn: () => api.getReview(visitId),
+    initialData: cached?.item,
+    initialDataUpdatedAt: cached?.updatedAtMs,
   });
   return {
     ...result,

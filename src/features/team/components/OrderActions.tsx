@@ -96,7 +96,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
         visible={isReopenDialogOpen}
         icon="refresh"
         title={t('reopen.confirmTitle')}
-        message={t('reopen.confirmMessage', { name: order.courierName })}
+        message={t('reopen.confirmMessage')}
         confirmLabel={t('reopen.action')}
         onConfirm={reopenOrder}
         onCancel={() => setIsReopenDialogOpen(false)}

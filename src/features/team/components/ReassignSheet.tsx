@@ -80,7 +80,7 @@ export function ReassignSheet({
   const { t } = useTranslation('team');
   const team = useTeam();
   const candidates = team.data && listEligibleCouriers(team.data, order);
-  const maxOpenCount = Math.max(0, ...(team.data ?? []).map(({ openCount }) => openCount));
+  const maxOpenCount = candidates?.at(-1)?.openCount ?? 0;
   return (
     <Sheet {...sheetProps} title={t('reassign.title')}>
       {!candidates && <QueryFallback result={team} errorTitle={t('loadFailed')} />}

@@ -1,4 +1,3 @@
-import { getVisitTime, type OrderDetail } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,37 +10,11 @@ import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
 import { QueryFallback } from '../../../components/supervision/QueryFallback';
 import { SplitRow } from '../../../components/supervision/SplitRow';
-import { useLiveQuery, type LiveResult } from '../../../hooks/useLiveQuery';
-import { useTeam } from '../../../hooks/useTeam';
-import { useUnsentItems } from '../../../hooks/useUnsentItems';
-import {
-  applyQueuedDecision,
-  applyQueuedOrderWrites,
-} from '../../../services/supervision/queuedWrites';
 import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
-import { useUserSession } from '../../../store/UserSessionProvider';
 import type { StackScreenProps } from '../../../types/navigation';
 import { CertificateButton } from '../components/CertificateButton';
 import { OrderActions } from '../components/OrderActions';
-
-/** Returns the order with the queued writes applied, and its visits newest first. */
-function useOrderDetail(orderId: string): LiveResult<OrderDetail> {
-  const { api } = useUserSession();
-  const unsentItems = useUnsentItems();
-  const team = useTeam();
-  const result = useLiveQuery({
-    queryKey: ['order', orderId],
-    queryFn: () => api.getOrder(orderId),
-  });
-  if (!result.data) return result;
-  const order = applyQueuedOrderWrites(result.data, unsentItems);
-  const courierName =
-    team.data?.find(({ id }) => id === order.courierId)?.name ?? order.courierName;
-  const visits = order.visits
-    .map((visit) => applyQueuedDecision(visit, unsentItems))
-    .sort((left, right) => Date.parse(getVisitTime(right)) - Date.parse(getVisitTime(left)));
-  return { ...result, data: { ...order, courierName, visits } };
-}
+import { useOrderDetail } from '../hooks/useOrderQueries';
 
 export function TeamOrderDetailScreen({
   navigation,
@@ -87,7 +60,11 @@ export function TeamOrderDetailScreen({
               </SplitRow>
             </View>
           ))}
-          <StatusTimeline entries={order.statusHistory} currentUserId={profile.id} />
+          {order.statusHistory.length > 0 ? (
+            <StatusTimeline entries={order.statusHistory} currentUserId={profile.id} />
+          ) : (
+            <QueryFallback result={result} errorTitle={t('order.historyLoadFailed')} />
+          )}
         </>
       ) : (
         <QueryFallback result={result} errorTitle={t('order.loadFailed')} />

@@ -27,7 +27,7 @@ import {
 import { createThemedStyles } from '../../../theme/theme';
 import type { StackScreenProps } from '../../../types/navigation';
 import { CourierCard } from '../components/CourierCard';
-import { useTeamOrders } from '../hooks/useTeamOrders';
+import { useTeamOrders } from '../hooks/useOrderQueries';
 
 function CourierSummary({ courierId }: { courierId: string }): ReactElement | undefined {
   const courier = useTeam().data?.find(({ id }) => id === courierId);

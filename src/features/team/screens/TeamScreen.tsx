@@ -16,7 +16,7 @@ import { useSyncStatus } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CourierCard } from '../components/CourierCard';
-import { useTeamOrders } from '../hooks/useTeamOrders';
+import { useTeamOrders } from '../hooks/useOrderQueries';
 import { searchCouriers } from '../teamMembers';
 
 type TeamRow = TeamMember | Order;
