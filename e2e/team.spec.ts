@@ -51,7 +51,11 @@ test('a reassignment made offline shows at once and survives a restart', async (
   openPhone,
 }) => {
   const [order] = await team.createOrders(2);
-  const { page, setDevice } = await openPhone(team.supervisor);
+  const { page, setDevice } = await openPhone(team.supervisor, { clockTime: Date.now() });
+  const deliveredCard = getButton(page, /^Delivered: 0 %, 0 of 2/);
+  await expect(deliveredCard).toBeVisible();
+  // Runs the timer that saves the results for offline use.
+  await page.clock.fastForward(5000);
   await openTab(page, 'Team');
   await getButton(page, /^Ana Quispe/).click();
   await expect(page.getByTestId('order-row')).toHaveCount(2);
@@ -66,7 +70,7 @@ test('a reassignment made offline shows at once and survives a restart', async (
 
   await page.reload();
   await expect(page.getByTestId('sync-banner')).toContainText('1 pending');
-  await expect(getButton(page, /^Delivered: 0 %, 0 of 2/)).toBeVisible();
+  await expect(deliveredCard).toBeVisible();
   await setDevice({ isOffline: false });
   await expect
     .poll(async () => (await team.supervisor.api.get(`/orders/${order.id}`)).body.courierId)

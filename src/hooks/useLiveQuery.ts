@@ -1,6 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { QueryKey, QueryObserverBaseResult, UseQueryOptions } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryKey,
+  QueryObserverBaseResult,
+  UseQueryOptions,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ApiError } from '../services/api/apiError';
 import { useSyncStatus } from '../store/sessionHooks';
@@ -55,6 +60,8 @@ export function useLivePages<Page extends { nextCursor: string | null }>({
   fetchPage: (cursor: string | undefined) => Promise<Page>;
   enabled?: boolean;
   gcTime?: number;
+  initialData?: InfiniteData<Page, string | null>;
+  initialDataUpdatedAt?: number;
 }): PagedLiveResult<Page[]> {
   const query = useInfiniteQuery({
     ...options,

@@ -1,4 +1,5 @@
-import type { ReviewItem, ReviewListQuery } from '@constancia/domain';
+import type { ReviewItem, ReviewListQuery, ReviewPage } from '@constancia/domain';
+import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import type { LiveResult, PagedLiveResult } from '../../../hooks/useLiveQuery';
@@ -17,11 +18,25 @@ const LIST_QUERY_KEY = ['reviews'];
 export type ReviewFilter = Omit<ReviewListQuery, 'cursor' | 'limit'>;
 
 export function useReviewList(filter: ReviewFilter): PagedLiveResult<ReviewList> {
-  const { api } = useUserSession();
+  const { api, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
+  // One kind starts from the cached list of both kinds, so that it opens at once, and offline.
+  const allKinds = queryClient.getQueryState<InfiniteData<ReviewPage, string | null>>([
+    ...LIST_QUERY_KEY,
+    { ...filter, kind: undefined },
+  ]);
   const { data: pages, ...result } = useLivePages({
     queryKey: [...LIST_QUERY_KEY, filter],
     fetchPage: (cursor) => api.listReviews({ ...filter, cursor }),
+    initialData: filter.kind &&
+      allKinds?.data && {
+        ...allKinds.data,
+        pages: allKinds.data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter(({ visit }) => visit.kind === filter.kind),
+        })),
+      },
+    initialDataUpdatedAt: allKinds?.dataUpdatedAt,
   });
   const data = useMemo(() => pages && buildReviewList(pages, unsentItems), [pages, unsentItems]);
   return { ...result, data };
