@@ -179,11 +179,12 @@ test('filtered incidents are accepted together offline, and sent on reconnection
     .toEqual(Array(2).fill({ courier_id: team.courier.id, reason: 'refused' }));
 
   await test.step('a double tap accepts one item', async () => {
+    await expect(page.getByTestId('sync-banner')).toHaveCount(0);
     await getButton(page, 'Clear filters').click();
     await expect(getReviewCards(page)).toHaveCount(2);
     await getButton(page, /^Accept: /)
       .first()
-      .dblclick({ delay: 40 });
+      .dblclick();
     await expect.poll(listAcceptedVisits).toHaveLength(3);
     await expect(getButton(page, /^Accept: /)).toBeEnabled();
   });

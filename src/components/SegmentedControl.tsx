@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length > 2 && styles.proportionalTarget]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
@@ -64,7 +64,9 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   track: { flexDirection: 'row', borderRadius: radii.md },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: 3 },
+  // Three equal segments are too narrow for a long label on a small phone.
+  proportionalTarget: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

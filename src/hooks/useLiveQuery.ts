@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type {
   InfiniteData,
   QueryKey,
@@ -54,6 +60,7 @@ export function useLiveQuery<Data>(options: UseQueryOptions<Data>): LiveResult<D
 
 export function useLivePages<Page extends { nextCursor: string | null }>({
   fetchPage,
+  enabled = true,
   ...options
 }: {
   queryKey: QueryKey;
@@ -63,26 +70,29 @@ export function useLivePages<Page extends { nextCursor: string | null }>({
   initialData?: InfiniteData<Page, string | null>;
   initialDataUpdatedAt?: number;
 }): PagedLiveResult<Page[]> {
+  const [requestedPageKey, setRequestedPageKey] = useState<string>();
+  const state = useQueryClient().getQueryState<InfiniteData<Page>>(options.queryKey);
+  const nextPageKey = hashKey([options.queryKey, state?.data?.pages.length]);
+  const hasNextPage = Boolean(state?.data?.pages.at(-1)?.nextCursor);
+  const isPageRequested = hasNextPage && requestedPageKey === nextPageKey && !state?.error;
+
   const query = useInfiniteQuery({
     ...options,
+    ...useRefreshOptions(),
+    // A refresh cancels a page request, so frequent events would otherwise prevent paging.
+    enabled: enabled && !isPageRequested,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    ...useRefreshOptions(),
   });
-  const { data, ...result } = buildLiveResult(query);
-  const { fetchNextPage, hasNextPage } = query;
-
-  // A push event cancels a page request in flight, so the request is repeated until it completes.
-  const [requestedPageKey, setRequestedPageKey] = useState<string>();
-  const nextPageKey = hashKey([options.queryKey, data?.pages.length]);
-  const shouldFetchPage =
-    hasNextPage && requestedPageKey === nextPageKey && !query.isFetching && !query.isError;
+  const { fetchNextPage } = query;
+  const shouldFetchPage = isPageRequested && !query.isFetchingNextPage;
   useEffect(() => {
     if (shouldFetchPage) void fetchNextPage();
-  }, [shouldFetchPage, fetchNextPage]);
+  }, [shouldFetchPage, nextPageKey, fetchNextPage]);
 
+  const { data, ...result } = buildLiveResult(query);
   return {
     ...result,
     data: data?.pages,

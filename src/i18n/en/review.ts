@@ -57,6 +57,7 @@ export const review = {
     loadFailed: 'This record could not be loaded',
     reasons: 'Why it was sent to review',
     recordedBy: 'Recorded by',
+    orderStatus: 'Order status',
     openOrder: 'View order',
   },
   map: {

@@ -57,6 +57,7 @@ export const review: Translation<typeof english> = {
     loadFailed: 'No se pudo cargar este registro',
     reasons: 'Por qué pasó a revisión',
     recordedBy: 'Registrada por',
+    orderStatus: 'Estado de la orden',
     openOrder: 'Ver orden',
   },
   map: {

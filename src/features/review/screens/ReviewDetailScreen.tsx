@@ -7,11 +7,10 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
 import { FactGrid } from '../../../components/FactGrid';
-import { StatusBadge } from '../../../components/orders/OrderBadges';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
 import { QueryFallback } from '../../../components/supervision/QueryFallback';
-import { useBusinessDate } from '../../../store/sessionHooks';
+import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles } from '../../../theme/theme';
 import type { StackScreenProps } from '../../../types/navigation';
 import { DecisionButtons } from '../components/DecisionButtons';
@@ -23,21 +22,18 @@ import { useReviewItem } from '../hooks/useReviewQueries';
 const MAP_HEIGHT = 168;
 
 function VisitOverviewCard({ item }: { item: ReviewItem }): ReactElement {
-  const { t } = useTranslation(['review', 'orders']);
+  const { t } = useTranslation(['review', 'orders', 'common']);
   const styles = useStyles();
-  const today = useBusinessDate();
+  const { today, formatDayWithDate } = useFormatter();
   const { order, courierName } = item;
   return (
     <Card padded={false}>
       <VisitMap item={item} height={MAP_HEIGHT} showLegend />
       <View style={styles.content}>
         <View>
-          <View style={styles.titleLine}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {order.customer.name}
-            </AppText>
-            <StatusBadge status={getEffectiveStatus(order, today)} />
-          </View>
+          <AppText role="heading" variant="title">
+            {order.customer.name}
+          </AppText>
           <AppText variant="small">
             {order.customer.address} · {order.zoneName}
           </AppText>
@@ -46,6 +42,11 @@ function VisitOverviewCard({ item }: { item: ReviewItem }): ReactElement {
           facts={[
             { label: t('orders:detail.receiptNumber'), value: order.receiptNumber },
             { label: t('detail.recordedBy'), value: courierName },
+            {
+              label: t('detail.orderStatus'),
+              value: t(`common:status.${getEffectiveStatus(order, today)}`),
+            },
+            { label: t('orders:detail.dueDate'), value: formatDayWithDate(order.dueDate) },
           ]}
         />
       </View>
@@ -100,6 +101,4 @@ export function ReviewDetailScreen({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.sm, padding: 14 },
-  titleLine: { flexDirection: 'row', gap: spacing.xs },
-  title: { flex: 1 },
 }));
