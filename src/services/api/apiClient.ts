@@ -26,8 +26,8 @@ export interface ApiClient {
   changePriority(orderId: string, request: domain.PriorityRequest): Promise<domain.Order>;
   createDelivery(request: domain.DeliveryRequest): Promise<domain.Delivery>;
   createIncident(request: domain.IncidentRequest): Promise<domain.Incident>;
-  /** `formData` has the text field `path` and the part `file`. */
-  uploadEvidence(formData: FormData): Promise<domain.EvidenceFile>;
+  /** `formData` has the text field `path` and the part `file`. `signal` replaces the client's. */
+  uploadEvidence(formData: FormData, signal?: AbortSignal): Promise<domain.EvidenceFile>;
   downloadEvidence(path: string): Promise<Uint8Array>;
   downloadCertificate(deliveryId: string, language: domain.Language): Promise<Uint8Array>;
   listNotifications(query?: PagingQuery): Promise<domain.Page<domain.Notification>>;
@@ -106,11 +106,12 @@ export function createApiClient(options: HttpClientOptions & { token: string | n
       post(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
     createDelivery: (request) => post(domain.deliverySchema, '/deliveries', request),
     createIncident: (request) => post(domain.incidentSchema, '/incidents', request),
-    uploadEvidence: (data) =>
+    uploadEvidence: (data, signal) =>
       requestJson(domain.evidenceFileSchema, {
         method: 'POST',
         url: '/photos',
         data,
+        signal,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: TRANSFER_TIMEOUT_MS,
       }),

@@ -69,7 +69,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     } catch (error) {
       outcome = convertToApiError(error);
     }
-    if (signal?.aborted) throw new ApiError('cancelled', 'cancelled');
+    if (signal?.aborted || config.signal?.aborted) throw new ApiError('cancelled', 'cancelled');
     onRequestSettled?.(outcome instanceof ApiError ? outcome : null);
     if (outcome instanceof ApiError) throw outcome;
     return outcome;

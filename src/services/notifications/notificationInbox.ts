@@ -63,7 +63,7 @@ export async function downloadNotifications(context: SessionContext): Promise<vo
   // On a new phone, the backlog fills the inbox without a toast for each entry.
   const shouldAnnounce = context.stores.syncStatus.getState().lastSyncAt !== null;
   const { items } = await context.api.listNotifications({ limit: INBOX_SIZE });
-  await storeNotifications(context, items, { shouldAnnounce });
+  if (items.length > 0) await storeNotifications(context, items, { shouldAnnounce });
 }
 
 export function markNotificationsRead(context: SessionContext, ids: string[]): Promise<void> {

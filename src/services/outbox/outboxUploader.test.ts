@@ -126,10 +126,12 @@ describe('scheduling', () => {
     for (const { id } of phone.listOrders().slice(0, 8)) {
       await phone.deliverOrder(id, { isSigned: true });
     }
-    await waitUntilHeld(4);
+    await waitUntil(() => phone.listItems().every(({ kind }) => kind === 'photo'));
+    await waitUntilHeld(5);
     const { id } = await phone.deliverOrder('o9');
     await waitUntil(() => !phone.getOrder('o9').isUnsent);
     expect(server.visits.has(id)).toBe(true);
+    expect(phone.listItems().map(({ attempts }) => attempts)).toEqual(Array(8).fill(0));
   });
 });
 

@@ -7,11 +7,12 @@ import { sendItem } from './sendItem';
 import { RETRY_DELAYS_MS, settleItem } from './settleItem';
 
 const MAX_CONCURRENT_UPLOADS = 5;
-// One slot stays free, so that slow photos cannot delay a new record.
-const MAX_CONCURRENT_FILE_UPLOADS = MAX_CONCURRENT_UPLOADS - 1;
 // Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
 const MAX_CONSECUTIVE_FAILURES = 5;
 const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
+
+/** The request in flight for each group key, oldest first. */
+type ActiveUploads = Map<string, AbortController>;
 
 export interface UploaderHandlers {
   onActivityChange(): void;
@@ -45,8 +46,8 @@ function findDueFile(group: readonly OutboxItem[], nowMs: number): OutboxItem | 
 
 /** Schedules the outbox's requests. It stops when `context.signal` aborts. */
 export class OutboxUploader {
-  private readonly activeRecordGroups = new Set<string>();
-  private readonly activeFileGroups = new Set<string>();
+  private readonly recordUploads: ActiveUploads = new Map();
+  private readonly fileUploads: ActiveUploads = new Map();
   private readonly idleCallbacks: (() => void)[] = [];
   private consecutiveFailureCount = 0;
   private hasSettledRecords = false;
@@ -56,7 +57,10 @@ export class OutboxUploader {
     private readonly context: SessionContext,
     private readonly handlers: UploaderHandlers,
   ) {
-    context.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
+    context.signal.addEventListener('abort', () => {
+      clearTimeout(this.retryTimer);
+      for (const upload of this.fileUploads.values()) upload.abort();
+    });
   }
 
   isUploading(): boolean {
@@ -75,29 +79,34 @@ export class OutboxUploader {
   /** Restarts the retry schedule of the unsent items that match, and flushes the outbox. */
   async retryItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
     const { database, outbox } = this.context;
-    await database.write((transaction) => {
-      const itemIds = outbox
+    const listItemIds = (): string[] =>
+      outbox
         .listItems()
         .filter((item) => isUnsent(item) && item.attempts > 0 && predicate(item))
         .map(({ id }) => id);
-      return outbox.updateItems(transaction, itemIds, REQUEUED_PROGRESS);
-    });
+    // An upload's failure can be waiting to be stored, so the list is read again in the transaction.
+    if (this.isUploading() || listItemIds().length > 0) {
+      await database.write((transaction) =>
+        outbox.updateItems(transaction, listItemIds(), REQUEUED_PROGRESS),
+      );
+    }
     await this.flushOutbox();
   }
 
   private countActiveUploads(): number {
-    return this.activeRecordGroups.size + this.activeFileGroups.size;
+    return this.recordUploads.size + this.fileUploads.size;
   }
 
   private dispatchUploads(): void {
     const nowMs = Date.now();
     const isActive = !this.context.signal.aborted;
     if (isActive && this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
-      this.startUploads(this.activeRecordGroups, MAX_CONCURRENT_UPLOADS, findDueRecord, nowMs);
-      this.startUploads(this.activeFileGroups, MAX_CONCURRENT_FILE_UPLOADS, findDueFile, nowMs);
+      this.preemptFileUpload(nowMs);
+      this.startUploads(this.recordUploads, findDueRecord, nowMs);
+      this.startUploads(this.fileUploads, findDueFile, nowMs);
     }
     if (isActive) this.scheduleRetry(nowMs);
-    if (this.hasSettledRecords && this.activeRecordGroups.size === 0) {
+    if (this.hasSettledRecords && this.recordUploads.size === 0) {
       this.hasSettledRecords = false;
       this.handlers.onRecordsSettled();
     }
@@ -106,30 +115,38 @@ export class OutboxUploader {
     for (const callback of this.idleCallbacks.splice(0)) callback();
   }
 
+  /** Slow photos never delay a record: when they hold every slot, the newest one is cancelled. */
+  private preemptFileUpload(nowMs: number): void {
+    if (this.fileUploads.size < MAX_CONCURRENT_UPLOADS) return;
+    const groups = [...this.context.outbox.listGroups()];
+    if (groups.some((group) => findDueRecord(group, nowMs))) {
+      [...this.fileUploads.values()].pop()?.abort();
+    }
+  }
+
   private startUploads(
-    activeGroups: Set<string>,
-    maxGroupCount: number,
+    uploads: ActiveUploads,
     findDueItem: typeof findDueRecord,
     nowMs: number,
   ): void {
     for (const group of this.context.outbox.listGroups()) {
-      if (activeGroups.size >= maxGroupCount) return;
       if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
       const item = findDueItem(group, nowMs);
-      if (!item || activeGroups.has(getGroupKey(item))) continue;
-      activeGroups.add(getGroupKey(item));
+      if (!item || uploads.has(getGroupKey(item))) continue;
+      const controller = new AbortController();
+      uploads.set(getGroupKey(item), controller);
       runInBackground(
-        this.uploadItem(item).finally(() => {
-          activeGroups.delete(getGroupKey(item));
+        this.uploadItem(item, controller.signal).finally(() => {
+          uploads.delete(getGroupKey(item));
           this.dispatchUploads();
         }),
       );
     }
   }
 
-  private async uploadItem(item: OutboxItem): Promise<void> {
+  private async uploadItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
     const { context } = this;
-    const result = await sendItem(context, item);
+    const result = await sendItem(context, item, signal);
     if (result.type === 'interrupted') return;
     const hasFailed = result.type === 'failed';
     if (hasFailed && context.reachability.isDisconnected) {

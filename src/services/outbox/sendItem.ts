@@ -12,21 +12,29 @@ export type SendResult =
   | { type: 'held'; visit: Visit }
   | { type: 'refused'; errorCode: string; currentOrder?: Order }
   | { type: 'failed'; errorCode: string }
-  /** The session ended. The item is unchanged, and the next session sends it. */
+  /** The session ended, or a record took the file's slot. The item is unchanged. */
   | { type: 'interrupted' };
 
-async function sendFile(context: Transport, path: string): Promise<SendResult> {
+async function sendFile(
+  context: Transport,
+  path: string,
+  signal?: AbortSignal,
+): Promise<SendResult> {
   const { api, evidenceFiles } = context;
   // Android reports a missing file as a network error, which would be retried indefinitely.
   if (!(await evidenceFiles.hasFile(path))) return { type: 'refused', errorCode: 'file_missing' };
   const formData = new FormData();
   formData.append('path', path);
   await evidenceFiles.appendToFormData(formData, 'file', path);
-  await api.uploadEvidence(formData);
+  await api.uploadEvidence(formData, signal);
   return { type: 'accepted' };
 }
 
-async function sendRequest(context: Transport, item: OutboxItem): Promise<SendResult> {
+async function sendRequest(
+  context: Transport,
+  item: OutboxItem,
+  signal?: AbortSignal,
+): Promise<SendResult> {
   const { api } = context;
   const acceptOrder = (order: Order): SendResult => ({
     type: 'accepted',
@@ -47,7 +55,7 @@ async function sendRequest(context: Transport, item: OutboxItem): Promise<SendRe
     case 'assignment':
       return acceptOrder(await api.assignOrder(item.orderId, item.payload));
     case 'photo':
-      return sendFile(context, item.payload.path);
+      return sendFile(context, item.payload.path, signal);
     case 'priority':
       await api.changePriority(item.orderId, item.payload);
       return { type: 'accepted' };
@@ -60,10 +68,14 @@ async function sendRequest(context: Transport, item: OutboxItem): Promise<SendRe
   }
 }
 
-/** Makes one attempt, and never rejects. */
-export async function sendItem(context: Transport, item: OutboxItem): Promise<SendResult> {
+/** Makes one attempt, and never rejects. `signal` cancels a file's upload. */
+export async function sendItem(
+  context: Transport,
+  item: OutboxItem,
+  signal?: AbortSignal,
+): Promise<SendResult> {
   try {
-    return await sendRequest(context, item);
+    return await sendRequest(context, item, signal);
   } catch (error) {
     // Only reading an evidence file throws anything else.
     if (!(error instanceof ApiError)) return { type: 'failed', errorCode: 'file_missing' };

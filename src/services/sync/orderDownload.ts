@@ -9,7 +9,7 @@ import { adoptDatabaseEpoch } from './databaseEpoch';
 import { storeZones } from './zoneStorage';
 
 // A small first page puts rows on the screen while the rest downloads.
-const FIRST_PAGE_SIZE = 200;
+const FIRST_PAGE_SIZE = 100;
 
 async function storePage(
   context: SessionContext,

@@ -70,8 +70,10 @@ export function startSyncEngine(
   });
   const refreshNotifications = coalesceRuns(() => downloadNotifications(context));
   const syncProfile = coalesceRuns(async () => {
+    const previousProfile = stores.profile.getState();
     // A supervisor has no order download, so the profile request marks the last sync.
     await (isCourier ? settings.syncProfile() : recordDownload(settings.syncProfile()));
+    if (stores.profile.getState() === previousProfile) return;
     await database.write((transaction) => loadZones(context, transaction));
   });
   const syncReadReceipts = coalesceRuns(() => uploadReadReceipts(context));
