@@ -3,14 +3,15 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
-const { EVIDENCE_URL, FULL_DISK_MARKER_PATH, FULL_DISK_COUNTER_PATH } = process.env;
 const { writeFile } = fs.promises;
 
 fs.promises.writeFile = async (path, content, options) => {
-  const isDiskFull = String(path).startsWith(EVIDENCE_URL) && fs.existsSync(FULL_DISK_MARKER_PATH);
+  const isDiskFull =
+    String(path).startsWith(process.env.EVIDENCE_URL) &&
+    fs.existsSync(process.env.FULL_DISK_MARKER_PATH);
   await writeFile(path, isDiskFull ? content.subarray(0, content.length / 2) : content, options);
   if (isDiskFull) {
-    fs.appendFileSync(FULL_DISK_COUNTER_PATH, '.');
+    fs.appendFileSync(process.env.FULL_DISK_COUNTER_PATH, '.');
     throw Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });
   }
 };
