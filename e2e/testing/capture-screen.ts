@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
@@ -38,7 +38,7 @@ function listVariants() {
 }
 
 /** Waits until images have loaded and the DOM is quiet. An endless animation ends it by timeout. */
-async function waitForStableScreen(page: Page) {
+async function waitForStableScreen(page: Page | Frame) {
   const deadlineMs = Date.now() + MAX_SETTLE_MS;
   const readState = () =>
     page.evaluate(() => ({
@@ -103,4 +103,13 @@ export async function captureScreen(page: Page, name: string) {
     checkedAppearances.add(appearance);
   }
   await applyVariant(page, ALL_VARIANTS[0]!);
+}
+
+/** Writes screenshots/<name>.<scheme>.png of a wide window, which has the frame and the panel. */
+export async function captureWideScreen(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableScreen(page.frames().at(-1)!);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.png` });
+  }
 }
