@@ -63,7 +63,6 @@ export function NotificationsScreen({
         data={notifications}
         keyExtractor={({ id }) => id}
         renderItem={renderNotification}
-        tabIndex={0}
         ListHeaderComponent={
           unreadIds.length === 0 ? (
             <SectionLabel label={t('allRead')} style={styles.header} />

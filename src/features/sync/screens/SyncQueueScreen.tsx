@@ -90,7 +90,6 @@ export function SyncQueueScreen(): ReactElement {
           data={groups}
           keyExtractor={({ key }) => key}
           renderItem={({ item }) => <QueueGroupCard group={item} />}
-          tabIndex={0}
           ListHeaderComponent={
             <View style={styles.listHeader}>
               <SyncStatusCard />
