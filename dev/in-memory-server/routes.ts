@@ -1,5 +1,6 @@
 import * as domain from '@constancia/domain';
 import { Hono, type MiddlewareHandler } from 'hono';
+import { getMimeType } from 'hono/utils/mime';
 import { z } from 'zod';
 import { buildReport, listOrderChanges, listOrders, listTeam } from './reads';
 import {
@@ -72,6 +73,12 @@ function registerVisitRoutes(app: Hono<Environment>): void {
     const { path, file } = uploadSchema.parse(await req.parseBody());
     const content = new Uint8Array(await file.arrayBuffer());
     return json(writes.storeFile(get('scope'), path, content), 201);
+  });
+  app.get('/photos/:path', ({ req, body, get }) => {
+    const path = req.param('path');
+    const content = get('scope').state.files.get(path);
+    if (!content) throw new Refusal('not_found', `No file with path=${path}`);
+    return body(content, 200, { 'Content-Type': getMimeType(path) ?? '' });
   });
   app.post('/reviews', supervisorOnly, async ({ req, json, get }) =>
     json(writes.decideReview(get('scope'), domain.reviewRequestSchema.parse(await req.json()))),

@@ -119,10 +119,14 @@ describe.each([
     const uploadFile = (content) => courier.uploadEvidence(createEvidenceForm(path, content));
     await expect(uploadFile(photo)).rejects.toMatchObject({ code: 'not_found' });
     await courier.createDelivery(buildDelivery(order, { photoPaths: [path] }));
+    await expect(courier.downloadEvidence(path)).rejects.toMatchObject({ code: 'not_found' });
+    expect(await courier.hasEvidence(path)).toBe(false);
 
     const sha256 = createHash('sha256').update(photo).digest('hex');
     expect(await uploadFile(photo)).toEqual({ path, sha256, byteCount: photo.length });
     expect(await uploadFile(photo)).toMatchObject({ sha256 });
+    expect(await courier.hasEvidence(path)).toBe(true);
+    expect(Buffer.from(await supervisor.downloadEvidence(path))).toEqual(photo);
     await expect(uploadFile(await createJpegFixture('red'))).rejects.toMatchObject({ status: 422 });
   });
 

@@ -12,7 +12,7 @@ interface PagingQuery {
   limit?: number;
 }
 
-/** Every function rejects with `ApiError`. */
+/** A failed request rejects with `ApiError`. */
 export interface ApiClient {
   endSession(reason: domain.SessionEndReason): Promise<void>;
   getProfile(): Promise<domain.Profile>;
@@ -28,6 +28,8 @@ export interface ApiClient {
   createIncident(request: domain.IncidentRequest): Promise<domain.Incident>;
   /** `formData` has the text field `path` and the part `file`. `signal` replaces the client's. */
   uploadEvidence(formData: FormData, signal?: AbortSignal): Promise<domain.EvidenceFile>;
+  /** False also when the server cannot be asked. */
+  hasEvidence(path: string, signal?: AbortSignal): Promise<boolean>;
   downloadEvidence(path: string): Promise<Uint8Array>;
   downloadCertificate(deliveryId: string, language: domain.Language): Promise<Uint8Array>;
   listNotifications(query?: PagingQuery): Promise<domain.Page<domain.Notification>>;
@@ -70,8 +72,12 @@ function buildOrderUrl(orderId: string, suffix = ''): string {
   return `/orders/${encodeURIComponent(orderId)}${suffix}`;
 }
 
+function getEvidenceMimeType(path: string): string {
+  return path.endsWith('.jpg') ? 'image/jpeg' : 'application/json';
+}
+
 export function createApiClient(options: HttpClientOptions & { token: string | null }): ApiClient {
-  const { requestJson, requestBytes } = createHttpClient(options);
+  const { requestJson, requestBytes, probeResource } = createHttpClient(options);
   const get = <Output>(schema: z.ZodType<Output>, url: string, params?: object): Promise<Output> =>
     requestJson(schema, { url, params });
   const post = <Output>(schema: z.ZodType<Output>, url: string, data: object): Promise<Output> =>
@@ -115,8 +121,10 @@ export function createApiClient(options: HttpClientOptions & { token: string | n
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: TRANSFER_TIMEOUT_MS,
       }),
+    hasEvidence: (path, signal) =>
+      probeResource(getEvidenceMimeType(path), { url: `/photos/${path}`, signal }),
     downloadEvidence: (path) =>
-      requestBytes(path.endsWith('.jpg') ? 'image/jpeg' : 'application/json', {
+      requestBytes(getEvidenceMimeType(path), {
         url: `/photos/${path}`,
         timeout: TRANSFER_TIMEOUT_MS,
       }),

@@ -21,6 +21,8 @@ export interface HttpClient {
     config: AxiosRequestConfig,
   ): Promise<z.output<Schema>>;
   requestBytes(mimeType: string, config: AxiosRequestConfig): Promise<Uint8Array>;
+  /** True when a HEAD request finds content of `mimeType`. Any failure gives false. */
+  probeResource(mimeType: string, config: AxiosRequestConfig): Promise<boolean>;
 }
 
 function readErrorBody({ config, data }: AxiosResponse): unknown {
@@ -30,6 +32,10 @@ function readErrorBody({ config, data }: AxiosResponse): unknown {
   } catch {
     return null;
   }
+}
+
+function hasContentType({ headers }: AxiosResponse, mimeType: string): boolean {
+  return String(headers['content-type']).startsWith(mimeType);
 }
 
 function convertToApiError(error: unknown): ApiError {
@@ -78,8 +84,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   return {
     requestJson: (schema, config) => sendRequest(config, ({ data }) => schema.safeParse(data).data),
     requestBytes: (mimeType, config) =>
-      sendRequest({ ...config, responseType: 'arraybuffer' }, ({ headers, data }) =>
-        String(headers['content-type']).startsWith(mimeType) ? new Uint8Array(data) : undefined,
+      sendRequest({ ...config, responseType: 'arraybuffer' }, (response) =>
+        hasContentType(response, mimeType) ? new Uint8Array(response.data) : undefined,
+      ),
+    probeResource: async (mimeType, config) =>
+      token !== null &&
+      instance.request({ ...config, method: 'HEAD' }).then(
+        (response) => hasContentType(response, mimeType),
+        () => false,
       ),
   };
 }

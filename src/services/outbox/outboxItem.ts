@@ -52,7 +52,7 @@ export interface OutboxProgress {
   nextAttemptAtMs: number | null;
   /** An `ApiError.code`, or `file_missing`. Never a response's text. */
   lastError: string | null;
-  /** When the server gave its final answer. */
+  /** When the server gave its final answer. It remains when a restore queues the item again. */
   completedAt: string | null;
 }
 

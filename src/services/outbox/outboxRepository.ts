@@ -16,7 +16,6 @@ export const REQUEUED_PROGRESS: Partial<OutboxProgress> = {
   state: 'queued',
   attempts: 0,
   nextAttemptAtMs: null,
-  completedAt: null,
 };
 
 /** Items with the same key are sent in sequence and count as one pending upload. */

@@ -55,6 +55,10 @@ async function sendRequest(
     case 'assignment':
       return acceptOrder(await api.assignOrder(item.orderId, item.payload));
     case 'photo':
+      // After a restore from backup, the server still has most of a month's photos.
+      if (item.completedAt && (await api.hasEvidence(item.payload.path, signal))) {
+        return { type: 'accepted' };
+      }
       return sendFile(context, item.payload.path, signal);
     case 'priority':
       await api.changePriority(item.orderId, item.payload);

@@ -42,13 +42,15 @@ describe('a new databaseEpoch', () => {
     expect(phone.listItems()).toEqual([]);
   });
 
-  it('is also noticed by a download', async () => {
+  it('is also noticed by a download, and uploads only the files that were lost', async () => {
     const { phone, server, restoreBackup } = await startWithBackup();
     restoreBackup();
+    phone.network.requestedRoutes.length = 0;
     await phone.session.syncNow();
     await phone.waitUntilUploaded();
 
     expect([server.visits.size, server.files.size]).toEqual([2, 3]);
+    expect(phone.network.countRequests('POST /photos')).toBe(2);
     expect(summarizeOrders(phone.listOrders())).toEqual(summarizeOrders(server.orders.values()));
   });
 });

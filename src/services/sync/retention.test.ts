@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { outbox, visits } from '../database/schema';
 import { interceptRoute, respondWithProblem } from '../testing/faultProxy';
+import { SIGNATURE_FIXTURE } from '../testing/fixtures';
 import { startScenario } from '../testing/inMemoryScenario';
 
 async function syncAfterDays(phone, dayCount) {
@@ -22,7 +23,7 @@ describe('deleteExpiredData', () => {
 
   it('evicts an acknowledged file after 30 days, and never an unsent file or a visit', async () => {
     const { phone, network } = await startScenario();
-    const { database, evidenceFiles } = phone.session;
+    const { database, evidence, evidenceFiles } = phone.session;
     const acknowledged = await phone.deliverOrder('o1', { isSigned: true });
     await phone.waitUntilUploaded();
     network.interceptor = interceptRoute('POST /photos', respondWithProblem('invalid_evidence'));
@@ -32,6 +33,7 @@ describe('deleteExpiredData', () => {
     expect(await evidenceFiles.hasFile(acknowledged.signaturePath)).toBe(true);
     await syncAfterDays(phone, 1);
     expect(await evidenceFiles.hasFile(acknowledged.signaturePath)).toBe(false);
+    expect(await evidence.readSignature(acknowledged.signaturePath)).toEqual(SIGNATURE_FIXTURE);
 
     expect(await evidenceFiles.hasFile(refused.signaturePath)).toBe(true);
     expect(await database.read((db) => db.select().from(visits))).toHaveLength(2);
