@@ -1,3 +1,4 @@
+import { getEvidenceMimeType } from '@constancia/domain';
 import { createStore, del, get, set } from 'idb-keyval';
 import type { EvidenceFiles } from '../../src/platform/storage';
 import { deviceSettings } from './deviceSettings';
@@ -22,7 +23,7 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
     if (deviceSettings.getState().isStorageFull) {
       throw new Error(`ENOSPC: no space left on device, path=${path}`);
     }
-    const type = path.endsWith('.jpg') ? 'image/jpeg' : 'application/json';
+    const type = getEvidenceMimeType(path);
     await set(path, new Blob([content], { type }), store);
     revokeDisplayUri(path);
   }

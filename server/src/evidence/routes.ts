@@ -1,6 +1,7 @@
 import {
   evidenceFileSchema,
   evidencePathSchema,
+  getEvidenceMimeType,
   MAX_EVIDENCE_BYTES,
   signatureSchema,
 } from '@constancia/domain';
@@ -70,7 +71,7 @@ export function registerEvidenceRoutes(app: App, dependencies: AppDependencies):
   app.openapi(downloadRoute, async ({ req, body, get }) => {
     const { path } = req.valid('param');
     return body(await readEvidence(dependencies, get('caller'), path), 200, {
-      'Content-Type': path.endsWith('.jpg') ? 'image/jpeg' : 'application/json',
+      'Content-Type': getEvidenceMimeType(path),
     });
   });
 }

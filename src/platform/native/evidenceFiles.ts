@@ -1,3 +1,4 @@
+import { getEvidenceMimeType } from '@constancia/domain';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { EvidenceFiles } from '../storage';
 
@@ -34,7 +35,7 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
       const file = getFile(path);
       // React Native would report a missing file as a network error.
       if (!file.exists) throw new Error(`Evidence file not found: path=${path}`);
-      const type = path.endsWith('.json') ? 'application/json' : 'image/jpeg';
+      const type = getEvidenceMimeType(path);
       // React Native streams a `uri` part from disk; the DOM types do not describe that form.
       formData.append(fieldName, { uri: file.uri, name: path, type } as unknown as Blob);
     },

@@ -72,10 +72,6 @@ function buildOrderUrl(orderId: string, suffix = ''): string {
   return `/orders/${encodeURIComponent(orderId)}${suffix}`;
 }
 
-function getEvidenceMimeType(path: string): string {
-  return path.endsWith('.jpg') ? 'image/jpeg' : 'application/json';
-}
-
 export function createApiClient(options: HttpClientOptions & { token: string | null }): ApiClient {
   const { requestJson, requestBytes, probeResource } = createHttpClient(options);
   const get = <Output>(schema: z.ZodType<Output>, url: string, params?: object): Promise<Output> =>
@@ -122,9 +118,9 @@ export function createApiClient(options: HttpClientOptions & { token: string | n
         timeout: TRANSFER_TIMEOUT_MS,
       }),
     hasEvidence: (path, signal) =>
-      probeResource(getEvidenceMimeType(path), { url: `/photos/${path}`, signal }),
+      probeResource(domain.getEvidenceMimeType(path), { url: `/photos/${path}`, signal }),
     downloadEvidence: (path) =>
-      requestBytes(getEvidenceMimeType(path), {
+      requestBytes(domain.getEvidenceMimeType(path), {
         url: `/photos/${path}`,
         timeout: TRANSFER_TIMEOUT_MS,
       }),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
+import { getEvidenceMimeType } from '@constancia/domain';
 import initSqlJs, { type Database } from 'sql.js';
 import { createStreamPushChannel } from '../../platform/push-stream/streamPushChannel';
 import type { EvidenceFiles, KeyValueStorage, SqliteConnection } from '../../platform/storage';
@@ -45,7 +46,7 @@ export function createMemoryEvidenceFiles(files = new Map<string, Uint8Array>())
     deleteFile: async (path) => void files.delete(path),
     getDisplayUri: async (path) => `memory://${path}`,
     async appendToFormData(formData, fieldName, path) {
-      const type = path.endsWith('.jpg') ? 'image/jpeg' : 'application/json';
+      const type = getEvidenceMimeType(path);
       formData.append(fieldName, new Blob([readFile(path) as never], { type }), path);
     },
   };

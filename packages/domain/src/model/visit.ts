@@ -152,3 +152,7 @@ export function listEvidencePaths(visit: {
 }): string[] {
   return visit.signaturePath ? [visit.signaturePath, ...visit.photoPaths] : visit.photoPaths;
 }
+
+export function getEvidenceMimeType(path: string): 'image/jpeg' | 'application/json' {
+  return path.endsWith('.jpg') ? 'image/jpeg' : 'application/json';
+}
