@@ -7,6 +7,8 @@ export type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRe
 
 // By default the list follows its first visible row, which a delivery moves to the very end.
 const KEEP_SCROLL_OFFSET = { disabled: true };
+// Each search keystroke also renders the rows that are drawn ahead, so there are only two or three.
+const DRAW_DISTANCE = 125;
 
 /** A screen's main list, with its padding, keyboard handling and pull to refresh. */
 export function CardList<Item>({
@@ -19,6 +21,7 @@ export function CardList<Item>({
   return (
     <FlashList
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      drawDistance={DRAW_DISTANCE}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,6 +1,6 @@
 // The package's root module would bundle the font of every icon set.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { resolveColor, useTheme } from '../theme/theme';
 import type { ForegroundColor } from '../theme/theme';
 
@@ -13,6 +13,6 @@ interface IconProps {
 }
 
 /** Icons are decorative: the control or text beside one carries its meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={resolveColor(useTheme(), color)} />;
-}
+});

@@ -11,7 +11,7 @@ import { createZoneFixture } from '../../server/src/testing/fixtures';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { filterOrders } from '../../src/services/orders/filterOrders';
 import { buildOrderListQuery } from '../../src/services/orders/orderFilter';
-import { sortOrders } from '../../src/services/orders/sortOrders';
+import { buildOrderIndex } from '../../src/services/orders/orderIndex';
 import { startSyncedPhone } from './testing/server-phone';
 
 const SEED = 20_270_107;
@@ -92,7 +92,7 @@ it('lists the same ids, in the same order and with the same counts, as GET /orde
         while (pages.at(-1).nextCursor)
           pages.push(await api.listOrders({ ...query, cursor: pages.at(-1).nextCursor }));
 
-        const local = filterOrders(sortOrders(orders, sort), filter, search, today);
+        const local = filterOrders(buildOrderIndex(orders, sort), filter, search, today);
         expect(local.orders.map(({ id }) => id)).toEqual(
           pages.flatMap(({ items }) => items.map(({ id }) => id)),
         );

@@ -1,30 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { isFilterActive, type OrderSort } from '../../services/orders/orderFilter';
 import { createThemedStyles } from '../../theme/theme';
 import { ChipRow } from '../ChipRow';
-import { ChoiceSheet } from '../ChoiceSheet';
-import type { IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
 import { SectionLabel } from '../SectionLabel';
 import { OrderFilterChips, type OrderFilterChipsProps } from './OrderFilterChips';
+import { OrderSortButton, type OrderSortButtonProps } from './OrderSortButton';
 
-const SORT_ICONS: Record<OrderSort, IconName> = {
-  route: 'trail-sign-outline',
-  priority: 'flag-outline',
-  due_date: 'calendar-outline',
-  nearest: 'navigate-outline',
-};
-
-interface OrderFilterBarProps<Sort extends OrderSort> extends OrderFilterChipsProps {
+interface OrderFilterBarProps<Sort extends OrderSort>
+  extends OrderFilterChipsProps, OrderSortButtonProps<Sort> {
   search: string;
   onSearchChange: (search: string) => void;
-  sorts: readonly Sort[];
-  sort: Sort;
-  onSortChange: (sort: Sort) => void;
   /** Clears both the filter and the search. */
   onClear: () => void;
 }
@@ -42,9 +31,10 @@ export function OrderFilterBar<Sort extends OrderSort>({
   const { t } = useTranslation('orders');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
-  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const { counts, filter } = chipProps;
-  const getSortLabel = (value: OrderSort): string => t(`sort.${value}`);
+  // Only the sheets show the option counts, so a keystroke paints without waiting for them.
+  const optionCounts = useDeferredValue(counts);
+  const sortKey: `sort.${OrderSort}` = `sort.${sort}`;
   const countText =
     counts && t('filter.resultCount', { count: counts.total, total: formatNumber(counts.total) });
   const canClear = search !== '' || isFilterActive(filter);
@@ -58,31 +48,14 @@ export function OrderFilterBar<Sort extends OrderSort>({
           placeholder={t('filter.searchPlaceholder')}
           style={styles.searchField}
         />
-        <IconButton
-          icon="swap-vertical-outline"
-          accessibilityLabel={`${t('sort.title')}: ${getSortLabel(sort)}`}
-          selected={sort !== 'route'}
-          onPress={() => setIsSortSheetOpen(true)}
-        />
+        <OrderSortButton sorts={sorts} sort={sort} onSortChange={onSortChange} />
       </View>
       <ChipRow>
-        <OrderFilterChips {...chipProps} />
+        <OrderFilterChips {...chipProps} counts={optionCounts} />
       </ChipRow>
       <SectionLabel
-        label={[countText, getSortLabel(sort)].filter(Boolean).join(' · ')}
+        label={[countText, t(sortKey)].filter(Boolean).join(' · ')}
         action={canClear ? { label: t('filter.clear'), onPress: onClear } : undefined}
-      />
-      <ChoiceSheet
-        visible={isSortSheetOpen}
-        title={t('sort.title')}
-        options={sorts.map((value) => ({
-          value,
-          label: getSortLabel(value),
-          icon: SORT_ICONS[value],
-        }))}
-        value={sort}
-        onSelect={onSortChange}
-        onClose={() => setIsSortSheetOpen(false)}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { ORDER_STATUSES, PRIORITIES, type OrderCounts } from '@constancia/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { resolveDateRange, type OrderFilter } from '../../services/orders/orderFilter';
@@ -17,12 +17,12 @@ export interface OrderFilterChipsProps {
 }
 
 /** The four chips and their sheets. The parent lays the chips out. */
-export function OrderFilterChips({
+export const OrderFilterChips = memo(function OrderFilterChips({
   filter,
   onFilterChange,
   zones,
   counts,
-}: OrderFilterChipsProps): ReactElement {
+}: OrderFilterChipsProps) {
   const { t } = useTranslation(['orders', 'common']);
   const { today, formatDateRange } = useFormatter();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
@@ -73,4 +73,4 @@ export function OrderFilterChips({
       />
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { filterOrders } from './filterOrders';
 import { EMPTY_ORDER_FILTER } from './orderFilter';
+import { buildOrderIndex } from './orderIndex';
 import { createLocalOrder, TODAY } from './testing/localOrderFixture';
 
 const orders = [
@@ -28,8 +29,16 @@ const orders = [
 ];
 
 const applyFilter = (filter, search = '', today = TODAY) =>
-  filterOrders(orders, { ...EMPTY_ORDER_FILTER, ...filter }, search, today);
-const listIds = (...parameters) => applyFilter(...parameters).orders.map(({ id }) => id);
+  filterOrders(
+    buildOrderIndex(orders, 'route'),
+    { ...EMPTY_ORDER_FILTER, ...filter },
+    search,
+    today,
+  );
+const listIds = (...parameters) =>
+  applyFilter(...parameters)
+    .orders.map(({ id }) => id)
+    .sort();
 
 describe('filterOrders', () => {
   it('combines the values of one chip with OR, and chips with AND', () => {

@@ -18,8 +18,9 @@ import {
   EMPTY_ORDER_FILTER,
   ORDER_SORTS,
   type OrderFilter,
+  type OrderSort,
 } from '../../../services/orders/orderFilter';
-import { sortOrders } from '../../../services/orders/sortOrders';
+import { buildOrderIndex } from '../../../services/orders/orderIndex';
 import { runInBackground } from '../../../services/sync/backgroundTasks';
 import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -51,13 +52,13 @@ function CourierOrderList({
   const listRef = useRef<FlashListRef<Order>>(null);
   useScrollToTop(listRef);
 
-  const sortedOrders = useMemo(
-    () => sortOrders(allOrders, sort, origin),
+  const orderIndex = useMemo(
+    () => buildOrderIndex(allOrders, sort, origin),
     [allOrders, sort, origin],
   );
   const { orders, counts } = useMemo(
-    () => filterOrders(sortedOrders, filter, search, today),
-    [sortedOrders, filter, search, today],
+    () => filterOrders(orderIndex, filter, search, today),
+    [orderIndex, filter, search, today],
   );
   const unsentOrderIds = useMemo(
     () => new Set(allOrders.filter(({ isUnsent }) => isUnsent).map(({ id }) => id)),
@@ -65,9 +66,14 @@ function CourierOrderList({
   );
   const hasOrders = allOrders.length > 0;
 
-  function changeFilter(orderFilter: OrderFilter): void {
-    runInBackground(session.updateSettings({ orderFilter }));
-  }
+  const changeFilter = useCallback(
+    (orderFilter: OrderFilter) => runInBackground(session.updateSettings({ orderFilter })),
+    [session],
+  );
+  const changeSort = useCallback(
+    (orderSort: OrderSort) => runInBackground(session.updateSettings({ orderSort })),
+    [session],
+  );
 
   function clearFilters(): void {
     setSearch('');
@@ -84,7 +90,7 @@ function CourierOrderList({
         onSearchChange={setSearch}
         sorts={ORDER_SORTS}
         sort={sort}
-        onSortChange={(orderSort) => runInBackground(session.updateSettings({ orderSort }))}
+        onSortChange={changeSort}
         filter={filter}
         onFilterChange={changeFilter}
         onClear={clearFilters}

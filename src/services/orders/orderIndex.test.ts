@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { sortOrders } from './sortOrders';
+import { buildOrderIndex } from './orderIndex';
 import { createLocalOrder } from './testing/localOrderFixture';
 
 const origin = { lat: -12.12, lng: -77.03 };
@@ -27,6 +27,6 @@ it.each([
   ['nearest', origin, ['d', 'c', 'b', 'a']],
   ['nearest', null, ['a', 'b', 'c', 'd']],
 ])('sorts by %s from origin=%j, with open orders first', (sort, sortOrigin, expectedIds) => {
-  const ids = sortOrders(orders, sort, sortOrigin).map(({ id }) => id);
+  const ids = buildOrderIndex(orders, sort, sortOrigin).map(({ order }) => order.id);
   expect(ids).toEqual([...expectedIds, 'later', 'finished']);
 });

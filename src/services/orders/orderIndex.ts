@@ -10,6 +10,15 @@ import type { OrderSort } from './orderFilter';
 
 const MISSING_SORT_KEY = Number.MAX_SAFE_INTEGER;
 
+/** The fields that each keystroke reads, copied into small objects of one shape for speed. */
+export interface OrderIndexEntry extends Pick<
+  LocalOrder,
+  'status' | 'zoneId' | 'priority' | 'searchText'
+> {
+  order: LocalOrder;
+  scheduledDate: string;
+}
+
 function getSortKey(order: LocalOrder, sort: OrderSort, origin: Coordinates | null): number {
   switch (sort) {
     case 'route':
@@ -23,15 +32,20 @@ function getSortKey(order: LocalOrder, sort: OrderSort, origin: Coordinates | nu
   }
 }
 
-/** Open orders come first. Ties, and `nearest` without an `origin`, follow the route order. */
-export function sortOrders(
+/** Sorts open orders first. Ties, and `nearest` without an `origin`, follow the route order. */
+export function buildOrderIndex(
   orders: readonly LocalOrder[],
   sort: OrderSort,
   origin: Coordinates | null = null,
-): LocalOrder[] {
+): OrderIndexEntry[] {
   return orders
     .map((order) => ({
       order,
+      status: order.status,
+      zoneId: order.zoneId,
+      priority: order.priority,
+      searchText: order.searchText,
+      scheduledDate: getScheduledDate(order),
       statusRank: STATUS_SORT_RANKS[order.status],
       sortKey: getSortKey(order, sort, origin),
       routeKey: getSortKey(order, 'route', origin),
@@ -42,6 +56,5 @@ export function sortOrders(
         left.sortKey - right.sortKey ||
         left.routeKey - right.routeKey ||
         (left.order.id < right.order.id ? -1 : 1),
-    )
-    .map(({ order }) => order);
+    );
 }
