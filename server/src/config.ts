@@ -72,6 +72,8 @@ export const configSchema = z.object({
   OIDC_ROLE_CLAIM: z.string().default('roles'),
   OIDC_COURIER_ROLES: commaSeparatedSchema.default(['courier']),
   OIDC_SUPERVISOR_ROLES: commaSeparatedSchema.default(['supervisor']),
+  // Stays below the 15-minute lock, so that a login from before a lock is always too old.
+  OIDC_LOGIN_AGE_TOLERANCE_S: z.coerce.number().int().min(0).max(600).default(0),
   APP_REDIRECT_URIS: commaSeparatedSchema.pipe(z.array(z.url())).default(['constancia://auth']),
   // 200 couriers behind one depot address, three requests each, three tries.
   SIGN_IN_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1800),

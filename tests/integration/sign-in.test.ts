@@ -198,15 +198,29 @@ describe("after a lock, with the provider's cookie still in the browser", () => 
     expect((await environment.signIn(id, { browser: await signInAndLock() })).profile.id).toBe(id);
   });
 
-  it.each(['', '3600'])('a URL edited to max_age=%s and no prompt is refused', async (maxAge) => {
+  async function authorizeByCookie(maxAge: string, loginAgeMinutes: number) {
     const browser = await signInAndLock();
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 15 * 60_000 });
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + loginAgeMinutes * 60_000 });
     const { providerUrl } = await startAttempt(browser);
     providerUrl.searchParams.delete('prompt');
     providerUrl.searchParams.set('max_age', maxAge);
     const callbackUrl = await browser.followRedirect(providerUrl.href);
     expect(callbackUrl).toContain('/auth/callback?code=');
-    expect((await environment.openCallback(callbackUrl)).error).toBe('provider_error');
+    return environment.openCallback(callbackUrl);
+  }
+
+  it.each(['', '3600'])('a URL edited to max_age=%s and no prompt is refused', async (maxAge) => {
+    expect((await authorizeByCookie(maxAge, 1)).error).toBe('provider_error');
+  });
+
+  it.each([
+    [5, 'code'],
+    [15, 'error'],
+  ])('the largest tolerance answers a login aged %i minutes with %s', async (ageMinutes, name) => {
+    const { config } = environment.server;
+    config.OIDC_LOGIN_AGE_TOLERANCE_S = 600;
+    onTestFinished(() => void (config.OIDC_LOGIN_AGE_TOLERANCE_S = 0));
+    expect(await authorizeByCookie('3600', ageMinutes)).toHaveProperty(name);
   });
 });
 

@@ -95,7 +95,7 @@ export function createBrowserFlow({
     if (elapsedMs >= SIGN_IN_ATTEMPT_LIFETIME_MS) return refuseSignIn(attempt, 'attempt_expired');
 
     // The user can remove prompt=login from the URL, so the login must postdate this attempt.
-    const maxLoginAgeS = Math.ceil(elapsedMs / 1000);
+    const maxLoginAgeS = Math.ceil(elapsedMs / 1000) + config.OIDC_LOGIN_AGE_TOLERANCE_S;
     const identity = await oidcClient
       .fetchIdentity({ ...attempt, state }, { queryString, maxLoginAgeS })
       .catch(logProviderError);
