@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '../../src/services/session/testing/authPlatform';
 import { setUpDeviceSuite, WAIT_OPTIONS } from './testing/auth-device';
 
@@ -111,6 +111,18 @@ describe('offline unlock', () => {
     await device.signIn(device.team.otherCourier.id);
     expect(device.getSession().listOutboxItems()).toEqual([]);
     await expect(offlineSession.findOrder('o_1')).rejects.toThrow();
+  });
+
+  it('can be tried again after the database failed to open', async ({ onTestFinished }) => {
+    const device = await lockOffline();
+    await device.restartApp();
+    await waitForReachability(device, false);
+    onTestFinished(vi.spyOn(console, 'error').mockImplementation(() => {}).mockRestore);
+    vi.spyOn(device.platform, 'openSqliteConnection').mockRejectedValueOnce(new Error('Disk full'));
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getState().failure).toBe('storage_failed');
+    await device.controller.unlockOffline(LABELS);
+    expect(device.getStatus()).toBe('signed_in');
   });
 
   it('is not offered after a sign-out', async () => {

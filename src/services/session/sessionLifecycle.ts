@@ -212,9 +212,10 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       await attachSession(record, token);
       if (!token) runInBackground(recordSessionEvent(record, 'session.unlocked_offline'));
     } catch (error) {
-      await clearCredentials(null);
+      // A failed offline unlock stays locked, so that it can be tried again without a connection.
+      await clearCredentials(token ? null : record);
+      if (token) enterPhase({ status: 'signed_out' });
       runInBackground(revokeToken(token, 'sign_out'));
-      enterPhase({ status: 'signed_out' });
       throw error;
     }
   }
