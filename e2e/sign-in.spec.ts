@@ -15,6 +15,19 @@ test('acceptance 1: sign-in routing', async ({ team, openPhone }) => {
   await expect(page.getByTestId('order-row')).toHaveText([/Julio Paredes/, /Elena Muñoz/]);
 });
 
+test("the chosen language reaches the provider's page, and closing it is no failure", async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone(null);
+  await page.getByRole('radio', { name: 'Español' }).click();
+  const signInButton = page.getByRole('button', { name: 'Acceso corporativo' });
+  const [popup] = await Promise.all([page.waitForEvent('popup'), signInButton.click()]);
+  await expect(popup.getByRole('heading', { name: 'Elige una cuenta' })).toBeVisible();
+  await popup.close();
+  await expect(signInButton).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a shared phone keeps unsent work for its owner, through sign-out and a 401', async ({
   server,
   team,

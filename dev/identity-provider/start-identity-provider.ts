@@ -4,9 +4,8 @@ import { createReadStream } from 'node:fs';
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
-import { resolve } from 'node:path';
 import { promisify } from 'node:util';
-import type { Configuration, default as Provider } from 'oidc-provider';
+import Provider, { type Configuration } from 'oidc-provider';
 import { createMemoryAdapter } from './memory-adapter';
 import { FONT_MODULES_BY_PATH } from './page-styles';
 import { renderAccountPage, renderErrorPage, resolveLanguage } from './pages';
@@ -88,7 +87,7 @@ async function createConfiguration(options: IdentityProviderOptions): Promise<Co
 }
 
 function addPageRoutes(provider: Provider, { listAccounts }: IdentityProviderOptions): void {
-  const moduleLoader = createRequire(resolve('package.json'));
+  const moduleLoader = createRequire(import.meta.url);
 
   provider.use(async (context, next) => {
     const fontModule = FONT_MODULES_BY_PATH.get(context.path);
@@ -125,8 +124,6 @@ function addPageRoutes(provider: Provider, { listAccounts }: IdentityProviderOpt
 export async function startIdentityProvider(
   options: IdentityProviderOptions,
 ): Promise<RunningIdentityProvider> {
-  // oidc-provider is an ES module, and Playwright loads this file as CommonJS.
-  const { default: OidcProvider } = await import('oidc-provider');
   const configuration = await createConfiguration(options);
 
   const server = createServer().listen(options.port, options.host);
@@ -134,7 +131,7 @@ export async function startIdentityProvider(
   const issuer =
     options.publicUrl || `http://${options.host}:${(server.address() as AddressInfo).port}`;
 
-  const provider = new OidcProvider(issuer, configuration);
+  const provider = new Provider(issuer, configuration);
   provider.proxy = Boolean(options.publicUrl);
   addPageRoutes(provider, options);
   server.on('request', provider.callback());

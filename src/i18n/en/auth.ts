@@ -10,7 +10,7 @@ export const auth = {
   },
   lock: {
     title: 'Session locked',
-    description: 'The app locks after 15 minutes without use.',
+    description: 'The app locks after 15 minutes without\u00a0use.',
     action: 'Sign in again',
     unlockOffline: 'Unlock offline',
   },
@@ -32,7 +32,7 @@ export const auth = {
   },
   failure: {
     sign_in_failed: 'Sign-in failed, try again',
-    role_missing: 'This account has no access to Constancia. Ask your supervisor for access.',
+    role_missing: 'This account has no access to Constancia. Talk to your supervisor.',
     account_deactivated: 'This account is deactivated. Talk to your supervisor.',
     storage_failed: 'The app could not open its storage. Free up some space and try again.',
     biometric_failed: common.identityCheck.failed,

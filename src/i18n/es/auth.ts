@@ -13,7 +13,7 @@ export const auth: Translation<typeof english> = {
   lock: {
     title: 'Sesión bloqueada',
     description: 'La app se bloquea después de 15 minutos sin uso.',
-    action: 'Volver a ingresar',
+    action: 'Iniciar sesión',
     unlockOffline: 'Seguir sin conexión',
   },
   warning: {
@@ -22,21 +22,23 @@ export const auth: Translation<typeof english> = {
     notificationBody: 'Abre Constancia y toca la pantalla para mantener tu sesión.',
   },
   unsent: {
-    courier_one: '{{count}} entrega está a salvo en este teléfono y se enviará cuando ingreses.',
+    courier_one: '{{count}} entrega está a salvo en este teléfono y se enviará al iniciar sesión.',
     courier_other:
-      '{{count}} entregas están a salvo en este teléfono y se enviarán cuando ingreses.',
-    supervisor_one: '{{count}} cambio está a salvo en este teléfono y se enviará cuando ingreses.',
+      '{{count}} entregas están a salvo en este teléfono y se enviarán al iniciar sesión.',
+    supervisor_one:
+      '{{count}} cambio está a salvo en este teléfono y se enviará al iniciar sesión.',
     supervisor_other:
-      '{{count}} cambios están a salvo en este teléfono y se enviarán cuando ingreses.',
+      '{{count}} cambios están a salvo en este teléfono y se enviarán al iniciar sesión.',
   },
   offline: {
-    title: 'Necesitas conexión para ingresar',
+    title: 'Necesitas conexión para iniciar sesión',
     message: 'Revisa tus datos móviles o el Wi-Fi.',
-    unlockMessage: 'Usa tu huella o rostro para seguir trabajando e ingresa después para enviar.',
+    unlockMessage:
+      'Usa tu huella o rostro para seguir trabajando. Inicia sesión después para enviar.',
   },
   failure: {
     sign_in_failed: 'No se pudo iniciar sesión, inténtalo de nuevo',
-    role_missing: 'Esta cuenta no tiene acceso a Constancia. Pídeselo a tu supervisor.',
+    role_missing: 'Esta cuenta no tiene acceso a Constancia. Habla con tu supervisor.',
     account_deactivated: 'Esta cuenta está desactivada. Habla con tu supervisor.',
     storage_failed: 'La app no pudo abrir sus datos. Libera espacio e inténtalo de nuevo.',
     biometric_failed: common.identityCheck.failed,

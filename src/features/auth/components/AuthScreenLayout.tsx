@@ -59,7 +59,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
     paddingHorizontal: '6%',
   },
   card: {
