@@ -1,6 +1,8 @@
 import type { DeviceAuditAction, SessionEndReason } from '@constancia/domain';
 import { Mutex } from 'async-mutex';
 import type { Platform } from '../../platform/platform';
+import { insertAuditEntry } from '../audit/deviceAudit';
+import { openLocalDatabase } from '../database/localDatabase';
 import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
 import type { AuthEvent, AuthPhase } from './authState';
 import type { AuthStorage, SignInRecord } from './authStorage';
@@ -12,6 +14,7 @@ import {
   type InactivityMonitor,
 } from './inactivityMonitor';
 import type { SessionPlatform } from './sessionContext';
+import { getStorageName } from './storageName';
 import type { TokenRevoker } from './tokenRevoker';
 import { readUnsentCount } from './unsentCount';
 import type { UserSession } from './userSession';
@@ -61,16 +64,12 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
   const enterPhase = (phase: AuthPhase): void => dispatch({ type: 'phase_entered', phase });
   let current: OpenSession | null = null;
 
-  async function openUserSession(record: SignInRecord, token: string | null): Promise<UserSession> {
-    return createUserSession(platform, record.profile, token, {
+  async function attachSession(record: SignInRecord, token: string | null): Promise<void> {
+    const lastActivityAtMs = await storage.readLastActivity();
+    const session = await createUserSession(platform, record.profile, token, {
       deviceId: await storage.getDeviceId(),
       onUnauthorized: () => void endSession('unauthorized'),
     });
-  }
-
-  async function attachSession(record: SignInRecord, token: string | null): Promise<void> {
-    const lastActivityAtMs = await storage.readLastActivity();
-    const session = await openUserSession(record, token);
     const { profile, settings } = session.stores;
     // The setting applies at once, whereas the profile has it only after an upload.
     const getRecord = (): SignInRecord => ({
@@ -110,7 +109,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
     const operations = [
       storage.writeRecord(lockedRecord && { ...lockedRecord, status: 'locked' }),
       tokenStorage.deleteToken(),
-      // Notifications in the system tray name customers.
+      // Notifications in the system tray can hold addresses.
       platform.localNotifications.clearNotifications(),
     ];
     await Promise.all(operations.map((operation) => operation.catch(reportUnexpectedError)));
@@ -128,8 +127,13 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       if (current?.getRecord().profile.id === userId) {
         return current.session.recordAudit(action, userId);
       }
-      const session = await openUserSession(record, null);
-      await session.recordAudit(action, userId).finally(session.dispose);
+      const connection = await platform.openSqliteConnection(getStorageName(userId));
+      const database = await openLocalDatabase(connection);
+      await database
+        .write((transaction) =>
+          insertAuditEntry(transaction, platform.generateId(), action, userId),
+        )
+        .finally(() => database.close());
     });
   }
 
@@ -187,8 +191,9 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
     }
 
     await clearCredentials(record);
-    if (record.status !== 'locked')
+    if (record.status !== 'locked') {
       runInBackground(reportSessionEnd(record, token ?? null, 'lock'));
+    }
     const { id, role } = record.profile;
     enterPhase({ status: 'locked', role, unsentCount: await readUnsentCount(platform, id) });
   }
