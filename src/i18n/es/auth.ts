@@ -31,10 +31,9 @@ export const auth: Translation<typeof english> = {
       '{{count}} cambios están a salvo en este teléfono y se enviarán al iniciar sesión.',
   },
   offline: {
-    title: 'Necesitas conexión para iniciar sesión',
+    title: 'Iniciar sesión requiere conexión',
     message: 'Revisa tus datos móviles o el Wi-Fi.',
-    unlockMessage:
-      'Usa tu huella o rostro para seguir trabajando. Inicia sesión después para enviar.',
+    unlockMessage: 'Usa tu huella o rostro para continuar. Inicia sesión después para enviar.',
   },
   failure: {
     sign_in_failed: 'No se pudo iniciar sesión, inténtalo de nuevo',
