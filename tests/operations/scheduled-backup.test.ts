@@ -1,3 +1,4 @@
+import { addJobAdhoc } from 'graphile-worker';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { listBackupIds } from '../../server/src/backup/manifest';
 import { startServerProcess } from '../../server/src/testing/server-process';
@@ -24,4 +25,26 @@ it('makes one scheduled backup with three processes, after their connections wer
   expect(minutes).toEqual([...new Set(minutes)]);
   expect(logs.join()).not.toContain('Backup skipped');
   expect(exitCodes).toEqual([0, 0, 0]);
+});
+
+it('repeats at the next start a backup that a shutdown interrupted', async () => {
+  const { config, database, queryRows } = await createInstallation();
+  const waitForRow = (query: string) =>
+    vi.waitUntil(async () => (await queryRows(query)).length, { timeout: 60_000, interval: 200 });
+  const lockHolder = await database.$client.connect();
+  onTestFinished(() => lockHolder.release(true));
+  await lockHolder.query('begin; lock table idempotency_keys');
+  await addJobAdhoc({ connectionString: config.DATABASE_URL }, 'create_backup');
+  const firstServer = await startServerProcess(config);
+  onTestFinished(async () => void (await firstServer.stop('SIGKILL')));
+  await waitForRow(`select from pg_stat_activity
+    where datname = current_database() and application_name = 'pg_dump'`);
+
+  expect(await firstServer.stop()).toBe(0);
+  expect(await queryRows('select from backups')).toEqual([]);
+  await lockHolder.query('rollback');
+  const secondServer = await startServerProcess(config);
+  onTestFinished(async () => void (await secondServer.stop()));
+
+  await waitForRow('select from backups');
 });

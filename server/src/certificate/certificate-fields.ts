@@ -59,11 +59,11 @@ export function listDeliveryFields(data: CertificateData, text: CertificateText)
 
 export function listReviewFields(data: CertificateData, text: CertificateText): Field[][] {
   const { reviewState, reviewReasons, reviewComment, reviewedAt } = data.delivery;
-  const decisionTime = reviewedAt ? `, ${formatTimestamp(reviewedAt, data, text)}` : '';
+  const decisionTime = reviewedAt ? ` (${formatTimestamp(reviewedAt, data, text)})` : '';
   const reasons = reviewReasons.map((reason) => text.reviewReason[reason]).join(' · ');
   const rows: Field[][] = [
     [
-      [text.state, `${text.reviewState[reviewState]}${decisionTime}`],
+      [`${text.state}${decisionTime}`, text.reviewState[reviewState]],
       [text.reasons, reasons, 2],
     ],
     [

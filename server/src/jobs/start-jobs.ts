@@ -39,6 +39,8 @@ export function startJobs(dependencies: AppDependencies): RunningJobs {
       pgPool: database.$client,
       concurrency: WORKER_COUNT,
       noHandleSignals: true,
+      // The runner awaits only batched results when it stops. A lost one locks its job for 4 hours.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new Logger(() => (level, message) => {
         logger[level === 'error' || level === 'warning' ? 'error' : 'debug'](message);
       }),
