@@ -16,7 +16,7 @@ import { setUpServerSuite } from '../../server/src/testing/suite-server';
 
 const IMAGE_DIRECTORY = 'screenshots/certificate';
 const PHOTO_COLORS = ['#ff0000', '#00ff00', '#0000ff'];
-const { server, team, queryRows } = setUpServerSuite();
+const { team, queryRows } = setUpServerSuite();
 
 const repeatToLength = (text: string, length: number) => `${''.padEnd(length - 1, `${text} `)}Ñ`;
 const removeWhitespace = (text: string) => text.replace(/\s/g, '');

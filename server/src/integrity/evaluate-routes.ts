@@ -5,7 +5,7 @@ import {
   type RouteDelivery,
   type RouteSignal,
 } from '@constancia/domain';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, between, eq, gte } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import { runExclusively } from '../database/advisory-lock';
 import { getFirstRow, runTransaction, type QueryExecutor } from '../database/client';
@@ -77,7 +77,11 @@ async function evaluateRoute(
         eq(visits.courierId, route.courierId),
         eq(visits.businessDate, route.businessDate),
         // Holds in every time zone, and lets the query use the index on courier and time.
-        gte(visits.occurredAt, addCalendarDays(route.businessDate, -1)),
+        between(
+          visits.occurredAt,
+          addCalendarDays(route.businessDate, -1),
+          addCalendarDays(route.businessDate, 2),
+        ),
       ),
     );
   // The table's check constraint guarantees a delivery's position and its time.

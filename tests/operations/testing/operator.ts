@@ -8,7 +8,7 @@ import { createTestDatabase } from '../../../server/src/testing/test-database';
 
 type Environment = Record<string, string>;
 
-export const { TEST_S3_URL } = process.env;
+export const TEST_S3_URL = process.env.TEST_S3_URL;
 export const STORAGE_KINDS = TEST_S3_URL ? ['directory', 'bucket'] : ['directory'];
 
 /** The program sees `environment` and PATH, and no other variable. */

@@ -20,6 +20,8 @@ const ACCURACY_MULTIPLIER = 2;
 
 export const SCAN_CLUSTER_RADIUS_M = 40;
 export const SCAN_CLUSTER_WINDOW_MS = 3_600_000;
+/** Scans compared on each side, which keeps the work linear in the length of the route. */
+const CLUSTER_NEIGHBOR_COUNT = 50;
 export const MIN_CLUSTER_SCAN_COUNT = 8;
 /** Limit on the median distance of a cluster's addresses from their centre, before accuracy. */
 export const MAX_ADDRESS_DEVIATION_M = 50;
@@ -89,10 +91,11 @@ function computeClusterSignal(cluster: Scan[]): RouteSignal | null {
 }
 
 function listClusterSignals(scans: Scan[]): (RouteSignal | null)[] {
-  const results = scans.map((scan) => ({
-    scan,
-    signal: computeClusterSignal(listClusterScans(scans, scan)),
-  }));
+  const results = scans.map((scan, index) => {
+    const startIndex = Math.max(0, index - CLUSTER_NEIGHBOR_COUNT);
+    const neighbors = scans.slice(startIndex, index + CLUSTER_NEIGHBOR_COUNT + 1);
+    return { scan, signal: computeClusterSignal(listClusterScans(neighbors, scan)) };
+  });
   return results.map(({ signal }, index) => {
     const [previous, next] = [results[index - 1], results[index + 1]];
     if (signal || !previous?.signal || !next?.signal) return signal;
