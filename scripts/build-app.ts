@@ -29,7 +29,7 @@ export async function buildApp(outputDirectory: string): Promise<string[]> {
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     // Metro's cache would keep the EXPO_PUBLIC_API_URL of an earlier build.
-    '--clear',
+    ...(process.env.EXPO_PUBLIC_API_URL ? ['--clear'] : []),
     '--source-maps',
     '--output-dir',
     outputDirectory,

@@ -106,12 +106,12 @@ function drawShift(
   };
 }
 
-/** Spreads the visits over the shift. Those that do not fit at a walking pace are left out. */
+/** Spreads the visits over the shift. Those that do not fit at a walking pace get no time. */
 function scheduleVisits(
   context: PlanContext,
   date: string,
   route: PlannedOrder[],
-): { order: PlannedOrder; timeMs: number }[] {
+): { order: PlannedOrder; timeMs: number | null }[] {
   const { startMs, endMs } = drawShift(context, date);
   let totalMs = 0;
   const offsets = route.map((order, index) => {
@@ -121,9 +121,10 @@ function scheduleVisits(
     return { order, offsetMs: totalMs };
   });
   const timeScale = Math.max(1, (endMs - startMs) / totalMs);
-  return offsets
-    .map(({ order, offsetMs }) => ({ order, timeMs: startMs + Math.floor(offsetMs * timeScale) }))
-    .filter(({ timeMs }) => timeMs <= endMs);
+  return offsets.map(({ order, offsetMs }) => {
+    const timeMs = startMs + Math.floor(offsetMs * timeScale);
+    return { order, timeMs: timeMs <= endMs ? timeMs : null };
+  });
 }
 
 /** Plans the courier's ordinary work on each working date. */
@@ -156,9 +157,12 @@ export function planRoutes(context: PlanContext, courier: SeedCourier): void {
         decision: 'accepted',
         timeMs: getBusinessTimeMs(date, REVIEW_HOUR),
       } as const;
+      const position = addGpsNoise(random, order.customer);
+      // Skipped after its draws, so that the hour of seeding does not change the other routes.
+      if (timeMs === null) continue;
       order.visits.push({
         timeMs,
-        position: addGpsNoise(random, order.customer),
+        position,
         incident,
         review: incident && !isToday ? review : undefined,
       });

@@ -1,5 +1,5 @@
 import { getZonedTime } from '@constancia/domain';
-import { insertRows } from '../../dev/seed/insert-rows';
+import { insertRows } from '../../server/src/database/bulk-write';
 import { visits } from '../../server/src/database/schema/visits';
 import { generateTestId, type FixtureServer } from '../../server/src/testing/fixtures';
 import type { RouteTeamFixture } from './route-fixture';

@@ -1,5 +1,5 @@
 import { buildOrderSearchText } from '@constancia/domain';
-import { insertRows } from '../../dev/seed/insert-rows';
+import { insertRows } from '../../server/src/database/bulk-write';
 import { createRandom, type Random } from '../../dev/seed/random';
 import { drawReceiptCodes, drawRouteAddresses } from '../../dev/seed/route-addresses';
 import { orders, statusHistory } from '../../server/src/database/schema/orders';
