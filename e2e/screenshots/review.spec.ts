@@ -12,6 +12,7 @@ test('Review', async ({ seed, openPhone }) => {
   const { page, setDevice } = await openPhone(seed.sofia);
   await openTab(page, 'Review');
   await expect(getReviewCards(page).first()).toBeVisible();
+  await expect(getReviewCards(page).getByLabel('Loading')).toHaveCount(0);
   await captureScreen(page, 'review');
 
   await getButton(page, 'Select incidents').click();
@@ -31,6 +32,11 @@ test('Review', async ({ seed, openPhone }) => {
   await setDevice({ isOffline: true });
   await expect(page.getByTestId('review-list').getByText(/^Last updated: /)).toBeVisible();
   await captureScreen(page, 'review-offline');
+  await getVisibleText(page, /^Unlikely travel speed/)
+    .first()
+    .click();
+  await expect(page.getByTestId('visit-evidence')).toBeVisible();
+  await captureScreen(page, 'review-detail-signal-offline');
 });
 
 test('Review detail', async ({ seed, openPhone }) => {

@@ -14,5 +14,6 @@ export function computeLabelStep(labels: string[], slotWidth: number, fontSize: 
 
 /** Returns the label's centre, moved inwards when it would cross an edge of the chart. */
 export function clampLabelCenter(center: number, labelWidth: number, chartWidth: number): number {
-  return Math.min(chartWidth - labelWidth / 2, Math.max(labelWidth / 2, center));
+  const inset = (labelWidth + MIN_LABEL_GAP) / 2;
+  return Math.min(chartWidth - inset, Math.max(inset, center));
 }

@@ -37,8 +37,13 @@ function getDegreesPerPixel({ center, metersPerPixel }: MapCamera): Coordinates 
   return { lat, lng: lat / Math.cos((center.lat * Math.PI) / 180) };
 }
 
-export function fitCamera({ south, west, north, east }: MapBounds, size: MapSize): MapCamera {
-  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
+export function getBoundsCenter({ south, west, north, east }: MapBounds): Coordinates {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+export function fitCamera(bounds: MapBounds, size: MapSize): MapCamera {
+  const { south, west, north, east } = bounds;
+  const center = getBoundsCenter(bounds);
   const degreesPerMeter = getDegreesPerPixel({ center, metersPerPixel: 1 });
   const metersPerPixel = Math.max(
     (east - west) / degreesPerMeter.lng / size.width,

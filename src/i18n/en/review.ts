@@ -79,7 +79,7 @@ export const review = {
     clockBehind:
       'The phone’s clock was {{skew}} behind, so the recorded time may be wrong. The limit is {{limit}}.',
     speed_threshold_exceeded:
-      'Two consecutive deliveries were {{distance}} and {{elapsed}} apart, which takes at least {{speed}} km/h. The limit is {{limit}} km/h.',
+      'Two consecutive deliveries were {{distance}} and {{elapsed}} apart, which means travelling at {{speed}} km/h. The limit is {{limit}} km/h.',
     repeated_scan_location:
       '{{scanCount}} receipts were scanned from one spot, for addresses spread over {{spread}}.',
   },

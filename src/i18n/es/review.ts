@@ -80,7 +80,7 @@ export const review: Translation<typeof english> = {
     clockBehind:
       'El reloj del teléfono estaba atrasado {{skew}}, así que la hora registrada puede ser incorrecta. El límite es {{limit}}.',
     speed_threshold_exceeded:
-      'Entre dos entregas seguidas hubo {{distance}} y {{elapsed}}, lo que exige al menos {{speed}} km/h. El límite es {{limit}} km/h.',
+      'Entre dos entregas seguidas hubo {{distance}} y {{elapsed}}, lo que supone ir a {{speed}} km/h. El límite es {{limit}} km/h.',
     repeated_scan_location:
       'Se escanearon {{scanCount}} recibos desde un mismo punto, para direcciones repartidas en {{spread}}.',
   },

@@ -1,8 +1,14 @@
-import { computeBounds, listPolygonPoints, type MapBounds } from '@constancia/domain';
+import {
+  computeBounds,
+  computeDistanceM,
+  listPolygonPoints,
+  type MapBounds,
+} from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { getBoundsCenter } from '../../../components/map/mapProjection';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
 import { QueryFallback } from '../../../components/supervision/QueryFallback';
 import { useRecordActivity } from '../../../store/ActivityContext';
@@ -13,6 +19,7 @@ import { useHeatMap, type DashboardScope } from '../hooks/useDashboardQueries';
 import { HeatMapLegend } from './HeatMapLegend';
 
 const MAP_MARGIN_M = 200;
+const MIN_PAN_DISTANCE_M = 10;
 
 export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -37,6 +44,16 @@ export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement 
     fittedBounds ?? computeBounds([...listPolygonPoints(zones), ...outOfZonePoints], MAP_MARGIN_M);
   if (heatMap && !fittedBounds) setFittedBounds(bounds);
 
+  function handleBoundsChange(changedBounds: MapBounds): void {
+    // A native map also reports a resize, as when the banner appears, which must not delay the lock.
+    const distanceM = computeDistanceM(
+      getBoundsCenter(visibleBounds ?? bounds),
+      getBoundsCenter(changedBounds),
+    );
+    if (distanceM > MIN_PAN_DISTANCE_M) recordActivity();
+    setVisibleBounds(changedBounds);
+  }
+
   return (
     <>
       <ConnectionStatus result={result} />
@@ -55,10 +72,7 @@ export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement 
               color: tones.danger.text,
               label: t('heatMap.outOfZonePin'),
             }))}
-            onBoundsChange={(changedBounds) => {
-              recordActivity();
-              setVisibleBounds(changedBounds);
-            }}
+            onBoundsChange={handleBoundsChange}
             onPinPress={(visitId) => navigation.navigate('ReviewDetail', { visitId })}
           />
           <HeatMapLegend heatMap={heatMap} />

@@ -24,7 +24,13 @@ export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement
       <View
         style={[styles.dot, { backgroundColor: tones[isLive ? 'success' : 'neutral'].solid }]}
       />
-      <AppText variant="small" weight="medium" color="secondary" style={styles.text}>
+      <AppText
+        variant="small"
+        weight="medium"
+        color="secondary"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {parts.join(' · ')}
       </AppText>
     </View>

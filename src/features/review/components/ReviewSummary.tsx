@@ -1,5 +1,5 @@
 import { getBusinessDate, getVisitTime, type ReviewItem } from '@constancia/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -13,9 +13,10 @@ import { explainAcceptance, explainReviewReason } from '../reviewExplanations';
 import { listOtherReasons, ReviewBadges } from './ReviewBadges';
 
 const THUMBNAIL_SIZE = 56;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The content of a review card. It has a checkbox when `isSelected` is defined. */
-export function ReviewSummary({
+export const ReviewSummary = memo(function ReviewSummary({
   item,
   isSelected,
 }: {
@@ -35,7 +36,8 @@ export function ReviewSummary({
     visit.kind === 'delivery'
       ? [
           translateCommon(`scanMethod.${visit.scanMethod}`),
-          visit.accuracyM !== null && `±${formatter.formatDistance(visit.accuracyM)}`,
+          visit.accuracyM !== null &&
+            `±${formatter.formatDistance(visit.accuracyM).replace(' ', NO_BREAK_SPACE)}`,
         ]
       : [
           visit.rescheduledTo
@@ -89,7 +91,7 @@ export function ReviewSummary({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
   summary: { gap: spacing.xs, padding: 14 },

@@ -5,7 +5,7 @@ import {
   METERS_PER_DEGREE_LATITUDE,
 } from '@constancia/domain';
 import type { Coordinates, MapBounds, ReviewItem } from '@constancia/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowDetail } from '../../../components/orders/StripedRow';
@@ -29,7 +29,7 @@ interface VisitMapProps {
 }
 
 /** The address, the captured point and the zone. Absent when neither point is known. */
-export function VisitMap({
+export const VisitMap = memo(function VisitMap({
   item: { visit, order },
   height,
   showLegend = false,
@@ -73,7 +73,7 @@ export function VisitMap({
       )}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   legend: {
