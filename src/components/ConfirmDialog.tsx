@@ -9,7 +9,6 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onClose'> {
   cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
-  confirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -19,7 +18,6 @@ export function ConfirmDialog({
   cancelLabel,
   destructive,
   loading,
-  confirmDisabled,
   onConfirm,
   onCancel,
   ...dialogProps
@@ -36,7 +34,6 @@ export function ConfirmDialog({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             loading={loading}
-            disabled={confirmDisabled}
             onPress={onConfirm}
           />
           <Button

@@ -82,6 +82,7 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
     <BottomSheetModal
       {...presentationProps}
       stackBehavior="push"
+      // Over-drag adds padding below the sheet, which focusing a control can scroll into view.
       enableOverDrag={false}
       overDragResistanceFactor={0}
       topInset={insets.top + spacing.xl}

@@ -12,14 +12,11 @@ import type { ScreenBodyProps } from './ScreenBody';
 interface StackScreenLayoutProps extends ScreenBodyProps {
   title: string;
   headerAction?: ReactNode;
-  /** Replaces the header button's default, which is to go back. */
-  onBack?: () => void;
 }
 
 export function StackScreenLayout({
   title,
   headerAction,
-  onBack,
   ...bodyProps
 }: StackScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +36,7 @@ export function StackScreenLayout({
         <IconButton
           icon="chevron-back"
           accessibilityLabel={t('actions.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
         <AppText
           role="heading"
