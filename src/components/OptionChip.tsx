@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
 
@@ -33,7 +33,8 @@ export function OptionChip<Value extends string>({
           ...option,
           count: countByValue && (countByValue[option.value] ?? 0),
         }))}
-        onClose={() => setIsOpen(false)}
+        // The filtered list paints without waiting for the sheet to render its closing.
+        onClose={() => startTransition(() => setIsOpen(false))}
       />
     </>
   );

@@ -32,8 +32,9 @@ export function OrderFilterBar<Sort extends OrderSort>({
   const { formatNumber } = useFormatter();
   const styles = useStyles();
   const { counts, filter } = chipProps;
-  // Only the sheets show the option counts, so a keystroke paints without waiting for them.
-  const optionCounts = useDeferredValue(counts);
+  // The chips and their four sheets cost as much as the visible rows, so the rows paint first.
+  const deferredCounts = useDeferredValue(counts);
+  const deferredFilter = useDeferredValue(filter);
   const sortKey: `sort.${OrderSort}` = `sort.${sort}`;
   const countText =
     counts && t('filter.resultCount', { count: counts.total, total: formatNumber(counts.total) });
@@ -51,7 +52,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
         <OrderSortButton sorts={sorts} sort={sort} onSortChange={onSortChange} />
       </View>
       <ChipRow>
-        <OrderFilterChips {...chipProps} counts={optionCounts} />
+        <OrderFilterChips {...chipProps} counts={deferredCounts} filter={deferredFilter} />
       </ChipRow>
       <SectionLabel
         label={[countText, t(sortKey)].filter(Boolean).join(' · ')}
