@@ -39,3 +39,36 @@ test('acceptance 12: export', async ({ server, team, openPhone }) => {
     await expect(page.getByTestId('visit-evidence')).toContainText(orders[11].customer.name);
   });
 });
+
+test('History warns before an incomplete export, then completes itself online', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const timesMs = Array.from(
+    { length: 100 },
+    (_, index) => Date.now() - (index < 3 ? 0 : 20 * DAY_MS) - index * 1000,
+  );
+  const orders = await createPastDeliveries(server, team, timesMs);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await phone.waitForOrders(3);
+  await phone.setDevice({ isOffline: true });
+  await page.getByRole('tab', { name: 'History' }).click();
+
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await expect(page.getByText(/some visits may be missing/)).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export 3 visits' }).click(),
+  ]);
+  expect(parse(await readFile(await download.path()))).toHaveLength(4);
+
+  await phone.setDevice({ isOffline: false });
+  await expect(page.getByText('100 visits')).toBeVisible();
+  const list = page.getByTestId('history-list');
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+    expect(await list.textContent()).toContain(orders.at(-1).receiptNumber);
+  }).toPass();
+});

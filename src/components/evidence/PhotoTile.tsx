@@ -30,6 +30,7 @@ export function PhotoThumbnail({
         <Image
           source={{ uri }}
           recyclingKey={path}
+          cachePolicy="memory"
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}
         />

@@ -71,11 +71,13 @@ export const RowDetail = memo(function RowDetail({ icon, text, tone }: RowDetail
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.xxs, marginBottom: 10, paddingVertical: spacing.sm },
-  titleLine: { flexDirection: 'row', gap: spacing.xs },
-  title: { flex: 1 },
-  detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // With large text, a badge wider than half the row moves to a line of its own.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  title: { flexGrow: 1, flexBasis: '50%' },
+  detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   details: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '60%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -16,7 +16,7 @@ export const history = {
   coverage: {
     downloading: 'Downloading earlier visits…',
     offline: 'No connection',
-    incomplete: 'Part of this period is not downloaded',
+    incomplete: 'Some days are not downloaded',
     held: 'This phone holds your history since {{date}}.',
     none: 'This phone holds only the visits recorded on it.',
   },

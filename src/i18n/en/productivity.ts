@@ -28,5 +28,6 @@ export const productivity = {
     bar_one: '{{day}}: {{count}} delivery',
     bar_other: '{{day}}: {{count}} deliveries',
   },
+  notDownloaded: 'Your work has not downloaded yet, so these figures may be incomplete.',
   loadFailed: 'Your figures could not be read',
 } as const;

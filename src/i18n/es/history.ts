@@ -19,7 +19,7 @@ export const history: Translation<typeof english> = {
   coverage: {
     downloading: 'Descargando visitas anteriores…',
     offline: 'Sin conexión',
-    incomplete: 'Falta descargar parte de este periodo',
+    incomplete: 'Faltan algunos días',
     held: 'Este teléfono tiene tu historial desde el {{date}}.',
     none: 'Este teléfono solo tiene las visitas que registraste en él.',
   },

@@ -31,5 +31,7 @@ export const productivity: Translation<typeof english> = {
     bar_one: '{{day}}: {{count}} entrega',
     bar_other: '{{day}}: {{count}} entregas',
   },
+  notDownloaded:
+    'Tu trabajo aún no se ha descargado, así que estas cifras pueden estar incompletas.',
   loadFailed: 'No se pudieron leer tus cifras',
 };

@@ -10,7 +10,11 @@ const UTI_BY_MIME_TYPE: Record<SharedFile['mimeType'], string> = {
 export function createFileSharing(): FileSharing {
   const directory = new Directory(Paths.cache, 'exports');
   // A recipient can read a file after the share sheet closes, so files last until the next start.
-  if (directory.exists) directory.delete();
+  try {
+    if (directory.exists) directory.delete();
+  } catch (error) {
+    console.warn(`Cannot delete old exports: uri=${directory.uri}`, error);
+  }
 
   return {
     async shareFile({ fileName, mimeType, content, dialogTitle }) {

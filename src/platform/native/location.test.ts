@@ -33,10 +33,24 @@ it.each([
   ['services_disabled', { granted: true }, false],
   ['services_disabled', { granted: false }, false],
 ])('reports %s for permission=%j, hasServices=%s', async (expected, permission, hasServices) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    granted: false,
+    status: 'undetermined',
+  });
   Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
   Location.hasServicesEnabledAsync.mockResolvedValue(hasServices);
   expect(await location.requestAccess()).toBe(expected);
+});
+
+it('does not repeat a request that the user has refused', async () => {
+  const refusal = { granted: false, status: 'denied' };
+  Location.getForegroundPermissionsAsync
+    .mockResolvedValueOnce({ granted: false, status: 'undetermined' })
+    .mockResolvedValue(refusal);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(refusal);
+  await location.requestAccess();
+  await location.requestAccess();
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 it('does not request a permission that is already granted', async () => {

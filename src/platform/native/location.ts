@@ -28,14 +28,20 @@ function convertToReading({ coords, timestamp, mocked }: LocationObject): Locati
   };
 }
 
+// A request pauses the Android activity even without a dialog. Callers check again on each return
+// to the foreground, so repeating a refused request would never end.
+let hasRequestedPermission = false;
+
 export const location: LocationProvider = {
   async requestAccess() {
-    // A request can pause the Android activity even when it shows no dialog.
-    let access = classifyPermission(await getForegroundPermissionsAsync());
-    if (access !== 'granted')
-      access = classifyPermission(await requestForegroundPermissionsAsync());
+    let permission = await getForegroundPermissionsAsync();
+    const canRequest = !hasRequestedPermission || permission.status === 'undetermined';
+    if (canRequest && classifyPermission(permission) !== 'granted') {
+      hasRequestedPermission = true;
+      permission = await requestForegroundPermissionsAsync();
+    }
     // Takes precedence, because iOS reports a denial while services are off.
-    return (await hasServicesEnabledAsync()) ? access : 'services_disabled';
+    return (await hasServicesEnabledAsync()) ? classifyPermission(permission) : 'services_disabled';
   },
 
   watchPosition(onReading, onError) {

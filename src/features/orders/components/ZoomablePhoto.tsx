@@ -80,6 +80,7 @@ export function ZoomablePhoto({
             accessibilityLabel={accessibilityLabel}
             source={{ uri }}
             contentFit="contain"
+            cachePolicy="memory"
             allowDownscaling={false}
             style={styles.image}
           />

@@ -2,12 +2,13 @@ import { computeProductivity } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { listDailyOutcomes } from '../../../services/productivity/dailyOutcomes';
-import { useProfile } from '../../../store/sessionHooks';
+import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
 import { GoalCard } from '../components/GoalCard';
 import { TodayMetrics } from '../components/TodayMetrics';
 import { WeekChartCard } from '../components/WeekChartCard';
@@ -16,6 +17,7 @@ export function ProductivityScreen(): ReactElement {
   const { t } = useTranslation(['productivity', 'common']);
   const { today, formatLongDate } = useFormatter();
   const { dailyGoal } = useProfile();
+  const firstDownload = useSyncStatus((status) => status.firstDownload);
   const {
     data: days,
     isError,
@@ -35,11 +37,14 @@ export function ProductivityScreen(): ReactElement {
       );
     }
     const counts = days?.at(-1);
-    if (!days || !counts) return <SkeletonList rowCount={4} />;
+    if (!days || !counts || firstDownload === 'loading') return <SkeletonList rowCount={4} />;
 
     const { efficiencyPercent, goalPercent } = computeProductivity(counts, dailyGoal);
     return (
       <>
+        {firstDownload === 'failed' && (
+          <Notice icon="cloud-offline-outline" message={t('notDownloaded')} />
+        )}
         <GoalCard
           deliveredCount={counts.delivered}
           dailyGoal={dailyGoal}

@@ -1,0 +1,48 @@
+import { render, screen } from '@testing-library/react-native';
+import { createFormatter } from '../../i18n/formatter';
+import { FormatterContext } from '../../i18n/useFormatter';
+import { createOrderFixture } from '../../services/testing/fixtures';
+import { OrderRow } from './OrderRow';
+
+jest.mock('../Icon', () => ({ Icon: () => null }));
+
+const today = '2027-01-07';
+const formatter = createFormatter({ language: 'en', timeZone: 'America/Lima', today });
+
+it.each([
+  [{}, false, ['Pending', 'Today', 'Normal']],
+  [
+    { dueDate: '2027-01-05', priority: 'high', highValue: true },
+    false,
+    ['Pending', 'Overdue · 5 Jan', 'High', 'High value'],
+  ],
+  [
+    { dueDate: '2027-01-05', status: 'delivered' },
+    true,
+    ['Delivered', '5 Jan', 'Normal', 'Not sent yet'],
+  ],
+  [
+    { status: 'rescheduled', rescheduledTo: '2027-01-09' },
+    false,
+    ['Rescheduled', 'Today', 'Moved to 9 Jan', 'Normal'],
+  ],
+])('shows and announces an order with %j and isUnsent=%s', (values, isUnsent, expectedMarks) => {
+  render(
+    <FormatterContext value={formatter}>
+      <OrderRow
+        order={createOrderFixture({ dueDate: today, ...values })}
+        isUnsent={isUnsent}
+        onPress={() => {}}
+      />
+    </FormatterContext>,
+  );
+  const expectedTexts = ['Ana Muñoz', 'Av. Larco 345', 'Miraflores', ...expectedMarks].sort();
+  expect(
+    screen
+      .getAllByText(/./)
+      .map(({ props }) => props.children)
+      .sort(),
+  ).toEqual(expectedTexts);
+  for (const text of expectedTexts)
+    expect(screen.getByRole('button')).toHaveAccessibleName(text, { exact: false });
+});
