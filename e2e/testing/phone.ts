@@ -21,7 +21,11 @@ function preserveMediaQueryEvents() {
 }
 
 /** Opens the app, signed out, in a browser context of its own. */
-export async function createPhone(browser: Browser, appUrl: string, options: PhoneOptions = {}) {
+export async function createPhone(
+  browser: Pick<Browser, 'newContext'>,
+  appUrl: string,
+  options: PhoneOptions = {},
+) {
   const { device, clockTime, ...contextOptions } = options;
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },

@@ -25,10 +25,12 @@ export class DatabaseClosedError extends Error {
   override name = 'DatabaseClosedError';
 }
 
-// synchronous=FULL makes a confirmed delivery survive a power loss.
+// synchronous=FULL makes a confirmed delivery survive a power loss. The 16 MB page cache holds the
+// index that History searches, which outgrows the default 2 MB at about 12,000 visits.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16384;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;`;
 
