@@ -9,6 +9,8 @@ const FAULT_INTERVAL_MS = 2500;
 const FAULT_POLL_INTERVAL_MS = 20;
 const MAX_FAULT_DURATION_MS = 3000;
 const REASSIGNMENT_INTERVAL_MS = 400;
+/** For each courier in each interval. */
+const SWAP_PROBABILITY = 0.2;
 
 /** Cycles through the server's faults once, and then while `isRunning` returns true. */
 export async function injectServerFaults(
@@ -72,8 +74,7 @@ export async function reassignOrders(
     return true;
   }
 
-  while (isRunning()) {
-    const index = random.drawInteger(0, couriers.length - 1);
+  async function swapOrders(index: number): Promise<void> {
     const [source, target] = [couriers[index]!, couriers[(index + 1) % couriers.length]!];
     const orders = source.phone.listOrders();
     const contestedOrder =
@@ -85,6 +86,11 @@ export async function reassignOrders(
         .findLast(({ id, status }) => status === 'pending' && !reassignedOrderIds.has(id));
       await moveOrder(replacement?.id, source.id);
     }
+  }
+
+  while (isRunning()) {
+    const indexes = [...couriers.keys()].filter(() => random.drawBoolean(SWAP_PROBABILITY));
+    await Promise.all(indexes.map(swapOrders));
     await sleep(REASSIGNMENT_INTERVAL_MS);
   }
   return reassignedOrderIds;
