@@ -5,13 +5,13 @@ import type { Readable } from 'node:stream';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-// With these, the CLI uses no network, asks no question and writes no configuration file.
+// With these, the CLI uses no network and asks no question.
 const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode would skip this check, with a warning.
   EXPO_NO_WEB_SETUP: '0',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   BROWSER: 'none',
 };
 

@@ -47,9 +47,7 @@ export function ReceiptSection({ simulator, onAction }: ReceiptSectionProps): Re
     <section className="dev-card">
       <div className="dev-card-header">
         <h2>Receipt</h2>
-        {orderIndex >= 0 && (
-          <span>{`${orderIndex + 1} of ${deliverableOrders.length} to deliver`}</span>
-        )}
+        {orderIndex >= 0 && <span>{`${orderIndex + 1} of ${deliverableOrders.length} left`}</span>}
         <button
           className="dev-icon-button"
           aria-label="Previous receipt"
