@@ -3,7 +3,6 @@ import { createFeedback } from '../src/platform/native/feedback';
 import { generateId } from '../src/platform/native/ids';
 import { keyValueStorage } from '../src/platform/native/keyValueStorage';
 import { createSignInBrowser } from '../src/platform/native/signInBrowser';
-import { openSqliteConnection } from '../src/platform/native/sqliteConnection';
 import type { Platform } from '../src/platform/platform';
 import { API_BASE_URL } from './apiBaseUrl';
 import { appLifecycle } from './fakes/appLifecycle';
@@ -23,6 +22,7 @@ import { createPushChannel } from './fakes/pushChannel';
 import { installQrDecoder } from './fakes/qrDecoder';
 import { onRingCode } from './fakes/ringScanner';
 import { StreetMap } from './fakes/StreetMap';
+import { openSqliteConnection } from './fakes/sqliteConnection';
 import { tokenStorage } from './fakes/tokenStorage';
 import { SIGN_IN_REDIRECT_PATH } from './signInRedirect';
 

@@ -1,4 +1,5 @@
 import type { Order, ScanMethod } from '@constancia/domain';
+import { isAccurateFix } from '../location/locationFix';
 import type { CaptureContext } from './captureContext';
 import {
   findProofDraft,
@@ -51,8 +52,11 @@ async function locateScan(
     drafts.saveDraft({ ...draft, scans: upsertScan(draft.scans, { ...scan, ...changes }) });
   }
   updateScan({ isLocating: true });
-  await location.acquireLocationFix((fix) => updateScan({ fix }));
-  updateScan({ isLocating: false });
+  // An accurate fix ends the wait in the same change, so that the usual scan costs one write.
+  const bestFix = await location.acquireLocationFix((fix) =>
+    updateScan({ fix, isLocating: !isAccurateFix(fix) }),
+  );
+  if (!bestFix || !isAccurateFix(bestFix)) updateScan({ isLocating: false });
 }
 
 /** Starts the order's proof, or gives its existing one a new time and position and keeps the fields. */

@@ -1,6 +1,6 @@
 import { HANDOVER_METHODS, type Signature } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -30,7 +30,7 @@ interface ProofFormProps {
   onSaved: () => void;
 }
 
-export function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
+export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
   const { t } = useTranslation(['delivery', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
@@ -187,7 +187,7 @@ export function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
       />
     </StackScreenLayout>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   otherReceipts: { gap: spacing.xs },

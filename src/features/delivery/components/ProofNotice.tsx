@@ -40,9 +40,8 @@ export function ProofNotice({
     const orders = scans.flatMap(({ order }) => orderById.get(order.id) ?? []);
     if (orders.length < scans.length) return 'result.reassigned';
     // This proof's own commit also changes the status.
-    return confirmationState === 'saving' || orders.every(isDeliverable)
-      ? null
-      : 'proof.orderChanged';
+    const isCommitting = !capture.drafts.findEditableDraft(draftId);
+    return isCommitting || orders.every(isDeliverable) ? null : 'proof.orderChanged';
   });
 
   function getContent(): ComponentProps<typeof Notice> | null {

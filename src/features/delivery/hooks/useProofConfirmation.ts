@@ -7,9 +7,11 @@ import { confirmProof, type ConfirmationResult } from '../../../services/drafts/
 import type { ProofDraft } from '../../../services/drafts/draft';
 import { useCapture } from '../../../store/captureHooks';
 
+// A confirmation usually ends sooner, and rendering a spinner would only delay it.
+const SPINNER_DELAY_MS = 200;
 const SAVED_TOAST_DURATION_MS = 2500;
 
-/** `saving` lasts until the screen has closed. The others after `editing` are failures. */
+/** Every state but `editing` and `saving` is the failure of the last attempt. */
 export type ConfirmationState =
   'editing' | 'saving' | Exclude<ConfirmationResult, 'saved' | 'ignored'>;
 
@@ -24,11 +26,13 @@ export function useProofConfirmation(
 
   async function confirmDelivery(): Promise<void> {
     Keyboard.dismiss();
-    setConfirmationState('saving');
+    setConfirmationState('editing');
+    const spinnerTimer = setTimeout(() => setConfirmationState('saving'), SPINNER_DELAY_MS);
     const result = await confirmProof(capture, draft.id, {
       promptMessage: t('proof.biometricPrompt'),
       cancelLabel: t('common:actions.cancel'),
     });
+    clearTimeout(spinnerTimer);
     if (result === 'ignored' || capture.signal.aborted) return;
     if (result !== 'saved') {
       playFeedback('error');

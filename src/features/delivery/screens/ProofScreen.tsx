@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
@@ -16,10 +16,10 @@ export function ProofScreen({ navigation, route }: StackScreenProps<'Proof'>): R
   const [draftId] = useState(() => findProofDraft(capture.drafts.listDrafts(), orderId)?.id);
   const draft = useLastDefinedValue(useDrafts(({ drafts }) => findProofDraftById(drafts, draftId)));
 
-  function closeProof(): void {
+  const closeProof = useCallback(() => {
     if (returnsToScan) navigation.goBack();
     else navigation.popTo('CourierTabs', { screen: 'Orders' });
-  }
+  }, [navigation, returnsToScan]);
 
   if (draft) return <ProofForm draft={draft} onSaved={closeProof} />;
   return (
