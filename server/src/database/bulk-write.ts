@@ -12,9 +12,11 @@ export function buildAnyCondition(column: Column, values: Iterable<string>): SQL
   return sql`${column} = any(${sql.param([...new Set(values)])})`;
 }
 
-function listColumns(table: PgTable, fields: string[]): [field: string, column: Column][] {
-  const fieldSet = new Set(fields);
-  return Object.entries(getTableColumns(table)).filter(([field]) => fieldSet.has(field));
+function listColumns(
+  table: PgTable,
+  isIncluded: (field: string) => boolean,
+): [field: string, column: Column][] {
+  return Object.entries(getTableColumns(table)).filter(([field]) => isIncluded(field));
 }
 
 function buildRecordSet(columns: [string, Column][], rows: object[]): SQL {
@@ -31,7 +33,7 @@ export async function insertRows<Table extends PgTable>(
   rows: Table['$inferInsert'][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = listColumns(table, rows.flatMap(Object.keys));
+  const columns = listColumns(table, (field) => rows.some((row) => field in row));
   const names = columns.map(([field]) => sql.identifier(toSnakeCase(field)));
   const values = columns.map(
     ([field, column]) =>
@@ -50,9 +52,10 @@ export async function updateRows(
   rows: { id: string }[],
 ): Promise<void> {
   if (rows.length === 0) return;
+  const columns = listColumns(table, (field) => field === 'id' || fields.includes(field));
   await executor
     .update(table)
     .set(Object.fromEntries(fields.map((field) => [field, sql`input.${sql.identifier(field)}`])))
-    .from(buildRecordSet(listColumns(table, ['id', ...fields]), rows))
+    .from(buildRecordSet(columns, rows))
     .where(eq(table.id, sql`input.id`));
 }

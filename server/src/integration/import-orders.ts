@@ -33,13 +33,12 @@ function findSkipCause(
 
 function buildNewRow(item: CheckedOrderItem, now: string): typeof orders.$inferInsert {
   const { customer, ...fields } = item;
-  return {
-    ...fields,
+  return Object.assign(fields, {
     zoneId: item.zoneId ?? customer.zoneId,
     searchText: buildOrderSearchText(item.receiptNumber, customer),
     statusChangedAt: now,
     updatedAt: now,
-  };
+  });
 }
 
 function getApplicableValues(item: CheckedOrderItem, stored: OrderRow): Partial<OrderRow> {
