@@ -3,11 +3,12 @@ import {
   reviewRequestSchema,
   type Order,
   type Priority,
+  type ReviewItem,
 } from '@constancia/domain';
 import type { z } from 'zod';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { SessionContext } from '../session/sessionContext';
-import { buildOutboxSubject, type OutboxWrite } from './outboxItem';
+import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from './outboxItem';
 
 export type ReviewInput = Omit<z.input<typeof reviewRequestSchema>, 'id'>;
 export type AlertInput = Omit<z.input<typeof alertRequestSchema>, 'id'>;
@@ -18,6 +19,8 @@ export interface SupervisorCommands {
   changePriority(order: Order, priority: Priority): Promise<void>;
   reopenOrder(order: Order): Promise<void>;
   decideReview(order: Order, review: ReviewInput): Promise<void>;
+  /** Queues every acceptance in one transaction. */
+  acceptReviews(items: ReviewItem[]): Promise<void>;
   sendAlert(alert: AlertInput): Promise<void>;
 }
 
@@ -25,14 +28,24 @@ export function createSupervisorCommands(
   { outbox, platform }: SessionContext,
   commitWrite: LocalDatabase['write'],
 ): SupervisorCommands {
-  function enqueueWrite(
+  const enqueueItems = (items: NewOutboxItem[]): Promise<void> =>
+    commitWrite((transaction) => outbox.enqueueItems(transaction, items));
+
+  function buildDecisionItem(order: Order, review: ReviewInput): NewOutboxItem {
+    return {
+      kind: 'review',
+      orderId: order.id,
+      payload: reviewRequestSchema.parse({ ...review, id: platform.generateId() }),
+      subject: buildOutboxSubject(order),
+    };
+  }
+
+  async function enqueueWrite(
     order: Order | null,
     buildWrite: (id: string) => OutboxWrite,
   ): Promise<void> {
     const subject = order && buildOutboxSubject(order);
-    return commitWrite((transaction) =>
-      outbox.enqueueItems(transaction, [{ ...buildWrite(platform.generateId()), subject }]),
-    );
+    return enqueueItems([{ ...buildWrite(platform.generateId()), subject }]);
   }
 
   return {
@@ -59,12 +72,13 @@ export function createSupervisorCommands(
           occurredAt: new Date().toISOString(),
         },
       })),
-    decideReview: (order, review) =>
-      enqueueWrite(order, (id) => ({
-        kind: 'review',
-        orderId: order.id,
-        payload: reviewRequestSchema.parse({ ...review, id }),
-      })),
+    decideReview: async (order, review) => enqueueItems([buildDecisionItem(order, review)]),
+    acceptReviews: async (items) =>
+      enqueueItems(
+        items.map(({ order, visit }) =>
+          buildDecisionItem(order, { visitId: visit.id, decision: 'accepted' }),
+        ),
+      ),
     sendAlert: (alert) =>
       enqueueWrite(null, (id) => ({
         kind: 'alert',

@@ -44,11 +44,7 @@ export function useReviewDecisions(onDecided: () => void): ReviewDecisions {
     if (!kind) return;
     setIsAcceptBlocked(true);
     void submitDecision(t(`accepted.${kind}`, { count: items.length }), () =>
-      Promise.all(
-        items.map(({ order, visit }) =>
-          session.decideReview(order, { visitId: visit.id, decision: 'accepted' }),
-        ),
-      ),
+      session.acceptReviews(items),
     );
   }
 
