@@ -1,7 +1,8 @@
 import { captureScreen, expect, test } from './fixtures';
 
 test('the inbox', async ({ seed, openPhone }) => {
-  const { page } = await openPhone(seed.ana);
+  const { page, waitForOrders } = await openPhone(seed.ana);
+  await waitForOrders(seed.ana.todayStopCount);
   await page.getByRole('button', { name: /^Notifications, \d+ unread/ }).click();
   await captureScreen(page, 'notifications');
 });
