@@ -1,4 +1,4 @@
-import { getScheduledDate, splitSearchTerms, type OrderCounts } from '@constancia/domain';
+import { splitSearchTerms, type OrderCounts } from '@constancia/domain';
 import type { LocalOrder } from '../sync/localOrder';
 import { resolveDateRange, type OrderFilter } from './orderFilter';
 import type { OrderIndexEntry } from './orderIndex';
