@@ -230,7 +230,10 @@ CREATE INDEX "visits_order_index" ON "visits" USING btree ("order_id");--> state
 CREATE INDEX "visits_courier_time_index" ON "visits" USING btree ("courier_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "visits_courier_change_index" ON "visits" USING btree ("courier_id","change_xid");--> statement-breakpoint
 CREATE INDEX "visits_feed_index" ON "visits" USING btree ("created_xid","id");--> statement-breakpoint
-CREATE INDEX "visits_report_index" ON "visits" USING btree ("zone_id","business_date");--> statement-breakpoint
+CREATE INDEX "visits_outcome_report_index" ON "visits" USING btree ("zone_id","business_date","outcome","courier_id","business_hour","on_time") WHERE outcome_state = 'applied';--> statement-breakpoint
+CREATE INDEX "visits_heat_map_index" ON "visits" USING btree ("zone_id","business_date","lat","lng") WHERE outcome_state = 'applied' and outcome = 'delivered';--> statement-breakpoint
+CREATE INDEX "visits_incident_report_index" ON "visits" USING btree ("zone_id","business_date","reason") WHERE kind = 'incident';--> statement-breakpoint
+CREATE INDEX "visits_out_of_zone_index" ON "visits" USING btree ("zone_id","business_date") WHERE out_of_zone;--> statement-breakpoint
 CREATE INDEX "visits_pending_review_index" ON "visits" USING btree ("zone_id","occurred_at") WHERE review_state = 'pending';--> statement-breakpoint
 CREATE INDEX "visits_decided_review_index" ON "visits" USING btree ("zone_id","reviewed_at") WHERE review_state in ('accepted', 'rejected');--> statement-breakpoint
 CREATE INDEX "visits_evidence_path_index" ON "visits" USING gin (array_remove(array_append(photo_paths, signature_path), null)) WITH (fastupdate=false);

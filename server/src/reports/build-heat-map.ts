@@ -71,19 +71,27 @@ export async function buildHeatMap(
     between(visits.lng, west, east),
   );
 
+  // OFFSET 0 keeps this a subquery. Merged, the planner expects a cell per row and sorts them all.
+  const points = executor
+    .select({
+      lat: visits.lat,
+      lng: visits.lng,
+      row: sql`floor(${visits.lat} / ${cellHeight})::int`.as('cell_row'),
+      column: sql`floor(${visits.lng} / ${cellWidth})::int`.as('cell_column'),
+    })
+    .from(visits)
+    .where(sql`${condition} offset 0`)
+    .as('points');
+
   const [cells, outOfZonePoints] = await Promise.all([
     executor
       .select({
-        lat: sql<number>`sum(${visits.lat}) / count(*)`,
-        lng: sql<number>`sum(${visits.lng}) / count(*)`,
+        lat: sql<number>`sum(${points.lat}) / count(*)`,
+        lng: sql<number>`sum(${points.lng}) / count(*)`,
         count: count(),
       })
-      .from(visits)
-      .where(condition)
-      .groupBy(
-        sql`floor(${visits.lat} / ${cellHeight})::int`,
-        sql`floor(${visits.lng} / ${cellWidth})::int`,
-      ),
+      .from(points)
+      .groupBy(points.row, points.column),
     executor
       .select({
         visitId: visits.id,

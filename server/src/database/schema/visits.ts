@@ -99,7 +99,26 @@ export const visits = pgTable(
     index('visits_courier_time_index').on(table.courierId, table.occurredAt),
     index('visits_courier_change_index').on(table.courierId, table.changeXid),
     index('visits_feed_index').on(table.createdXid, table.id),
-    index('visits_report_index').on(table.zoneId, table.businessDate),
+    // The next three hold every column that a report reads, so that it skips the table.
+    index('visits_outcome_report_index')
+      .on(
+        table.zoneId,
+        table.businessDate,
+        table.outcome,
+        table.courierId,
+        table.businessHour,
+        table.onTime,
+      )
+      .where(sql`outcome_state = 'applied'`),
+    index('visits_heat_map_index')
+      .on(table.zoneId, table.businessDate, table.lat, table.lng)
+      .where(sql`outcome_state = 'applied' and outcome = 'delivered'`),
+    index('visits_incident_report_index')
+      .on(table.zoneId, table.businessDate, table.reason)
+      .where(sql`kind = 'incident'`),
+    index('visits_out_of_zone_index')
+      .on(table.zoneId, table.businessDate)
+      .where(sql`out_of_zone`),
     index('visits_pending_review_index')
       .on(table.zoneId, table.occurredAt)
       .where(sql`review_state = 'pending'`),

@@ -13,3 +13,8 @@ CREATE TRIGGER no_delete BEFORE DELETE OR TRUNCATE ON customers EXECUTE FUNCTION
 CREATE TRIGGER no_delete BEFORE DELETE OR TRUNCATE ON orders EXECUTE FUNCTION refuse_statement();--> statement-breakpoint
 CREATE TRIGGER no_delete BEFORE DELETE OR TRUNCATE ON visits EXECUTE FUNCTION refuse_statement();--> statement-breakpoint
 CREATE TRIGGER no_delete BEFORE DELETE OR TRUNCATE ON notifications EXECUTE FUNCTION refuse_statement();
+--> statement-breakpoint
+-- Reports read indexes alone only for vacuumed pages. By default a vacuum waits until a fifth of the
+-- table has changed, which is many days of work.
+ALTER TABLE visits SET (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 5000, autovacuum_analyze_scale_factor = 0.005);--> statement-breakpoint
+ALTER TABLE orders SET (autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 5000, autovacuum_analyze_scale_factor = 0.005, autovacuum_vacuum_scale_factor = 0.005);
