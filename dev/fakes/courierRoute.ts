@@ -45,17 +45,22 @@ export function selectAdjacentOrder(offset: 1 | -1): void {
   selectOrder(candidates.at((index + offset) % candidates.length)?.id);
 }
 
+function handleOrdersChange(): void {
+  const { currentOrder } = courierRoute.getState();
+  const selectedOrder = session?.stores.orders.getState().orderById.get(selectedOrderId ?? '');
+  const isJustFinished =
+    currentOrder && selectedOrder && isDeliverable(currentOrder) && !isDeliverable(selectedOrder);
+  if (isJustFinished) selectAdjacentOrder(1);
+  else selectOrder(selectedOrderId);
+}
+
 export function trackSession(nextSession: UserSession | null): void {
   unsubscribeFromOrders?.();
   session = nextSession;
-  unsubscribeFromOrders = session?.stores.orders.subscribe(({ orderById }) => {
-    const { currentOrder } = courierRoute.getState();
-    const selectedOrder = orderById.get(selectedOrderId ?? '');
-    const isJustFinished =
-      currentOrder && selectedOrder && isDeliverable(currentOrder) && !isDeliverable(selectedOrder);
-    if (isJustFinished) selectAdjacentOrder(1);
-    else selectOrder(selectedOrderId);
-  });
+  // Deferred, so that the simulation's own work does not delay the app's subscribers.
+  unsubscribeFromOrders = session?.stores.orders.subscribe(() =>
+    queueMicrotask(handleOrdersChange),
+  );
   selectOrder();
 }
 

@@ -9,9 +9,9 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
   const displayUris = new Map<string, string>();
 
   async function readBlob(path: string): Promise<Blob> {
-    const blob = await get<Blob>(path, store);
-    if (!blob) throw new Error(`Evidence file not found: path=${path}`);
-    return blob;
+    const content = await get<BlobPart>(path, store);
+    if (content === undefined) throw new Error(`Evidence file not found: path=${path}`);
+    return new Blob([content], { type: getEvidenceMimeType(path) });
   }
 
   function revokeDisplayUri(path: string): void {
@@ -19,20 +19,20 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
     displayUris.delete(path);
   }
 
-  async function writeBlob(path: string, content: BlobPart): Promise<void> {
+  async function writeContent(path: string, content: BlobPart): Promise<void> {
     if (deviceSettings.getState().isStorageFull) {
       throw new Error(`ENOSPC: no space left on device, path=${path}`);
     }
-    const type = getEvidenceMimeType(path);
-    await set(path, new Blob([content], { type }), store);
+    await set(path, content, store);
     revokeDisplayUri(path);
   }
 
   return {
     importPhoto: async (temporaryUri, path) =>
-      writeBlob(path, await (await fetch(temporaryUri)).blob()),
-    writeFile: (path, content) => writeBlob(path, content.slice()),
-    copyFile: async (sourcePath, targetPath) => writeBlob(targetPath, await readBlob(sourcePath)),
+      writeContent(path, await (await fetch(temporaryUri)).blob()),
+    writeFile: (path, content) => writeContent(path, content.slice()),
+    copyFile: async (sourcePath, targetPath) =>
+      writeContent(targetPath, await readBlob(sourcePath)),
     readText: async (path) => (await readBlob(path)).text(),
     hasFile: async (path) => (await get(path, store)) !== undefined,
     async deleteFile(path) {

@@ -11,7 +11,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { findScanBlocker } from '../../../services/drafts/confirmProof';
+import { findScanBlocker, proofFormSchema } from '../../../services/drafts/confirmProof';
 import { discardDraft, removeDraftOrder } from '../../../services/drafts/discardDraft';
 import { isScanExpired, type DraftScan, type ProofDraft } from '../../../services/drafts/draft';
 import { useCapture } from '../../../store/captureHooks';
@@ -58,6 +58,8 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
   );
 
   function submitForm(): void {
+    // handleSubmit re-renders every field first, which only a form with errors needs.
+    if (proofFormSchema.safeParse(form.getValues()).success) return void confirmDelivery();
     void form.handleSubmit(confirmDelivery, () => scrollViewRef.current?.scrollTo({ y: 0 }))();
   }
 
