@@ -5,7 +5,7 @@ import { captureScreen, expect, test } from './fixtures';
 test('order list', async ({ seed, openPhone }) => {
   const phone = await openPhone(seed.ana);
   const { page } = phone;
-  await page.getByTestId('order-row').first().waitFor();
+  await page.getByTestId('day-progress').waitFor();
   await captureScreen(page, 'orders');
 
   await page.getByRole('button', { name: 'Status', exact: true }).click();
@@ -82,4 +82,13 @@ test('order detail', async ({ team, openPhone }) => {
   await captureScreen(page, 'order-delivered');
   await photoTile.click();
   await captureScreen(page, 'photo-viewer');
+});
+
+test('order list after an interrupted first download', async ({ seed, openPhone }) => {
+  const phone = await openPhone(null);
+  phone.allowRequestFailures('ERR_FAILED');
+  await phone.page.route(/orders\/changes.*cursor=/, (route) => route.abort());
+  await phone.signIn(seed.ana);
+  await phone.page.getByText('Some of your orders have not downloaded yet.').waitFor();
+  await captureScreen(phone.page, 'orders-incomplete');
 });

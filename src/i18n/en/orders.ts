@@ -39,6 +39,8 @@ export const orders = {
     showAll: 'Show all orders',
     noMatchTitle: 'No match for these filters',
     noMatchMessage: 'Try another search, or clear the filters to see every order.',
+    downloading: 'Downloading the rest of your orders…',
+    downloadIncomplete: 'Some of your orders have not downloaded yet.',
     downloadFailedTitle: 'Your orders could not be downloaded',
     downloadFailedMessage: 'Check your connection. After the first download, they work offline.',
   },

@@ -42,6 +42,8 @@ export const orders: Translation<typeof english> = {
     showAll: 'Ver todas las órdenes',
     noMatchTitle: 'Nada coincide con estos filtros',
     noMatchMessage: 'Prueba otra búsqueda o quita los filtros para ver todas las órdenes.',
+    downloading: 'Descargando el resto de tus órdenes…',
+    downloadIncomplete: 'Algunas de tus órdenes aún no se han descargado.',
     downloadFailedTitle: 'No se pudieron descargar tus órdenes',
     downloadFailedMessage:
       'Revisa tu conexión. Después de la primera descarga, funcionan sin internet.',

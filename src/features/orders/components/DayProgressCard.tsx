@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -8,7 +8,7 @@ import { useDayProgress } from '../../../hooks/useDayProgress';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles } from '../../../theme/theme';
 
-export const DayProgressCard = memo(function DayProgressCard() {
+export function DayProgressCard(): ReactElement | null {
   const { t } = useTranslation('orders');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
@@ -39,7 +39,7 @@ export const DayProgressCard = memo(function DayProgressCard() {
       <OutcomeBar accessibilityLabel={t('progress.label')} progress={progress} />
     </Card>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: 6, paddingTop: 10, paddingBottom: spacing.sm },

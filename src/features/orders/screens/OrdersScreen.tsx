@@ -26,7 +26,7 @@ import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
-import { DayProgressCard } from '../components/DayProgressCard';
+import { DaySummary } from '../components/DaySummary';
 import { OrderListPlaceholder } from '../components/OrderListPlaceholder';
 import { SortOriginNotice } from '../components/SortOriginNotice';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -83,7 +83,7 @@ function CourierOrderList({
   // The header scrolls with the rows, and shrinks for the keyboard, to leave a small screen room.
   const header = (
     <View style={styles.header}>
-      {!isKeyboardVisible && <DayProgressCard />}
+      {!isKeyboardVisible && <DaySummary />}
       {sort === 'nearest' && !origin && <SortOriginNotice {...sortOrigin} />}
       <OrderFilterBar
         search={search}
