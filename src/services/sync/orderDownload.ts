@@ -53,8 +53,11 @@ export async function downloadOrderChanges(
   context: SessionContext,
   onEpochChange: () => void,
 ): Promise<void> {
-  const { database } = context;
-  const cursor = await database.read((db) => readSyncState(db, 'changesCursor'));
+  const { database, stores } = context;
+  // A new phone has no cursor to read, so its request leaves before the first screen renders.
+  const isEmpty =
+    !stores.syncStatus.getState().lastSyncAt && !stores.orders.getState().orders.length;
+  const cursor = isEmpty ? null : await database.read((db) => readSyncState(db, 'changesCursor'));
   let response: Awaited<ReturnType<typeof requestPage>> | null = await requestPage(context, cursor);
   while (response) {
     const page: OrderChanges = response.page;
