@@ -67,7 +67,12 @@ it.each([
 ])('watches without a distance filter and maps accuracy=%s to %s', (accuracy, accuracyM) => {
   const { options, emitPosition, onReading } = startWatch();
   emitPosition(createPosition(accuracy));
-  expect(options).toEqual({ accuracy: 5, distanceInterval: 0, timeInterval: 1000 });
+  expect(options).toEqual({
+    accuracy: 5,
+    distanceInterval: 0,
+    timeInterval: 1000,
+    mayShowUserSettingsDialog: false,
+  });
   expect(onReading.mock.calls).toEqual([
     [{ lat: -12.08, lng: -77.03, accuracyM, timestampMs: 1001, mocked: false }],
   ]);

@@ -9,8 +9,14 @@ import {
 } from 'expo-location';
 import type { LocationAccess, LocationProvider, LocationReading } from '../location';
 
-// Android's default distance filter would withhold better fixes from a courier who stands still.
-const WATCH_OPTIONS = { accuracy: Accuracy.Highest, distanceInterval: 0, timeInterval: 1000 };
+const WATCH_OPTIONS = {
+  accuracy: Accuracy.Highest,
+  // Android's default distance filter would withhold better fixes from a courier who stands still.
+  distanceInterval: 0,
+  timeInterval: 1000,
+  // The dialog asks for Google's network location, and declining it fails the watch despite GPS.
+  mayShowUserSettingsDialog: false,
+};
 
 function classifyPermission({ granted, android, ios }: LocationPermissionResponse): LocationAccess {
   if (!granted) return 'denied';

@@ -70,7 +70,7 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
     store.setState({ latestFix: null });
   }
 
-  // Only the next scan or check restarts a failed watch: on Android each start can open a dialog.
+  // Only the next scan or check restarts a failed watch, so that a lasting error cannot loop.
   async function handleWatchError(): Promise<void> {
     await refreshAccess();
     stopWatch();
