@@ -20,7 +20,8 @@ export function RoleStack({ children }: { children: ReactNode }): ReactElement {
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
-        options={{ animation: 'fade' }}
+        // From iOS 26 the back swipe starts anywhere, and would take the pan of a photo.
+        options={{ animation: 'fade', gestureEnabled: false }}
       />
     </Stack.Navigator>
   );
