@@ -33,6 +33,8 @@ export function AppText({
         { color: resolveColor(theme, color) },
         weight && { fontFamily: theme.fonts[weight] },
         align && { textAlign: align },
+        // iOS shrinks only the font, to 4 points when a fixed line height exceeds the rounded frame.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />
