@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { createThemedStyles, useTheme } from '../theme/theme';
 
 export interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
@@ -9,7 +10,7 @@ export interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl' 
   footer?: ReactNode;
   /** When false, the children fill the body without padding: for a list or a map. */
   scrollable?: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
 }
 
 /** The part of a screen below its header, shared by the tab and stack layouts. */
@@ -24,13 +25,16 @@ export function ScreenBody({
 }: ScreenBodyProps & { topPadding: number; bottomInset: number }): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
+  const defaultRef = useRef<ScrollView>(null);
+  const ref = scrollViewRef ?? defaultRef;
+  useScrollToFocusedInput(ref, spacing.md);
   const contentInset = footer ? 0 : bottomInset;
   return (
     <>
       {scrollable ? (
         <ScrollView
           {...scrollViewProps}
-          ref={scrollViewRef}
+          ref={ref}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
