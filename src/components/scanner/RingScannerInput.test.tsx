@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { RingScannerInput } from './RingScannerInput';
 
 beforeEach(() => jest.useFakeTimers());
@@ -33,4 +34,17 @@ it('reads a code that ends with Tab once', () => {
   fireEvent(field, 'blur');
   fireEvent(field, 'blur');
   expect(onCode.mock.calls).toEqual([['GN1']]);
+});
+
+it('requests the focus until the native view confirms it', () => {
+  render(<RingScannerInput accessibilityLabel="Ring" onCode={jest.fn()} />);
+  const { focus, isFocused } = screen.UNSAFE_getByType(TextInput).instance;
+  focus.mockClear();
+  isFocused.mockReturnValue(true);
+  jest.advanceTimersByTime(500);
+  expect(focus).toHaveBeenCalledTimes(2);
+
+  fireEvent(screen.getByLabelText('Ring'), 'focus');
+  jest.advanceTimersByTime(500);
+  expect(focus).toHaveBeenCalledTimes(2);
 });

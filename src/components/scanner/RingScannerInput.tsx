@@ -15,12 +15,17 @@ export function RingScannerInput({
   onCode,
 }: RingScannerInputProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
+  // On a phone, isFocused() is true after any focus() call, also one that the native view refused.
+  const isFocusConfirmedRef = useRef(false);
   const [buffer] = useState(createRingInputBuffer);
 
   useEffect(() => {
     // Screen transitions, system dialogs and backgrounding can take the focus without a blur event.
     const focusTimer = setInterval(() => {
-      if (!inputRef.current?.isFocused()) inputRef.current?.focus();
+      if (isFocusConfirmedRef.current && inputRef.current?.isFocused()) return;
+      // React Native ignores focus() on the field that it regards as focused.
+      inputRef.current?.blur();
+      inputRef.current?.focus();
     }, FOCUS_CHECK_INTERVAL_MS);
     return () => clearInterval(focusTimer);
   }, []);
@@ -33,6 +38,7 @@ export function RingScannerInput({
 
   // Some scanners end a code with Tab, which moves the focus instead of submitting.
   function handleBlur(): void {
+    isFocusConfirmedRef.current = false;
     if (!buffer.hasUnreadText()) return;
     submitCode();
     inputRef.current?.focus();
@@ -57,6 +63,9 @@ export function RingScannerInput({
       blurOnSubmit={false}
       onChangeText={buffer.recordText}
       onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
+      onFocus={() => {
+        isFocusConfirmedRef.current = true;
+      }}
       onBlur={handleBlur}
     />
   );
