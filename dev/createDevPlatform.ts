@@ -56,6 +56,8 @@ export function createDevPlatform(): Platform {
     appLifecycle,
     idleClock,
     externalLinks,
+    // The stand-ins are drawn in the app's own theme.
+    setSystemTheme: () => {},
     MapView: StreetMap,
     DatePicker,
   };

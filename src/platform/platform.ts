@@ -38,6 +38,8 @@ export interface Platform {
   idleClock: IdleClock;
   feedback: Feedback;
   externalLinks: ExternalLinks;
+  /** Themes what the system draws for the app, such as its date picker and share sheet. */
+  setSystemTheme(theme: 'light' | 'dark' | 'system'): void;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -43,7 +43,7 @@ export function DevicePreferencesProvider({
 }: {
   children: ReactNode;
 }): ReactElement | null {
-  const { keyValueStorage } = usePlatform();
+  const { keyValueStorage, setSystemTheme } = usePlatform();
   const [store] = useState(() =>
     createStore<StoredPreferences>()(
       persist(() => DEFAULT_PREFERENCES, {
@@ -65,6 +65,10 @@ export function DevicePreferencesProvider({
   }, [store]);
 
   const stored = useStore(store);
+  useEffect(() => {
+    setSystemTheme(stored.themePreference);
+  }, [setSystemTheme, stored.themePreference]);
+
   const systemLanguage = useLocales()
     .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
     .find(Boolean);

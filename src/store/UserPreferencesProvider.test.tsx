@@ -10,6 +10,8 @@ import { UserPreferencesProvider } from './UserPreferencesProvider';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
+const setSystemTheme = jest.fn();
+
 function AppearanceProbe() {
   const { setLanguage } = useDevicePreferences();
   return (
@@ -22,7 +24,9 @@ function AppearanceProbe() {
 
 /** Without `userSettings`, renders as the signed-out screens do. */
 async function renderProbe(keyValueStorage, userSettings?) {
-  const { stores, wrapper } = createSessionFixture({ platform: { keyValueStorage } });
+  const { stores, wrapper } = createSessionFixture({
+    platform: { keyValueStorage, setSystemTheme },
+  });
   stores.settings.setState(userSettings ?? {});
   const probe = <AppearanceProbe />;
   render(
@@ -68,4 +72,12 @@ it('opens with the defaults when the stored preferences are corrupt and the disk
     setItem: () => Promise.reject(new Error('SQLITE_FULL')),
   };
   expect(await renderProbe(storage, {})).toHaveTextContent('en light');
+});
+
+it("applies each user's theme to the system's own views", async () => {
+  const storage = createMemoryKeyValueStorage();
+  await renderProbe(storage, { theme: 'dark' });
+  expect(setSystemTheme).toHaveBeenLastCalledWith('dark');
+  await renderProbe(storage, {});
+  expect(setSystemTheme).toHaveBeenLastCalledWith('system');
 });

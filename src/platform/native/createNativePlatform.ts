@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Platform as ReactNativePlatform } from 'react-native';
+import { Appearance, Platform as ReactNativePlatform } from 'react-native';
 import type { Platform } from '../platform';
 import { systemIdleClock } from '../systemIdleClock';
 import { parseApiBaseUrl } from './apiBaseUrl';
@@ -52,6 +52,8 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
     appLifecycle,
     feedback: createFeedback(),
     externalLinks,
+    setSystemTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     MapView: hasNativeMap ? NativeMapView : FallbackMapView,
     DatePicker: NativeDatePicker,
   };
