@@ -24,6 +24,9 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
 }));
 
+// With a cold cache, the test includes the transformation of the whole app.
+jest.setTimeout(180_000);
+
 it('mounts the production entry point up to the Sign-in screen', async () => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.invalid/';
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
