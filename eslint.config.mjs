@@ -32,6 +32,33 @@ const importBoundaries = [
   { target: './packages', from: ['./dev', './src', './server'] },
 ];
 
+// These pass in Chromium or Node, so no test would show that they fail on a phone.
+const UNSUPPORTED_API_MESSAGE = 'It is missing or incomplete in Hermes and React Native.';
+const UNSUPPORTED_GLOBALS = [
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'EventSource',
+  'MessageChannel',
+  'Worker',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+const UNSUPPORTED_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -67,6 +94,20 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'packages/domain/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: UNSUPPORTED_API_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map((entry) => ({ ...entry, message: UNSUPPORTED_API_MESSAGE })),
+      ],
     },
   },
   {
