@@ -49,10 +49,8 @@ export async function addPhoto(
   await waitUntilLocated(capture, draftId);
   await capture.drafts.flushChanges();
   if (!hasRoomForPhoto(capture, draftId)) return 'cancelled';
-  if ((await keyValueStorage.getItem(PENDING_PHOTO_DRAFT_KEY)) !== null) {
-    // Drops another user's unclaimed photo, which the key would otherwise assign to this draft.
-    await runBestEffort('recoverPendingPhoto', photoCapture.recoverPendingPhoto());
-  }
+  // Drops another draft's unclaimed photo, which the key would otherwise assign to this one.
+  await runBestEffort('recoverPendingPhoto', photoCapture.recoverPendingPhoto());
   await keyValueStorage.setItem(PENDING_PHOTO_DRAFT_KEY, draftId);
 
   const result = await photoCapture.capturePhoto();

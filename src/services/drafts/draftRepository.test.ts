@@ -131,6 +131,18 @@ describe('photos', () => {
     expect(phone.listDrafts()[0].photoPaths).toHaveLength(1);
   });
 
+  it("never reach another user's draft when Android reports them after the recovery", async () => {
+    const phone = await openCaptureHarness({});
+    await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-1');
+    phone.photoCapture.recoverPendingPhoto.mockResolvedValueOnce('cache://late');
+
+    await phone.restart('courier-2');
+    await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-2');
+    expect(phone.listDrafts()[0].photoPaths).toEqual([]);
+  });
+
   it('are dropped when the camera returns after another user signed in', async () => {
     const phone = await openCaptureHarness({});
     const { result, finishCapture } = await openSystemCamera(phone, await phone.startProof());
