@@ -24,6 +24,11 @@ export function buildOverdueCondition(today: string): SQL {
   return sql`(${IS_OPEN_ORDER} and ${orders.dueDate} < ${today})`;
 }
 
+/** Always advances, because the integration API compares it to detect another writer's change. */
+export function buildNextUpdatedAt(now: string | SQL): SQL<string> {
+  return sql`greatest(${now}, ${orders.updatedAt} + interval '1 ms')`;
+}
+
 export function buildSearchCondition(search: string = ''): SQL | undefined {
   return and(
     ...splitSearchTerms(search).map((term) => sql`strpos(${orders.searchText}, ${term}) > 0`),

@@ -1,5 +1,5 @@
 import type { NotificationContent, StatusHistoryEvent } from '@constancia/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import { canSuperviseZone, type Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
@@ -8,6 +8,7 @@ import { getToday, type AppDependencies } from '../dependencies';
 import { runIdempotentWrite, type IdentifiedRequest } from '../http/idempotency';
 import { createNotifications } from '../notifications/create-notifications';
 import { publishEvents } from '../notifications/events';
+import { buildNextUpdatedAt } from './order-expressions';
 import { createOrderNotFoundError } from './read-order';
 import { returnDueOrdersToPending } from './return-to-pending';
 
@@ -81,8 +82,7 @@ export async function updateOrder(
       formerCourierIds: [...order.formerCourierIds, order.courierId].filter(
         (id) => id !== courierId,
       ),
-      // Always advances, because the integration API uses it to detect a supervisor's change.
-      updatedAt: sql`greatest(${now.toISOString()}, ${orders.updatedAt} + interval '1 ms')`,
+      updatedAt: buildNextUpdatedAt(now.toISOString()),
       statusChangedAt: changes.status && history?.occurredAt,
       version: history && order.version + 1,
     })

@@ -1,9 +1,9 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/client';
 import { auditEntries } from '../database/schema/audit';
 import { orders, statusHistory } from '../database/schema/orders';
 import { getToday, type AppDependencies } from '../dependencies';
-import { IS_OPEN_ORDER } from './order-expressions';
+import { buildNextUpdatedAt, IS_OPEN_ORDER } from './order-expressions';
 
 /**
  * Records the return to pending of every rescheduled order whose date has come, or of `orderId`
@@ -15,13 +15,9 @@ export async function returnDueOrdersToPending(
   orderId?: string,
 ): Promise<number> {
   const now = dependencies.clock.now().toISOString();
-  const updateStatement = executor
-    .update(orders)
-    .set({
-      status: 'pending',
-      statusChangedAt: sql`${orders.rescheduledTo}::timestamp at time zone ${dependencies.config.BUSINESS_TIME_ZONE}`,
-      updatedAt: now,
-    })
+  const dueOrderIds = executor
+    .select({ id: orders.id })
+    .from(orders)
     .where(
       and(
         orderId ? eq(orders.id, orderId) : IS_OPEN_ORDER,
@@ -29,6 +25,16 @@ export async function returnDueOrdersToPending(
         lte(orders.rescheduledTo, getToday(dependencies)),
       ),
     )
+    // Waiting for one order while holding others could deadlock with an integration batch.
+    .for('no key update', orderId ? {} : { skipLocked: true });
+  const updateStatement = executor
+    .update(orders)
+    .set({
+      status: 'pending',
+      statusChangedAt: sql`${orders.rescheduledTo}::timestamp at time zone ${dependencies.config.BUSINESS_TIME_ZONE}`,
+      updatedAt: buildNextUpdatedAt(now),
+    })
+    .where(inArray(orders.id, dueOrderIds))
     .returning({ id: orders.id, statusChangedAt: orders.statusChangedAt });
   const { rowCount } = await executor.execute(sql`
     with due_orders as (${updateStatement.getSQL()}),

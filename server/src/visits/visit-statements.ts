@@ -8,6 +8,7 @@ import { orders, statusHistory } from '../database/schema/orders';
 import { customers, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { EVENT_CHANNEL, type ServerEvent } from '../notifications/events';
+import { buildNextUpdatedAt } from '../orders/order-expressions';
 import type { OrderRow } from '../orders/order-updates';
 import type { VisitRow } from './serialize-visit';
 
@@ -72,7 +73,7 @@ export function prepareVisitStatements(database: Database): VisitStatements {
         status: sql`${sql.placeholder('outcome')}::order_status`,
         rescheduledTo: sql`coalesce(${bindVisitField('rescheduledTo')}, ${orders.rescheduledTo})`,
         statusChangedAt: bindVisitField('occurredAt'),
-        updatedAt: bindVisitField('receivedAt'),
+        updatedAt: buildNextUpdatedAt(bindVisitField('receivedAt')),
         version: bindVisitField('orderVersion'),
       })
       .where(

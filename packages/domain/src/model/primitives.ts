@@ -43,8 +43,15 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 }
 
 // Starts before 1970, because a phone whose clock was reset must still upload its deliveries.
-const isSupportedYear = (value: string): boolean => value >= '1900' && value < '3000';
+const START_TIME_MS = Date.UTC(1900, 0);
+const END_TIME_MS = Date.UTC(3000, 0);
 const YEAR_RANGE_MESSAGE = 'Expected a year from 1900 to 2999';
+
+/** Tests the year in UTC, which is the form that responses carry and that the app validates. */
+function isSupportedYear(value: string): boolean {
+  const timeMs = Date.parse(value);
+  return timeMs >= START_TIME_MS && timeMs < END_TIME_MS;
+}
 
 /** A calendar date, `YYYY-MM-DD`. Such strings sort chronologically. */
 export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
