@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '@constancia/domain';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from './testing/fixtures';
 import { createPastDeliveries } from './testing/history-fixture';
-
-const DAY_MS = 86_400_000;
 
 test('acceptance 12: export', async ({ server, team, openPhone }) => {
   // Two days apart, so that most of them are older than a new phone's first download.

@@ -15,7 +15,7 @@ import { LOOPBACK_ADDRESS } from './ports';
 const OIDC_CLIENT = { clientId: 'constancia', clientSecret: 'development-client-secret' };
 
 /** An employee whom the provider knows and the server refuses. */
-export const ACCOUNT_WITHOUT_ROLE: TestAccount = {
+const ACCOUNT_WITHOUT_ROLE: TestAccount = {
   id: 'no-role',
   name: 'Hugo Benites',
   role: null,

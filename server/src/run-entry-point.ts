@@ -1,12 +1,11 @@
-import { DrizzleQueryError } from 'drizzle-orm';
+import { unwrapQueryError } from './database/query-error';
 
 /** Reports a failure as one message for the operator, without a stack or a query's parameters. */
 export async function runEntryPoint(entryPoint: () => Promise<unknown>): Promise<void> {
   try {
     await entryPoint();
   } catch (error) {
-    const cause = error instanceof DrizzleQueryError ? error.cause : error;
-    const { message, code } = cause as NodeJS.ErrnoException;
+    const { message, code } = unwrapQueryError(error) as NodeJS.ErrnoException;
     console.error(message || code);
     process.exitCode = 1;
   }

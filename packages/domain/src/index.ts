@@ -27,3 +27,4 @@ export * from './rules/productivity';
 export * from './rules/route-signals';
 export * from './rules/search-text';
 export * from './rules/signal-review';
+export * from './rules/visit-labels';

@@ -1,18 +1,17 @@
 import type { AuthorizeQuery, SignInErrorCode } from '@constancia/domain';
-import { eq, lt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { computeSha256 } from '../checksum';
 import { signInAttempts, signInCodes } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
+import { deleteAbandonedSignIns } from './expired-state';
 import { createOidcClient, describeProviderError } from './oidc-client';
 import { generateSecret } from './sessions';
 import { recordSignInFailure } from './sign-in-audit';
 
 /** The time that a user has on the provider's pages. */
-export const SIGN_IN_ATTEMPT_LIFETIME_MS = 10 * 60_000;
-/** Longer than the lifetimes, so that a late user is sent back to the app with an error. */
-const RETENTION_MS = 60 * 60_000;
+const SIGN_IN_ATTEMPT_LIFETIME_MS = 10 * 60_000;
 
 type AppRequest = Pick<typeof signInAttempts.$inferSelect, 'redirectUri' | 'appState' | 'deviceId'>;
 
@@ -52,12 +51,6 @@ export function createBrowserFlow({
     return buildAppUrl(request, 'error', reason);
   }
 
-  async function deleteAbandonedRows(): Promise<void> {
-    const cutoff = new Date(clock.now().getTime() - RETENTION_MS).toISOString();
-    await database.delete(signInAttempts).where(lt(signInAttempts.createdAt, cutoff));
-    await database.delete(signInCodes).where(lt(signInCodes.createdAt, cutoff));
-  }
-
   async function startSignIn(query: AuthorizeQuery): Promise<string> {
     if (!config.APP_REDIRECT_URIS.includes(query.redirect_uri)) {
       throw new ProblemError('invalid_redirect_uri', 'redirect_uri is not in APP_REDIRECT_URIS');
@@ -74,7 +67,7 @@ export function createBrowserFlow({
       .catch(logProviderError);
     if (!providerUrl) return refuseSignIn(appRequest, 'provider_error');
 
-    await deleteAbandonedRows();
+    await deleteAbandonedSignIns(database, clock.now());
     await database.insert(signInAttempts).values({
       ...appRequest,
       ...secrets,

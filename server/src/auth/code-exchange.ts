@@ -12,7 +12,7 @@ import { readProfile } from '../profile/read-profile';
 import { createSession, revokeSessions } from './sessions';
 import { recordSignInFailure, type CodeExchangeFailure } from './sign-in-audit';
 
-export const SIGN_IN_CODE_LIFETIME_MS = 60_000;
+const SIGN_IN_CODE_LIFETIME_MS = 60_000;
 
 /** Creates the user on a first sign-in and applies the provider's role. False when deactivated. */
 async function provisionUser(

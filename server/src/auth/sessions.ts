@@ -6,7 +6,7 @@ import { apiKeys, sessions } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
 import { publishEvents } from '../notifications/events';
 
-export const SESSION_LIFETIME_MS = 12 * 3_600_000;
+const SESSION_LIFETIME_MS = 12 * 3_600_000;
 export const API_KEY_PREFIX = 'key.';
 
 export function generateSecret(): string {

@@ -1,4 +1,4 @@
-import type { Language } from '@constancia/domain';
+import { VISIT_LABELS, type Language } from '@constancia/domain';
 
 const ENGLISH_TEXT = {
   locale: 'en-GB',
@@ -52,13 +52,7 @@ const ENGLISH_TEXT = {
   issued: 'Issued',
   timeZone: 'Time zone',
   order: 'Order',
-  relation: {
-    holder: 'Holder',
-    family: 'Family',
-    neighbour: 'Neighbour',
-    doorman: 'Doorman',
-    other: 'Other',
-  },
+  relation: VISIT_LABELS.en.relation,
   handoverMethod: {
     in_person: 'In person',
     mailbox: 'In the mailbox',
@@ -71,17 +65,7 @@ const ENGLISH_TEXT = {
     accepted: 'Accepted',
     rejected: 'Rejected',
   },
-  reviewReason: {
-    outside_zone_polygon: 'Out of zone',
-    customer_distance_exceeded: 'Far from the address',
-    late_location_fix: 'Location taken late',
-    biometric_unavailable: 'No biometric check',
-    order_conflict: 'Order changed before upload',
-    mock_location: 'Simulated location',
-    clock_skew: 'Phone clock was wrong',
-    speed_threshold_exceeded: 'Unlikely travel speed',
-    repeated_scan_location: 'Many scans in one spot',
-  },
+  reviewReason: { ...VISIT_LABELS.en.reviewReason, clock_skew: 'Phone clock was wrong' },
 };
 export type CertificateText = typeof ENGLISH_TEXT;
 
@@ -137,13 +121,7 @@ const SPANISH_TEXT: CertificateText = {
   issued: 'Emitida',
   timeZone: 'Zona horaria',
   order: 'Orden',
-  relation: {
-    holder: 'Titular',
-    family: 'Familiar',
-    neighbour: 'Vecino',
-    doorman: 'Portero',
-    other: 'Otro',
-  },
+  relation: VISIT_LABELS.es.relation,
   handoverMethod: { in_person: 'En persona', mailbox: 'En el buzón', under_door: 'Bajo la puerta' },
   scanMethod: { camera: 'Cámara del teléfono', ring: 'Lector de anillo' },
   reviewState: {
@@ -152,17 +130,7 @@ const SPANISH_TEXT: CertificateText = {
     accepted: 'Aceptada',
     rejected: 'Rechazada',
   },
-  reviewReason: {
-    outside_zone_polygon: 'Fuera de zona',
-    customer_distance_exceeded: 'Lejos de la dirección',
-    late_location_fix: 'Ubicación tomada tarde',
-    biometric_unavailable: 'Sin verificación biométrica',
-    order_conflict: 'La orden cambió antes del envío',
-    mock_location: 'Ubicación simulada',
-    clock_skew: 'El teléfono tenía mal la hora',
-    speed_threshold_exceeded: 'Velocidad de traslado improbable',
-    repeated_scan_location: 'Muchos escaneos en un mismo punto',
-  },
+  reviewReason: { ...VISIT_LABELS.es.reviewReason, clock_skew: 'El teléfono tenía mal la hora' },
 };
 
 export const CERTIFICATE_TEXTS: Record<Language, CertificateText> = {

@@ -3,7 +3,7 @@ import { resolvePackageFile } from '../resource-paths';
 /** A4, in points. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 40 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
-export const COLUMN_GAP = 12;
+const COLUMN_GAP = 12;
 const COLUMN_COUNT = 3;
 const COLUMN_PITCH = (CONTENT_WIDTH + COLUMN_GAP) / COLUMN_COUNT;
 

@@ -8,10 +8,6 @@ import type { QueryExecutor } from './client';
 
 export type TableWithId = PgTable & { id: PgColumn };
 
-export function buildAnyCondition(column: Column, values: Iterable<string>): SQL {
-  return sql`${column} = any(${sql.param([...new Set(values)])})`;
-}
-
 function listColumns(
   table: PgTable,
   isIncluded: (field: string) => boolean,

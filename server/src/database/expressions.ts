@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /** The type parameter makes a missing or misspelled key a compile error. */
 export function buildJsonObject<Shape>(fields: Record<keyof Shape, SQLWrapper>): SQL<Shape> {
@@ -15,4 +15,9 @@ export function buildIsoString(timestamp: SQLWrapper): SQL<string> {
 
 export function countWhere(condition: SQLWrapper | undefined): SQL<number> {
   return sql`count(*) filter (where ${condition ?? sql`true`})`.mapWith(Number);
+}
+
+/** Like `inArray`, with one parameter for any number of values. */
+export function buildAnyCondition(column: Column, values: Iterable<string>): SQL {
+  return sql`${column} = any(${sql.param([...new Set(values)])})`;
 }

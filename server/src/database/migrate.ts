@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../resource-paths';
 
-/** Applies pending migrations in one transaction. Concurrent callers take turns. */
+/** Applies pending migrations in one transaction. An advisory lock serialises concurrent callers. */
 export async function migrateDatabase(
   databaseUrl: string,
   migrationsDirectory: string = MIGRATIONS_DIRECTORY,

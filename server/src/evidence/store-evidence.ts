@@ -7,7 +7,7 @@ import { runTransaction } from '../database/client';
 import { EVIDENCE_PATHS, evidenceFiles, visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
-import { publishEvents } from '../notifications/events';
+import { publishChanges } from '../notifications/publish-changes';
 import { validateEvidence } from './validate-evidence';
 
 /** Stores a file that one of the courier's visits lists. A stored file is never replaced. */
@@ -63,7 +63,7 @@ export async function storeEvidence(
       details: { visitId: visit.id, sha256: file.sha256 },
     });
     if (visit.reviewState === 'pending')
-      await publishEvents(transaction, [{ type: 'zone_changed', zoneId: visit.zoneId }]);
+      await publishChanges(transaction, { zoneIds: [visit.zoneId] });
   });
   return file;
 }

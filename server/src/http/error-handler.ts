@@ -1,9 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@constancia/domain';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
+import { describeError } from '../database/query-error';
 import { ProblemError } from './problem';
 
 const CODE_BY_HTTP_STATUS: Partial<Record<number, ProblemCode>> = {
@@ -27,12 +27,6 @@ export function sendProblem(context: Context, error: ProblemError): Response {
     ...(status === 401 && { 'WWW-Authenticate': 'Bearer' }),
     ...headers,
   });
-}
-
-/** Returns a loggable stack. Drizzle's own message lists the query's parameters, so it is left out. */
-export function describeError(error: unknown): string {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return (cause instanceof Error && cause.stack) || String(cause);
 }
 
 export function createErrorHandler(logger: Logger): ErrorHandler {

@@ -1,8 +1,8 @@
 import { MAX_POLYGON_POINTS } from '@constancia/domain';
 import type { z } from 'zod';
 import type { Caller } from '../auth/caller';
-import { buildAnyCondition } from '../database/bulk-write';
 import type { QueryExecutor } from '../database/client';
+import { buildAnyCondition } from '../database/expressions';
 import { zones } from '../database/schema/organization';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';

@@ -1,5 +1,5 @@
 import type { Customer, OrderItem } from '@constancia/domain';
-import { buildAnyCondition } from '../database/bulk-write';
+import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { customers, users } from '../database/schema/organization';
 import type { OrderRow } from '../orders/order-updates';

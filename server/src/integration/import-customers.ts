@@ -1,11 +1,12 @@
 import { buildOrderSearchText, type BatchResult, type CustomerItem } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
-import { buildAnyCondition, updateRows } from '../database/bulk-write';
+import { updateRows } from '../database/bulk-write';
 import type { QueryExecutor } from '../database/client';
+import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { customers } from '../database/schema/organization';
+import { publishOrderChanges } from '../notifications/publish-changes';
 import { checkZoneReferences, getValidItems, type Batch } from './batch';
-import { publishOrderChanges } from './publish-changes';
 import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 /** Orders carry their customer to the phone. Their version stays, so queued work remains valid. */

@@ -10,12 +10,12 @@ import { insertRows } from '../database/bulk-write';
 import { orders, statusHistory } from '../database/schema/orders';
 import { getToday } from '../dependencies';
 import { createNotifications } from '../notifications/create-notifications';
+import { publishOrderChanges } from '../notifications/publish-changes';
 import type { OrderRow } from '../orders/order-updates';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
 import type { Batch, BatchContext } from './batch';
 import { checkOrders, hasCurrentUpdatedAt, type CheckedOrderItem } from './check-orders';
 import { listOrderNotifications, summarizeNotifications } from './order-notifications';
-import { publishOrderChanges } from './publish-changes';
 import { indexById, listUpdates, lockStoredRows, writeUpserts, type RowUpdate } from './upsert';
 
 /** Supervisors change these too. */

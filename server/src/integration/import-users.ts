@@ -1,10 +1,10 @@
 import type { BatchResult, UserItem } from '@constancia/domain';
 import { revokeSessions } from '../auth/sessions';
-import { buildAnyCondition } from '../database/bulk-write';
+import { buildAnyCondition } from '../database/expressions';
 import { sessions } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
+import { publishChanges } from '../notifications/publish-changes';
 import { checkZoneReferences, getValidItems, type Batch } from './batch';
-import { publishChanges } from './publish-changes';
 import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 export async function importUsers(batch: Batch<UserItem>): Promise<BatchResult> {

@@ -1,12 +1,12 @@
 import { SYNC_WINDOW_DAYS, type BatchResult, type ZoneItem } from '@constancia/domain';
 import { and, gte, or, sql } from 'drizzle-orm';
-import { buildAnyCondition } from '../database/bulk-write';
 import { CURRENT_TRANSACTION_ID } from '../database/column-types';
+import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { zones } from '../database/schema/organization';
+import { publishChanges } from '../notifications/publish-changes';
 import { IS_OPEN_ORDER } from '../orders/order-expressions';
 import { getValidItems, type Batch, type BatchContext } from './batch';
-import { publishChanges } from './publish-changes';
 import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 /** Orders carry their zone's name, so phones download the ones that they hold again. */

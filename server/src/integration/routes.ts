@@ -66,7 +66,7 @@ const eventsRoute = createRoute({
 
 export function registerIntegrationRoutes(app: App, dependencies: AppDependencies): void {
   const { database, clock } = dependencies;
-  // Batches wait for their turn here, where they hold no connection that a delivery needs.
+  // Batches queue on this mutex, where they hold no connection that a delivery needs.
   const batchMutex = new Mutex();
 
   function registerBatchRoute<Item extends { id: string }, Result extends BatchResult>(

@@ -1,11 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { BatchResult } from '@constancia/domain';
-import {
-  buildAnyCondition,
-  insertRows,
-  updateRows,
-  type TableWithId,
-} from '../database/bulk-write';
+import { insertRows, updateRows, type TableWithId } from '../database/bulk-write';
+import { buildAnyCondition } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
 import type { Batch, BatchContext } from './batch';
 
@@ -37,7 +33,7 @@ export async function lockStoredRows<Table extends TableWithId>(
 }
 
 /** Returns the fields of `values` that are present and differ from `stored`. */
-export function findChanges<Row extends object>(stored: Row, values: Partial<Row>): Partial<Row> {
+function findChanges<Row extends object>(stored: Row, values: Partial<Row>): Partial<Row> {
   const changes: Partial<Row> = {};
   for (const field in values) {
     const value = values[field];

@@ -1,7 +1,7 @@
 import { METERS_PER_DEGREE_LATITUDE } from '@constancia/domain';
 import { describe, expect, it } from 'vitest';
-import { CUSTOMER_POSITION, generateTestId } from '../testing/fixtures';
-import { createDeliveryRequest } from '../testing/requests';
+import { CUSTOMER_POSITION } from '../testing/fixtures';
+import { createDeliveryRequest, decideReview } from '../testing/requests';
 import { setUpServerSuite, SUITE_TIME } from '../testing/suite-server';
 import { evaluateChangedRoutes } from './evaluate-routes';
 
@@ -26,13 +26,6 @@ async function uploadDelivery(
 
 const readVisit = async (id: string) =>
   (await team.supervisor.api.get(`/reviews/${id}`)).body.visit;
-const decideReview = (visitId: string, decision: string) =>
-  team.supervisor.api.post('/reviews', {
-    id: generateTestId('r'),
-    visitId,
-    decision,
-    comment: 'Seen',
-  });
 const listSignalAudits = (id: string) =>
   queryRows(
     "select from audit_entries where action = 'review.signals_changed' and entity_id = $1",
@@ -67,7 +60,7 @@ describe('evaluateChangedRoutes', () => {
     const ids = [];
     for (let index = 0; index < 8; index += 1)
       ids.push(await uploadDelivery(index, 0, index * 100));
-    const { body: acceptedVisit } = await decideReview(ids[0], 'accepted');
+    const { body: acceptedVisit } = await decideReview(team.supervisor, ids[0], 'accepted', 'Seen');
 
     await uploadDelivery(8, 0, 800);
 
@@ -84,7 +77,7 @@ describe('evaluateChangedRoutes', () => {
     ['rejected', { reviewState: 'rejected', reviewComment: 'Seen' }],
   ])('adds a new reason to a delivery that was %s', async (decision, expectedReview) => {
     const arrivalId = await uploadDelivery(10, 1000, 1000, { locationMocked: true });
-    await decideReview(arrivalId, decision);
+    await decideReview(team.supervisor, arrivalId, decision, 'Seen');
 
     await uploadDelivery(0, 0);
 

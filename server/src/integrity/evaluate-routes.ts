@@ -15,7 +15,7 @@ import { orders } from '../database/schema/orders';
 import { customers } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
-import { publishEvents } from '../notifications/events';
+import { publishChanges } from '../notifications/publish-changes';
 
 type IntegrityDependencies = Pick<AppDependencies, 'database' | 'clock'>;
 
@@ -46,10 +46,7 @@ async function storeSignals(
     at: now,
     details: { orderId: delivery.orderId, previousReviewState: delivery.reviewState, ...changes },
   });
-  await publishEvents(transaction, [
-    { type: 'zone_changed', zoneId: delivery.zoneId },
-    { type: 'user_changed', userId: delivery.courierId },
-  ]);
+  await publishChanges(transaction, { zoneIds: [delivery.zoneId], userIds: [delivery.courierId] });
 }
 
 async function evaluateRoute(

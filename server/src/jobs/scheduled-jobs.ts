@@ -1,13 +1,12 @@
+import { DAY_MS } from '@constancia/domain';
 import type { CronItemOptions } from 'graphile-worker';
+import { deleteExpiredSignInState } from '../auth/expired-state';
 import { createBackup } from '../backup/create-backup';
 import { BACKUP_DISABLED } from '../config';
 import type { AppDependencies } from '../dependencies';
 import { evaluateChangedRoutes } from '../integrity/evaluate-routes';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
 import { createStorage } from '../storage/create-storage';
-import { deleteExpiredSignInState } from './delete-expired-sign-in-state';
-
-const WEEK_MS = 7 * 86_400_000;
 
 export interface ScheduledJob {
   name: string;
@@ -29,7 +28,7 @@ async function runBackupJob(dependencies: AppDependencies, signal: AbortSignal):
 }
 
 export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[] {
-  const { config, database } = dependencies;
+  const { config, database, clock } = dependencies;
   const jobs: ScheduledJob[] = [
     {
       name: 'return_due_orders_to_pending',
@@ -45,7 +44,7 @@ export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[]
     {
       name: 'delete_expired_sign_in_state',
       schedule: '20 * * * *',
-      runJob: () => deleteExpiredSignInState(dependencies),
+      runJob: () => deleteExpiredSignInState(database, clock.now()),
     },
   ];
   if (config.BACKUP_URL !== BACKUP_DISABLED) {
@@ -53,7 +52,7 @@ export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[]
       name: 'create_backup',
       schedule: config.BACKUP_SCHEDULE,
       // A backup that fell due while every process was down runs at the next start.
-      options: { backfillPeriod: WEEK_MS },
+      options: { backfillPeriod: 7 * DAY_MS },
       runJob: (signal) => runBackupJob(dependencies, signal),
     });
   }

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { createDatabase } from '../database/client';
+import { describeError } from '../database/query-error';
 import type { AppDependencies } from '../dependencies';
-import { describeError } from '../http/error-handler';
 import { listScheduledJobs, type ScheduledJob } from './scheduled-jobs';
 
 const WORKER_COUNT = 2;

@@ -1,12 +1,13 @@
 import { PUSH_HEARTBEAT_INTERVAL_MS, type PushMessage } from '@constancia/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Caller } from '../auth/caller';
 import { buildActiveSessionCondition } from '../auth/sessions';
 import type { Database } from '../database/client';
+import { buildAnyCondition } from '../database/expressions';
+import { describeError } from '../database/query-error';
 import { sessions } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
-import { describeError } from '../http/error-handler';
 import { serializeNotification } from './create-notifications';
 import { startEventListener } from './event-listener';
 import type { ServerEvent } from './events';
@@ -68,7 +69,7 @@ export async function startPushHub(options: PushHubOptions): Promise<PushHub> {
         .innerJoin(users, eq(users.id, sessions.userId))
         .where(
           and(
-            sql`${sessions.tokenHash} = any(${sql.param(tokenHashes)})`,
+            buildAnyCondition(sessions.tokenHash, tokenHashes),
             buildActiveSessionCondition(clock.now().toISOString()),
           ),
         );

@@ -7,7 +7,7 @@ import { orders, statusHistory } from '../database/schema/orders';
 import { getToday, type AppDependencies } from '../dependencies';
 import { runIdempotentWrite, type IdentifiedRequest } from '../http/idempotency';
 import { createNotifications } from '../notifications/create-notifications';
-import { publishEvents } from '../notifications/events';
+import { publishChanges } from '../notifications/publish-changes';
 import { buildNextUpdatedAt } from './order-expressions';
 import { createOrderNotFoundError } from './read-order';
 import { returnDueOrdersToPending } from './return-to-pending';
@@ -101,8 +101,5 @@ export async function updateOrder(
     now,
   );
   const affectedCourierIds = [order.courierId, courierId].filter((id) => id !== caller.id);
-  await publishEvents(transaction, [
-    { type: 'zone_changed', zoneId: order.zoneId },
-    ...affectedCourierIds.map((userId) => ({ type: 'user_changed' as const, userId })),
-  ]);
+  await publishChanges(transaction, { zoneIds: [order.zoneId], userIds: affectedCourierIds });
 }

@@ -7,7 +7,7 @@ import { visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { createNotifications } from '../notifications/create-notifications';
-import { publishEvents } from '../notifications/events';
+import { publishChanges } from '../notifications/publish-changes';
 import { runOrderWrite, updateOrder, type OrderWrite } from '../orders/order-updates';
 import { serializeVisit, type VisitRow } from '../visits/serialize-visit';
 import { createVisitNotFoundError } from './list-reviews';
@@ -92,10 +92,7 @@ async function storeDecision(
       now,
     );
   }
-  await publishEvents(transaction, [
-    { type: 'zone_changed', zoneId: visit.zoneId },
-    { type: 'user_changed', userId: visit.courierId },
-  ]);
+  await publishChanges(transaction, { zoneIds: [visit.zoneId], userIds: [visit.courierId] });
   return serializeVisit(getFirstRow(updatedRows));
 }
 

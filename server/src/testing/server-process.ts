@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { TEST_ENVIRONMENT } from './test-server';
 
@@ -38,7 +38,7 @@ export async function startServerProcess(
 
   let port: string | undefined;
   while (!port) {
-    const hasExited = await Promise.race([exited, delay(50)]);
+    const hasExited = await Promise.race([exited, sleep(50)]);
     if (hasExited) throw new Error(`The server exited at startup:\n${await readLog()}`);
     port = /"port":(\d+),"msg":"Server listening"/.exec(await readLog())?.[1];
   }

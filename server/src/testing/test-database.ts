@@ -4,7 +4,7 @@ import { migrateDatabase } from '../database/migrate';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/constancia_dev';
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;

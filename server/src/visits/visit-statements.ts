@@ -1,8 +1,9 @@
 import type { OptionalCoordinates, OrderStatus, Polygon } from '@constancia/domain';
-import { and, DrizzleQueryError, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import { CURRENT_TRANSACTION_ID } from '../database/column-types';
 import type { Database } from '../database/client';
+import { unwrapQueryError } from '../database/query-error';
 import { auditEntries } from '../database/schema/audit';
 import { orders, statusHistory } from '../database/schema/orders';
 import { customers, zones } from '../database/schema/organization';
@@ -31,7 +32,7 @@ export type VisitedOrder = Pick<OrderRow, keyof typeof ORDER_COLUMNS> &
   OptionalCoordinates & { polygon: Polygon };
 
 export interface VisitStatements {
-  /** One snapshot answers both questions, so a concurrent repeat is never mistaken for a conflict. */
+  /** Reads both in one snapshot, so that a concurrent repeat is never mistaken for a conflict. */
   findOrder(
     orderId: string,
     visitId: string,
@@ -45,7 +46,7 @@ function bindVisitField(field: keyof VisitRow): SQL {
 }
 
 function isDuplicateVisitError(error: unknown): boolean {
-  const cause = error instanceof DrizzleQueryError ? error.cause : null;
+  const cause = unwrapQueryError(error);
   return cause instanceof pg.DatabaseError && cause.constraint === 'visits_pkey';
 }
 

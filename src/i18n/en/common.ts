@@ -1,3 +1,5 @@
+import { VISIT_LABELS } from '@constancia/domain';
+
 export const common = {
   appName: 'Constancia',
   actions: {
@@ -53,13 +55,7 @@ export const common = {
   },
   priority: { low: 'Low', normal: 'Normal', high: 'High' },
   visitKind: { delivery: 'Delivery', incident: 'Incident' },
-  relation: {
-    holder: 'Holder',
-    family: 'Family',
-    neighbour: 'Neighbour',
-    doorman: 'Doorman',
-    other: 'Other',
-  },
+  relation: VISIT_LABELS.en.relation,
   handoverMethod: { in_person: 'In person', mailbox: 'Mailbox', under_door: 'Under the door' },
   scanMethod: { camera: 'Camera', ring: 'Ring scanner' },
   incidentReason: {
@@ -76,17 +72,7 @@ export const common = {
     accepted: 'Accepted in review',
     rejected: 'Rejected in review',
   },
-  reviewReason: {
-    outside_zone_polygon: 'Out of zone',
-    customer_distance_exceeded: 'Far from the address',
-    late_location_fix: 'Location taken late',
-    biometric_unavailable: 'No biometric check',
-    order_conflict: 'Order changed before upload',
-    mock_location: 'Simulated location',
-    clock_skew: 'Phone clock is wrong',
-    speed_threshold_exceeded: 'Unlikely travel speed',
-    repeated_scan_location: 'Many scans in one spot',
-  },
+  reviewReason: VISIT_LABELS.en.reviewReason,
   crash: {
     title: 'Something went wrong',
     message: 'Your deliveries and drafts are safe on this phone.',

@@ -1,3 +1,4 @@
+import { VISIT_LABELS } from '@constancia/domain';
 import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -56,13 +57,7 @@ export const common: Translation<typeof english> = {
   },
   priority: { low: 'Baja', normal: 'Normal', high: 'Alta' },
   visitKind: { delivery: 'Entrega', incident: 'Incidencia' },
-  relation: {
-    holder: 'Titular',
-    family: 'Familiar',
-    neighbour: 'Vecino',
-    doorman: 'Portero',
-    other: 'Otro',
-  },
+  relation: VISIT_LABELS.es.relation,
   handoverMethod: { in_person: 'En persona', mailbox: 'Buzón', under_door: 'Bajo la puerta' },
   scanMethod: { camera: 'Cámara', ring: 'Lector de anillo' },
   incidentReason: {
@@ -79,17 +74,7 @@ export const common: Translation<typeof english> = {
     accepted: 'Aceptada en revisión',
     rejected: 'Rechazada en revisión',
   },
-  reviewReason: {
-    outside_zone_polygon: 'Fuera de zona',
-    customer_distance_exceeded: 'Lejos de la dirección',
-    late_location_fix: 'Ubicación tomada tarde',
-    biometric_unavailable: 'Sin verificación biométrica',
-    order_conflict: 'La orden cambió antes del envío',
-    mock_location: 'Ubicación simulada',
-    clock_skew: 'Hora del teléfono incorrecta',
-    speed_threshold_exceeded: 'Velocidad de traslado improbable',
-    repeated_scan_location: 'Muchos escaneos en un mismo punto',
-  },
+  reviewReason: VISIT_LABELS.es.reviewReason,
   crash: {
     title: 'Algo salió mal',
     message: 'Tus entregas y borradores están a salvo en este teléfono.',

@@ -62,7 +62,7 @@ export function createPageSchema<Item extends z.ZodType>(
 
 export const MAX_PAGE_SIZE = 1000;
 
-export const cursorSchema = z.string().regex(/^[A-Za-z0-9_-]{1,2000}$/, 'Expected a nextCursor');
+const cursorSchema = z.string().regex(/^[A-Za-z0-9_-]{1,2000}$/, 'Expected a nextCursor');
 
 export function createPagingFields(defaultLimit: number): {
   cursor: z.ZodOptional<z.ZodString>;

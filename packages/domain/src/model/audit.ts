@@ -24,4 +24,3 @@ export const auditEntrySchema = z.object({
   deviceId: z.string().nullable(),
   details: z.record(z.string(), z.unknown()).nullable(),
 });
-export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -46,7 +46,6 @@ export const MIN_RECEIVER_NAME_LENGTH = 2;
 export const MAX_RECEIVER_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
 
-export type VisitKind = (typeof VISIT_KINDS)[number];
 export type ScanMethod = (typeof SCAN_METHODS)[number];
 export type ReceiverRelation = (typeof RECEIVER_RELATIONS)[number];
 export type HandoverMethod = (typeof HANDOVER_METHODS)[number];

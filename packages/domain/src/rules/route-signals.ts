@@ -14,17 +14,17 @@ export type RouteSignal = Extract<IntegritySignal, { type: (typeof ROUTE_SIGNAL_
 /** Door to door in a straight line, which a motorcycle in a city does not reach. */
 export const MAX_ROUTE_SPEED_KMH = 90;
 /** A reflected GPS signal can move a fix this far while it reports a good accuracy. */
-export const POSITION_OUTLIER_TOLERANCE_M = 300;
+const POSITION_OUTLIER_TOLERANCE_M = 300;
 /** Reported accuracy is a 68 % radius; twice that radius holds about 99 % of fixes. */
 const ACCURACY_MULTIPLIER = 2;
 
-export const SCAN_CLUSTER_RADIUS_M = 40;
-export const SCAN_CLUSTER_WINDOW_MS = 3_600_000;
+const SCAN_CLUSTER_RADIUS_M = 40;
+const SCAN_CLUSTER_WINDOW_MS = 3_600_000;
 /** Scans compared on each side, which keeps the work linear in the length of the route. */
 const CLUSTER_NEIGHBOR_COUNT = 50;
-export const MIN_CLUSTER_SCAN_COUNT = 8;
+const MIN_CLUSTER_SCAN_COUNT = 8;
 /** Limit on the median distance of a cluster's addresses from their centre, before accuracy. */
-export const MAX_ADDRESS_DEVIATION_M = 50;
+const MAX_ADDRESS_DEVIATION_M = 50;
 
 export interface RouteDelivery extends Pick<
   Delivery,

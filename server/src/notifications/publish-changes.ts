@@ -1,10 +1,10 @@
 import type { QueryExecutor } from '../database/client';
-import { publishEvents } from '../notifications/events';
+import { publishEvents } from './events';
 
 /** Asks the users' phones, and those of the zones' supervisors, to refresh. */
 export function publishChanges(
   executor: QueryExecutor,
-  { zoneIds = [], userIds }: { zoneIds?: string[]; userIds: string[] },
+  { zoneIds = [], userIds = [] }: { zoneIds?: string[]; userIds?: string[] },
 ): Promise<void> {
   return publishEvents(executor, [
     ...[...new Set(zoneIds)].map((zoneId) => ({ type: 'zone_changed' as const, zoneId })),
