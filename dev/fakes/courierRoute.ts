@@ -1,5 +1,6 @@
-import { STATUS_SORT_RANKS, type Order, type Role, type Zone } from '@constancia/domain';
+import type { Order, Role, Zone } from '@constancia/domain';
 import { createStore } from 'zustand/vanilla';
+import { isDeliverable } from '../../src/services/drafts/continuousScanning';
 import type { UserSession } from '../../src/services/session/userSession';
 
 export interface CourierRoute {
@@ -19,7 +20,6 @@ let session: UserSession | null = null;
 let unsubscribeFromOrders: (() => void) | undefined;
 let selectedOrderId: string | undefined;
 
-const isDeliverable = ({ status }: Order): boolean => STATUS_SORT_RANKS[status] === 0;
 const getSequence = ({ routeSequence }: Order): number => routeSequence ?? Number.MAX_SAFE_INTEGER;
 
 export function listDeliverableOrders(orders: readonly Order[]): Order[] {

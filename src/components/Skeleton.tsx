@@ -5,7 +5,7 @@ import type { DimensionValue } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { Card } from './Card';
 
-export function Skeleton({
+function SkeletonBar({
   width = '100%',
   height = 14,
 }: {
@@ -23,9 +23,9 @@ export function SkeletonList({ rowCount = 5 }: { rowCount?: number }): ReactElem
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.column}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={[styles.column, { opacity: 1 - index / (rowCount + 1) }]}>
-          <Skeleton width="55%" height={16} />
-          <Skeleton width="80%" />
-          <Skeleton width="40%" />
+          <SkeletonBar width="55%" height={16} />
+          <SkeletonBar width="80%" />
+          <SkeletonBar width="40%" />
         </Card>
       ))}
     </View>

@@ -2,10 +2,15 @@ import type { Coordinates, Language } from '@constancia/domain';
 
 export type BiometricResult = 'passed' | 'unavailable' | 'cancelled' | 'failed' | 'locked_out';
 
+export interface BiometricLabels {
+  promptMessage: string;
+  cancelLabel: string;
+}
+
 export interface Biometrics {
   /** True when the device has biometric hardware and an enrolment. */
   isAvailable(): Promise<boolean>;
-  authenticate(labels: { promptMessage: string; cancelLabel: string }): Promise<BiometricResult>;
+  authenticate(labels: BiometricLabels): Promise<BiometricResult>;
 }
 
 export type PhotoCaptureResult =

@@ -35,10 +35,6 @@ export function useZones(): Zone[] {
   return useStore(useUserSession().stores.zones);
 }
 
-export function useZone(zoneId: string | undefined): Zone | undefined {
-  return useZones().find(({ id }) => id === zoneId);
-}
-
 export function useVisitsRevision(): number {
   return useStore(useUserSession().stores.visitsRevision);
 }

@@ -27,16 +27,21 @@ interface Model {
 
 async function startSystem() {
   const team = await createTeamFixture(server);
-  const connect = ({ token }) => createApiClient({ baseUrl: server.url, deviceId: 'd', token });
+  const createUserClient = ({ token }) =>
+    createApiClient({ baseUrl: server.url, deviceId: 'd', token });
   const orders = await Promise.all(Array.from({ length: ORDER_COUNT }, () => team.createOrder()));
   const couriers = await Promise.all(
     [team.courier, team.otherCourier].map(async (user) => ({
       id: user.id,
-      api: connect(user),
+      api: createUserClient(user),
       phone: await startSyncedPhone(server, user.id),
     })),
   );
-  return { orderIds: orders.map(({ id }) => id), couriers, supervisor: connect(team.supervisor) };
+  return {
+    orderIds: orders.map(({ id }) => id),
+    couriers,
+    supervisor: createUserClient(team.supervisor),
+  };
 }
 type System = Awaited<ReturnType<typeof startSystem>>;
 

@@ -74,10 +74,16 @@ function buildOrderUrl(orderId: string, suffix = ''): string {
 
 export function createApiClient(options: HttpClientOptions & { token: string | null }): ApiClient {
   const { requestJson, requestBytes, probeResource } = createHttpClient(options);
-  const get = <Output>(schema: z.ZodType<Output>, url: string, params?: object): Promise<Output> =>
-    requestJson(schema, { url, params });
-  const post = <Output>(schema: z.ZodType<Output>, url: string, data: object): Promise<Output> =>
-    requestJson(schema, { method: 'POST', url, data });
+  const getJson = <Output>(
+    schema: z.ZodType<Output>,
+    url: string,
+    params?: object,
+  ): Promise<Output> => requestJson(schema, { url, params });
+  const postJson = <Output>(
+    schema: z.ZodType<Output>,
+    url: string,
+    data: object,
+  ): Promise<Output> => requestJson(schema, { method: 'POST', url, data });
 
   return {
     endSession: async (reason) => {
@@ -88,26 +94,26 @@ export function createApiClient(options: HttpClientOptions & { token: string | n
         timeout: SIGN_IN_TIMEOUT_MS,
       });
     },
-    getProfile: () => get(domain.profileSchema, '/me'),
+    getProfile: () => getJson(domain.profileSchema, '/me'),
     updateProfile: (data) =>
       requestJson(domain.profileSchema, { method: 'PATCH', url: '/me', data }),
-    listOrders: (query) => get(domain.orderPageSchema, '/orders', query),
-    getOrder: (orderId) => get(domain.orderDetailSchema, buildOrderUrl(orderId)),
+    listOrders: (query) => getJson(domain.orderPageSchema, '/orders', query),
+    getOrder: (orderId) => getJson(domain.orderDetailSchema, buildOrderUrl(orderId)),
     listOrderChanges: (params) =>
       requestJson(domain.orderChangesSchema, {
         url: '/orders/changes',
         params,
         timeout: TRANSFER_TIMEOUT_MS,
       }),
-    listHistory: (query) => get(domain.historyPageSchema, '/history', query),
+    listHistory: (query) => getJson(domain.historyPageSchema, '/history', query),
     changeStatus: (orderId, request) =>
-      post(domain.orderSchema, buildOrderUrl(orderId, '/status'), request),
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/status'), request),
     assignOrder: (orderId, request) =>
-      post(domain.orderSchema, buildOrderUrl(orderId, '/assignment'), request),
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/assignment'), request),
     changePriority: (orderId, request) =>
-      post(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
-    createDelivery: (request) => post(domain.deliverySchema, '/deliveries', request),
-    createIncident: (request) => post(domain.incidentSchema, '/incidents', request),
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
+    createDelivery: (request) => postJson(domain.deliverySchema, '/deliveries', request),
+    createIncident: (request) => postJson(domain.incidentSchema, '/incidents', request),
     uploadEvidence: (data, signal) =>
       requestJson(domain.evidenceFileSchema, {
         method: 'POST',
@@ -130,17 +136,17 @@ export function createApiClient(options: HttpClientOptions & { token: string | n
         params: { language },
         timeout: TRANSFER_TIMEOUT_MS,
       }),
-    listNotifications: (query) => get(domain.notificationPageSchema, '/notifications', query),
+    listNotifications: (query) => getJson(domain.notificationPageSchema, '/notifications', query),
     markNotificationsRead: (ids) =>
-      post(domain.notificationReadResponseSchema, '/notifications/read', { ids }),
+      postJson(domain.notificationReadResponseSchema, '/notifications/read', { ids }),
     uploadAuditEntries: (items) =>
-      post(domain.auditUploadResponseSchema, '/audit-entries', { items }),
-    sendAlert: (request) => post(domain.alertResponseSchema, '/alerts', request),
-    getReport: (query) => get(domain.reportSchema, '/reports', query),
-    getHeatMap: (query) => get(domain.heatMapSchema, '/reports/heat-map', query),
-    listTeam: () => get(domain.teamPageSchema, '/team'),
-    listReviews: (query) => get(domain.reviewPageSchema, '/reviews', query),
-    getReview: (visitId) => get(domain.reviewItemSchema, `/reviews/${visitId}`),
-    decideReview: (request) => post(domain.visitSchema, '/reviews', request),
+      postJson(domain.auditUploadResponseSchema, '/audit-entries', { items }),
+    sendAlert: (request) => postJson(domain.alertResponseSchema, '/alerts', request),
+    getReport: (query) => getJson(domain.reportSchema, '/reports', query),
+    getHeatMap: (query) => getJson(domain.heatMapSchema, '/reports/heat-map', query),
+    listTeam: () => getJson(domain.teamPageSchema, '/team'),
+    listReviews: (query) => getJson(domain.reviewPageSchema, '/reviews', query),
+    getReview: (visitId) => getJson(domain.reviewItemSchema, `/reviews/${visitId}`),
+    decideReview: (request) => postJson(domain.visitSchema, '/reviews', request),
   };
 }

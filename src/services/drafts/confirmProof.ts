@@ -1,6 +1,6 @@
 import { handoverSchema, isHandoverAllowed, type Handover } from '@constancia/domain';
 import type { z } from 'zod';
-import type { BiometricResult, Biometrics } from '../../platform/device';
+import type { BiometricLabels, BiometricResult, Biometrics } from '../../platform/device';
 import type { DeliveryInput } from '../outbox/courierCommands';
 import type { CaptureContext } from './captureContext';
 import { discardSupersededDrafts } from './discardDraft';
@@ -8,8 +8,6 @@ import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
 import type { DraftScan, OrderSnapshot, ProofDraft } from './draft';
 import { getEvidencePaths, writeEvidenceFiles } from './proofEvidence';
 import { logFailure } from './failureLog';
-
-type BiometricLabels = Parameters<Biometrics['authenticate']>[0];
 
 /** Why a proof cannot be confirmed yet, whatever its fields hold. */
 export type ScanBlocker = 'expired' | 'locating' | 'no_fix';

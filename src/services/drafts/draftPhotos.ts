@@ -9,7 +9,7 @@ import { findProofDraftById } from './draft';
 // database holds the draft that it names can claim the photo.
 const PENDING_PHOTO_DRAFT_KEY = 'capture.pendingPhotoDraftId';
 
-function hasRoomForPhoto({ drafts }: CaptureContext, draftId: string): boolean {
+function canAddPhoto({ drafts }: CaptureContext, draftId: string): boolean {
   return (drafts.findEditableDraft(draftId)?.photoPaths.length ?? Infinity) < MAX_PHOTO_COUNT;
 }
 
@@ -34,7 +34,7 @@ async function attachPhoto(
   const path = `${capture.platform.generateId()}.jpg`;
   await capture.evidenceFiles.importPhoto(temporaryUri, path);
   const draft = capture.drafts.findEditableDraft(draftId);
-  if (!draft || !hasRoomForPhoto(capture, draftId)) return capture.evidenceFiles.deleteFile(path);
+  if (!draft || !canAddPhoto(capture, draftId)) return capture.evidenceFiles.deleteFile(path);
   capture.drafts.saveDraft({ ...draft, photoPaths: [...draft.photoPaths, path] });
   await capture.drafts.flushChanges();
 }
@@ -48,7 +48,7 @@ export async function addPhoto(
   // Behind the system camera, Android suspends the location watch and may end the process.
   await waitUntilLocated(capture, draftId);
   await capture.drafts.flushChanges();
-  if (!hasRoomForPhoto(capture, draftId)) return 'cancelled';
+  if (!canAddPhoto(capture, draftId)) return 'cancelled';
   // Drops another draft's unclaimed photo, which the key would otherwise assign to this one.
   await runBestEffort('recoverPendingPhoto', photoCapture.recoverPendingPhoto());
   await keyValueStorage.setItem(PENDING_PHOTO_DRAFT_KEY, draftId);

@@ -104,7 +104,7 @@ describe('photos', () => {
     await addPhoto(phone.capture, draftId);
     const [expectedDraft] = phone.listDrafts();
     await openSystemCamera(phone, draftId);
-    // A process that dies has no chance to write on its way out.
+    // A killed process performs no final write.
     vi.spyOn(phone.capture.drafts, 'flushChanges').mockResolvedValue(false);
     phone.photoCapture.recoverPendingPhoto.mockResolvedValueOnce('cache://pending');
     await phone.restart();

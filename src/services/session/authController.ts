@@ -1,6 +1,6 @@
 import type { Language } from '@constancia/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { BiometricResult, Biometrics } from '../../platform/device';
+import type { BiometricLabels, BiometricResult } from '../../platform/device';
 import { checkServerHealth, exchangeAuthorizationCode } from '../api/apiClient';
 import { reportUnexpectedError } from '../sync/backgroundTasks';
 import { INITIAL_AUTH_STATE, reduceAuthState } from './authState';
@@ -10,8 +10,6 @@ import { findOfflineUnlockRecord } from './offlineUnlock';
 import { startServerMonitor } from './serverMonitor';
 import { createSessionLifecycle, type AuthPlatform } from './sessionLifecycle';
 import { createTokenRevoker } from './tokenRevoker';
-
-type BiometricLabels = Parameters<Biometrics['authenticate']>[0];
 
 /** No function rejects: a failure appears in `store`. */
 export interface AuthController {

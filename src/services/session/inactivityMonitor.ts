@@ -3,7 +3,7 @@ import type { Platform } from '../../platform/platform';
 export const INACTIVITY_TIMEOUT_MS = 15 * 60_000;
 export const LOCK_WARNING_LEAD_MS = 2 * 60_000;
 /** Network time corrections are smaller than this, and a manual change is at least a minute. */
-export const CLOCK_REWIND_TOLERANCE_MS = 30_000;
+const CLOCK_REWIND_TOLERANCE_MS = 30_000;
 const CHECK_INTERVAL_MS = 1000;
 
 export interface InactivityMonitorOptions {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@constancia/domain';
 import {
   dehydrate,
   hydrate,
@@ -9,7 +10,7 @@ import { readSyncState, writeSyncState } from '../database/syncState';
 import { runInBackground } from '../sync/backgroundTasks';
 import type { SessionContext } from './sessionContext';
 
-const CACHE_MAX_AGE_MS = 24 * 60 * 60_000;
+const CACHE_MAX_AGE_MS = DAY_MS;
 const SAVE_DELAY_MS = 2000;
 
 interface StoredQueryCache {

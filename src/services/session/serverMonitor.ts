@@ -1,7 +1,7 @@
 import type { Platform } from '../../platform/platform';
 import { runInBackground } from '../sync/backgroundTasks';
 
-export const SERVER_RECHECK_INTERVAL_MS = 30_000;
+const SERVER_RECHECK_INTERVAL_MS = 30_000;
 
 interface ServerMonitorOptions {
   platform: Pick<Platform, 'connectivity' | 'appLifecycle'>;

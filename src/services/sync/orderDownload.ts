@@ -62,7 +62,7 @@ export async function downloadOrderChanges(
   while (response) {
     const page: OrderChanges = response.page;
     const isFirstPage: boolean = response.isFirstPage;
-    // The next page travels while this one is stored.
+    // The next page downloads while this one is stored.
     [response] = await Promise.all([
       page.hasMore ? requestPage(context, page.nextCursor) : null,
       database.write(async (transaction) => {

@@ -98,7 +98,7 @@ export class OrderRepository {
     const expiredIds = [...this.orderById.values()]
       .filter(({ id, status }) => !isOpenStatus(status) && !draftOrderIds.has(id))
       .filter(({ id }) => this.listOutboxItems(id).length === 0)
-      // Spares most orders the time zone conversion, which is slow on Hermes.
+      // Skips the time zone conversion for most orders, because it is slow on Hermes.
       .filter((order) => order.statusChangedAt < latestExpiryBound)
       .filter((order) => getBusinessDate(order.statusChangedAt, businessTimeZone) < firstDate)
       .map(({ id }) => id);

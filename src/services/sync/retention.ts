@@ -1,9 +1,9 @@
+import { DAY_MS } from '@constancia/domain';
 import { and, inArray, lt } from 'drizzle-orm';
 import { matchAnyValue } from '../database/batchStatements';
 import { auditEntries, evidenceCopies, outbox } from '../database/schema';
 import type { SessionContext } from '../session/sessionContext';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** How long the phone can send an acknowledged write again after a restore from backup. */
 const RETENTION_MS = 30 * DAY_MS;
 const SUPERSEDED_ITEM_DISPLAY_MS = 7 * DAY_MS;

@@ -28,7 +28,7 @@ function connectToDatabase(database: Database): SqliteConnection {
   };
 }
 
-export function createMemoryEvidenceFiles(files = new Map<string, Uint8Array>()): EvidenceFiles {
+function createMemoryEvidenceFiles(files = new Map<string, Uint8Array>()): EvidenceFiles {
   const readFile = (path: string) => {
     const content = files.get(path);
     if (!content) throw new Error(`No evidence file at path=${path}`);
@@ -122,5 +122,3 @@ export function createNodePlatform(overrides: Partial<SessionPlatform> = {}) {
     },
   });
 }
-
-export type NodePlatform = ReturnType<typeof createNodePlatform>;

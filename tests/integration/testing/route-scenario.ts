@@ -72,13 +72,13 @@ export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 /** `route` has the form `POST /orders/{id}/status`. */
 export function buildRequestTarget(route: string, { path, query = {} }: RouteRequest) {
   const [method, template] = route.split(' ');
-  const encode = (value: unknown) =>
+  const encodeParameter = (value: unknown) =>
     encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed());
   const queryString = Object.entries(query)
     .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name}=${encode(value)}`)
+    .map(([name, value]) => `${name}=${encodeParameter(value)}`)
     .join('&');
-  const pathname = template.replace(/\{(\w+)\}/g, (_match, name) => encode(path[name]));
+  const pathname = template.replace(/\{(\w+)\}/g, (_match, name) => encodeParameter(path[name]));
   return { method, url: `${pathname}?${queryString}` };
 }
 

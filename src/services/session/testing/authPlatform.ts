@@ -4,8 +4,8 @@ import type { SessionPlatform } from '../sessionContext';
 
 export const MINUTE_MS = 60_000;
 
-/** Both clocks stand still until a test moves them. */
-export function createManualIdleClock() {
+/** Both clocks are frozen until a test advances them. */
+function createManualIdleClock() {
   let wallTimeMs = Date.now();
   let monotonicTimeMs = 5000;
   return {
