@@ -1,17 +1,21 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useContext, useEffect } from 'react';
+import { Portal } from '@gorhom/portal';
+import { memo, useContext, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { useSheetPresentation } from '../hooks/useSheetPresentation';
+import {
+  SHEET_ANIMATION_DURATION_MS,
+  useSheetPresentation,
+  type SheetPresentation,
+} from '../hooks/useSheetPresentation';
 import { useTouchObserver } from '../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
@@ -29,8 +33,6 @@ interface SheetProps extends SheetControlProps {
   children: ReactNode;
   footer?: ReactNode;
 }
-
-const ANIMATION_DURATION_MS = 220;
 
 function SheetBackdrop({ style, ...animationProps }: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles();
@@ -59,16 +61,76 @@ function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-/** Keep text fields out of sheets: on edge-to-edge Android the keyboard would cover them. */
-export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
+function SheetPanel({
+  title,
+  onClose,
+  children,
+  footer,
+  sheetRef,
+  onSheetClose,
+}: SheetProps & Omit<SheetPresentation, 'mountKey'>): ReactElement {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const observeTouch = useTouchObserver();
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_DURATION_MS });
+
+  return (
+    <Portal>
+      <BottomSheet
+        ref={sheetRef}
+        onClose={onSheetClose}
+        enablePanDownToClose
+        // Over-drag adds padding below the sheet, which focusing a control can scroll into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        topInset={insets.top + spacing.xl}
+        animationConfigs={animationConfigs}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            onStartShouldSetResponderCapture={observeTouch}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                variant="plain"
+                accessibilityLabel={t('actions.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+            {footer}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
+  );
+}
+
+// A closing sheet keeps its last content, whatever its owner's state has become.
+const MemoizedSheetPanel = memo(SheetPanel, (_previousProps, { visible }) => !visible);
+
+/** Keep text fields out of sheets: on edge-to-edge Android the keyboard would cover them. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { visible, onClose } = props;
   const registerOpenSheet = useContext(OpenSheetContext);
-  const presentationProps = useSheetPresentation(visible, onClose);
-  const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
+  const { mountKey, ...presentation } = useSheetPresentation(visible, onClose);
 
   useEffect(() => {
     if (!visible) return;
@@ -78,48 +140,8 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
 
   useHardwareBack(visible, onClose);
 
-  return (
-    <BottomSheetModal
-      {...presentationProps}
-      stackBehavior="push"
-      // Over-drag adds padding below the sheet, which focusing a control can scroll into view.
-      enableOverDrag={false}
-      overDragResistanceFactor={0}
-      topInset={insets.top + spacing.xl}
-      animationConfigs={animationConfigs}
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          onStartShouldSetResponderCapture={observeTouch}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              variant="plain"
-              accessibilityLabel={t('actions.close')}
-              onPress={onClose}
-            />
-          </View>
-          {children}
-          {footer}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
-  );
+  if (mountKey === null) return null;
+  return <MemoizedSheetPanel key={mountKey} {...props} {...presentation} />;
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({

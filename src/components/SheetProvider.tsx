@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { createContext, useCallback, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
   const isCovered = openSheetCount > 0;
   return (
     <OpenSheetContext value={registerOpenSheet}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <View
           // A view that is flattened only while uncovered would re-parent the native screens.
           collapsable={false}
@@ -26,7 +26,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
         >
           {children}
         </View>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </OpenSheetContext>
   );
 }

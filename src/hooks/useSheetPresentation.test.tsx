@@ -1,42 +1,45 @@
-import { renderHook } from '@testing-library/react-native';
-import { useSheetPresentation } from './useSheetPresentation';
+import { act, renderHook } from '@testing-library/react-native';
+import { SHEET_ANIMATION_DURATION_MS, useSheetPresentation } from './useSheetPresentation';
 
-function renderPresentation() {
+jest.useFakeTimers();
+
+function renderOpenSheet() {
   const onClose = jest.fn();
-  const modal = { present: jest.fn(), dismiss: jest.fn() };
+  const forceClose = jest.fn();
   const { result, rerender } = renderHook((visible) => useSheetPresentation(visible, onClose), {
     initialProps: false,
   });
-  result.current.ref.current = modal;
-  return { ...result.current, modal, onClose, setVisible: rerender };
+  expect(result.current.mountKey).toBeNull();
+  rerender(true);
+  result.current.sheetRef.current = { forceClose };
+  return { result, forceClose, onClose, setVisible: rerender };
 }
 
-it('waits for the opening animation before it dismisses', () => {
-  const { modal, onChange, setVisible } = renderPresentation();
-  setVisible(true);
+const finishAnimation = () => act(() => jest.advanceTimersByTime(SHEET_ANIMATION_DURATION_MS));
+
+it('unmounts after the closing animation, even when the library reports nothing', () => {
+  const { result, forceClose, setVisible } = renderOpenSheet();
   setVisible(false);
-  expect(modal.dismiss).not.toHaveBeenCalled();
-  onChange(0);
-  expect(modal.dismiss).toHaveBeenCalledTimes(1);
+  expect(forceClose).toHaveBeenCalledTimes(1);
+  expect(result.current.mountKey).not.toBeNull();
+  finishAnimation();
+  expect(result.current.mountKey).toBeNull();
 });
 
-it('presents again when reopened during the closing animation', () => {
-  const { modal, onChange, onClose, onDismiss, setVisible } = renderPresentation();
-  setVisible(true);
-  onChange(0);
+it('mounts a new sheet when reopened during the closing animation', () => {
+  const { result, setVisible } = renderOpenSheet();
+  const firstKey = result.current.mountKey;
   setVisible(false);
   setVisible(true);
-  onDismiss();
-  expect(modal.present).toHaveBeenCalledTimes(2);
-  expect(onClose).not.toHaveBeenCalled();
+  finishAnimation();
+  expect([null, firstKey]).not.toContain(result.current.mountKey);
 });
 
-it('reports a dismissal by gesture, and does not dismiss the closed sheet again', () => {
-  const { modal, onChange, onClose, onDismiss, setVisible } = renderPresentation();
-  setVisible(true);
-  onChange(0);
-  onDismiss();
-  setVisible(false);
+it('reports a dismissal by gesture, and not one that its owner asked for', () => {
+  const { result, onClose, setVisible } = renderOpenSheet();
+  result.current.onSheetClose();
   expect(onClose).toHaveBeenCalledTimes(1);
-  expect(modal.dismiss).not.toHaveBeenCalled();
+  setVisible(false);
+  result.current.onSheetClose();
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

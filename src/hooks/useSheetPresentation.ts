@@ -1,55 +1,42 @@
-import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
-import type { RefObject } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
-interface SheetPresentationProps {
-  ref: RefObject<BottomSheetModal | null>;
-  onChange: (index: number) => void;
-  onDismiss: () => void;
+export const SHEET_ANIMATION_DURATION_MS = 220;
+
+export interface SheetPresentation {
+  /** Null while closed, and different for each opening. */
+  mountKey: number | null;
+  sheetRef: RefObject<BottomSheet | null>;
+  onSheetClose: () => void;
 }
 
 /**
- * Drives a `BottomSheetModal` from `visible`. The library stops presenting a sheet that was
- * dismissed while not open, so a change during an animation is applied when that animation ends.
+ * Mounts a sheet while `visible`, and for its closing animation. A timer ends that, because the
+ * library reports nothing for an interrupted animation, which would leave the screen covered.
  */
-export function useSheetPresentation(
-  visible: boolean,
-  onClose: () => void,
-): SheetPresentationProps {
-  const ref = useRef<BottomSheetModal>(null);
-  const phaseRef = useRef<'closed' | 'opening' | 'open' | 'closing'>('closed');
-  const propsRef = useRef({ visible, onClose });
-
-  const applyVisibility = useCallback(() => {
-    if (propsRef.current.visible && phaseRef.current === 'closed') {
-      phaseRef.current = 'opening';
-      ref.current?.present();
-    } else if (!propsRef.current.visible && phaseRef.current === 'open') {
-      phaseRef.current = 'closing';
-      ref.current?.dismiss();
-    }
-  }, []);
+export function useSheetPresentation(visible: boolean, onClose: () => void): SheetPresentation {
+  const sheetRef = useRef<BottomSheet>(null);
+  const gestureCloseHandlerRef = useRef<(() => void) | null>(null);
+  const [state, setState] = useState({ visible, isMounted: visible, openCount: 0 });
+  if (state.visible !== visible) {
+    setState({ visible, isMounted: true, openCount: state.openCount + Number(visible) });
+  }
 
   useEffect(() => {
-    propsRef.current = { visible, onClose };
-    applyVisibility();
-  }, [visible, onClose, applyVisibility]);
+    gestureCloseHandlerRef.current = visible ? onClose : null;
+  }, [visible, onClose]);
 
-  const onChange = useCallback(
-    (index: number) => {
-      if (index < 0 || phaseRef.current !== 'opening') return;
-      phaseRef.current = 'open';
-      applyVisibility();
-    },
-    [applyVisibility],
-  );
+  const isClosing = !visible && state.isMounted;
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(
+      () => setState((current) => ({ ...current, isMounted: false })),
+      SHEET_ANIMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
-  const onDismiss = useCallback(() => {
-    const wasDismissedByGesture = phaseRef.current === 'opening' || phaseRef.current === 'open';
-    phaseRef.current = 'closed';
-    if (!wasDismissedByGesture) applyVisibility();
-    else if (propsRef.current.visible) propsRef.current.onClose();
-  }, [applyVisibility]);
-
-  return { ref, onChange, onDismiss };
+  const onSheetClose = useCallback(() => gestureCloseHandlerRef.current?.(), []);
+  return { mountKey: visible || isClosing ? state.openCount : null, sheetRef, onSheetClose };
 }
