@@ -22,15 +22,13 @@ export const zoneItemSchema = zoneSchema.extend({
 export type ZoneItem = z.infer<typeof zoneItemSchema>;
 
 /** An item of `PUT /integration/users`. `language` and `biometricEnabled` are initial values. */
-export const userItemSchema = userSchema
-  .extend({ active: z.boolean() })
-  .partial({
-    zoneIds: true,
-    language: true,
-    dailyGoal: true,
-    biometricEnabled: true,
-    active: true,
-  });
+export const userItemSchema = userSchema.extend({ active: z.boolean() }).partial({
+  zoneIds: true,
+  language: true,
+  dailyGoal: true,
+  biometricEnabled: true,
+  active: true,
+});
 export type UserItem = z.infer<typeof userItemSchema>;
 
 /** An item of `PUT /integration/customers`. */

@@ -6,7 +6,11 @@ import type { LiveResult, PagedLiveResult } from '../../../hooks/useLiveQuery';
 import { useTeam } from '../../../hooks/useTeam';
 import { useUnsentItems } from '../../../hooks/useUnsentItems';
 import { findCachedListItem } from '../../../services/supervision/cachedListItem';
-import { applyQueuedDecision, applyQueuedOrderWrites, buildOrderList } from '../../../services/supervision/queuedWrites';
+import {
+  applyQueuedDecision,
+  applyQueuedOrderWrites,
+  buildOrderList,
+} from '../../../services/supervision/queuedWrites';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
 const LIST_QUERY_KEY = ['orders'];
@@ -41,7 +45,10 @@ export function useOrderDetail(orderId: string): LiveResult<OrderDetail> {
   const { api, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
   const team = useTeam();
-  const cached = useMemo(() => findCachedListItem<Order>(queryClient, LIST_QUERY_KEY, ({ id }) => id === orderId), [queryClient, orderId]);
+  const cached = useMemo(
+    () => findCachedListItem<Order>(queryClient, LIST_QUERY_KEY, ({ id }) => id === orderId),
+    [queryClient, orderId],
+  );
   const result = useLiveQuery<OrderDetail>({
     queryKey: ['order', orderId],
     queryFn: () => api.getOrder(orderId),
@@ -50,7 +57,8 @@ export function useOrderDetail(orderId: string): LiveResult<OrderDetail> {
   });
   if (!result.data) return result;
   const order = applyQueuedOrderWrites(result.data, unsentItems);
-  const courierName = team.data?.find(({ id }) => id === order.courierId)?.name ?? order.courierName;
+  const courierName =
+    team.data?.find(({ id }) => id === order.courierId)?.name ?? order.courierName;
   const visits = order.visits
     .map((visit) => applyQueuedDecision(visit, unsentItems))
     .sort((left, right) => Date.parse(getVisitTime(right)) - Date.parse(getVisitTime(left)));
