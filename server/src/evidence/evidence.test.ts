@@ -103,6 +103,23 @@ describe('evidence', () => {
     }
   });
 
+  it("shows a delivery's evidence to the new supervisor of an order that changed zone", async () => {
+    const { photoPath } = await createDeliveryWithEvidence();
+    await uploadFile(photoPath, photo);
+    const [{ id }] = await queryRows('select id from visits where zone_id = $1', team.zone.id);
+    const { zone, supervisor } = await createTeamFixture(server);
+
+    await queryRows('update orders set zone_id = $1 where zone_id = $2', zone.id, team.zone.id);
+
+    for (const path of [
+      `/photos/${photoPath}`,
+      `/reviews/${id}`,
+      `/deliveries/${id}/certificate`,
+    ]) {
+      expect((await supervisor.api.get(path)).status).toBe(200);
+    }
+  });
+
   it('acknowledges nothing while storage fails, and completes an interrupted upload', async () => {
     const { photoPath } = await createDeliveryWithEvidence();
     vi.spyOn(server.evidenceStorage, 'createObject').mockRejectedValueOnce(new Error('ENOSPC'));

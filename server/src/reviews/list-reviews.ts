@@ -17,6 +17,7 @@ import { ProblemError } from '../http/problem';
 import { buildOrderJson } from '../orders/order-expressions';
 import { visitPositionSchema } from '../visits/list-history';
 import { serializeVisit } from '../visits/serialize-visit';
+import { buildVisitAccessCondition } from '../visits/visit-access';
 
 // Literal values, so that the planner can match the partial indexes.
 export const IS_PENDING_REVIEW = sql`${visits.reviewState} = 'pending'`;
@@ -71,7 +72,7 @@ export async function readReviewItem(
   visitId: string,
   today: string,
 ): Promise<ReviewItem> {
-  const condition = and(eq(visits.id, visitId), buildZoneCondition(visits.zoneId, caller));
+  const condition = and(eq(visits.id, visitId), buildVisitAccessCondition(caller));
   const [item] = await selectReviewItems(executor, today, condition);
   if (!item) throw createVisitNotFoundError(visitId);
   return item;
