@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { describe, expect, it, vi } from 'vitest';
 import { SYNC_INTERVAL_MS } from '../sync/syncEngine';
 import {
@@ -6,7 +7,8 @@ import {
   interceptRoute,
   respondWithProblem,
 } from '../testing/faultProxy';
-import { startScenario } from '../testing/inMemoryScenario';
+import { createIncidentInput, createOrderFixture } from '../testing/fixtures';
+import { startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
 import { waitUntil } from '../testing/waitUntil';
 
 const PHOTOS = ['first', 'second', 'third'].map((text) => Buffer.from(text));
@@ -239,5 +241,39 @@ describe('field failures', () => {
     phone.setOnline(true);
     await phone.waitUntilUploaded();
     expect(server.visits.size).toBe(800);
+  });
+});
+
+describe("a supervisor's writes", () => {
+  it('share one refetch, and stay queued until it ends', async () => {
+    const orders = Array.from({ length: 50 }, (_, index) =>
+      createOrderFixture({ id: `o${index}` }),
+    );
+    const { phone, server } = await startScenario({ orders });
+    for (const order of phone.listOrders())
+      await phone.session.reportIncident(createIncidentInput(order));
+    await phone.waitUntilUploaded();
+    await phone.openSession(SUPERVISOR);
+    await phone.waitUntilIdle();
+    const listVisits = () => [...server.visits.values()];
+    let resolveRefetch;
+    const queryFn = vi.fn(() => new Promise((resolve) => (resolveRefetch = resolve)));
+    const options = { queryKey: ['reviews'], queryFn, initialData: 'old', staleTime: Infinity };
+    new QueryObserver(phone.session.queryClient, options).subscribe(() => {});
+
+    await phone.session.acceptReviews(
+      listVisits().map((visit) => ({
+        visit,
+        order: orders.find(({ id }) => id === visit.orderId),
+      })),
+    );
+    await waitUntil(() => queryFn.mock.calls.length > 0);
+    expect(listVisits().filter(({ reviewState }) => reviewState === 'accepted')).toHaveLength(50);
+    expect(phone.getStatus().pendingCount).toBe(50);
+
+    resolveRefetch('new');
+    await phone.waitUntilUploaded();
+    expect(queryFn).toHaveBeenCalledTimes(1);
+    expect(phone.network.countRequests('POST /reviews')).toBe(50);
   });
 });

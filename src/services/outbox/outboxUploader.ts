@@ -3,7 +3,7 @@ import type { SessionContext } from '../session/sessionContext';
 import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
 import { isUnsent, type OutboxItem } from './outboxItem';
 import { getGroupKey, REQUEUED_PROGRESS } from './outboxRepository';
-import { sendItem } from './sendItem';
+import { sendItem, type SendResult } from './sendItem';
 import { RETRY_DELAYS_MS, settleItem } from './settleItem';
 
 const MAX_CONCURRENT_UPLOADS = 5;
@@ -13,6 +13,11 @@ const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** The request in flight for each group key, oldest first. */
 type ActiveUploads = Map<string, AbortController>;
+
+interface CompletedUpload {
+  item: OutboxItem;
+  result: Exclude<SendResult, { type: 'interrupted' }>;
+}
 
 export interface UploaderHandlers {
   onActivityChange(): void;
@@ -48,9 +53,12 @@ function findDueFile(group: readonly OutboxItem[], nowMs: number): OutboxItem | 
 export class OutboxUploader {
   private readonly recordUploads: ActiveUploads = new Map();
   private readonly fileUploads: ActiveUploads = new Map();
+  /** A supervisor's answered writes by group key, until `settleDeferredUploads` stores them. */
+  private readonly deferredUploads = new Map<string, CompletedUpload>();
   private readonly idleCallbacks: (() => void)[] = [];
   private consecutiveFailureCount = 0;
   private hasSettledRecords = false;
+  private isSettlingDeferred = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -64,7 +72,7 @@ export class OutboxUploader {
   }
 
   isUploading(): boolean {
-    return this.countActiveUploads() > 0;
+    return this.countActiveUploads() > 0 || this.deferredUploads.size > 0;
   }
 
   /** Sends the items that are due, and resolves when no request is in flight. */
@@ -106,6 +114,13 @@ export class OutboxUploader {
       this.startUploads(this.fileUploads, findDueFile, nowMs);
     }
     if (isActive) this.scheduleRetry(nowMs);
+    if (
+      this.deferredUploads.size > 0 &&
+      this.recordUploads.size === 0 &&
+      !this.isSettlingDeferred
+    ) {
+      runInBackground(this.settleDeferredUploads());
+    }
     if (this.hasSettledRecords && this.recordUploads.size === 0) {
       this.hasSettledRecords = false;
       this.handlers.onRecordsSettled();
@@ -133,6 +148,7 @@ export class OutboxUploader {
       if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
       const item = findDueItem(group, nowMs);
       if (!item || uploads.has(getGroupKey(item))) continue;
+      if (this.deferredUploads.has(getGroupKey(item))) continue;
       const controller = new AbortController();
       uploads.set(getGroupKey(item), controller);
       runInBackground(
@@ -154,12 +170,34 @@ export class OutboxUploader {
       this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
       return;
     }
+    if (!hasFailed && context.stores.profile.getState().role === 'supervisor') {
+      this.consecutiveFailureCount = 0;
+      this.deferredUploads.set(getGroupKey(item), { item, result });
+    } else {
+      await this.settleUpload({ item, result });
+    }
+  }
+
+  /**
+   * Screens overlay a supervisor's queued writes, so settling one before a refetch would flash old
+   * data. The writes of a flush share one refetch. After a crash meanwhile they are replayed.
+   */
+  private async settleDeferredUploads(): Promise<void> {
+    this.isSettlingDeferred = true;
+    const uploads = [...this.deferredUploads];
+    await refreshQueries(this.context.queryClient).catch(reportUnexpectedError);
+    for (const [groupKey, upload] of uploads) {
+      await this.settleUpload(upload);
+      this.deferredUploads.delete(groupKey);
+    }
+    this.isSettlingDeferred = false;
+    this.dispatchUploads();
+  }
+
+  private async settleUpload({ item, result }: CompletedUpload): Promise<void> {
+    const hasFailed = result.type === 'failed';
     try {
-      // Screens overlay a supervisor's queued writes; refetching first avoids a flash of old data.
-      if (!hasFailed && context.stores.profile.getState().role === 'supervisor') {
-        await refreshQueries(context.queryClient);
-      }
-      await settleItem(context, item, result);
+      await settleItem(this.context, item, result);
       this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
       if (!hasFailed && item.kind !== 'photo') this.hasSettledRecords = true;
     } catch (error) {
