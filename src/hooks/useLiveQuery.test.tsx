@@ -2,12 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../services/api/apiError';
+import { useSyncStatus } from '../store/sessionHooks';
 import { useLivePages, useLiveQuery } from './useLiveQuery';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('../store/sessionHooks', () => ({
-  useSyncStatus: (selector) => selector({ isOnline: true, isPushConnected: true }),
-}));
+jest.mock('../store/sessionHooks', () => ({ useSyncStatus: jest.fn() }));
+
+const setSyncStatus = (status) =>
+  jest.mocked(useSyncStatus).mockImplementation((selector) => selector(status));
+
+beforeEach(() => void setSyncStatus({ isOnline: true, isPushConnected: true }));
+afterEach(() => void jest.useRealTimers());
 
 function renderQuery(useResult) {
   jest.mocked(useIsFocused).mockReturnValue(true);
@@ -75,4 +80,28 @@ it('completes a page request that an event interrupts, and then refreshes every 
   await waitFor(() =>
     expect(result.current.data).toMatchObject([{ revision: 2 }, { revision: 2 }]),
   );
+});
+
+it.each([
+  { isOnline: true, isPushConnected: true },
+  { isOnline: false, isPushConnected: false },
+])('polls every 30 s while the push stream is down, and stops at %o', async (status) => {
+  jest.useFakeTimers();
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+  setSyncStatus({ isOnline: true, isPushConnected: false });
+  const queryFn = jest.fn().mockResolvedValue('team');
+  const { rerender } = renderQuery(function useResult() {
+    return useLiveQuery({ queryKey: ['team'], queryFn });
+  });
+  await advanceTime(29_999);
+  expect(queryFn).toHaveBeenCalledTimes(1);
+  await advanceTime(1);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+  await advanceTime(30_000);
+  expect(queryFn).toHaveBeenCalledTimes(3);
+
+  setSyncStatus(status);
+  rerender({});
+  await advanceTime(120_000);
+  expect(queryFn).toHaveBeenCalledTimes(3);
 });
