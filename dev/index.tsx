@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createDevPlatform } from './createDevPlatform';
 import { DevApp } from './DevApp';
+import { simulateFontScale } from './fakes/fontScale';
 import { simulator } from './fakes/simulator';
 import { SimulatorPage } from './panel/SimulatorPage';
 import { SIGN_IN_REDIRECT_PATH } from './signInRedirect';
@@ -14,6 +15,7 @@ const isFramed = window.parent !== window;
 function mountApp(): void {
   const platform = createDevPlatform();
   window.simulator = simulator;
+  simulateFontScale();
   document.body.classList.add('dev-app-window');
   document.body.classList.toggle('dev-framed', isFramed);
   registerRootComponent(() => <DevApp platform={platform} isFramed={isFramed} />);

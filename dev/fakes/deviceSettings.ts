@@ -21,6 +21,8 @@ export interface DeviceSettings {
   /** `interrupted` restarts the app while the system camera is open, as Android can. */
   photoResult: 'captured' | 'cancelled' | 'interrupted';
   isStorageFull: boolean;
+  /** The system's text size, where 2 is 200 %. */
+  fontScale: number;
   /** How far the inactivity lock's clock runs ahead of the real one. */
   idleOffsetMs: number;
 }
@@ -35,6 +37,7 @@ export const deviceSettings = createStore<DeviceSettings>()(
       camera: 'simulated',
       photoResult: 'captured',
       isStorageFull: false,
+      fontScale: 1,
       idleOffsetMs: 0,
     }),
     { name: 'dev.deviceSettings' },

@@ -7,25 +7,36 @@ const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 const QUIET_PERIOD_MS = 150;
 const MAX_SETTLE_MS = 1500;
 
-const ALL_VARIANTS = [
+const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
-].flatMap((viewport) =>
+];
+const DEFAULT_VARIANTS = VIEWPORTS.flatMap((viewport) =>
   ['en', 'es'].flatMap((language) =>
     (['light', 'dark'] as const).map((colorScheme) => ({
       id: `${language}-${colorScheme}-${viewport.width}`,
       language,
       colorScheme,
       viewport,
+      fontScale: 1,
     })),
   ),
 );
+// Its id shares no trait with the others, so only a filter that names it selects it.
+const LARGE_TEXT_VARIANT = {
+  id: 'large-text',
+  language: 'es',
+  colorScheme: 'light',
+  viewport: { width: 360, height: 740 },
+  fontScale: 2,
+} as const;
+const ALL_VARIANTS = [...DEFAULT_VARIANTS, LARGE_TEXT_VARIANT];
 type Variant = (typeof ALL_VARIANTS)[number];
 
 /** SCREENSHOT_VARIANTS lists alternatives, each a set of traits: `en-light-390,es-320`. */
 function listVariants() {
   const filter = process.env.SCREENSHOT_VARIANTS;
-  if (!filter) return ALL_VARIANTS;
+  if (!filter) return DEFAULT_VARIANTS;
   const variants = ALL_VARIANTS.filter(({ id }) =>
     filter
       .split(',')
@@ -55,7 +66,7 @@ async function waitForStableScreen(page: Page | Frame) {
 }
 
 /** Changes the device's settings, which the app follows while the user has saved no choice. */
-async function applyVariant(page: Page, { language, colorScheme, viewport }: Variant) {
+async function applyVariant(page: Page, { language, colorScheme, viewport, fontScale }: Variant) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await page.evaluate((value) => {
@@ -65,6 +76,9 @@ async function applyVariant(page: Page, { language, colorScheme, viewport }: Var
     });
     window.dispatchEvent(new Event('languagechange'));
   }, language);
+  await page.evaluate((values) => void window.simulator?.deviceSettings.setState(values), {
+    fontScale,
+  });
   await waitForStableScreen(page);
 }
 
