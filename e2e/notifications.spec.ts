@@ -1,6 +1,16 @@
+import type { Locator } from '@playwright/test';
 import { generateTestId } from '../server/src/testing/fixtures';
 import { reassignOrder } from '../server/src/testing/requests';
 import { expect, test } from './testing/fixtures';
+
+async function expectToastBelow(control: Locator) {
+  const toast = control.page().getByTestId('toast');
+  // Waits until the toast has stopped moving and can receive its own tap.
+  await toast.click({ trial: true });
+  const [toastBox, controlBox] = await Promise.all([toast.boundingBox(), control.boundingBox()]);
+  expect(toastBox!.y).toBeGreaterThanOrEqual(controlBox!.y + controlBox!.height);
+  expect(toastBox!.y + toastBox!.height).toBeLessThan(control.page().viewportSize()!.height / 2);
+}
 
 test('the inbox counts unread notifications and opens their order, and a lock removes a toast', async ({
   team,
@@ -20,6 +30,7 @@ test('the inbox counts unread notifications and opens their order, and a lock re
 
   await reassignOrder(team.supervisor, order.id, team.courier.id);
   await expect(toast).toContainText('New order assigned');
+  await expectToastBelow(page.getByRole('button', { name: /^Notifications/ }));
   await sendAlert('<b>Road works</b> on {{street}}');
   await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
   const cards = page.getByTestId('notification-card');
@@ -36,6 +47,7 @@ test('the inbox counts unread notifications and opens their order, and a lock re
 
   await sendAlert('Call the depot');
   await expect(toast).toContainText('Call the depot');
+  await expectToastBelow(page.getByRole('button', { name: 'Back' }));
   await phone.advanceIdleTime(15 * 60_000);
   await expect(page.getByText('Session locked')).toBeVisible();
   expect(await toast.count()).toBe(0);

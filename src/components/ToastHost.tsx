@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { hideToast } from './toast';
 import type { ToastContent } from './toast';
+
+// The lowest edge of any header's controls, from the safe area: a title over a two-line subtitle.
+const HEADER_CONTROLS_BOTTOM = 76;
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -55,12 +58,27 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mount once, inside the signed-in tree, so that a lock removes a toast that shows user data. */
 export function ToastHost(): ReactElement {
   const { spacing } = useTheme();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const headerScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const top = useSafeAreaInsets().top + HEADER_CONTROLS_BOTTOM * headerScale;
   return (
-    <Toast type="card" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />
+    <View style={[styles.layer, { top }]}>
+      <Toast type="card" config={TOAST_CONFIG} topOffset={spacing.xxs} />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ shadows, spacing }) => ({
+  // Clipped, so that a toast does not cross the header's controls while it slides in either.
+  layer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   container: { alignSelf: 'stretch', marginHorizontal: spacing.sm },
   card: {
     flexDirection: 'row',
