@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { users } from '../server/src/database/schema/organization';
+import { generateTestId } from '../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../server/src/testing/requests';
 import { expect, test } from './testing/fixtures';
 import {
@@ -113,4 +115,74 @@ test('a supervisor finds a receipt, shares its certificate and reopens it', asyn
   await confirmDialog(page, 'Reopen this order?', 'Reopen');
   await expect(page.getByText('Order reopened afterwards')).toBeVisible();
   await expect(page.getByTestId('order-summary')).toContainText('Pending');
+});
+
+test('each courier picker searches 1,000 couriers and renders few', async ({
+  team,
+  server,
+  openPhone,
+}) => {
+  await server.database.insert(users).values(
+    Array.from({ length: 998 }, (_, index) => ({
+      id: generateTestId('u'),
+      name: index === 0 ? 'Zoe Muñoz' : `Courier ${index}`,
+      role: 'courier' as const,
+      dailyGoal: 20,
+      zoneIds: [team.zone.id],
+    })),
+  );
+  const order = await team.createOrder();
+  const { page } = await openPhone(team.supervisor);
+  async function selectCourier(role: 'radio' | 'checkbox') {
+    const picker = page.getByRole('dialog');
+    const options = picker.getByRole(role);
+    await expect(options.nth(3)).toBeVisible();
+    expect(await options.count()).toBeLessThan(30);
+    await picker.getByRole('searchbox').fill('xyz');
+    await expect(picker).toContainText('No courier matches “xyz”.');
+    await picker.getByRole('searchbox').fill('munoz');
+    await expect(options).toHaveText([/Zoe Muñoz/]);
+    await options.click();
+  }
+
+  await openTab(page, 'Review');
+  await getButton(page, 'Courier').click();
+  await selectCourier('checkbox');
+  await confirmDialog(page, 'Courier', 'Apply');
+  await expect(getButton(page, 'Courier · 1')).toBeVisible();
+
+  await openTab(page, 'Team');
+  await getButton(page, 'Send alert').click();
+  await getButton(page, 'Choose a courier').click();
+  await selectCourier('radio');
+  await expect(getButton(page, 'Choose a courier: Zoe Muñoz')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await openOrder(page, order.receiptNumber);
+  await getButton(page, 'Reassign').click();
+  await selectCourier('radio');
+  await confirmDialog(page, 'Reassign to', 'Reassign to Zoe Muñoz');
+  await expect(page.getByTestId('toast')).toContainText('Reassigned to Zoe Muñoz');
+});
+
+test("default filters apply to a courier's list, and not to a Dashboard figure's", async ({
+  team,
+  openPhone,
+}) => {
+  await team.createOrders(3, (index) => (index === 0 ? { priority: 'high' } : {}));
+  const { page } = await openPhone(team.supervisor);
+  const orderRows = page.getByTestId('order-row');
+  await openTab(page, 'Settings');
+  await getButton(page, 'Priority').click();
+  await page.getByRole('checkbox', { name: 'High' }).click();
+  await confirmDialog(page, 'Priority', 'Apply');
+
+  await openTab(page, 'Team');
+  await getButton(page, /^Ana Quispe/).click();
+  await expect(orderRows).toHaveText([/High/]);
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Dashboard');
+  await getButton(page, /^Lince/).click();
+  await expect(orderRows).toHaveCount(3);
 });

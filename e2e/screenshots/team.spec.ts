@@ -20,13 +20,12 @@ test("Team and a courier's orders", async ({ seed, openPhone }) => {
   await expect(getButton(page, 'Reassign')).toBeVisible();
   await captureScreen(page, 'team-order');
   await getButton(page, 'Reassign').click();
-  await expect(getButton(page, /^Luis Mendoza/)).toBeInViewport({ ratio: 1 });
+  await page.getByRole('radio', { name: /^Luis Mendoza/ }).click();
   await captureScreen(page, 'team-reassign');
 
   // Offline, so that the shared seed stays unchanged.
   await setDevice({ isOffline: true });
-  await confirmDialog(page, 'Reassign to', /^Luis Mendoza/);
-  await confirmDialog(page, 'Reassign to Luis Mendoza?', 'Reassign');
+  await confirmDialog(page, 'Reassign to', 'Reassign to Luis Mendoza');
   await expect(getVisibleText(page, 'Not sent yet')).toBeVisible();
   await captureScreen(page, 'team-order-offline');
 });
@@ -48,6 +47,9 @@ test('a delivered order and an alert', async ({ seed, server, openPhone }) => {
   await getButton(page, 'Send').click();
   await expect(page.getByText('Write the message')).toBeVisible();
   await captureScreen(page, 'send-alert-errors');
+  await getButton(page, 'Choose a courier').click();
+  await expect(page.getByRole('radio', { name: /^Ana Quispe/ })).toBeVisible();
+  await captureScreen(page, 'send-alert-courier');
 });
 
 test('Team when failing and empty', async ({ server, openPhone }) => {

@@ -33,13 +33,13 @@ export async function confirmDialog(page: Page, title: string, buttonName: strin
 /** Reassigns the open order. */
 export async function reassignOpenOrder(page: Page, courierName: string) {
   await getButton(page, 'Reassign').click();
-  await confirmDialog(page, 'Reassign to', new RegExp(`^${courierName}, \\d+ open`));
-  await confirmDialog(page, `Reassign to ${courierName}?`, 'Reassign');
+  await page.getByRole('radio', { name: new RegExp(`^${courierName}, \\d+ open`) }).click();
+  await confirmDialog(page, 'Reassign to', `Reassign to ${courierName}`);
 }
 
 export async function applyReviewFilter(page: Page, filterName: string, optionName: string) {
   await getButton(page, filterName).click();
-  await page.getByRole('checkbox', { name: optionName, exact: true }).click();
+  await page.getByRole('checkbox', { name: new RegExp(`^${optionName}(,|$)`) }).click();
   await confirmDialog(page, filterName, 'Apply');
 }
 

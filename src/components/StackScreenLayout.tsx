@@ -12,11 +12,14 @@ import type { ScreenBodyProps } from './ScreenBody';
 interface StackScreenLayoutProps extends ScreenBodyProps {
   title: string;
   headerAction?: ReactNode;
+  /** Replaces the navigation of the Back button, for a layout inside a modal. */
+  onBack?: () => void;
 }
 
 export function StackScreenLayout({
   title,
   headerAction,
+  onBack,
   ...bodyProps
 }: StackScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function StackScreenLayout({
         <IconButton
           icon="chevron-back"
           accessibilityLabel={t('actions.back')}
-          onPress={() => navigation.goBack()}
+          onPress={onBack ?? (() => navigation.goBack())}
         />
         <AppText
           role="heading"

@@ -17,6 +17,7 @@ export const team = {
     title: 'Nothing found',
     message: 'No courier or order in your zones matches “{{search}}”.',
   },
+  picker: { searchPlaceholder: 'Search by name', noMatch: 'No courier matches “{{search}}”.' },
   courier: {
     delivered: '{{part}} of {{total}} delivered',
     lastActivity: 'Last: {{time}}',
@@ -51,7 +52,7 @@ export const team = {
     title: 'Reassign to',
     noCandidatesTitle: 'No other courier works in {{zone}}',
     noCandidatesMessage: 'Ask your administrator to add a courier to this zone.',
-    confirmTitle: 'Reassign to {{name}}?',
+    confirm: 'Reassign to {{name}}',
     confirmMessage: 'Receipt {{receiptNumber}} moves to their route. Both couriers are notified.',
     done: 'Reassigned to {{name}}',
   },

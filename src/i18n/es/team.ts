@@ -20,6 +20,10 @@ export const team: Translation<typeof english> = {
     title: 'Sin resultados',
     message: 'Ningún repartidor ni orden de tus zonas coincide con “{{search}}”.',
   },
+  picker: {
+    searchPlaceholder: 'Busca por nombre',
+    noMatch: 'Ningún repartidor coincide con “{{search}}”.',
+  },
   courier: {
     delivered: '{{part}} de {{total}} entregadas',
     lastActivity: 'Última: {{time}}',
@@ -54,7 +58,7 @@ export const team: Translation<typeof english> = {
     title: 'Reasignar a',
     noCandidatesTitle: 'Ningún otro repartidor trabaja en {{zone}}',
     noCandidatesMessage: 'Pide a tu administrador que agregue un repartidor a esta zona.',
-    confirmTitle: '¿Reasignar a {{name}}?',
+    confirm: 'Reasignar a {{name}}',
     confirmMessage: 'El recibo {{receiptNumber}} pasa a su ruta. Se avisa a ambos repartidores.',
     done: 'Reasignada a {{name}}',
   },

@@ -6,11 +6,11 @@ import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { OptionChip } from '../../../components/OptionChip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useTeam } from '../../../hooks/useTeam';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { omitEmptyList } from '../../../services/orders/orderFilter';
 import { useProfile } from '../../../store/sessionHooks';
 import type { ReviewFilter } from '../hooks/useReviewQueries';
+import { CourierFilterChip } from './CourierFilterChip';
 
 const KIND_OPTIONS = ['all', 'delivery', 'incident'] as const;
 const STATE_OPTIONS = [
@@ -28,7 +28,6 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber } = useFormatter();
   const { zones } = useProfile();
-  const couriers = useTeam().data ?? [];
   const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
   const countByKind = counts && { ...counts, all: counts.delivery + counts.incident };
   return (
@@ -73,10 +72,8 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
           selectedValues={filter.reason ?? []}
           onApply={(values) => onChange({ reason: omitEmptyList(values) })}
         />
-        <OptionChip
-          title={t('filter.courier')}
-          options={couriers.map(({ id, name }) => ({ value: id, label: name }))}
-          selectedValues={filter.courier ?? []}
+        <CourierFilterChip
+          selectedIds={filter.courier ?? []}
           onApply={(values) => onChange({ courier: omitEmptyList(values) })}
         />
         {zones.length > 1 && (

@@ -14,7 +14,11 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
-import { getRouteState, type RouteState } from '../teamMembers';
+import {
+  formatZoneNames,
+  getRouteState,
+  type RouteState,
+} from '../../../services/supervision/teamMembers';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
@@ -36,7 +40,7 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
   const styles = useStyles();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   const { name, progress, overdueCount, lastActivityAt } = courier;
-  const zones = useProfile().zones.filter(({ id }) => courier.zoneIds.includes(id));
+  const { zones } = useProfile();
   const routeState = getRouteState(progress);
 
   const stateText =
@@ -76,7 +80,7 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
             {name}
           </AppText>
           <AppText variant="footnote" color="secondary" numberOfLines={2}>
-            {zones.map((zone) => zone.name).join(' · ')}
+            {formatZoneNames(courier, zones)}
           </AppText>
         </View>
         <View style={styles.state}>

@@ -1,21 +1,31 @@
 import type { Order, TeamMember } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { CourierPicker } from '../../../components/supervision/CourierPicker';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
+import { useTeam } from '../../../hooks/useTeam';
+import { listEligibleCouriers } from '../../../services/supervision/teamMembers';
 import { useUserSession } from '../../../store/UserSessionProvider';
-import { ReassignSheet } from './ReassignSheet';
 
 export function ReassignAction({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('team');
   const session = useUserSession();
   const submitWrite = useSupervisorWrite();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [candidate, setCandidate] = useState<TeamMember | null>(null);
+  const team = useTeam();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  const candidates = team.data && listEligibleCouriers(team.data, order);
+  const candidate = candidates?.find(({ id }) => id === selectedId);
+
+  function closePicker(): void {
+    setIsPickerOpen(false);
+    setSelectedId(undefined);
+  }
 
   function confirmReassignment({ id, name }: TeamMember): void {
-    setCandidate(null);
+    closePicker();
     void submitWrite({
       enqueue: () => session.reassignOrder(order, id),
       successTitle: t('reassign.done', { name }),
@@ -28,23 +38,34 @@ export function ReassignAction({ order }: { order: Order }): ReactElement {
       <Button
         icon="swap-horizontal"
         label={t('reassign.action')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsPickerOpen(true)}
       />
-      <ReassignSheet
-        visible={isSheetOpen}
-        order={order}
-        onSelect={setCandidate}
-        onClose={() => setIsSheetOpen(false)}
-      />
-      {candidate && (
-        <ConfirmDialog
-          visible
-          icon="swap-horizontal"
-          title={t('reassign.confirmTitle', { name: candidate.name })}
-          message={t('reassign.confirmMessage', { receiptNumber: order.receiptNumber })}
-          confirmLabel={t('reassign.action')}
-          onConfirm={() => confirmReassignment(candidate)}
-          onCancel={() => setCandidate(null)}
+      {isPickerOpen && (
+        <CourierPicker
+          title={t('reassign.title')}
+          couriers={{ ...team, data: candidates }}
+          optionRole="radio"
+          selectedIds={candidate ? [candidate.id] : []}
+          maxOpenCount={candidates?.at(-1)?.openCount}
+          emptyText={{
+            title: t('reassign.noCandidatesTitle', { zone: order.zoneName }),
+            message: t('reassign.noCandidatesMessage'),
+          }}
+          footer={
+            candidate && (
+              <>
+                <AppText variant="footnote" color="secondary" align="center">
+                  {t('reassign.confirmMessage', { receiptNumber: order.receiptNumber })}
+                </AppText>
+                <Button
+                  label={t('reassign.confirm', { name: candidate.name })}
+                  onPress={() => confirmReassignment(candidate)}
+                />
+              </>
+            )
+          }
+          onSelect={({ id }) => setSelectedId(id)}
+          onClose={closePicker}
         />
       )}
     </>

@@ -9,8 +9,10 @@ import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { CourierPicker } from '../../../components/supervision/CourierPicker';
 import { QueryFallback } from '../../../components/supervision/QueryFallback';
 import { useTeam } from '../../../hooks/useTeam';
+import { formatZoneNames } from '../../../services/supervision/teamMembers';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 
@@ -33,19 +35,16 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
   const styles = useStyles();
   const team = useTeam();
   const { zones } = useProfile();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const couriers = team.data;
   if (!couriers) return <QueryFallback result={team} errorTitle={t('loadFailed')} />;
 
   const options =
     value.kind === 'courier'
-      ? couriers.map(({ id, name, zoneIds }) => ({
-          value: id,
-          label: name,
-          description: zones
-            .filter((zone) => zoneIds.includes(zone.id))
-            .map((zone) => zone.name)
-            .join(' · '),
+      ? couriers.map((courier) => ({
+          value: courier.id,
+          label: courier.name,
+          description: formatZoneNames(courier, zones),
         }))
       : zones.map(({ id, name }) => ({
           value: id,
@@ -67,7 +66,7 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
       />
       <Card
         accessibilityLabel={[prompt, selectedOption?.label].filter(Boolean).join(': ')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsPickerOpen(true)}
         style={styles.picker}
       >
         <IconCircle icon={value.kind === 'courier' ? 'person-outline' : 'map-outline'} size={40} />
@@ -84,14 +83,29 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
         <Icon name="chevron-down" color="secondary" />
       </Card>
       <FieldError message={isInvalid ? t('alert.recipientRequired') : undefined} />
-      <ChoiceSheet
-        visible={isSheetOpen}
-        title={prompt}
-        options={options}
-        value={value.id}
-        onSelect={(id) => onChange({ ...value, id })}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {value.kind === 'courier' && isPickerOpen && (
+        <CourierPicker
+          title={prompt}
+          couriers={team}
+          optionRole="radio"
+          selectedIds={[value.id]}
+          onSelect={({ id }) => {
+            setIsPickerOpen(false);
+            onChange({ ...value, id });
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {value.kind === 'zone' && (
+        <ChoiceSheet
+          visible={isPickerOpen}
+          title={prompt}
+          options={options}
+          value={value.id}
+          onSelect={(id) => onChange({ ...value, id })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </View>
   );
 }

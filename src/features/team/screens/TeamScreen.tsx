@@ -17,7 +17,7 @@ import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CourierCard } from '../components/CourierCard';
 import { useTeamOrders } from '../hooks/useOrderQueries';
-import { searchCouriers } from '../teamMembers';
+import { searchCouriers } from '../../../services/supervision/teamMembers';
 
 type TeamRow = TeamMember | Order;
 
