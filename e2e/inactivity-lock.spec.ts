@@ -55,7 +55,7 @@ test('a touch and a ring scan postpone the lock, which removes the camera and sh
 
   await phone.advanceIdleTime(14 * MINUTE_MS);
   await expect(warning).toBeVisible();
-  await page.getByTestId('day-progress').click();
+  await page.getByRole('heading', { name: 'Orders', exact: true }).click();
   await expect(warning).toHaveCount(0);
 
   await page.getByRole('tab', { name: 'Scan' }).click();
