@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
 import { createThemedStyles, resolveColor, useTheme } from '../theme/theme';
@@ -13,6 +14,14 @@ interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+export const COMPACT_FONT_SCALE = 1.4;
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the text of a part that does not scroll, which would otherwise displace the content. */
+export function CompactTextScope({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export function AppText({
   variant = 'body',
@@ -24,9 +33,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles[variant],

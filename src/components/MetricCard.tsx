@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { applyOpacity } from '../theme/colors';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, CompactTextScope } from './AppText';
 import { DIAGONAL_GRADIENT } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -48,22 +48,24 @@ export function MetricCard({
         {...DIAGONAL_GRADIENT}
         style={styles.content}
       >
-        <View style={[styles.header, isLabelInline && styles.inlineHeader]}>
-          <View style={[styles.iconTile, { backgroundColor: applyOpacity(text, 0.13) }]}>
-            <Icon name={icon} size={18} color={tone} />
+        <CompactTextScope>
+          <View style={[styles.header, isLabelInline && styles.inlineHeader]}>
+            <View style={[styles.iconTile, { backgroundColor: applyOpacity(text, 0.13) }]}>
+              <Icon name={icon} size={18} color={tone} />
+            </View>
+            <AppText variant="label" style={isLabelInline && styles.inlineLabel}>
+              {label}
+            </AppText>
           </View>
-          <AppText variant="label" style={isLabelInline && styles.inlineLabel}>
-            {label}
+          <AppText variant="metric" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
           </AppText>
-        </View>
-        <AppText variant="metric" color={tone} numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </AppText>
-        {caption !== undefined && (
-          <AppText variant="caption" color="secondary">
-            {caption}
-          </AppText>
-        )}
+          {caption !== undefined && (
+            <AppText variant="caption" color="secondary">
+              {caption}
+            </AppText>
+          )}
+        </CompactTextScope>
       </LinearGradient>
     </Card>
   );

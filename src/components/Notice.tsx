@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ToneName } from '../theme/colors';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -30,6 +31,17 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fill, border } = useTheme().tones[tone];
   const styles = useNoticeStyles();
+  const isTextLarge = useIsTextLarge();
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !isTextLarge && styles.inlineAction]}
+    >
+      <AppText variant="label" weight="bold" color={tone} align="right">
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -49,14 +61,9 @@ export function Notice({
             {message}
           </AppText>
         )}
+        {isTextLarge && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" weight="bold" color={tone} align="right">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isTextLarge && actionButton}
     </View>
   );
 }
@@ -76,6 +83,6 @@ export const useNoticeStyles = createThemedStyles(({ sizes, spacing }) => ({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
   },
+  inlineAction: { maxWidth: '35%' },
 }));

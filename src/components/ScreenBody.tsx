@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { createThemedStyles, useTheme } from '../theme/theme';
+import { CompactTextScope } from './AppText';
 
 export interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
   children?: ReactNode;
@@ -48,7 +49,9 @@ export function ScreenBody({
         <View style={[styles.staticContent, { paddingBottom: contentInset }]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>
+          <CompactTextScope>{footer}</CompactTextScope>
+        </View>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -51,7 +51,13 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
-              <AppText variant="label" color={color} align="center" style={styles.label}>
+              <AppText
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>

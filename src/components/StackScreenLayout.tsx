@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, CompactTextScope } from './AppText';
 import { IconButton } from './IconButton';
 import { ScreenBody } from './ScreenBody';
 import type { ScreenBodyProps } from './ScreenBody';
@@ -41,16 +41,18 @@ export function StackScreenLayout({
           accessibilityLabel={t('actions.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <AppText
-          role="heading"
-          variant="barTitle"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <View style={styles.headerAction}>{headerAction}</View>
+        <CompactTextScope>
+          <AppText
+            role="heading"
+            variant="barTitle"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View style={styles.headerAction}>{headerAction}</View>
+        </CompactTextScope>
       </View>
       <ScreenBody {...bodyProps} topPadding={spacing.sm} bottomInset={insets.bottom} />
     </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, CompactTextScope } from './AppText';
 import { NotificationBell } from './NotificationBell';
 import { ScreenBody } from './ScreenBody';
 import type { ScreenBodyProps } from './ScreenBody';
@@ -31,16 +31,18 @@ export function TabScreenLayout({
         style={[styles.header, { paddingTop: insets.top + spacing.md }]}
       >
         <View style={styles.titles}>
-          <AppText role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
-            {title}
-          </AppText>
-          {typeof subtitle === 'string' ? (
-            <AppText variant="small" weight="medium" color="secondary">
-              {subtitle}
+          <CompactTextScope>
+            <AppText role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
+              {title}
             </AppText>
-          ) : (
-            subtitle
-          )}
+            {typeof subtitle === 'string' ? (
+              <AppText variant="small" weight="medium" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : (
+              subtitle
+            )}
+          </CompactTextScope>
         </View>
         {headerActions}
         <NotificationBell />

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText, COMPACT_FONT_SCALE, CompactTextScope } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { hideToast } from './toast';
@@ -52,7 +52,11 @@ function ToastCard({ tone, title, message, onPress }: ToastContent): ReactElemen
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
-    isVisible && <ToastCard {...props} />,
+    isVisible && (
+      <CompactTextScope>
+        <ToastCard {...props} />
+      </CompactTextScope>
+    ),
 };
 
 /** Mount once, inside the signed-in tree, so that a lock removes a toast that shows user data. */
@@ -60,7 +64,7 @@ export function ToastHost(): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const headerScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const headerScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
   const top = useSafeAreaInsets().top + HEADER_CONTROLS_BOTTOM * headerScale;
   return (
     <View style={[styles.layer, { top }]}>

@@ -1,6 +1,7 @@
 import type { OrderStatus } from '@constancia/domain';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createThemedStyles, STATUS_TONES, useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -31,10 +32,15 @@ export function StripedRow({
 }: StripedRowProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card {...cardProps} stripeColor={tones[STATUS_TONES[status]].solid} style={styles.card}>
       <View style={styles.titleLine}>
-        <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
+        <AppText
+          variant="cardTitle"
+          numberOfLines={2}
+          style={[styles.title, isTextLarge && styles.fullWidthTitle]}
+        >
           {customerName}
         </AppText>
         <StatusBadge status={status} />
@@ -71,9 +77,10 @@ export const RowDetail = memo(function RowDetail({ icon, text, tone }: RowDetail
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.xxs, marginBottom: 10, paddingVertical: spacing.sm },
-  // With large text, a badge wider than half the row moves to a line of its own.
+  // A badge wider than half the row moves to a line of its own.
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   title: { flexGrow: 1, flexBasis: '50%' },
+  fullWidthTitle: { flexBasis: '100%' },
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   details: {
     flexGrow: 1,

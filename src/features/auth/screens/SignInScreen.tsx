@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Logo } from '../../../components/Logo';
 import { useLanguage } from '../../../i18n/i18n';
@@ -27,7 +27,12 @@ export function SignInScreen({ controller, expiredSession }: SignInScreenProps):
         <>
           <Logo />
           <View>
-            <AppText role="heading" variant="screenTitle" align="center">
+            <AppText
+              role="heading"
+              variant="screenTitle"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              align="center"
+            >
               {t('common:appName')}
             </AppText>
             <AppText variant="sectionLabel" color="secondary" align="center">

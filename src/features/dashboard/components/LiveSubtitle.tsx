@@ -28,7 +28,7 @@ export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement
         variant="small"
         weight="medium"
         color="secondary"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.text}
       >
         {parts.join(' · ')}

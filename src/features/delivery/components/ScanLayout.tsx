@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/AppText';
+import { AppText, CompactTextScope } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { ThemedStatusBar } from '../../../components/ThemedStatusBar';
 import { createThemedStyles, getTheme, ThemeContext, useTheme } from '../../../theme/theme';
@@ -40,68 +40,71 @@ export function ScanLayout({
   return (
     <ThemeContext value={isOverlay ? getTheme('dark', 'courier') : theme}>
       {isFocused && <ThemedStatusBar />}
-      <View
-        style={[
-          styles.screen,
-          isOverlay && styles.overlayScreen,
-          { paddingBottom: insets.bottom + spacing.sm },
-        ]}
-      >
-        {scanners}
+      <CompactTextScope>
+        {' '}
         <View
           style={[
-            styles.header,
-            isOverlay && styles.overlaySurface,
-            { paddingTop: insets.top + spacing.xs },
+            styles.screen,
+            isOverlay && styles.overlayScreen,
+            { paddingBottom: insets.bottom + spacing.sm },
           ]}
         >
-          <IconButton
-            icon="close"
-            variant={isOverlay ? 'overlay' : 'round'}
-            accessibilityLabel={t('actions.close')}
-            onPress={navigation.goBack}
-          />
-          <View style={styles.titles}>
-            <AppText
-              role="heading"
-              variant="barTitle"
-              align="center"
-              color={isOverlay ? scanner.text : 'text'}
-            >
-              {title}
-            </AppText>
-            {subtitle !== undefined && (
+          {scanners}
+          <View
+            style={[
+              styles.header,
+              isOverlay && styles.overlaySurface,
+              { paddingTop: insets.top + spacing.xs },
+            ]}
+          >
+            <IconButton
+              icon="close"
+              variant={isOverlay ? 'overlay' : 'round'}
+              accessibilityLabel={t('actions.close')}
+              onPress={navigation.goBack}
+            />
+            <View style={styles.titles}>
               <AppText
-                variant="footnote"
+                role="heading"
+                variant="barTitle"
                 align="center"
-                color={isOverlay ? scanner.textSecondary : 'secondary'}
+                color={isOverlay ? scanner.text : 'text'}
               >
-                {subtitle}
+                {title}
               </AppText>
-            )}
+              {subtitle !== undefined && (
+                <AppText
+                  variant="footnote"
+                  align="center"
+                  color={isOverlay ? scanner.textSecondary : 'secondary'}
+                >
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <View style={styles.headerAction}>{headerAction}</View>
           </View>
-          <View style={styles.headerAction}>{headerAction}</View>
-        </View>
-        {/* The ring field always has the focus, and by default a first tap would only blur it. */}
-        <ScrollView
-          keyboardShouldPersistTaps="always"
-          tabIndex={0}
-          style={styles.stage}
-          contentContainerStyle={styles.stageContent}
-        >
-          {children}
-        </ScrollView>
-        {Boolean(panel) && (
+          {/* The ring field always has the focus, and by default a first tap would only blur it. */}
           <ScrollView
             keyboardShouldPersistTaps="always"
-            alwaysBounceVertical={false}
-            style={[styles.panel, isOverlay && styles.overlaySurface]}
-            contentContainerStyle={styles.panelContent}
+            tabIndex={0}
+            style={styles.stage}
+            contentContainerStyle={styles.stageContent}
           >
-            {panel}
+            {children}
           </ScrollView>
-        )}
-      </View>
+          {Boolean(panel) && (
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              alwaysBounceVertical={false}
+              style={[styles.panel, isOverlay && styles.overlaySurface]}
+              contentContainerStyle={styles.panelContent}
+            >
+              {panel}
+            </ScrollView>
+          )}
+        </View>
+      </CompactTextScope>
     </ThemeContext>
   );
 }

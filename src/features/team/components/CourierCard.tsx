@@ -10,6 +10,7 @@ import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { RowDetail } from '../../../components/orders/StripedRow';
 import { SplitRow } from '../../../components/supervision/SplitRow';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
 import type { ToneName } from '../../../theme/colors';
@@ -38,6 +39,7 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
   const { t } = useTranslation('team');
   const { formatNumber, formatPercent, formatRelativeTime } = useFormatter();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   const { name, progress, overdueCount, lastActivityAt } = courier;
   const { zones } = useProfile();
@@ -59,6 +61,9 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
   });
   const goalText = t('courier.goal', { percent: formatPercent(courier.goalPercent) });
 
+  const stateBadge = (
+    <Badge label={stateText} tone={overdueCount > 0 ? 'danger' : ROUTE_STATE_TONES[routeState]} />
+  );
   return (
     <Card
       testID="courier-card"
@@ -83,13 +88,9 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
             {formatZoneNames(courier, zones)}
           </AppText>
         </View>
-        <View style={styles.state}>
-          <Badge
-            label={stateText}
-            tone={overdueCount > 0 ? 'danger' : ROUTE_STATE_TONES[routeState]}
-          />
-        </View>
+        {!isTextLarge && <View style={styles.state}>{stateBadge}</View>}
       </View>
+      {isTextLarge && stateBadge}
       <OutcomeBar progress={progress} accessibilityLabel={deliveredText} />
       <View style={styles.figures}>
         <SplitRow>
