@@ -68,8 +68,10 @@ export function explainReviewReason(
       return t('explanation.outside_zone_polygon', { zone: order.zoneName });
     case 'customer_distance_exceeded':
       return t('explanation.customer_distance_exceeded', {
-        // Rounded up, so that the text never shows an exceeded distance as equal to the limit.
-        distance: formatter.formatDistance(Math.ceil(visit.distanceM ?? 0)),
+        // An exceeded distance must not round down to the limit.
+        distance: formatter.formatDistance(
+          Math.max(visit.distanceM ?? 0, MAX_CUSTOMER_DISTANCE_M + 1),
+        ),
         limit: formatter.formatDistance(MAX_CUSTOMER_DISTANCE_M),
       });
     case 'late_location_fix': {
