@@ -26,6 +26,17 @@ it('overwrites, reads and deletes a file, and ignores a second deletion', async 
   expect(contentByUri.size).toBe(0);
 });
 
+it('copies a photo over the remains of an interrupted copy', async () => {
+  const files = openEvidenceFiles('ana');
+  await files.writeFile('p1.jpg', 'jpeg');
+  await files.writeFile('p2.jpg', 'jp');
+  await files.copyFile('p1.jpg', 'p2.jpg');
+  expect([await files.readText('p1.jpg'), await files.readText('p2.jpg')]).toEqual([
+    'jpeg',
+    'jpeg',
+  ]);
+});
+
 it('keeps the previous content when the disk fills during a write', async () => {
   const files = openEvidenceFiles('ana');
   await files.writeFile('s1.json', 'complete');

@@ -39,9 +39,16 @@ export class File extends FileSystemEntry {
   delete() {
     if (!contentByUri.delete(this.uri)) throw new Error(`File not found: uri=${this.uri}`);
   }
-  moveSync(destination: File, { overwrite = false } = {}) {
+  copySync(destination: File, { overwrite = false } = {}) {
     if (destination.exists && !overwrite) throw new Error(`File exists: uri=${destination.uri}`);
     destination.write(contentByUri.get(this.uri)!);
+  }
+  async copy(destination: File, options = {}) {
+    await new Promise((resolve) => setTimeout(resolve));
+    this.copySync(destination, options);
+  }
+  moveSync(destination: File, options = {}) {
+    this.copySync(destination, options);
     this.delete();
   }
   async move(destination: File) {
