@@ -5,17 +5,14 @@ import { ProblemError } from './problem';
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
 export function limitBodySize(maxBodyBytes: number): MiddlewareHandler {
-  const enforceLimit = bodyLimit({
-    maxSize: maxBodyBytes,
-    onError: () => {
-      throw new ProblemError('payload_too_large', `The body exceeds maxBodyBytes=${maxBodyBytes}`);
-    },
-  });
-  // bodyLimit builds a web stream for every request, which a declared length makes unnecessary.
+  const refuseBody = (): never => {
+    throw new ProblemError('payload_too_large', `The body exceeds maxBodyBytes=${maxBodyBytes}`);
+  };
+  const limitChunkedBody = bodyLimit({ maxSize: maxBodyBytes, onError: refuseBody });
+  // bodyLimit opens the body as a web stream. That is slow, and after a refusal it stalls the
+  // connection's next request, so a declared length is checked here instead.
   return (context, next) => {
-    const isWithinLimit =
-      !context.req.header('Transfer-Encoding') &&
-      Number(context.req.header('Content-Length') ?? 0) <= maxBodyBytes;
-    return isWithinLimit ? next() : enforceLimit(context, next);
+    if (context.req.header('Transfer-Encoding')) return limitChunkedBody(context, next);
+    return Number(context.req.header('Content-Length')) > maxBodyBytes ? refuseBody() : next();
   };
 }
