@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@constancia/domain';
 import { parse } from 'csv-parse/sync';
+import { backdateChanges } from '../server/src/testing/fixtures';
 import { expect, test } from './testing/fixtures';
 import { createPastDeliveries } from './testing/history-fixture';
 
@@ -49,6 +50,7 @@ test('History warns before an incomplete export, then completes itself online', 
     (_, index) => Date.now() - (index < 3 ? 0 : 20 * DAY_MS) - index * 1000,
   );
   const orders = await createPastDeliveries(server, team, timesMs);
+  await backdateChanges(server, team.courier.id);
   const phone = await openPhone(team.courier);
   const { page } = phone;
   await phone.waitForOrders(3);

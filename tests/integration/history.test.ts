@@ -1,6 +1,7 @@
 import { addCalendarDays } from '@constancia/domain';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { getToday } from '../../server/src/dependencies';
+import { backdateChanges } from '../../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { readHistoryCoverage } from '../../src/services/history/historyCoverage';
@@ -20,6 +21,7 @@ it('completes the history of a new phone, and resumes after an interrupted page'
       createDeliveryRequest(await team.createOrder(), { capturedAt }),
     );
   }
+  await backdateChanges(server, team.courier.id);
   const { session, stop } = await startSyncedPhone(server, team.courier.id);
   onTestFinished(stop);
   const range = { from: getPastDate(29), to: getPastDate(0) };
