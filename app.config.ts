@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   primaryColor: BRAND_GREEN,
   icon: './assets/images/icon.png',
   locales: { en: { ios: IOS_PERMISSION_PROMPTS.en }, es: { ios: IOS_PERMISSION_PROMPTS.es } },
+  experiments: { reactCompiler: true },
   extra: { hasGoogleMapsApiKey: Boolean(GOOGLE_MAPS_API_KEY) },
   ios: {
     bundleIdentifier: APPLICATION_ID,

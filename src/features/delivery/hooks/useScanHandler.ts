@@ -56,7 +56,8 @@ export function useScanHandler(
   );
 
   function scheduleNavigation(navigate: () => void): void {
-    navigationTimerRef.current ??= setTimeout(navigate, NAVIGATION_DELAY_MS);
+    if (navigationTimerRef.current !== undefined) return;
+    navigationTimerRef.current = setTimeout(navigate, NAVIGATION_DELAY_MS);
   }
 
   function announceNotice(nextNotice: ScanNotice): void {
