@@ -1,6 +1,6 @@
 import type { Order, Role, Zone } from '@constancia/domain';
 import { createStore } from 'zustand/vanilla';
-import { isDeliverable } from '../../src/services/drafts/continuousScanning';
+import { findNextStop, isDeliverable } from '../../src/services/drafts/continuousScanning';
 import type { UserSession } from '../../src/services/session/userSession';
 
 export interface CourierRoute {
@@ -30,7 +30,8 @@ export function listDeliverableOrders(orders: readonly Order[]): Order[] {
 function selectOrder(orderId?: string): void {
   selectedOrderId = orderId;
   const { orders = [], orderById } = session?.stores.orders.getState() ?? {};
-  const currentOrder = orderById?.get(orderId ?? '') ?? listDeliverableOrders(orders)[0] ?? null;
+  const currentOrder =
+    orderById?.get(orderId ?? '') ?? findNextStop(orders, null, new Set()) ?? null;
   courierRoute.setState({
     role: session?.stores.profile.getState().role ?? null,
     orders,
@@ -47,11 +48,13 @@ export function selectAdjacentOrder(offset: 1 | -1): void {
 
 function handleOrdersChange(): void {
   const { currentOrder } = courierRoute.getState();
-  const selectedOrder = session?.stores.orders.getState().orderById.get(selectedOrderId ?? '');
+  const { orders = [], orderById } = session?.stores.orders.getState() ?? {};
+  const selectedOrder = orderById?.get(selectedOrderId ?? '');
   const isJustFinished =
     currentOrder && selectedOrder && isDeliverable(currentOrder) && !isDeliverable(selectedOrder);
-  if (isJustFinished) selectAdjacentOrder(1);
-  else selectOrder(selectedOrderId);
+  selectOrder(
+    isJustFinished ? findNextStop(orders, selectedOrder, new Set())?.id : selectedOrderId,
+  );
 }
 
 export function trackSession(nextSession: UserSession | null): void {

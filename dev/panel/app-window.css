@@ -9,7 +9,9 @@
  */
 div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
+  pointer-events: none !important;
 }
 
 .dev-app-window * {
