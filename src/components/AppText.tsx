@@ -1,16 +1,17 @@
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
-import type { TextProps, TextStyle } from 'react-native';
-import { createThemedStyles, resolveColor, useTheme } from '../theme/theme';
+import { StyleSheet, Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import { useForegroundStyle } from '../theme/colorStyles';
 import type { ForegroundColor } from '../theme/theme';
+import { FONT_FAMILIES, TYPOGRAPHY } from '../theme/typography';
 import type { FontWeightName, TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
   weight?: FontWeightName;
-  align?: TextStyle['textAlign'];
+  align?: 'center' | 'right';
 }
 
 export const MAX_FONT_SCALE = 2;
@@ -31,8 +32,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const theme = useTheme();
-  const styles = useStyles();
+  const colorStyle = useForegroundStyle(color);
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
@@ -40,9 +40,9 @@ export function AppText({
       {...textProps}
       style={[
         styles[variant],
-        { color: resolveColor(theme, color) },
-        weight && { fontFamily: theme.fonts[weight] },
-        align && { textAlign: align },
+        colorStyle,
+        weight && styles[weight],
+        align && styles[align],
         // iOS shrinks only the font, to 4 points when a fixed line height exceeds the rounded frame.
         textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
@@ -51,4 +51,13 @@ export function AppText({
   );
 }
 
-const useStyles = createThemedStyles((theme) => theme.typography);
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  regular: { fontFamily: FONT_FAMILIES.regular },
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  semibold: { fontFamily: FONT_FAMILIES.semibold },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+  extrabold: { fontFamily: FONT_FAMILIES.extrabold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

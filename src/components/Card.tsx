@@ -2,14 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ToneName } from '../theme/colors';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { useToneStyles } from '../theme/colorStyles';
+import { createThemedStyles } from '../theme/theme';
 import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
   tone?: ToneName;
-  stripeColor?: string;
+  stripeTone?: ToneName;
   /** When false, the content reaches the edges and is clipped by the corners. */
   padded?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,19 +21,19 @@ interface CardProps {
 export function Card({
   onPress,
   tone,
-  stripeColor,
+  stripeTone,
   padded = true,
   style,
   accessibilityLabel,
   ...viewProps
 }: CardProps): ReactElement {
-  const { tones } = useTheme();
+  const toneStyles = useToneStyles();
   const styles = useStyles();
   const cardStyle = [
     styles.card,
     padded ? styles.padded : styles.clipped,
-    tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].border },
-    stripeColor !== undefined && { borderLeftWidth: 4, borderLeftColor: stripeColor },
+    tone && [toneStyles[tone].fill, toneStyles[tone].border],
+    stripeTone && toneStyles[stripeTone].stripe,
     style,
   ];
   return onPress ? (

@@ -1,27 +1,39 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, RefreshControl } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
 
-export type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+export type CardListProps<Item> = Omit<FlashListProps<Item>, 'onScroll'> & {
+  ref?: Ref<FlashListRef<Item>>;
+};
 
 // By default the list follows its first visible row, which a delivery moves to the very end.
 const KEEP_SCROLL_OFFSET = { disabled: true };
-// Each search keystroke also renders the rows that are drawn ahead, so there are only two or three.
-const DRAW_DISTANCE = 125;
+// Each batch costs a layout pass, and the default is two rows.
+const INITIAL_DRAW = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 250;
+// A list opens, and is searched and filtered, at its top. There it draws ahead only across the gap
+// between two rows, so that a screen reader can move on, and lays out enough for a first fling.
+const UNSCROLLED_DRAW_DISTANCE = 8;
+const UNSCROLLED_ITEM_COUNT = 50;
 
 /** A screen's main list, with its padding, keyboard handling and pull to refresh. */
 export function CardList<Item>({
+  data,
   refreshing,
   onRefresh,
   ...listProps
 }: CardListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <FlashList
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      drawDistance={DRAW_DISTANCE}
+      data={isScrolled ? data : data?.slice(0, UNSCROLLED_ITEM_COUNT)}
+      drawDistance={isScrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      overrideProps={INITIAL_DRAW}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

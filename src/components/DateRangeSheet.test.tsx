@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PlatformProvider } from '../store/PlatformContext';
 import { DateRangeSheet, getPresetRange } from './DateRangeSheet';
 
-jest.mock('./Icon', () => ({ Icon: () => null }));
 jest.mock('./Sheet', () => ({ Sheet: ({ children }) => children }));
 
 it('counts today as one of the days of a preset', () => {

@@ -3,8 +3,6 @@ import { Text } from 'react-native';
 import { AppearanceProvider } from '../store/AppearanceProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 
-jest.mock('./Icon', () => ({ Icon: () => null }));
-
 afterEach(() => jest.restoreAllMocks());
 
 it('hides the technical message of a render error, and mounts the children again on restart', () => {

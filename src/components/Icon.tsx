@@ -1,7 +1,8 @@
 // The package's root module would bundle the font of every icon set.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
-import { resolveColor, useTheme } from '../theme/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useForegroundStyle } from '../theme/colorStyles';
 import type { ForegroundColor } from '../theme/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,7 +13,31 @@ interface IconProps {
   color?: ForegroundColor;
 }
 
+// App loads the font once, where the library's component would check it on every mount.
+const getGlyph = (name: IconName): string => String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+
 /** Icons are decorative: the control or text beside one carries its meaning. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={resolveColor(useTheme(), color)} />;
-});
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const colorStyle = useForegroundStyle(color);
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, colorStyle, { fontSize: size }]}
+    >
+      {getGlyph(name)}
+    </Text>
+  );
+}
+
+/** An icon within a text, whose size and colour it takes. It needs no view of its own. */
+export function InlineIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <Text aria-hidden style={styles.glyph}>
+      {getGlyph(name)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });

@@ -1,4 +1,4 @@
-import { startTransition, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
 
@@ -10,32 +10,34 @@ interface OptionChipProps<Value extends string> {
   onApply: (values: Value[]) => void;
 }
 
+interface SelectionChipProps {
+  title: string;
+  selectedCount: number;
+  onPress: () => void;
+}
+
+export function SelectionChip({ title, selectedCount, onPress }: SelectionChipProps): ReactElement {
+  return (
+    <Chip
+      dropdown
+      label={selectedCount > 0 ? `${title} · ${selectedCount}` : title}
+      selected={selectedCount > 0}
+      onPress={onPress}
+    />
+  );
+}
+
 /** A filter chip and the multiple-selection sheet that it opens. */
-export function OptionChip<Value extends string>({
-  options,
-  countByValue,
-  ...sheetProps
-}: OptionChipProps<Value>): ReactElement {
+export function OptionChip<Value extends string>(props: OptionChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedCount = sheetProps.selectedValues.length;
   return (
     <>
-      <Chip
-        dropdown
-        label={selectedCount > 0 ? `${sheetProps.title} · ${selectedCount}` : sheetProps.title}
-        selected={selectedCount > 0}
+      <SelectionChip
+        title={props.title}
+        selectedCount={props.selectedValues.length}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        {...sheetProps}
-        visible={isOpen}
-        options={options.map((option) => ({
-          ...option,
-          count: countByValue && (countByValue[option.value] ?? 0),
-        }))}
-        // The filtered list paints without waiting for the sheet to render its closing.
-        onClose={() => startTransition(() => setIsOpen(false))}
-      />
+      <OptionSheet {...props} visible={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -7,13 +7,15 @@ import { Sheet } from './Sheet';
 import type { SheetControlProps } from './Sheet';
 
 interface OptionFormProps<Value extends string> {
-  options: readonly { value: Value; label: string; count?: number }[];
+  options: readonly { value: Value; label: string }[];
+  countByValue?: Record<string, number>;
   selectedValues: readonly Value[];
   onApply: (values: Value[]) => void;
 }
 
 function OptionForm<Value extends string>({
   options,
+  countByValue,
   selectedValues,
   onApply,
 }: OptionFormProps<Value>): ReactElement {
@@ -21,14 +23,14 @@ function OptionForm<Value extends string>({
   return (
     <>
       <ChipGroup>
-        {options.map(({ value, label, count }) => {
+        {options.map(({ value, label }) => {
           const isSelected = draftValues.includes(value);
           return (
             <Chip
               key={value}
               role="checkbox"
               label={label}
-              count={count}
+              count={countByValue && (countByValue[value] ?? 0)}
               icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               selected={isSelected}
               onPress={() =>

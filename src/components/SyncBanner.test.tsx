@@ -2,7 +2,6 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createSessionFixture } from '../store/testing/sessionFixture';
 import { SyncBanner } from './SyncBanner';
 
-jest.mock('./Icon', () => ({ Icon: () => null }));
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
 jest.useFakeTimers();
 

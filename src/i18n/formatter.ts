@@ -4,13 +4,18 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
+import type { ParseKeys } from 'i18next';
 import { I18N_BY_LANGUAGE } from './i18n';
 
 type Instant = Date | string | number;
+type LabelKey = ParseKeys<['common', 'orders', 'notifications']>;
 
 /** A `date` is `YYYY-MM-DD`. An `instant` is shown in the company's time zone. */
 export interface Formatter {
+  language: Language;
   today: string;
+  /** Translates a key that takes no values. It is cached, for the labels that list rows repeat. */
+  formatLabel: (key: LabelKey) => string;
   /** 10:47 */
   formatTime: (instant: Instant) => string;
   /** 10:47:12 */
@@ -60,24 +65,26 @@ export function createFormatter({
   timeZone: string;
   today: string;
 }): Formatter {
-  const { t } = I18N_BY_LANGUAGE[language];
+  const t = I18N_BY_LANGUAGE[language].getFixedT(language, ['common', 'orders', 'notifications']);
   const { locale, numberLocale, longDate, longYear } = LOCALE_FORMATS[language];
   const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
-  // A list shows the same few dates in every row.
-  const formattedDates = new Map<string, string>();
+  // A list shows the same few labels and dates in every row.
+  const textByCacheKey = new Map<string, string>();
+
+  function getCachedText(cacheKey: string, buildText: () => string): string {
+    const text = textByCacheKey.get(cacheKey) ?? buildText();
+    textByCacheKey.set(cacheKey, text);
+    return text;
+  }
 
   function formatPattern(date: string, pattern: string, yearSuffix = ''): string {
-    const cacheKey = date + pattern;
-    let text = formattedDates.get(cacheKey);
-    if (text === undefined) {
+    return getCachedText(date + pattern, () => {
       const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
       // parseISO and format both use the phone's time zone, so the calendar date is preserved.
-      text = capitalizeText(
+      return capitalizeText(
         format(parseISO(date), isCurrentYear ? pattern : pattern + yearSuffix, { locale }),
       );
-      formattedDates.set(cacheKey, text);
-    }
-    return text;
+    });
   }
 
   const relativeDayNames = RELATIVE_DAY_KEYS.map((key) => t(key));
@@ -99,7 +106,9 @@ export function createFormatter({
   }
 
   return {
+    language,
     today,
+    formatLabel: (key) => getCachedText(key, () => t(key)),
     formatTime,
     formatDateTime,
     formatDate,

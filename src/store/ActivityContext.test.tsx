@@ -4,8 +4,6 @@ import { TextField } from '../components/TextField';
 import '../i18n/i18n';
 import { ActivityContext } from './ActivityContext';
 
-jest.mock('../components/Icon', () => ({ Icon: () => null }));
-
 it.each([
   ['TextField', TextField, { label: 'Name' }],
   ['SearchField', SearchField, { placeholder: 'Name' }],

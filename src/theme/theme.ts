@@ -51,21 +51,25 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Returns a hook whose style sheet is built once per theme and shared by every instance. */
+/** Returns a hook whose value is built once per theme and shared by every instance. */
+export function createThemedValue<Value>(buildValue: (theme: Theme) => Value): () => Value {
+  const valueByTheme = new Map<Theme, Value>();
+
+  function getValue(theme: Theme): Value {
+    const value = valueByTheme.get(theme) ?? buildValue(theme);
+    valueByTheme.set(theme, value);
+    return value;
+  }
+
+  return function useThemedValue() {
+    return getValue(useTheme());
+  };
+}
+
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const stylesByTheme = new Map<Theme, Styles>();
-
-  function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create<Styles>(buildStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
-  }
-
-  return function useStyles() {
-    return getStyles(useTheme());
-  };
+  return createThemedValue((theme) => StyleSheet.create<Styles>(buildStyles(theme)));
 }
 
 /** A foreground colour by name, or a colour value taken from the theme. */

@@ -9,7 +9,11 @@ import { expect, it, onTestFinished } from 'vitest';
 import { getToday } from '../../server/src/dependencies';
 import { createZoneFixture } from '../../server/src/testing/fixtures';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
-import { filterOrders } from '../../src/services/orders/filterOrders';
+import {
+  countOptions,
+  createOrderSearch,
+  filterOrders,
+} from '../../src/services/orders/filterOrders';
 import { buildOrderListQuery } from '../../src/services/orders/orderFilter';
 import { buildOrderIndex } from '../../src/services/orders/orderIndex';
 import { startSyncedPhone } from './testing/server-phone';
@@ -92,12 +96,18 @@ it('lists the same ids, in the same order and with the same counts, as GET /orde
         while (pages.at(-1).nextCursor)
           pages.push(await api.listOrders({ ...query, cursor: pages.at(-1).nextCursor }));
 
-        const local = filterOrders(buildOrderIndex(orders, sort), filter, search, today);
-        expect(local.orders.map(({ id }) => id)).toEqual(
+        const matches = createOrderSearch(buildOrderIndex(orders, sort))(search);
+        const entries = filterOrders(matches, filter, today);
+        expect(entries.map(({ order }) => order.id)).toEqual(
           pages.flatMap(({ items }) => items.map(({ id }) => id)),
         );
-        expect(local.counts).toEqual(pages[0].counts);
-        if (local.orders.length > 0) nonEmptyCount += 1;
+        expect({
+          total: entries.length,
+          status: countOptions(matches, filter, today, 'status'),
+          zone: countOptions(matches, filter, today, 'zone'),
+          priority: countOptions(matches, filter, today, 'priority'),
+        }).toEqual(pages[0].counts);
+        if (entries.length > 0) nonEmptyCount += 1;
       },
     ),
     { seed: SEED, numRuns: RUN_COUNT },

@@ -1,32 +1,41 @@
 import type { OrderStatus, Priority } from '@constancia/domain';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
+import { useFormatter } from '../../i18n/useFormatter';
 import { PRIORITY_TONES, STATUS_TONES } from '../../theme/theme';
 import { Badge } from '../Badge';
 
-// Memoized because a recycled list row usually keeps its badges.
-export const StatusBadge = memo(function StatusBadge({ status }: { status: OrderStatus }) {
-  const { t } = useTranslation();
-  return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
-});
+export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
+  const { formatLabel } = useFormatter();
+  return <Badge label={formatLabel(`status.${status}`)} tone={STATUS_TONES[status]} />;
+}
 
-export const PriorityBadge = memo(function PriorityBadge({ priority }: { priority: Priority }) {
-  const { t } = useTranslation();
+export function PriorityBadge({
+  priority,
+  style,
+}: {
+  priority: Priority;
+  style?: TextStyle;
+}): ReactElement {
+  const { formatLabel } = useFormatter();
   return (
     <Badge
-      label={t(`priority.${priority}`)}
+      label={formatLabel(`priority.${priority}`)}
       tone={PRIORITY_TONES[priority]}
       icon={priority === 'high' ? 'arrow-up' : undefined}
+      style={style}
     />
   );
-});
+}
 
 export function HighValueBadge(): ReactElement {
-  const { t } = useTranslation();
-  return <Badge label={t('highValue')} tone="violet" icon="finger-print" />;
+  const { formatLabel } = useFormatter();
+  return <Badge label={formatLabel('highValue')} tone="violet" icon="finger-print" />;
 }
 
 export function UnsentBadge(): ReactElement {
-  const { t } = useTranslation('orders');
-  return <Badge label={t('row.notSent')} tone="warning" icon="cloud-upload-outline" />;
+  const { formatLabel } = useFormatter();
+  return (
+    <Badge label={formatLabel('orders:row.notSent')} tone="warning" icon="cloud-upload-outline" />
+  );
 }

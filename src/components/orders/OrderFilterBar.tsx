@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -11,7 +11,8 @@ import { OrderFilterChips, type OrderFilterChipsProps } from './OrderFilterChips
 import { OrderSortButton, type OrderSortButtonProps } from './OrderSortButton';
 
 interface OrderFilterBarProps<Sort extends OrderSort>
-  extends OrderFilterChipsProps, OrderSortButtonProps<Sort> {
+  extends Omit<OrderFilterChipsProps, 'Container'>, OrderSortButtonProps<Sort> {
+  resultCount: number | undefined;
   search: string;
   onSearchChange: (search: string) => void;
   /** Clears both the filter and the search. */
@@ -26,18 +27,19 @@ export function OrderFilterBar<Sort extends OrderSort>({
   sort,
   onSortChange,
   onClear,
-  ...chipProps
+  filter,
+  onFilterChange,
+  zones,
+  resultCount,
+  countOptions,
 }: OrderFilterBarProps<Sort>): ReactElement {
   const { t } = useTranslation('orders');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
-  const { counts, filter } = chipProps;
-  // The chips and their four sheets cost as much as the visible rows, so the rows paint first.
-  const deferredCounts = useDeferredValue(counts);
-  const deferredFilter = useDeferredValue(filter);
   const sortKey: `sort.${OrderSort}` = `sort.${sort}`;
   const countText =
-    counts && t('filter.resultCount', { count: counts.total, total: formatNumber(counts.total) });
+    resultCount !== undefined &&
+    t('filter.resultCount', { count: resultCount, total: formatNumber(resultCount) });
   const canClear = search !== '' || isFilterActive(filter);
 
   return (
@@ -51,9 +53,13 @@ export function OrderFilterBar<Sort extends OrderSort>({
         />
         <OrderSortButton sorts={sorts} sort={sort} onSortChange={onSortChange} />
       </View>
-      <ChipRow>
-        <OrderFilterChips {...chipProps} counts={deferredCounts} filter={deferredFilter} />
-      </ChipRow>
+      <OrderFilterChips
+        Container={ChipRow}
+        filter={filter}
+        onFilterChange={onFilterChange}
+        zones={zones}
+        countOptions={countOptions}
+      />
       <SectionLabel
         label={[countText, t(sortKey)].filter(Boolean).join(' · ')}
         action={canClear ? { label: t('filter.clear'), onPress: onClear } : undefined}

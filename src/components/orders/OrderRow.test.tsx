@@ -4,8 +4,6 @@ import { FormatterContext } from '../../i18n/useFormatter';
 import { createOrderFixture } from '../../services/testing/fixtures';
 import { OrderRow } from './OrderRow';
 
-jest.mock('../Icon', () => ({ Icon: () => null }));
-
 const today = '2027-01-07';
 const formatter = createFormatter({ language: 'en', timeZone: 'America/Lima', today });
 
@@ -39,8 +37,8 @@ it.each([
   const expectedTexts = ['Ana Muñoz', 'Av. Larco 345', 'Miraflores', ...expectedMarks].sort();
   expect(
     screen
-      .getAllByText(/./)
-      .map(({ props }) => props.children)
+      .getAllByText(/\w/)
+      .map(({ props }) => [props.children].flat().at(-1).trim())
       .sort(),
   ).toEqual(expectedTexts);
   for (const text of expectedTexts)

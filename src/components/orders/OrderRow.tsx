@@ -1,9 +1,10 @@
 import { getEffectiveStatus, isOpenStatus, isOverdue, type Order } from '@constancia/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { HighValueBadge, PriorityBadge, UnsentBadge } from './OrderBadges';
-import { RowDetail, StripedRow } from './StripedRow';
+import { IconText } from '../IconText';
+import { StripedRow } from './StripedRow';
 
 interface OrderRowProps {
   order: Order;
@@ -18,29 +19,28 @@ export const OrderRow = memo(function OrderRow({
   distanceM = null,
   onPress,
 }: OrderRowProps) {
-  const { t } = useTranslation(['orders', 'common']);
-  const { today, formatDate, formatDay, formatDistance } = useFormatter();
+  const { today, formatDate, formatDay, formatDistance, formatLabel } = useFormatter();
   const status = getEffectiveStatus(order, today);
   const isPastDue = isOverdue(order, today);
   const dueText = isPastDue
-    ? `${t('common:overdue')} · ${formatDate(order.dueDate)}`
+    ? `${formatLabel('overdue')} · ${formatDate(order.dueDate)}`
     : formatDay(order.dueDate);
   const rescheduledText =
     order.rescheduledTo !== null &&
     isOpenStatus(status) &&
-    t('row.rescheduledTo', { date: formatDate(order.rescheduledTo) });
+    `${formatLabel('orders:row.rescheduledTo')} ${formatDate(order.rescheduledTo)}`;
   const distanceText = distanceM !== null && formatDistance(distanceM);
   const labelParts = [
     order.customer.name,
     order.customer.address,
-    t(`common:status.${status}`),
+    formatLabel(`status.${status}`),
     distanceText,
     order.zoneName,
     dueText,
     rescheduledText,
-    t(`row.priority.${order.priority}`),
-    order.highValue && t('common:highValue'),
-    isUnsent && t('row.notSent'),
+    formatLabel(`orders:row.priority.${order.priority}`),
+    order.highValue && formatLabel('highValue'),
+    isUnsent && formatLabel('orders:row.notSent'),
   ];
 
   return (
@@ -49,18 +49,20 @@ export const OrderRow = memo(function OrderRow({
       status={status}
       customerName={order.customer.name}
       address={order.customer.address}
-      trailingBadge={<PriorityBadge priority={order.priority} />}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(order.id)}
     >
-      {distanceText && <RowDetail icon="walk-outline" text={distanceText} tone="info" />}
-      <RowDetail icon="location-outline" text={order.zoneName} />
-      <RowDetail icon="calendar-outline" text={dueText} tone={isPastDue ? 'danger' : undefined} />
+      {distanceText && <IconText icon="walk-outline" text={distanceText} tone="info" />}
+      <IconText icon="location-outline" text={order.zoneName} />
+      <IconText icon="calendar-outline" text={dueText} tone={isPastDue ? 'danger' : undefined} />
       {rescheduledText && (
-        <RowDetail icon="arrow-redo-outline" text={rescheduledText} tone="violet" />
+        <IconText icon="arrow-redo-outline" text={rescheduledText} tone="violet" />
       )}
       {order.highValue && <HighValueBadge />}
       {isUnsent && <UnsentBadge />}
+      <PriorityBadge priority={order.priority} style={styles.priority} />
     </StripedRow>
   );
 });
+
+const styles = StyleSheet.create({ priority: { marginLeft: 'auto' } });

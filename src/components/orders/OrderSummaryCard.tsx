@@ -17,7 +17,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { HighValueBadge, PriorityBadge, StatusBadge, UnsentBadge } from './OrderBadges';
-import { RowDetail } from './StripedRow';
+import { IconText } from '../IconText';
 
 const MAP_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.3;
 
@@ -72,7 +72,7 @@ export function OrderSummaryCard({
         <AppText variant="small" selectable>
           {customer.address} · {order.zoneName}
         </AppText>
-        {!point && <RowDetail icon="map-outline" text={t('detail.noCoordinates')} />}
+        {!point && <IconText icon="map-outline" text={t('detail.noCoordinates')} />}
       </View>
     </Card>
   );

@@ -4,7 +4,7 @@ import type { LiveResult } from '../../hooks/useLiveQuery';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useSyncStatus } from '../../store/sessionHooks';
 import { Notice } from '../Notice';
-import { RowDetail } from '../orders/StripedRow';
+import { IconText } from '../IconText';
 import { SyncBanner } from '../SyncBanner';
 
 /** The sync banner and, when the result on screen cannot be refreshed, the time of that result. */
@@ -17,7 +17,7 @@ export function ConnectionStatus({ result }: { result: LiveResult<unknown> }): R
   return (
     <>
       <SyncBanner />
-      {hasResult && !isOnline && <RowDetail icon="time-outline" text={updatedText} />}
+      {hasResult && !isOnline && <IconText icon="time-outline" text={updatedText} />}
       {hasResult && isOnline && result.error && (
         <Notice
           icon="time-outline"

@@ -18,7 +18,7 @@ export const orders = {
   },
   row: {
     notSent: 'Not sent yet',
-    rescheduledTo: 'Moved to {{date}}',
+    rescheduledTo: 'Moved to',
     priority: { low: 'Low priority', normal: 'Normal priority', high: 'High priority' },
   },
   progress: {

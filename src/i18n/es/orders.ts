@@ -21,7 +21,7 @@ export const orders: Translation<typeof english> = {
   },
   row: {
     notSent: 'Sin enviar',
-    rescheduledTo: 'Pasó al {{date}}',
+    rescheduledTo: 'Pasó al',
     priority: { low: 'Prioridad baja', normal: 'Prioridad normal', high: 'Prioridad alta' },
   },
   progress: {

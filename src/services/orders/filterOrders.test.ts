@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { filterOrders } from './filterOrders';
+import { countOptions, createOrderSearch, filterOrders } from './filterOrders';
 import { EMPTY_ORDER_FILTER } from './orderFilter';
 import { buildOrderIndex } from './orderIndex';
 import { createLocalOrder, TODAY } from './testing/localOrderFixture';
@@ -28,16 +29,10 @@ const orders = [
   }),
 ];
 
-const applyFilter = (filter, search = '', today = TODAY) =>
-  filterOrders(
-    buildOrderIndex(orders, 'route'),
-    { ...EMPTY_ORDER_FILTER, ...filter },
-    search,
-    today,
-  );
-const listIds = (...parameters) =>
-  applyFilter(...parameters)
-    .orders.map(({ id }) => id)
+const orderIndex = buildOrderIndex(orders, 'route');
+const listIds = (filter, search = '', today = TODAY) =>
+  filterOrders(createOrderSearch(orderIndex)(search), { ...EMPTY_ORDER_FILTER, ...filter }, today)
+    .map(({ order }) => order.id)
     .sort();
 
 describe('filterOrders', () => {
@@ -66,14 +61,34 @@ describe('filterOrders', () => {
     expect(listIds({}, search)).toEqual(expectedIds);
   });
 
-  it('counts each option under every filter except its own', () => {
-    expect(
-      applyFilter({ statuses: ['pending', 'en_route'], priorities: ['normal'] }).counts,
-    ).toEqual({
-      total: 2,
-      status: { pending: 1, en_route: 1, delivered: 1 },
-      zone: { 'zone-1': 1, constructor: 1 },
-      priority: { high: 1, normal: 2 },
-    });
+  it('finds the same orders whatever was searched before', () => {
+    const editArbitrary = fc.tuple(
+      fc.nat(2),
+      fc.constantFrom('', 'a', 'o', 's', 'Ñ', ' ', '1', 'ri'),
+    );
+    fc.assert(
+      fc.property(fc.array(editArbitrary, { minLength: 2 }), (edits) => {
+        const searchOrders = createOrderSearch(orderIndex);
+        let search = '';
+        for (const [deletedCount, typedText] of edits) {
+          search = search.slice(0, search.length - deletedCount) + typedText;
+          expect(searchOrders(search)).toEqual(createOrderSearch(orderIndex)(search));
+        }
+      }),
+      { seed: 20_270_108 },
+    );
+  });
+
+  it.each([
+    ['status', { pending: 1, en_route: 1, delivered: 1 }],
+    ['zone', { 'zone-1': 1, constructor: 1 }],
+    ['priority', { high: 1, normal: 2 }],
+  ])('counts each %s under every filter except its own', (field, expectedCounts) => {
+    const filter = {
+      ...EMPTY_ORDER_FILTER,
+      statuses: ['pending', 'en_route'],
+      priorities: ['normal'],
+    };
+    expect(countOptions(orderIndex, filter, TODAY, field)).toEqual(expectedCounts);
   });
 });

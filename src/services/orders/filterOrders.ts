@@ -1,47 +1,52 @@
-import { splitSearchTerms, type OrderCounts } from '@constancia/domain';
-import type { LocalOrder } from '../sync/localOrder';
-import { resolveDateRange, type OrderFilter } from './orderFilter';
-import type { OrderIndexEntry } from './orderIndex';
+import { normalizeSearchText, splitSearchTerms, type OrderCounts } from '@constancia/domain';
+import { isFilterActive, OPTION_FILTER_KEYS, resolveDateRange } from './orderFilter';
+import type { OptionField, OrderFilter } from './orderFilter';
+import type { OrderIndex } from './orderIndex';
 
-export interface FilteredOrders {
-  orders: LocalOrder[];
-  counts: OrderCounts;
+/** Returns a search function. One that extends the previous search reads only its matches. */
+export function createOrderSearch(orderIndex: OrderIndex): (search: string) => OrderIndex {
+  let previous = { text: '', matches: orderIndex };
+  return (search) => {
+    const text = normalizeSearchText(search);
+    let matches = text.startsWith(previous.text) ? previous.matches : orderIndex;
+    for (const term of splitSearchTerms(text)) {
+      matches = matches.filter(({ searchText }) => searchText.includes(term));
+    }
+    previous = { text, matches };
+    return matches;
+  };
 }
 
-function incrementCount(countByValue: Record<string, number>, value: string): void {
-  countByValue[value] = (countByValue[value] ?? 0) + 1;
-}
-
-/** Returns the matches, still sorted, and every option's count. */
+/** Returns the matches, still sorted. */
 export function filterOrders(
-  orderIndex: readonly OrderIndexEntry[],
+  orderIndex: OrderIndex,
   filter: OrderFilter,
-  search: string,
   today: string,
-): FilteredOrders {
+): OrderIndex {
+  if (!isFilterActive(filter)) return orderIndex;
   const { statuses, zoneIds, priorities } = filter;
   const range = resolveDateRange(filter, today);
-  let candidates = range
-    ? orderIndex.filter(
-        ({ scheduledDate }) => range.from <= scheduledDate && scheduledDate <= range.to,
-      )
-    : orderIndex;
-  for (const term of splitSearchTerms(search)) {
-    candidates = candidates.filter(({ searchText }) => searchText.includes(term));
-  }
+  return orderIndex.filter(
+    ({ status, zone, priority, scheduledDate }) =>
+      (statuses.length === 0 || statuses.includes(status)) &&
+      (zoneIds.length === 0 || zoneIds.includes(zone)) &&
+      (priorities.length === 0 || priorities.includes(priority)) &&
+      (!range || (range.from <= scheduledDate && scheduledDate <= range.to)),
+  );
+}
 
-  const orders: LocalOrder[] = [];
+/** Counts the orders of each value of `field`, under every filter except the field's own. */
+export function countOptions(
+  orderIndex: OrderIndex,
+  filter: OrderFilter,
+  today: string,
+  field: OptionField,
+): OrderCounts[OptionField] {
+  const otherFilters = { ...filter, [OPTION_FILTER_KEYS[field]]: [] };
   // The company chooses zone ids, so one can equal a member of Object.prototype.
-  const counts: OrderCounts = { total: 0, status: {}, zone: Object.create(null), priority: {} };
-  for (const { order, status, zoneId, priority } of candidates) {
-    const matchesStatus = statuses.length === 0 || statuses.includes(status);
-    const matchesZone = zoneIds.length === 0 || zoneIds.includes(zoneId);
-    const matchesPriority = priorities.length === 0 || priorities.includes(priority);
-    if (matchesZone && matchesPriority) incrementCount(counts.status, status);
-    if (matchesStatus && matchesPriority) incrementCount(counts.zone, zoneId);
-    if (matchesStatus && matchesZone) incrementCount(counts.priority, priority);
-    if (matchesStatus && matchesZone && matchesPriority) orders.push(order);
+  const countByValue: OrderCounts[OptionField] = Object.create(null);
+  for (const { [field]: value } of filterOrders(orderIndex, otherFilters, today)) {
+    countByValue[value] = (countByValue[value] ?? 0) + 1;
   }
-  counts.total = orders.length;
-  return { orders, counts };
+  return countByValue;
 }

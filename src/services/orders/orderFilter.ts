@@ -18,6 +18,14 @@ export const EMPTY_ORDER_FILTER: OrderFilter = {
   date: null,
 };
 
+/** The filter's list for each field of an order that is chosen from options. */
+export const OPTION_FILTER_KEYS = {
+  status: 'statuses',
+  zone: 'zoneIds',
+  priority: 'priorities',
+} as const;
+export type OptionField = keyof typeof OPTION_FILTER_KEYS;
+
 export const ORDER_SORTS = [...SERVER_ORDER_SORTS, 'nearest'] as const;
 export type OrderSort = (typeof ORDER_SORTS)[number];
 

@@ -11,13 +11,15 @@ import type { OrderSort } from './orderFilter';
 const MISSING_SORT_KEY = Number.MAX_SAFE_INTEGER;
 
 /** The fields that each keystroke reads, copied into small objects of one shape for speed. */
-export interface OrderIndexEntry extends Pick<
+interface OrderIndexEntry extends Pick<
   LocalOrder,
-  'status' | 'zoneId' | 'priority' | 'searchText'
+  'status' | 'priority' | 'searchText' | 'isUnsent'
 > {
   order: LocalOrder;
+  zone: string;
   scheduledDate: string;
 }
+export type OrderIndex = readonly OrderIndexEntry[];
 
 function getSortKey(order: LocalOrder, sort: OrderSort, origin: Coordinates | null): number {
   switch (sort) {
@@ -37,14 +39,15 @@ export function buildOrderIndex(
   orders: readonly LocalOrder[],
   sort: OrderSort,
   origin: Coordinates | null = null,
-): OrderIndexEntry[] {
+): OrderIndex {
   return orders
     .map((order) => ({
       order,
       status: order.status,
-      zoneId: order.zoneId,
+      zone: order.zoneId,
       priority: order.priority,
       searchText: order.searchText,
+      isUnsent: order.isUnsent,
       scheduledDate: getScheduledDate(order),
       statusRank: STATUS_SORT_RANKS[order.status],
       sortKey: getSortKey(order, sort, origin),

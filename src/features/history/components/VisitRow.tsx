@@ -1,10 +1,10 @@
 import { getVisitOutcome, getVisitTime, type HistoryEntry } from '@constancia/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { REVIEW_STATE_ICONS } from '../../../components/evidence/ReviewResult';
 import { UnsentBadge } from '../../../components/orders/OrderBadges';
-import { RowDetail, StripedRow } from '../../../components/orders/StripedRow';
+import { IconText } from '../../../components/IconText';
+import { StripedRow } from '../../../components/orders/StripedRow';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { REVIEW_STATE_TONES } from '../../../theme/theme';
 
@@ -15,22 +15,21 @@ interface VisitRowProps {
 }
 
 export const VisitRow = memo(function VisitRow({ entry, isUnsent, onPress }: VisitRowProps) {
-  const { t } = useTranslation(['common', 'orders']);
-  const { formatTime } = useFormatter();
+  const { formatLabel, formatTime } = useFormatter();
   const { visit, customerName, address, receiptNumber } = entry;
   const { reviewState } = visit;
   const outcome = getVisitOutcome(visit);
   const timeText = formatTime(getVisitTime(visit));
-  const reasonText = visit.kind === 'incident' && t(`incidentReason.${visit.reason}`);
+  const reasonText = visit.kind === 'incident' && formatLabel(`incidentReason.${visit.reason}`);
   const labelParts = [
     customerName,
     address,
-    t(`status.${outcome}`),
+    formatLabel(`status.${outcome}`),
     timeText,
     receiptNumber,
     reasonText,
-    reviewState !== 'none' && t(`reviewState.${reviewState}`),
-    isUnsent && t('orders:row.notSent'),
+    reviewState !== 'none' && formatLabel(`reviewState.${reviewState}`),
+    isUnsent && formatLabel('orders:row.notSent'),
   ];
 
   return (
@@ -42,13 +41,13 @@ export const VisitRow = memo(function VisitRow({ entry, isUnsent, onPress }: Vis
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(visit.id)}
     >
-      <RowDetail icon="time-outline" text={timeText} />
-      <RowDetail icon="receipt-outline" text={receiptNumber} />
-      {reasonText && <RowDetail icon="alert-circle-outline" text={reasonText} />}
+      <IconText icon="time-outline" text={timeText} />
+      <IconText icon="receipt-outline" text={receiptNumber} />
+      {reasonText && <IconText icon="alert-circle-outline" text={reasonText} />}
       {isUnsent && <UnsentBadge />}
       {!isUnsent && reviewState !== 'none' && (
         <Badge
-          label={t(`reviewState.${reviewState}`)}
+          label={formatLabel(`reviewState.${reviewState}`)}
           tone={REVIEW_STATE_TONES[reviewState]}
           icon={REVIEW_STATE_ICONS[reviewState]}
         />

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
 import { StatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
-import { RowDetail } from '../../../components/orders/StripedRow';
+import { IconText } from '../../../components/IconText';
 import { SkeletonList } from '../../../components/Skeleton';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
@@ -69,7 +69,7 @@ export function VisitDetailScreen({
             <AppText variant="small">
               {entry.address} · {entry.zoneName}
             </AppText>
-            <RowDetail
+            <IconText
               icon="receipt-outline"
               text={t('detail.receipt', { receiptNumber: entry.receiptNumber })}
             />

@@ -1,14 +1,12 @@
 import { formatNotification } from '@constancia/domain';
 import type { Notification, NotificationType } from '@constancia/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
-import { useLanguage } from '../../../i18n/i18n';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
@@ -30,10 +28,9 @@ export function NotificationCard({
   onPress,
   opensOrder,
 }: NotificationCardProps): ReactElement {
-  const { t } = useTranslation('notifications');
-  const { formatDateTime } = useFormatter();
+  const { language, formatDateTime, formatLabel } = useFormatter();
   const styles = useStyles();
-  const { type, title, body } = formatNotification(content, useLanguage());
+  const { type, title, body } = formatNotification(content, language);
   return (
     <Card
       testID="notification-card"
@@ -46,16 +43,14 @@ export function NotificationCard({
           {title}
         </AppText>
         <AppText variant="small">{body}</AppText>
-        <View style={styles.footer}>
-          <AppText variant="caption" color="secondary">
-            {formatDateTime(receivedAt)}
-          </AppText>
+        <AppText variant="caption" color="secondary" style={styles.footer}>
+          {formatDateTime(receivedAt)}
           {!read && (
             <AppText variant="caption" weight="bold" color="accent">
-              {t('unread')}
+              {`  ${formatLabel('notifications:unread')}`}
             </AppText>
           )}
-        </View>
+        </AppText>
       </View>
       {opensOrder && (
         <View style={styles.chevron}>
@@ -70,6 +65,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { flexDirection: 'row', gap: spacing.sm, marginBottom: 10 },
   unreadCard: { borderColor: colors.accent },
   text: { flex: 1, gap: 2 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.xxs },
+  footer: { marginTop: spacing.xxs },
   chevron: { alignSelf: 'center' },
 }));

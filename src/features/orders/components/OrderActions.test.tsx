@@ -8,7 +8,6 @@ const mockNavigate = jest.fn();
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => ({ navigate: mockNavigate }),
 }));
-jest.mock('../../../components/Icon', () => ({ Icon: () => null }));
 jest.mock('../../../store/captureHooks', () => ({ useHasProofDraft: jest.fn() }));
 
 function renderActions(status, hasDraft = false) {

@@ -1,4 +1,3 @@
-import type { Order } from '@constancia/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -7,13 +6,17 @@ import { View } from 'react-native';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { NoMatchingOrders } from '../../../components/orders/NoMatchingOrders';
 import { OrderFilterBar } from '../../../components/orders/OrderFilterBar';
-import { OrderList } from '../../../components/orders/OrderList';
+import { OrderList, type OrderListItem } from '../../../components/orders/OrderList';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useOrdersWhileFocused } from '../../../hooks/useOrdersWhileFocused';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { filterOrders } from '../../../services/orders/filterOrders';
+import {
+  countOptions,
+  createOrderSearch,
+  filterOrders,
+} from '../../../services/orders/filterOrders';
 import {
   EMPTY_ORDER_FILTER,
   ORDER_SORTS,
@@ -49,21 +52,15 @@ function CourierOrderList({
   const { origin, refreshOrigin } = sortOrigin;
   const { refreshing, onRefresh } = useSyncRefresh();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const listRef = useRef<FlashListRef<Order>>(null);
+  const listRef = useRef<FlashListRef<OrderListItem>>(null);
   useScrollToTop(listRef);
 
-  const orderIndex = useMemo(
-    () => buildOrderIndex(allOrders, sort, origin),
+  const searchOrders = useMemo(
+    () => createOrderSearch(buildOrderIndex(allOrders, sort, origin)),
     [allOrders, sort, origin],
   );
-  const { orders, counts } = useMemo(
-    () => filterOrders(orderIndex, filter, search, today),
-    [orderIndex, filter, search, today],
-  );
-  const unsentOrderIds = useMemo(
-    () => new Set(allOrders.filter(({ isUnsent }) => isUnsent).map(({ id }) => id)),
-    [allOrders],
-  );
+  const matches = useMemo(() => searchOrders(search), [searchOrders, search]);
+  const entries = useMemo(() => filterOrders(matches, filter, today), [matches, filter, today]);
   const hasOrders = allOrders.length > 0;
 
   const changeFilter = useCallback(
@@ -95,27 +92,30 @@ function CourierOrderList({
         onFilterChange={changeFilter}
         onClear={clearFilters}
         zones={zones}
-        counts={counts}
+        resultCount={entries.length}
+        countOptions={(field) => countOptions(matches, filter, today, field)}
       />
     </View>
+  );
+  const emptyState = hasOrders ? (
+    <NoMatchingOrders onClear={clearFilters} />
+  ) : (
+    <OrderListPlaceholder />
   );
 
   return (
     <OrderList
       ref={listRef}
-      orders={orders}
+      entries={entries}
       origin={origin}
-      unsentOrderIds={unsentOrderIds}
       onOrderPress={onOrderPress}
       refreshing={refreshing}
       onRefresh={() => {
         onRefresh();
         refreshOrigin();
       }}
-      ListHeaderComponent={hasOrders ? header : null}
-      ListEmptyComponent={
-        hasOrders ? <NoMatchingOrders onClear={clearFilters} /> : <OrderListPlaceholder />
-      }
+      header={hasOrders ? header : null}
+      footer={entries.length > 0 ? null : emptyState}
     />
   );
 }

@@ -8,7 +8,7 @@ import type { Coordinates, MapBounds, ReviewItem } from '@constancia/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RowDetail } from '../../../components/orders/StripedRow';
+import { IconText } from '../../../components/IconText';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
@@ -65,9 +65,9 @@ export const VisitMap = memo(function VisitMap({
       </View>
       {showLegend && (
         <View style={styles.legend} aria-hidden>
-          {address && <RowDetail icon="location" tone="info" text={t('map.address')} />}
+          {address && <IconText icon="location" tone="info" text={t('map.address')} />}
           {capturedPoint && (
-            <RowDetail icon="location" tone={capturedTone} text={t('map.capturedPoint')} />
+            <IconText icon="location" tone={capturedTone} text={t('map.capturedPoint')} />
           )}
         </View>
       )}

@@ -2,8 +2,6 @@ import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { createSessionFixture } from '../../../store/testing/sessionFixture';
 import { BiometricSettings } from './BiometricSettings';
 
-jest.mock('../../../components/Icon', () => ({ Icon: () => null }));
-
 it.each([
   [false, 'passed', true],
   [false, 'cancelled', false],

@@ -19,16 +19,15 @@ export function DefaultFilterSettings(): ReactElement {
   return (
     <View style={styles.group}>
       <SectionLabel label={t('defaultFilters.label')} />
-      <ChipGroup style={styles.chips}>
-        <OrderFilterChips
-          filter={filter}
-          zones={zones}
-          // Resetting the list's own filter makes the new default take effect at once.
-          onFilterChange={(defaultOrderFilter) =>
-            updateSettings({ defaultOrderFilter, orderFilter: null })
-          }
-        />
-      </ChipGroup>
+      <OrderFilterChips
+        Container={ChipGroup}
+        filter={filter}
+        zones={zones}
+        // Resetting the list's own filter makes the new default take effect at once.
+        onFilterChange={(defaultOrderFilter) =>
+          updateSettings({ defaultOrderFilter, orderFilter: null })
+        }
+      />
       <AppText variant="footnote" color="secondary">
         {t(`defaultFilters.${role}`)}
       </AppText>
@@ -38,5 +37,4 @@ export function DefaultFilterSettings(): ReactElement {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   group: { gap: 6, marginTop: spacing.xxs },
-  chips: { gap: 6 },
 }));

@@ -57,7 +57,7 @@ export function QueueGroupCard({
   const canRetry = hasStopped || state === 'retrying';
 
   return (
-    <Card testID="queue-card" stripeColor={tones[tone].solid} style={styles.card}>
+    <Card testID="queue-card" stripeTone={tone} style={styles.card}>
       <View style={styles.identity}>
         <View style={styles.titleRow}>
           <AppText variant="cardTitle" weight="extrabold">

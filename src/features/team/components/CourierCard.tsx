@@ -7,7 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { OutcomeBar } from '../../../components/charts/OutcomeBar';
-import { RowDetail } from '../../../components/orders/StripedRow';
+import { IconText } from '../../../components/IconText';
 import { SplitRow } from '../../../components/supervision/SplitRow';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
@@ -102,8 +102,8 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
           </AppText>
         </SplitRow>
         <View style={styles.details}>
-          <RowDetail icon="flash-outline" text={efficiencyText} />
-          <RowDetail icon="flag-outline" text={goalText} />
+          <IconText icon="flash-outline" text={efficiencyText} />
+          <IconText icon="flag-outline" text={goalText} />
         </View>
       </View>
     </Card>

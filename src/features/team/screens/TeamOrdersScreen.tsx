@@ -66,6 +66,7 @@ export function TeamOrdersScreen({
     overdue,
     sort,
   });
+  const { orders = [], counts } = result.data ?? {};
 
   const openOrder = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
@@ -112,11 +113,10 @@ export function TeamOrdersScreen({
       }
     >
       <OrderList
-        orders={result.data?.orders ?? []}
-        unsentOrderIds={unsentOrderIds}
+        entries={orders.map((order) => ({ order, isUnsent: unsentOrderIds.has(order.id) }))}
         onOrderPress={openOrder}
         onEndReached={result.requestNextPage}
-        ListHeaderComponent={
+        header={
           <View style={styles.header}>
             <ConnectionStatus result={result} />
             {courierId !== undefined && <CourierSummary courierId={courierId} />}
@@ -130,12 +130,12 @@ export function TeamOrdersScreen({
               onFilterChange={setFilter}
               onClear={clearFilter}
               zones={zones}
-              counts={result.data?.counts}
+              resultCount={counts?.total}
+              countOptions={(field) => counts?.[field]}
             />
           </View>
         }
-        ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={<NextPageFallback result={result} />}
+        footer={orders.length > 0 ? <NextPageFallback result={result} /> : renderEmptyState()}
       />
     </StackScreenLayout>
   );
