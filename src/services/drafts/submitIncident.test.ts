@@ -1,7 +1,12 @@
 import { expect, it, vi } from 'vitest';
 import { addReceipt } from './proofScans';
 import { createIncidentFormSchema, submitIncident } from './submitIncident';
-import { openCaptureHarness, RECEIVER, registerCaptureHooks } from './testing/captureHarness';
+import {
+  advanceTime,
+  openCaptureHarness,
+  RECEIVER,
+  registerCaptureHooks,
+} from './testing/captureHarness';
 
 registerCaptureHooks();
 
@@ -36,8 +41,44 @@ it.each([
 it('saves one incident, without a position, when Save is tapped twice', async () => {
   const phone = await openCaptureHarness({});
   const draft = createIncidentDraft(phone.orders[0]);
-  await Promise.all([1, 2].map(() => submitIncident(phone.capture, draft, null)));
+  await Promise.all([1, 2].map(() => submitIncident(phone.capture, draft)));
   expect(phone.listPayloads('incident')).toMatchObject([{ ...FIELDS, lat: null, lng: null }]);
+});
+
+const POSITION = { lat: -12.12, lng: -77.03, accuracyM: 8 };
+const NO_POSITION = { lat: null, lng: null, accuracyM: null };
+
+it.each([
+  [10_000, POSITION],
+  [10_001, NO_POSITION],
+  [-60_000, NO_POSITION],
+])('with a fix whose age is %i ms, saves %o', async (ageMs, expectedPosition) => {
+  const phone = await openCaptureHarness({});
+  phone.capture.location.retainWatch();
+  phone.gps.emitReading(POSITION);
+  // Runs no timer, as in the background.
+  vi.setSystemTime(Date.now() + ageMs);
+  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
+  expect(phone.listPayloads('incident')).toMatchObject([expectedPosition]);
+});
+
+it('prefers an accurate recent fix to a later inaccurate one', async () => {
+  const phone = await openCaptureHarness({});
+  phone.capture.location.retainWatch();
+  phone.gps.emitReading(POSITION);
+  await advanceTime(3000);
+  phone.gps.emitReading({ accuracyM: 400 });
+  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
+  expect(phone.listPayloads('incident')).toMatchObject([POSITION]);
+});
+
+it('stops reporting a fix to the screen once it is too old to be saved', async () => {
+  const { capture, gps } = await openCaptureHarness({});
+  capture.location.retainWatch();
+  gps.emitReading({ ...POSITION, timestampMs: Date.now() - 8000 });
+  expect(capture.location.store.getState().latestFix).toMatchObject(POSITION);
+  await advanceTime(2001);
+  expect(capture.location.store.getState().latestFix).toBeNull();
 });
 
 it("restores an order's proof and incident side by side", async () => {
@@ -57,7 +98,7 @@ it("takes the order out of its proof, and keeps that proof's other receipts", as
     order: phone.orders[1],
     scanMethod: 'ring',
   });
-  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]), null);
+  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
   await phone.restart();
   expect(phone.listDrafts()).toMatchObject([
     { ...RECEIVER, scans: [{ order: { id: 'order-2' } }] },

@@ -1,7 +1,6 @@
 import { getBusinessDate, getRescheduleRange, incidentReportSchema } from '@constancia/domain';
 import type { IncidentReport } from '@constancia/domain';
 import type { z } from 'zod';
-import type { LocationFix } from '../location/locationFix';
 import type { CaptureContext } from './captureContext';
 import { discardSupersededDrafts } from './discardDraft';
 import { incidentFieldsSchema, type IncidentDraft, type IncidentFields } from './draft';
@@ -22,13 +21,10 @@ export function createIncidentFormSchema(
     );
 }
 
-/** Saves the incident with `fix`, or with no position: it never waits for one. Rejects on failure. */
-export async function submitIncident(
-  capture: CaptureContext,
-  draft: IncidentDraft,
-  fix: LocationFix | null,
-): Promise<void> {
+/** Saves the incident with a recent fix, or with none: it never waits for one. Rejects on failure. */
+export async function submitIncident(capture: CaptureContext, draft: IncidentDraft): Promise<void> {
   const createdAt = new Date().toISOString();
+  const fix = capture.location.findRecentFix();
   const report = createIncidentFormSchema(capture.stores.profile.getState().businessTimeZone).parse(
     draft,
   );

@@ -12,7 +12,7 @@ import {
 export interface LocationState {
   /** Null until the first check. */
   access: LocationAccess | null;
-  /** Null once the running watch has reported nothing for `MAX_FIX_AGE_MS`. */
+  /** For display. Null once it is older than `MAX_FIX_AGE_MS`, or the watch has stopped. */
   latestFix: LocationFix | null;
 }
 
@@ -22,6 +22,8 @@ export interface LocationTracker {
   checkAccess(): Promise<LocationAccess>;
   /** Keeps the shared watch running until the returned function is called. */
   retainWatch(): () => void;
+  /** Returns the watch's best fix that is at most `MAX_FIX_AGE_MS` old, without waiting. */
+  findRecentFix(): LocationFix | null;
   /**
    * Resolves with the first accurate fix for the present moment, else with the best one (or null)
    * after `LOCATION_FIX_TIMEOUT_MS`. `onBetterFix` runs synchronously for a fix already at hand.
@@ -49,6 +51,14 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
     return recentFixes.filter((fix) => Math.abs(Date.now() - fix.capturedAtMs) <= MAX_FIX_AGE_MS);
   }
 
+  function findRecentFix(): LocationFix | null {
+    const nowMs = Date.now();
+    return listRecentFixes().reduce<LocationFix | null>(
+      (best, fix) => selectBetterFix(best, fix, nowMs),
+      null,
+    );
+  }
+
   function handleReading(providerReading: LocationReading): void {
     const reading = { ...providerReading, receivedAtMs: Date.now() };
     const fix = convertReadingToFix(reading, previousReading);
@@ -56,7 +66,8 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
     if (!fix) return;
     recentFixes = [...listRecentFixes(), fix];
     clearTimeout(expiryTimer);
-    expiryTimer = setTimeout(() => store.setState({ latestFix: null }), MAX_FIX_AGE_MS);
+    const ageMs = reading.receivedAtMs - fix.capturedAtMs;
+    expiryTimer = setTimeout(() => store.setState({ latestFix: null }), MAX_FIX_AGE_MS - ageMs);
     store.setState({ latestFix: fix });
     for (const acquisition of [...acquisitions]) acquisition.offerFix(fix);
   }
@@ -121,10 +132,7 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
       };
       const timeoutTimer = setTimeout(acquisition.finish, LOCATION_FIX_TIMEOUT_MS);
       acquisitions.add(acquisition);
-      const recentFix = listRecentFixes().reduce<LocationFix | null>(
-        (best, fix) => selectBetterFix(best, fix, startedAtMs),
-        null,
-      );
+      const recentFix = findRecentFix();
       if (recentFix) acquisition.offerFix(recentFix);
     }).finally(releaseWatch);
   }
@@ -132,6 +140,7 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
   return {
     store,
     retainWatch,
+    findRecentFix,
     acquireLocationFix,
     async checkAccess() {
       const access = await refreshAccess();

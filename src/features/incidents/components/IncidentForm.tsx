@@ -14,7 +14,6 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/toast';
-import { useLastDefinedValue } from '../../../hooks/useLastDefinedValue';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { OrderSnapshot } from '../../../services/drafts/draft';
@@ -53,7 +52,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
   const { errors } = form.formState;
 
   useLocationWatch();
-  const fix = useLastDefinedValue(useLocationState(({ latestFix }) => latestFix ?? undefined));
+  const hasPosition = useLocationState(({ latestFix }) => latestFix !== null);
 
   const outcomeSummary = rescheduledTo
     ? t('rescheduledSummary', { date: formatDayWithDate(rescheduledTo) })
@@ -62,7 +61,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
   async function saveIncident(): Promise<void> {
     setSaveState('saving');
     try {
-      await submitIncident(capture, buildDraft(), fix ?? null);
+      await submitIncident(capture, buildDraft());
     } catch (error) {
       logFailure(`submitIncident with draftId=${draftId}`, error);
       return setSaveState('failed');
@@ -118,7 +117,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
       }
     >
       <DraftWriteWarning />
-      <IncidentOrderCard order={order} hasPosition={fix !== undefined} />
+      <IncidentOrderCard order={order} hasPosition={hasPosition} />
       <View style={styles.section}>
         <SectionLabel label={t('reason')} />
         <FieldError message={errors.reason && t('reasonError')} />
