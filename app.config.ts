@@ -67,6 +67,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one follows that of expo-notifications.
     './plugins/withoutPushEntitlement.ts',
+    './plugins/withoutIosBackup.ts',
     './plugins/withoutRecentsScreenshot.ts',
     './plugins/withRingScannerSupport.ts',
     [
