@@ -3,6 +3,15 @@ import { createStore, del, get, set } from 'idb-keyval';
 import type { EvidenceFiles } from '../../src/platform/storage';
 import { deviceSettings } from './deviceSettings';
 
+function encodeBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 /** Keeps each user's files in an IndexedDB database of their own. */
 export function openEvidenceFiles(storageName: string): EvidenceFiles {
   const store = createStore(`evidence-${storageName}`, 'files');
@@ -34,6 +43,12 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
     copyFile: async (sourcePath, targetPath) =>
       writeContent(targetPath, await readBlob(sourcePath)),
     readText: async (path) => (await readBlob(path)).text(),
+    readBase64: async (path) => encodeBase64(await readBlob(path)),
+    writeBase64: (path, contentBase64) =>
+      writeContent(
+        path,
+        Uint8Array.from(atob(contentBase64), (character) => character.charCodeAt(0)),
+      ),
     hasFile: async (path) => (await get(path, store)) !== undefined,
     async deleteFile(path) {
       await del(path, store);

@@ -23,14 +23,19 @@ export interface SqliteConnection {
   close(): Promise<void>;
 }
 
-/** One user's evidence directory. Each `path` is a relative key: `<id>.jpg` or `<id>.json`. */
+/**
+ * One user's evidence directory. Each `path` is a relative key: `<id>.jpg` or `<id>.json`.
+ * No write is forced to disk, so a new file needs an entry in `EvidenceJournal`.
+ */
 export interface EvidenceFiles {
   /** Moves a photo returned by `PhotoCapture` out of the purgeable cache. */
   importPhoto(temporaryUri: string, path: string): Promise<void>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  writeBase64(path: string, contentBase64: string): Promise<void>;
   /** Replaces a file that already exists at `targetPath`. */
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
   readText(path: string): Promise<string>;
+  readBase64(path: string): Promise<string>;
   hasFile(path: string): Promise<boolean>;
   /** Does nothing when the file is absent. */
   deleteFile(path: string): Promise<void>;

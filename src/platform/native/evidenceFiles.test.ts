@@ -26,6 +26,13 @@ it('overwrites, reads and deletes a file, and ignores a second deletion', async 
   expect(contentByUri.size).toBe(0);
 });
 
+it('writes and reads bytes as base64, also when the directory is missing', async () => {
+  const files = openEvidenceFiles('ana');
+  await files.writeBase64('p1.jpg', '/9j/');
+  expect([...contentByUri.get('file:///documents/evidence/ana/p1.jpg')]).toEqual([255, 216, 255]);
+  expect(await files.readBase64('p1.jpg')).toBe('/9j/');
+});
+
 it('copies a photo over the remains of an interrupted copy', async () => {
   const files = openEvidenceFiles('ana');
   await files.writeFile('p1.jpg', 'jpeg');

@@ -13,21 +13,29 @@ export function openEvidenceFiles(storageName: string): EvidenceFiles {
   const getFile = (path: string): File => new File(directory, path);
   const createDirectory = (): void => directory.create({ intermediates: true, idempotent: true });
 
+  function replaceFile(
+    path: string,
+    content: string | Uint8Array,
+    encoding: 'utf8' | 'base64',
+  ): void {
+    createDirectory();
+    // Renamed once complete, so that a full disk cannot leave a truncated file under `path`.
+    const partialFile = getFile(`${path}.partial`);
+    partialFile.write(content, { encoding });
+    partialFile.moveSync(getFile(path), { overwrite: true });
+  }
+
   return {
     async importPhoto(temporaryUri, path) {
       createDirectory();
       await new File(temporaryUri).move(getFile(path));
     },
-    async writeFile(path, content) {
-      createDirectory();
-      // Renamed once complete, so that a full disk cannot leave a truncated file under `path`.
-      const partialFile = getFile(`${path}.partial`);
-      partialFile.write(content);
-      partialFile.moveSync(getFile(path), { overwrite: true });
-    },
+    writeFile: async (path, content) => replaceFile(path, content, 'utf8'),
+    writeBase64: async (path, contentBase64) => replaceFile(path, contentBase64, 'base64'),
     copyFile: async (sourcePath, targetPath) =>
       getFile(sourcePath).copy(getFile(targetPath), { overwrite: true }),
     readText: async (path) => getFile(path).text(),
+    readBase64: async (path) => getFile(path).base64(),
     hasFile: async (path) => getFile(path).exists,
     deleteFile: async (path) => deleteFileIfPresent(getFile(path).uri),
     getDisplayUri: async (path) => getFile(path).uri,

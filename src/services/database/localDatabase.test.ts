@@ -23,6 +23,29 @@ describe('migrations', () => {
     );
   });
 
+  it('keep every row of a version 1.0.0 database', async () => {
+    const connection = await createNodePlatform().openSqliteConnection('test');
+    const queryValues = async (sql) => (await connection.executeStatement(sql, [])).flat();
+    await connection.executeScript(`${migrationScripts[0]}\nPRAGMA user_version = 1;`);
+    const tableNames = await queryValues(
+      "select name from sqlite_master where type = 'table' and name not like 'sqlite_%'",
+    );
+    const expectedValuesByQuery = new Map();
+    for (const tableName of tableNames) {
+      const columnNames = await queryValues(`select name from pragma_table_info('${tableName}')`);
+      await queryValues(`insert into ${tableName} values (${[...columnNames.keys()]})`);
+      const query = `select ${columnNames} from ${tableName}`;
+      expectedValuesByQuery.set(query, await queryValues(query));
+    }
+
+    await openLocalDatabase(connection);
+    expect(await queryValues('PRAGMA user_version')).toEqual([migrationScripts.length]);
+    expect(expectedValuesByQuery.size).toBe(9);
+    for (const [query, expectedValues] of expectedValuesByQuery) {
+      expect(await queryValues(query)).toEqual(expectedValues);
+    }
+  });
+
   it('create every column and index of the schema', async () => {
     const { connection } = await openDatabase();
     const listNames = async (pragma, tableName) =>
@@ -39,6 +62,12 @@ describe('migrations', () => {
 });
 
 describe('openLocalDatabase', () => {
+  it('forces each commit to disk', async () => {
+    const { connection } = await openDatabase();
+    expect(await connection.executeStatement('PRAGMA synchronous', [])).toEqual([[2]]);
+    expect(await connection.executeStatement('PRAGMA fullfsync', [])).toEqual([[1]]);
+  });
+
   it('runs overlapping transactions one after another', async () => {
     const { database } = await openDatabase();
     const incrementValue = () =>

@@ -25,13 +25,15 @@ export class DatabaseClosedError extends Error {
   override name = 'DatabaseClosedError';
 }
 
-// synchronous=FULL makes a confirmed delivery survive a power loss. The 16 MB page cache holds the
-// index that History searches, which outgrows the default 2 MB at about 12,000 visits.
+// synchronous=FULL makes a confirmed delivery survive a power loss. iOS also needs fullfsync,
+// because its fsync leaves data in the drive's cache. The 16 MB page cache holds the index that
+// History searches, which outgrows the default 2 MB at about 12,000 visits.
 // busy_timeout is first because journal_mode reads the file, which a closing session can have locked.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
   PRAGMA cache_size = -16384;
   PRAGMA foreign_keys = ON;`;
 

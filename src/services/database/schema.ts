@@ -84,6 +84,14 @@ export const evidenceCopies = sqliteTable('evidence_copies', {
   acknowledgedAt: text('acknowledged_at').notNull(),
 });
 
+/** Evidence files that may not be on disk yet. A row has either `sourcePath` or `contentBase64`. */
+export const evidenceJournal = sqliteTable('evidence_journal', {
+  path: text('path').primaryKey(),
+  writtenAtMs: integer('written_at_ms').notNull(),
+  sourcePath: text('source_path'),
+  contentBase64: text('content_base64'),
+});
+
 export const notifications = sqliteTable(
   'notifications',
   {

@@ -6,7 +6,7 @@ import type { DraftRepository } from './draftRepository';
 
 export interface CaptureDependencies extends Pick<
   SessionContext,
-  'platform' | 'database' | 'evidenceFiles' | 'stores' | 'signal'
+  'platform' | 'database' | 'evidenceFiles' | 'evidenceJournal' | 'stores' | 'signal'
 > {
   commands: CourierCommands;
   recordAudit(action: DeviceAuditAction, entityId: string): Promise<void>;

@@ -83,8 +83,8 @@ export async function commitProof(
 
   try {
     await capture.drafts.commitDraft(draft, async () => {
-      await writeEvidenceFiles(capture.evidenceFiles, draft);
-      await capture.commands.confirmDelivery(deliveries);
+      const journalEntries = await writeEvidenceFiles(capture.evidenceFiles, draft);
+      await capture.commands.confirmDelivery(deliveries, journalEntries);
     });
   } catch (error) {
     logFailure(`confirmDelivery with draftId=${draftId}`, error);

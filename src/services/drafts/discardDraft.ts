@@ -10,7 +10,7 @@ export async function deleteUnreferencedFiles(
 ): Promise<void> {
   if (!(await capture.drafts.flushChanges())) return;
   for (const path of paths) {
-    await runBestEffort(`deleteFile with path=${path}`, capture.evidenceFiles.deleteFile(path));
+    await runBestEffort(`deleteFile with path=${path}`, capture.evidenceJournal.deleteFile(path));
   }
 }
 

@@ -33,8 +33,9 @@ async function attachPhoto(
 ): Promise<void> {
   const path = `${capture.platform.generateId()}.jpg`;
   await capture.evidenceFiles.importPhoto(temporaryUri, path);
+  await runBestEffort(`recordFile with path=${path}`, capture.evidenceJournal.recordFile(path));
   const draft = capture.drafts.findEditableDraft(draftId);
-  if (!draft || !canAddPhoto(capture, draftId)) return capture.evidenceFiles.deleteFile(path);
+  if (!draft || !canAddPhoto(capture, draftId)) return capture.evidenceJournal.deleteFile(path);
   capture.drafts.saveDraft({ ...draft, photoPaths: [...draft.photoPaths, path] });
   await capture.drafts.flushChanges();
 }

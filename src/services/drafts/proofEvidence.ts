@@ -1,5 +1,6 @@
 import { hasSignatureInk, listEvidencePaths } from '@constancia/domain';
 import type { EvidenceFiles } from '../../platform/storage';
+import type { JournalEntry } from '../evidence/evidenceJournal';
 import type { Draft, DraftScan, ProofDraft } from './draft';
 
 interface EvidencePaths {
@@ -19,16 +20,32 @@ export function getEvidencePaths(draft: ProofDraft, scan: DraftScan): EvidencePa
   };
 }
 
-export async function writeEvidenceFiles(files: EvidenceFiles, draft: ProofDraft): Promise<void> {
+/** Returns the journal entries of the files that it wrote. Only the first signature's has content. */
+export async function writeEvidenceFiles(
+  files: EvidenceFiles,
+  draft: ProofDraft,
+): Promise<JournalEntry[]> {
   const signatureJson = JSON.stringify(draft.signature);
+  const firstSignaturePath = getEvidencePaths(draft, draft.scans[0]).signaturePath;
+  const entries: JournalEntry[] = [];
   for (const scan of draft.scans) {
     const { signaturePath, photoPaths } = getEvidencePaths(draft, scan);
-    if (signaturePath) await files.writeFile(signaturePath, signatureJson);
+    if (signaturePath) {
+      await files.writeFile(signaturePath, signatureJson);
+      entries.push(
+        signaturePath === firstSignaturePath
+          ? { path: signaturePath, contentBase64: await files.readBase64(signaturePath) }
+          : { path: signaturePath, sourcePath: firstSignaturePath },
+      );
+    }
     for (const [index, sourcePath] of draft.photoPaths.entries()) {
-      const targetPath = photoPaths[index];
-      if (targetPath && targetPath !== sourcePath) await files.copyFile(sourcePath, targetPath);
+      const path = photoPaths[index];
+      if (!path || path === sourcePath) continue;
+      await files.copyFile(sourcePath, path);
+      entries.push({ path, sourcePath });
     }
   }
+  return entries;
 }
 
 /** Includes the files that a failed confirmation may have written. */

@@ -2,6 +2,7 @@ import { evidencePathSchema, signatureSchema, type Signature } from '@constancia
 import type { Queryable } from '../database/localDatabase';
 import { evidenceCopies } from '../database/schema';
 import type { SessionContext } from '../session/sessionContext';
+import { runInBackground } from '../sync/backgroundTasks';
 
 /** Reads the local file, downloading it first when the phone lacks it. */
 export interface EvidenceAccess {
@@ -20,7 +21,7 @@ export async function recordEvidenceCopy(db: Queryable, path: string): Promise<v
 }
 
 export function createEvidenceAccess(context: SessionContext): EvidenceAccess {
-  const { api, database, evidenceFiles } = context;
+  const { api, database, evidenceFiles, evidenceJournal } = context;
   const downloadByPath = new Map<string, Promise<void>>();
 
   async function downloadIfAbsent(path: string): Promise<void> {
@@ -28,6 +29,7 @@ export function createEvidenceAccess(context: SessionContext): EvidenceAccess {
     const content = await api.downloadEvidence(path);
     await database.write((db) => recordEvidenceCopy(db, path));
     await evidenceFiles.writeFile(path, content);
+    runInBackground(evidenceJournal.recordFile(path));
   }
 
   function ensureLocalFile(path: string): Promise<void> {

@@ -10,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import { drafts } from '../database/schema';
+import type { JournalEntry } from '../evidence/evidenceJournal';
 import type { SessionContext } from '../session/sessionContext';
 import { buildProvisionalDelivery, buildProvisionalIncident } from '../visits/provisionalVisit';
 import { findHistoryEntry } from '../visits/visitQueries';
@@ -27,8 +28,8 @@ export type IncidentInput = Omit<z.input<typeof incidentRequestSchema>, 'version
 export interface CourierCommands {
   /** Does nothing unless the order is pending. */
   startRoute(orderId: string): Promise<void>;
-  /** Saves all of `deliveries`, or none. */
-  confirmDelivery(deliveries: DeliveryInput[]): Promise<void>;
+  /** Saves all of `deliveries` and the `journalEntries` of their new files, or nothing. */
+  confirmDelivery(deliveries: DeliveryInput[], journalEntries?: JournalEntry[]): Promise<void>;
   reportIncident(incident: IncidentInput): Promise<void>;
 }
 
@@ -81,8 +82,11 @@ export function createCourierCommands(
         await outbox.enqueueItems(transaction, [{ kind: 'status', orderId, subject, payload }]);
       }),
 
-    confirmDelivery: (deliveries) =>
+    confirmDelivery: (deliveries, journalEntries = []) =>
       commitWrite(async (transaction) => {
+        if (journalEntries.length > 0) {
+          await context.evidenceJournal.storeEntries(transaction, journalEntries);
+        }
         for (const delivery of deliveries) {
           await saveVisit(transaction, delivery, (order) => {
             const payload = deliveryRequestSchema.parse({ ...delivery, version: order.version });

@@ -5,6 +5,7 @@ import { openLocalDatabase } from '../database/localDatabase';
 import { readSyncState } from '../database/syncState';
 import { closeCapture, openCapture } from '../drafts/openCapture';
 import { createEvidenceAccess } from '../evidence/evidenceAccess';
+import { EvidenceJournal } from '../evidence/evidenceJournal';
 import { loadNotifications, markNotificationsRead } from '../notifications/notificationInbox';
 import { createCourierCommands } from '../outbox/courierCommands';
 import { OutboxRepository } from '../outbox/outboxRepository';
@@ -34,6 +35,7 @@ export interface UserSessionOptions {
 
 async function loadLocalState(context: SessionContext, hasToken: boolean): Promise<void> {
   const { database, stores } = context;
+  await context.evidenceJournal.restoreFiles();
   await database.write(async (transaction) => {
     await context.outbox.loadItems(transaction);
     await context.orders.loadOrders(transaction);
@@ -70,6 +72,8 @@ export async function createUserSession(
     onUnauthorized();
   }
 
+  const evidenceFiles = platform.openEvidenceFiles(storageName);
+  const database = await openLocalDatabase(await platform.openSqliteConnection(storageName));
   const context: SessionContext = {
     platform,
     storageName,
@@ -80,7 +84,9 @@ export async function createUserSession(
     outbox,
     events: createSessionEvents(),
     queryClient: createQueryClient(),
-    evidenceFiles: platform.openEvidenceFiles(storageName),
+    database,
+    evidenceFiles,
+    evidenceJournal: new EvidenceJournal(database, evidenceFiles),
     api: createApiClient({
       baseUrl: platform.apiBaseUrl,
       deviceId,
@@ -89,9 +95,8 @@ export async function createUserSession(
       onRequestSettled: (error) =>
         error?.kind === 'unauthorized' ? handleUnauthorized() : reachability.recordRequest(error),
     }),
-    database: await openLocalDatabase(await platform.openSqliteConnection(storageName)),
   };
-  const { database, queryClient } = context;
+  const { queryClient } = context;
 
   let engine: ReturnType<typeof startSyncEngine> | null = null;
   const commitWrite: typeof database.write = async (operation) => {

@@ -3,6 +3,7 @@ import type { Platform } from '../../platform/platform';
 import type { EvidenceFiles } from '../../platform/storage';
 import type { ApiClient } from '../api/apiClient';
 import type { LocalDatabase } from '../database/localDatabase';
+import type { EvidenceJournal } from '../evidence/evidenceJournal';
 import type { OutboxRepository } from '../outbox/outboxRepository';
 import type { OrderRepository } from '../sync/orderRepository';
 import type { Reachability } from '../sync/reachability';
@@ -33,6 +34,7 @@ export interface SessionContext {
   signal: AbortSignal;
   database: LocalDatabase;
   evidenceFiles: EvidenceFiles;
+  evidenceJournal: EvidenceJournal;
   api: ApiClient;
   queryClient: QueryClient;
   reachability: Reachability;

@@ -28,10 +28,14 @@ export class File extends FileSystemEntry {
   get exists() {
     return contentByUri.has(this.uri);
   }
-  write(content: string | Uint8Array) {
+  write(content: string | Uint8Array, { encoding = 'utf8' } = {}) {
     const parentUri = this.uri.slice(0, this.uri.lastIndexOf('/'));
     if (!directoryUris.has(parentUri)) throw new Error(`Directory not found: uri=${parentUri}`);
-    contentByUri.set(this.uri, content);
+    const isBase64 = typeof content === 'string' && encoding === 'base64';
+    contentByUri.set(this.uri, isBase64 ? Buffer.from(content, 'base64') : content);
+  }
+  async base64() {
+    return Buffer.from(contentByUri.get(this.uri)!).toString('base64');
   }
   async text() {
     return contentByUri.get(this.uri);
