@@ -77,6 +77,18 @@ describe('native configuration', () => {
     );
   });
 
+  it.each(['android', 'apple'])('links the boot clock module on %s', (platform) => {
+    const output = execFileSync(
+      'npx',
+      ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+      { encoding: 'utf8' },
+    );
+    const linkedModule = JSON.parse(output).modules.find(
+      ({ packageName }) => packageName === 'boot-clock',
+    );
+    expect(JSON.stringify(linkedModule)).toContain('BootClockModule');
+  });
+
   it('registers the sign-in redirect scheme on both platforms', () => {
     expect(native.ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('constancia');
     const intentData = native.application.activity[0]['intent-filter'].flatMap(({ data }) => data);

@@ -17,6 +17,12 @@ jest.mock(
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireNativeModule = (name) =>
+    name === 'BootClock' ? { getElapsedTimeMs: () => 0 } : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),

@@ -1,13 +1,11 @@
 import type { IdleClock } from '../../src/platform/device';
-import { systemIdleClock } from '../../src/platform/systemIdleClock';
 import { deviceSettings } from './deviceSettings';
 
 const getOffsetMs = (): number => deviceSettings.getState().idleOffsetMs;
+const getTimeMs = (): number => Date.now() + getOffsetMs();
 
-export const idleClock: IdleClock = {
-  getWallTimeMs: () => systemIdleClock.getWallTimeMs() + getOffsetMs(),
-  getMonotonicTimeMs: () => systemIdleClock.getMonotonicTimeMs() + getOffsetMs(),
-};
+/** `performance.now` restarts with the page, so a reload would count as a reboot. */
+export const idleClock: IdleClock = { getWallTimeMs: getTimeMs, getMonotonicTimeMs: getTimeMs };
 
 export function advanceIdleTime(durationMs: number): void {
   deviceSettings.setState({ idleOffsetMs: getOffsetMs() + durationMs });

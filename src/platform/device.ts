@@ -67,6 +67,7 @@ export interface AppLifecycle {
 /** The two clocks from which the inactivity lock computes idle time. */
 export interface IdleClock {
   getWallTimeMs(): number;
+  /** The time since boot. It counts sleep, outlives the process, and cannot be set by the user. */
   getMonotonicTimeMs(): number;
 }
 

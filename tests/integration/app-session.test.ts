@@ -116,7 +116,7 @@ describe('a restart', () => {
   });
 
   it.each(['none', 'token', 'record'])(
-    'stays locked with the clock set to the last activity; failing write: %s',
+    'stays locked with both clocks at the last activity; failing write: %s',
     async (failingWrite) => {
       const device = await startSignedInDevice();
       await device.getSession().syncNow();
@@ -128,7 +128,8 @@ describe('a restart', () => {
       };
       spies[failingWrite]?.mockRejectedValueOnce(new Error('Storage failed'));
       device.advanceIdleMinutes(15);
-      await device.restartApp(-15);
+      device.advanceIdleMinutes(-15);
+      await device.restartApp();
       expect(device.getStatus()).toBe('locked');
     },
   );

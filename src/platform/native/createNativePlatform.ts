@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { Appearance, Platform as ReactNativePlatform } from 'react-native';
 import type { Platform } from '../platform';
-import { systemIdleClock } from '../systemIdleClock';
 import { parseApiBaseUrl } from './apiBaseUrl';
 import { appLifecycle } from './appLifecycle';
 import { biometrics } from './biometrics';
@@ -10,6 +9,7 @@ import { deleteFileIfPresent, openEvidenceFiles } from './evidenceFiles';
 import { externalLinks } from './externalLinks';
 import { createFeedback } from './feedback';
 import { createFileSharing } from './fileSharing';
+import { createIdleClock } from './idleClock';
 import { generateId } from './ids';
 import { keyValueStorage } from './keyValueStorage';
 import { createLocalNotifications } from './localNotifications';
@@ -36,7 +36,7 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
     apiBaseUrl,
     appVersion: Constants.expoConfig?.version ?? '',
     generateId,
-    idleClock: systemIdleClock,
+    idleClock: createIdleClock(),
     tokenStorage: createTokenStorage(),
     keyValueStorage,
     openSqliteConnection,

@@ -1,6 +1,7 @@
 import { profileSchema } from '@constancia/domain';
 import { z } from 'zod';
 import type { Platform } from '../../platform/platform';
+import { clockReadingSchema, readClocks, type ClockReading } from './clockReading';
 
 const DEVICE_ID_KEY = 'auth/device-id';
 const SIGN_IN_KEY = 'auth/sign-in';
@@ -23,13 +24,13 @@ export interface AuthStorage {
   getDeviceId(): Promise<string>;
   readRecord(): Promise<SignInRecord | null>;
   writeRecord(record: SignInRecord | null): Promise<void>;
-  /** Returns 0 when no time is stored. */
-  readLastActivity(): Promise<number>;
-  writeLastActivity(timeMs: number): Promise<void>;
+  /** `wallTimeMs` is 0 when no activity is stored. */
+  readLastActivity(): Promise<ClockReading>;
+  writeLastActivity(reading: ClockReading): Promise<void>;
 }
 
 export function createAuthStorage(
-  platform: Pick<Platform, 'keyValueStorage' | 'generateId'>,
+  platform: Pick<Platform, 'keyValueStorage' | 'generateId' | 'idleClock'>,
 ): AuthStorage {
   const storage = platform.keyValueStorage;
   return {
@@ -48,7 +49,15 @@ export function createAuthStorage(
       record
         ? storage.setItem(SIGN_IN_KEY, JSON.stringify(record))
         : storage.removeItem(SIGN_IN_KEY),
-    readLastActivity: async () => Number(await storage.getItem(LAST_ACTIVITY_KEY)),
-    writeLastActivity: (timeMs) => storage.setItem(LAST_ACTIVITY_KEY, String(timeMs)),
+    async readLastActivity() {
+      const value: unknown = JSON.parse((await storage.getItem(LAST_ACTIVITY_KEY)) ?? 'null');
+      const reading = clockReadingSchema.safeParse(value).data;
+      if (reading) return reading;
+      // Version 1.0.0 stored the wall time alone.
+      const wallTimeMs = typeof value === 'number' ? value : 0;
+      const now = readClocks(platform.idleClock);
+      return { wallTimeMs, monotonicTimeMs: now.monotonicTimeMs - (now.wallTimeMs - wallTimeMs) };
+    },
+    writeLastActivity: (reading) => storage.setItem(LAST_ACTIVITY_KEY, JSON.stringify(reading)),
   };
 }

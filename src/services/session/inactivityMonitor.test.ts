@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { readClocks } from './clockReading';
 import { startInactivityMonitor } from './inactivityMonitor';
 import { createAuthPlatform, MINUTE_MS } from './testing/authPlatform';
 
@@ -10,8 +11,9 @@ function startMonitor(initialIdleMs = 0) {
   const platform = createAuthPlatform();
   const { idleClock } = platform;
   const handlers = { saveLastActivity: vi.fn(), onWarningChange: vi.fn(), onTimeout: vi.fn() };
-  const lastActivityAtMs = idleClock.getWallTimeMs() - initialIdleMs;
-  const monitor = startInactivityMonitor({ platform, lastActivityAtMs, ...handlers });
+  const lastActivity = readClocks(idleClock);
+  idleClock.advanceTime(initialIdleMs);
+  const monitor = startInactivityMonitor({ platform, lastActivity, ...handlers });
   /** Moves both clocks, then lets the interval run once. */
   function advanceTime(durationMs: number) {
     idleClock.advanceTime(durationMs);
@@ -59,7 +61,7 @@ describe('startInactivityMonitor', () => {
     platform.setForeground(true);
     platform.setForeground(false);
     expect(onTimeout).not.toHaveBeenCalled();
-    idleClock.shiftWallTime(10 * MINUTE_MS);
+    idleClock.advanceTime(10 * MINUTE_MS);
     platform.setForeground(true);
     expect(onTimeout).toHaveBeenCalledOnce();
   });
@@ -70,11 +72,11 @@ describe('startInactivityMonitor', () => {
 
   it.each([
     ['by a minute', 0, MINUTE_MS],
-    ['to conceal a sleep that was already observed', 10 * MINUTE_MS, 10 * MINUTE_MS],
+    ['to conceal a sleep', 10 * MINUTE_MS, 10 * MINUTE_MS],
   ])('locks when the clock is set back %s', (_name, sleepMs, rewindMs) => {
     const { idleClock, advanceTime, onTimeout } = startMonitor();
-    idleClock.shiftWallTime(sleepMs);
     advanceTime(2 * MINUTE_MS);
+    idleClock.advanceTime(sleepMs);
     idleClock.shiftWallTime(-rewindMs);
     advanceTime(0);
     expect(onTimeout).toHaveBeenCalledOnce();
@@ -95,21 +97,21 @@ describe('startInactivityMonitor', () => {
     }
     platform.setForeground(false);
     vi.advanceTimersByTime(5000);
-    expect(saveLastActivity.mock.calls).toEqual([[idleClock.getWallTimeMs()]]);
+    expect(saveLastActivity.mock.calls).toEqual([[readClocks(idleClock)]]);
   });
 
-  it('locks exactly when 15 minutes of waking and sleeping pass between activities', () => {
+  it('locks exactly when either clock shows 15 minutes between activities', () => {
     const stepArbitrary = fc.record({
       durationMs: fc.integer({ min: 0, max: 8 * MINUTE_MS }),
-      isSleep: fc.boolean(),
+      isWallOnly: fc.boolean(),
       hasActivity: fc.boolean(),
     });
     const property = fc.property(fc.array(stepArbitrary), (steps) => {
       const { idleClock, monitor, onTimeout, advanceTime } = startMonitor();
       let idleMs = 0;
       let isLockExpected = false;
-      for (const { durationMs, isSleep, hasActivity } of steps) {
-        (isSleep ? idleClock.shiftWallTime : idleClock.advanceTime)(durationMs);
+      for (const { durationMs, isWallOnly, hasActivity } of steps) {
+        (isWallOnly ? idleClock.shiftWallTime : idleClock.advanceTime)(durationMs);
         isLockExpected ||= idleMs + durationMs >= 15 * MINUTE_MS;
         idleMs = hasActivity ? 0 : idleMs + durationMs;
         if (hasActivity) monitor.recordActivity();

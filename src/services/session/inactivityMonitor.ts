@@ -1,17 +1,16 @@
 import type { Platform } from '../../platform/platform';
+import { isWallClockRewound, readClocks, type ClockReading } from './clockReading';
 
 export const INACTIVITY_TIMEOUT_MS = 15 * 60_000;
 export const LOCK_WARNING_LEAD_MS = 2 * 60_000;
-/** Network time corrections are smaller than this, and a manual change is at least a minute. */
-const CLOCK_REWIND_TOLERANCE_MS = 30_000;
 const CHECK_INTERVAL_MS = 1000;
 
 export interface InactivityMonitorOptions {
   platform: Pick<Platform, 'idleClock' | 'appLifecycle'>;
-  /** Wall-clock time of the last activity, which may have been in an earlier process. */
-  lastActivityAtMs: number;
+  /** May come from an earlier process. */
+  lastActivity: ClockReading;
   /** Called at most once per check, so that typing and drawing do not flood the storage. */
-  saveLastActivity(lastActivityAtMs: number): void;
+  saveLastActivity(lastActivity: ClockReading): void;
   onWarningChange(isLockImminent: boolean): void;
   /** Called once. The monitor has stopped by then. */
   onTimeout(): void;
@@ -23,30 +22,28 @@ export interface InactivityMonitor {
   stop(): void;
 }
 
-/** True when `timeMs` is less than `durationMs` old and not in the future. */
-export function isRecentTime(timeMs: number, nowMs: number, durationMs: number): boolean {
-  return nowMs >= timeMs - CLOCK_REWIND_TOLERANCE_MS && nowMs < timeMs + durationMs;
+/**
+ * Returns the time until the lock, by whichever clock has advanced more. It is 0 once the wall clock
+ * is set back, and after a reboot, across which only that settable clock measures idle time.
+ */
+export function computeRemainingMs(lastActivity: ClockReading, now: ClockReading): number {
+  const monotonicDeltaMs = now.monotonicTimeMs - lastActivity.monotonicTimeMs;
+  const hasRebooted = monotonicDeltaMs < 0;
+  if (hasRebooted || isWallClockRewound(lastActivity, now)) return 0;
+  const idleMs = Math.max(monotonicDeltaMs, now.wallTimeMs - lastActivity.wallTimeMs);
+  return Math.max(0, Math.round(INACTIVITY_TIMEOUT_MS - idleMs));
 }
 
-/**
- * Timers stop in the background, the monotonic clock stops in sleep, and the user can set the wall
- * clock. Idle time is therefore monotonic time plus the most that the wall clock has gained on it.
- */
+/** Timers stop in the background, so each check compares clock readings. */
 export function startInactivityMonitor(options: InactivityMonitorOptions): InactivityMonitor {
   const { idleClock, appLifecycle } = options.platform;
-  let activityWallMs = options.lastActivityAtMs;
-  let activityMonotonicMs = idleClock.getMonotonicTimeMs();
-  let maxWallGainMs = 0;
+  let { lastActivity } = options;
   let hasUnsavedActivity = false;
   let isLockImminent = false;
   let isStopped = false;
 
   function getRemainingMs(): number {
-    const monotonicDeltaMs = idleClock.getMonotonicTimeMs() - activityMonotonicMs;
-    const wallGainMs = idleClock.getWallTimeMs() - activityWallMs - monotonicDeltaMs;
-    if (wallGainMs < maxWallGainMs - CLOCK_REWIND_TOLERANCE_MS) return 0;
-    maxWallGainMs = Math.max(maxWallGainMs, wallGainMs);
-    return Math.max(0, Math.round(INACTIVITY_TIMEOUT_MS - monotonicDeltaMs - maxWallGainMs));
+    return computeRemainingMs(lastActivity, readClocks(idleClock));
   }
 
   function setLockImminent(value: boolean): void {
@@ -62,7 +59,7 @@ export function startInactivityMonitor(options: InactivityMonitorOptions): Inact
       options.onTimeout();
       return;
     }
-    if (hasUnsavedActivity) options.saveLastActivity(activityWallMs);
+    if (hasUnsavedActivity) options.saveLastActivity(lastActivity);
     hasUnsavedActivity = false;
     setLockImminent(remainingMs <= LOCK_WARNING_LEAD_MS);
   }
@@ -71,9 +68,7 @@ export function startInactivityMonitor(options: InactivityMonitorOptions): Inact
     if (isStopped) return;
     // After sleep, a touch can arrive before the interval or the foreground event.
     if (getRemainingMs() === 0) return checkIdleTime();
-    activityWallMs = idleClock.getWallTimeMs();
-    activityMonotonicMs = idleClock.getMonotonicTimeMs();
-    maxWallGainMs = 0;
+    lastActivity = readClocks(idleClock);
     hasUnsavedActivity = true;
     setLockImminent(false);
   }

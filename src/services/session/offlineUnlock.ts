@@ -1,6 +1,6 @@
 import type { Platform } from '../../platform/platform';
 import type { AuthStorage, SignInRecord } from './authStorage';
-import { isRecentTime } from './inactivityMonitor';
+import { isRecentTime, isWallClockRewound, readClocks } from './clockReading';
 
 const HOUR_MS = 3_600_000;
 
@@ -14,11 +14,11 @@ export async function findOfflineUnlockRecord(
   const { biometricEnabled, offlineUnlockHours } = record.profile;
   if (!biometricEnabled || offlineUnlockHours === 0) return null;
 
-  // The last activity is the latest time known to have passed, so it reveals a clock set back.
-  const knownTimesMs = [record.signedInAtMs, await storage.readLastActivity()];
-  const nowMs = platform.idleClock.getWallTimeMs();
-  const isWithinWindow = knownTimesMs.every((timeMs) =>
-    isRecentTime(timeMs, nowMs, offlineUnlockHours * HOUR_MS),
+  const lastActivity = await storage.readLastActivity();
+  const now = readClocks(platform.idleClock);
+  if (isWallClockRewound(lastActivity, now)) return null;
+  const isWithinWindow = [record.signedInAtMs, lastActivity.wallTimeMs].every((timeMs) =>
+    isRecentTime(timeMs, now.wallTimeMs, offlineUnlockHours * HOUR_MS),
   );
   return isWithinWindow && (await platform.biometrics.isAvailable()) ? record : null;
 }

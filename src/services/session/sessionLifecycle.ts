@@ -6,10 +6,10 @@ import { openLocalDatabase } from '../database/localDatabase';
 import { reportUnexpectedError, runInBackground } from '../sync/backgroundTasks';
 import type { AuthEvent, AuthPhase } from './authState';
 import type { AuthStorage, SignInRecord } from './authStorage';
+import { readClocks } from './clockReading';
 import { createUserSession } from './createUserSession';
 import {
-  INACTIVITY_TIMEOUT_MS,
-  isRecentTime,
+  computeRemainingMs,
   startInactivityMonitor,
   type InactivityMonitor,
 } from './inactivityMonitor';
@@ -65,7 +65,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
   let current: OpenSession | null = null;
 
   async function attachSession(record: SignInRecord, token: string | null): Promise<void> {
-    const lastActivityAtMs = await storage.readLastActivity();
+    const lastActivity = await storage.readLastActivity();
     const session = await createUserSession(platform, record.profile, token, {
       deviceId: await storage.getDeviceId(),
       onUnauthorized: () => void endSession('unauthorized'),
@@ -80,8 +80,8 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       runInBackground(mutex.runExclusive(() => storage.writeRecord(getRecord())));
     const monitor = startInactivityMonitor({
       platform,
-      lastActivityAtMs,
-      saveLastActivity: (timeMs) => runInBackground(storage.writeLastActivity(timeMs)),
+      lastActivity,
+      saveLastActivity: (reading) => runInBackground(storage.writeLastActivity(reading)),
       onWarningChange: (isLockImminent) =>
         dispatch({ type: 'lock_warning_changed', isLockImminent }),
       onTimeout: () => void endSession('lock'),
@@ -182,8 +182,8 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       return enterPhase({ status: 'signed_out' });
     }
 
-    const lastActivityAtMs = await storage.readLastActivity();
-    if (isRecentTime(lastActivityAtMs, idleClock.getWallTimeMs(), INACTIVITY_TIMEOUT_MS)) {
+    const lastActivity = await storage.readLastActivity();
+    if (computeRemainingMs(lastActivity, readClocks(idleClock)) > 0) {
       if (record.status === 'unlocked_offline') return attachSession(record, null);
       if (record.status === 'signed_in' && token !== null) {
         return attachSession(record, token ?? null);
@@ -212,7 +212,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
         await storage.writeRecord(null);
         await tokenStorage.writeToken(token);
       }
-      await storage.writeLastActivity(idleClock.getWallTimeMs());
+      await storage.writeLastActivity(readClocks(idleClock));
       await storage.writeRecord(record);
       await attachSession(record, token);
       if (!token) runInBackground(recordSessionEvent(record, 'session.unlocked_offline'));

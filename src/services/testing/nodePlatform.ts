@@ -4,7 +4,6 @@ import { getEvidenceMimeType } from '@constancia/domain';
 import initSqlJs, { type Database } from 'sql.js';
 import { createStreamPushChannel } from '../../platform/push-stream/streamPushChannel';
 import type { EvidenceFiles, KeyValueStorage, SqliteConnection } from '../../platform/storage';
-import { systemIdleClock } from '../../platform/systemIdleClock';
 import type { SessionPlatform } from '../session/sessionContext';
 
 // Each request in flight listens to its session's AbortSignal, and Node warns above 10.
@@ -112,7 +111,6 @@ export function createNodePlatform(overrides: Partial<SessionPlatform> = {}) {
   };
 
   return Object.assign(platform, {
-    idleClock: systemIdleClock,
     /** Changes only what the device reports. It blocks no request. */
     setConnected(value: boolean) {
       isConnected = value;

@@ -15,7 +15,11 @@ function createManualIdleClock() {
       wallTimeMs += durationMs;
       monotonicTimeMs += durationMs;
     },
-    /** A positive offset is device sleep, and a negative one is the user setting the clock back. */
+    /** Simulates a reboot. */
+    resetMonotonicTime() {
+      monotonicTimeMs = 0;
+    },
+    /** Simulates the user or the network setting the clock. */
     shiftWallTime(offsetMs: number) {
       wallTimeMs += offsetMs;
     },
