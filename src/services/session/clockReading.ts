@@ -11,9 +11,14 @@ export function readClocks(idleClock: IdleClock): ClockReading {
   return { wallTimeMs: idleClock.getWallTimeMs(), monotonicTimeMs: idleClock.getMonotonicTimeMs() };
 }
 
-/** The monotonic difference is a lower bound of the elapsed time, across a reboot too. */
+/** A lower monotonic time means a reboot, after which at least the time since boot has passed. */
+export function computeMinElapsedMs(earlier: ClockReading, now: ClockReading): number {
+  const differenceMs = now.monotonicTimeMs - earlier.monotonicTimeMs;
+  return differenceMs < 0 ? now.monotonicTimeMs : differenceMs;
+}
+
 export function isWallClockRewound(earlier: ClockReading, now: ClockReading): boolean {
-  const minElapsedMs = Math.max(0, now.monotonicTimeMs - earlier.monotonicTimeMs);
+  const minElapsedMs = computeMinElapsedMs(earlier, now);
   return now.wallTimeMs - earlier.wallTimeMs < minElapsedMs - CLOCK_REWIND_TOLERANCE_MS;
 }
 

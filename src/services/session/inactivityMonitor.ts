@@ -1,5 +1,10 @@
 import type { Platform } from '../../platform/platform';
-import { isWallClockRewound, readClocks, type ClockReading } from './clockReading';
+import {
+  computeMinElapsedMs,
+  isWallClockRewound,
+  readClocks,
+  type ClockReading,
+} from './clockReading';
 
 export const INACTIVITY_TIMEOUT_MS = 15 * 60_000;
 export const LOCK_WARNING_LEAD_MS = 2 * 60_000;
@@ -22,15 +27,13 @@ export interface InactivityMonitor {
   stop(): void;
 }
 
-/**
- * Returns the time until the lock, by whichever clock has advanced more. It is 0 once the wall clock
- * is set back, and after a reboot, across which only that settable clock measures idle time.
- */
+/** Returns the time until the lock, by whichever clock has advanced more, or 0 after a rewind. */
 export function computeRemainingMs(lastActivity: ClockReading, now: ClockReading): number {
-  const monotonicDeltaMs = now.monotonicTimeMs - lastActivity.monotonicTimeMs;
-  const hasRebooted = monotonicDeltaMs < 0;
-  if (hasRebooted || isWallClockRewound(lastActivity, now)) return 0;
-  const idleMs = Math.max(monotonicDeltaMs, now.wallTimeMs - lastActivity.wallTimeMs);
+  if (isWallClockRewound(lastActivity, now)) return 0;
+  const idleMs = Math.max(
+    computeMinElapsedMs(lastActivity, now),
+    now.wallTimeMs - lastActivity.wallTimeMs,
+  );
   return Math.max(0, Math.round(INACTIVITY_TIMEOUT_MS - idleMs));
 }
 
