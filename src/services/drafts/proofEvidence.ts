@@ -34,7 +34,7 @@ export async function writeEvidenceFiles(
       await files.writeFile(signaturePath, signatureJson);
       entries.push(
         signaturePath === firstSignaturePath
-          ? { path: signaturePath, contentBase64: await files.readBase64(signaturePath) }
+          ? { path: signaturePath, contentBase64: btoa(signatureJson) }
           : { path: signaturePath, sourcePath: firstSignaturePath },
       );
     }
