@@ -27,7 +27,6 @@ export const settings = {
     title: 'Scanner test',
     waiting: 'Scan any receipt',
     waitingMessage: 'This is only a test. No delivery is recorded.',
-    pairingHint: 'Pair the scanner in Bluetooth settings',
     inputLabel: 'Ring scanner input',
     success: 'The scanner works',
     matchedOrder: 'Receipt {{receiptNumber}} · {{customerName}}',

@@ -30,7 +30,6 @@ export const settings: Translation<typeof english> = {
     title: 'Prueba del lector',
     waiting: 'Escanea cualquier recibo',
     waitingMessage: 'Es solo una prueba. No se registra ninguna entrega.',
-    pairingHint: 'Vincula el lector en los ajustes de Bluetooth',
     inputLabel: 'Entrada del lector de anillo',
     success: 'El lector funciona',
     matchedOrder: 'Recibo {{receiptNumber}} · {{customerName}}',

@@ -61,7 +61,7 @@ function CameraPreview({ onCode }: { onCode: (code: string) => void }): ReactEle
 }
 
 export function ScannerTestScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'delivery']);
   const playFeedback = useFeedback();
   const isFocused = useIsFocused();
   const recordActivity = useRecordActivity();
@@ -97,7 +97,7 @@ export function ScannerTestScreen(): ReactElement {
           <EmptyState
             icon="barcode-outline"
             title={t('common:scanMethod.ring')}
-            message={scannedCode === null ? t('scannerTest.pairingHint') : undefined}
+            message={scannedCode === null ? t('delivery:scan.ringPairing') : undefined}
           />
         </Card>
       )}
