@@ -2,6 +2,20 @@
 const createProject = (platformName, testMatch) => ({
   displayName: platformName,
   preset: `jest-expo/${platformName}`,
+  // The preset's transform, with React Compiler on as it is in the app's bundles.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: {
+          name: 'metro',
+          bundler: 'jest',
+          platform: platformName,
+          supportsReactCompiler: true,
+        },
+      },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch,

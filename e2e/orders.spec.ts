@@ -56,6 +56,30 @@ test('the scroll position survives a delivery and a sync', async ({ team, openPh
   expect(await readScrollOffset()).toBe(expectedOffset);
 });
 
+test('scrolling reaches the last order, and returns to the same search', async ({
+  team,
+  openPhone,
+}) => {
+  await team.createOrders(130, (index) => ({
+    priority: index % 4 === 0 ? 'high' : 'normal',
+    customer: { name: `${index < 120 ? 'Stop' : 'Other'} ${index}` },
+  }));
+  const { page } = await openPhone(team.courier);
+  const list = page.getByTestId('order-list');
+  await page.getByRole('searchbox').pressSequentially('stop');
+  await expect(list.getByRole('heading')).toContainText('120 orders');
+
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollBy(0, 4000));
+    await expect(list.getByRole('button', { name: 'Stop 119,' })).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await expect(list.getByRole('button', { name: 'Stop 0,' })).toBeInViewport();
+  await expect(page.getByRole('searchbox')).toHaveValue('stop');
+  await page.getByRole('button', { name: 'Priority', exact: true }).click();
+  await expect(page.getByRole('checkbox', { name: 'High 30' })).toBeVisible();
+});
+
 test('Order detail starts the route, opens maps, and shows evidence and a reassignment', async ({
   team,
   openPhone,

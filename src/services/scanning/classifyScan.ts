@@ -1,4 +1,5 @@
 import type { Order } from '@constancia/domain';
+import type { OrderLookup } from '../session/sessionStores';
 import { listUsLayoutCodes } from './keyboardLayouts';
 
 export type ScanRefusal =
@@ -10,8 +11,8 @@ export type ScanClassification = { type: 'matched'; order: Order } | ScanRefusal
 
 /** The courier's orders, each with its effective status. */
 interface OrderIndexes {
-  orderById: ReadonlyMap<string, Order>;
-  orderByQrValue: ReadonlyMap<string, Order>;
+  orderById: OrderLookup<Order>;
+  orderByQrValue: OrderLookup<Order>;
 }
 
 /** Checks `code` against the order with `expectedOrderId` or, without one, against every order. */

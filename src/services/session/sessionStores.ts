@@ -3,11 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { settingsSchema, type Settings } from '../settings/settingsSchema';
 import type { LocalOrder } from '../sync/localOrder';
 
-/** The maps are updated in place: select an entry, or `orders`, to observe changes. */
+/** Reads the latest orders, and is replaced whenever they change. */
+export type OrderLookup<Item = LocalOrder> = Pick<ReadonlyMap<string, Item>, 'get' | 'has'>;
+
 export interface OrdersState {
   orders: readonly LocalOrder[];
-  orderById: ReadonlyMap<string, LocalOrder>;
-  orderByQrValue: ReadonlyMap<string, LocalOrder>;
+  orderById: OrderLookup;
+  orderByQrValue: OrderLookup;
 }
 
 export interface SyncStatus {

@@ -52,6 +52,18 @@ describe('downloadOrderChanges', () => {
     expect(phone.getOrder('o2')).toBe(unchangedOrder);
   });
 
+  it('replaces the lookups with each change, so that a memoized reader sees it', async () => {
+    const { phone, reassignOrder } = await startScenario();
+    const previousState = phone.session.stores.orders.getState();
+    await reassignOrder('o1', OTHER_COURIER);
+    await phone.session.syncNow();
+
+    const state = phone.session.stores.orders.getState();
+    expect(state.orderById.has('o1')).toBe(false);
+    expect(state.orderById).not.toBe(previousState.orderById);
+    expect(state.orderByQrValue).not.toBe(previousState.orderByQrValue);
+  });
+
   it('hides an order that left, and shows it when it returns', async () => {
     const { phone, reassignOrder } = await startScenario();
     await reassignOrder('o1', OTHER_COURIER);

@@ -11,7 +11,7 @@ import { matchAnyValue, upsertRows } from '../database/batchStatements';
 import type { Queryable, Transaction } from '../database/localDatabase';
 import { drafts, orders } from '../database/schema';
 import type { OutboxItem } from '../outbox/outboxItem';
-import type { SessionStores } from '../session/sessionStores';
+import type { OrderLookup, SessionStores } from '../session/sessionStores';
 import { buildLocalOrder, type LocalOrder } from './localOrder';
 
 type OrderRow = typeof orders.$inferSelect;
@@ -19,6 +19,11 @@ type OrderRow = typeof orders.$inferSelect;
 function buildOrderRow(content: SyncedOrder, isHidden: boolean): OrderRow {
   const searchText = buildOrderSearchText(content.receiptNumber, content.customer);
   return { id: content.id, content, searchText, isHidden };
+}
+
+/** Gives a map that changes in place the new identity that memoization needs, without a copy. */
+function createLookup(orderByKey: ReadonlyMap<string, LocalOrder>): OrderLookup {
+  return { get: (key) => orderByKey.get(key), has: (key) => orderByKey.has(key) };
 }
 
 /** The orders table, and the orders store that follows each commit. */
@@ -132,7 +137,11 @@ export class OrderRepository {
       if (previous || row) hasChanged = true;
     }
     if (!hasChanged) return;
-    this.stores.orders.setState({ orders: [...orderById.values()], orderById, orderByQrValue });
+    this.stores.orders.setState({
+      orders: [...orderById.values()],
+      orderById: createLookup(orderById),
+      orderByQrValue: createLookup(orderByQrValue),
+    });
   }
 
   private async findRow(db: Queryable, orderId: string): Promise<OrderRow | undefined> {

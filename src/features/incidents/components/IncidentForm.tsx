@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH, MAX_RESCHEDULE_DAYS } from '@constancia/domain';
 import { useRef, useState, type ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -49,7 +49,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
     control: form.control,
     name: ['reason', 'outcome', 'rescheduledTo'],
   });
-  const { errors } = form.formState;
+  const { errors } = useFormState({ control: form.control });
 
   useLocationWatch();
   const hasPosition = useLocationState(({ latestFix }) => latestFix !== null);
