@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import { pino } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { createApp } from './app';
 import type { Config } from './config';
 import { createDatabase } from './database/client';
@@ -14,6 +14,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const LOG_BUFFER_BYTES = 4096;
+const LOG_FLUSH_INTERVAL_MS = 100;
 
 export interface RunningServer extends AppDependencies {
   port: number;
@@ -25,13 +27,21 @@ export type DependencyOverrides = Partial<
   Pick<AppDependencies, 'clock' | 'logger' | 'evidenceStorage'>
 >;
 
+/** Without the buffer, each line is a round trip to the thread pool. pino flushes it on exit. */
+function createLogger({ LOG_LEVEL }: Config): Logger {
+  return pino(
+    { level: LOG_LEVEL },
+    destination({ sync: false, minLength: LOG_BUFFER_BYTES, periodicFlush: LOG_FLUSH_INTERVAL_MS }),
+  );
+}
+
 export async function startServer(
   config: Config,
   overrides: DependencyOverrides = {},
 ): Promise<RunningServer> {
   const {
     clock = systemClock,
-    logger = pino({ level: config.LOG_LEVEL }),
+    logger = createLogger(config),
     evidenceStorage = createEvidenceStorage(config.EVIDENCE_URL),
   } = overrides;
   const database = createDatabase(config.DATABASE_URL, {

@@ -2,6 +2,7 @@ import { clientIdSchema, DEVICE_ID_HEADER } from '@constancia/domain';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { HonoRequest } from 'hono';
 import { computeSha256 } from '../checksum';
+import { buildJsonObject } from '../database/expressions';
 import { apiKeys, sessions } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
 import type { AppDependencies } from '../dependencies';
@@ -12,6 +13,17 @@ import { API_KEY_PREFIX, buildActiveSessionCondition } from './sessions';
 
 export type Authenticator = (request: HonoRequest) => Promise<Caller>;
 
+// Every request reads this, and one JSON column is cheaper to decode than seven.
+const SESSION_CALLER_JSON = buildJsonObject<Caller>({
+  role: users.role,
+  id: users.id,
+  name: users.name,
+  zoneIds: users.zoneIds,
+  language: sql`coalesce(${users.language}, 'en')`,
+  tokenHash: sessions.tokenHash,
+  deviceId: sessions.deviceId,
+});
+
 export function readDeviceIdHeader(request: HonoRequest): string | null {
   return clientIdSchema.safeParse(request.header(DEVICE_ID_HEADER)).data ?? null;
 }
@@ -19,14 +31,7 @@ export function readDeviceIdHeader(request: HonoRequest): string | null {
 export function createAuthenticator({ database, clock, config }: AppDependencies): Authenticator {
   const consumeRateLimit = createRateLimiter(config.RATE_LIMIT_PER_MINUTE);
   const sessionQuery = database
-    .select({
-      role: users.role,
-      id: users.id,
-      name: users.name,
-      zoneIds: users.zoneIds,
-      language: users.language,
-      deviceId: sessions.deviceId,
-    })
+    .select({ caller: SESSION_CALLER_JSON })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
@@ -38,10 +43,10 @@ export function createAuthenticator({ database, clock, config }: AppDependencies
     .prepare('find_session');
 
   async function findUser(tokenHash: string, request: HonoRequest): Promise<Caller | undefined> {
-    const [user] = await sessionQuery.execute({ tokenHash, now: clock.now().toISOString() });
-    if (!user) return undefined;
-    const deviceId = user.deviceId ?? readDeviceIdHeader(request);
-    return { ...user, language: user.language ?? 'en', tokenHash, deviceId };
+    const [row] = await sessionQuery.execute({ tokenHash, now: clock.now().toISOString() });
+    if (!row) return undefined;
+    row.caller.deviceId ??= readDeviceIdHeader(request);
+    return row.caller;
   }
 
   async function findApiKey(tokenHash: string): Promise<Caller | undefined> {

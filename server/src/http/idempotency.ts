@@ -14,9 +14,12 @@ export interface IdentifiedRequest {
  * Excludes `version`, which can change between attempts. Key order and null fields are ignored, so
  * that a later release can add an optional field without changing stored hashes.
  */
-export function computeRequestHash({ version, ...content }: IdentifiedRequest): string {
-  const fieldNames = Object.keys(content).filter((name) => content[name] !== null);
-  return computeSha256(JSON.stringify(content, fieldNames.sort()));
+export function computeRequestHash(request: IdentifiedRequest): string {
+  const content: Record<string, unknown> = {};
+  for (const name of Object.keys(request).sort()) {
+    if (name !== 'version' && request[name] !== null) content[name] = request[name];
+  }
+  return computeSha256(JSON.stringify(content));
 }
 
 export function createIdReuseError(id: string): ProblemError {

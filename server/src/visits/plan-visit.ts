@@ -32,12 +32,12 @@ export interface VisitPlan {
   conflict: string | null;
 }
 
-function addDeliveryFields(
-  row: VisitRow,
+function buildDeliveryFields(
   request: DeliveryRequest,
   order: VisitedOrder,
+  hasConflict: boolean,
   { deviceTime, serverTime }: VisitUpload,
-): VisitRow {
+): Partial<VisitRow> {
   const { capturedAt, locationCapturedAt = capturedAt, locationMocked, biometricPassed } = request;
   const location = evaluateDeliveryLocation(request, order.polygon, order);
   const integritySignals = computeDeviceSignals({
@@ -52,10 +52,9 @@ function addDeliveryFields(
     locationCapturedAt,
     biometricPassed,
     highValue: order.highValue,
-    hasConflict: row.outcomeState === 'not_applied',
+    hasConflict,
   }).concat(integritySignals.map((signal) => signal.type));
   return {
-    ...row,
     scannedValue: request.scannedValue,
     scanMethod: request.scanMethod,
     locationCapturedAt: new Date(locationCapturedAt).toISOString(),
@@ -72,14 +71,17 @@ function addDeliveryFields(
   };
 }
 
-function addIncidentFields(row: VisitRow, request: IncidentRequest, order: VisitedOrder): VisitRow {
+function buildIncidentFields(
+  request: IncidentRequest,
+  order: VisitedOrder,
+  hasConflict: boolean,
+): Partial<VisitRow> {
   return {
-    ...row,
     reason: request.reason,
     note: request.note,
     rescheduledTo: request.rescheduledTo,
     distanceM: computeCustomerDistanceM(request, order),
-    reviewReasons: row.outcomeState === 'not_applied' ? ['order_conflict'] : [],
+    reviewReasons: hasConflict ? ['order_conflict'] : [],
     reviewState: 'pending',
   };
 }
@@ -131,10 +133,12 @@ export function planVisit(upload: VisitUpload, order: VisitedOrder): VisitPlan {
     requestHash: upload.requestHash,
     receivedAt: upload.serverTime.toISOString(),
   };
+  const hasConflict = conflict !== null;
+  const kindFields = isDelivery
+    ? buildDeliveryFields(request, order, hasConflict, upload)
+    : buildIncidentFields(request, order, hasConflict);
   return {
-    row: isDelivery
-      ? addDeliveryFields(row, request, order, upload)
-      : addIncidentFields(row, request, order),
+    row: Object.assign(row, kindFields),
     transitions: (!conflict && planVisitTransitions(order.status, outcome)) || [],
     conflict,
   };

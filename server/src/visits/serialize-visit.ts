@@ -22,18 +22,17 @@ export function serializeVisit(row: VisitRow): Visit {
     reviewedAt: row.reviewedAt,
     orderVersion: row.orderVersion,
   };
+  // Object.assign, because V8 is several times slower at adding fields after a spread.
   if (row.kind === 'incident') {
-    return {
-      ...commonFields,
+    return Object.assign(commonFields, {
       createdAt: row.occurredAt,
       reason: row.reason,
       note: row.note,
       outcome: row.outcome,
       rescheduledTo: row.rescheduledTo,
-    } satisfies Record<keyof Incident, unknown> as Incident;
+    }) satisfies Record<keyof Incident, unknown> as Incident;
   }
-  return {
-    ...commonFields,
+  return Object.assign(commonFields, {
     capturedAt: row.occurredAt,
     locationCapturedAt: row.locationCapturedAt,
     scannedValue: row.scannedValue,
@@ -45,5 +44,5 @@ export function serializeVisit(row: VisitRow): Visit {
     signaturePath: row.signaturePath,
     biometricPassed: row.biometricPassed,
     integritySignals: row.integritySignals,
-  } satisfies Record<keyof Delivery, unknown> as Delivery;
+  }) satisfies Record<keyof Delivery, unknown> as Delivery;
 }

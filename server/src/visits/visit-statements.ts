@@ -1,8 +1,9 @@
 import type { OptionalCoordinates, OrderStatus, Polygon } from '@constancia/domain';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import { CURRENT_TRANSACTION_ID } from '../database/column-types';
 import type { Database } from '../database/client';
+import { buildJsonObject } from '../database/expressions';
 import { unwrapQueryError } from '../database/query-error';
 import { auditEntries } from '../database/schema/audit';
 import { orders, statusHistory } from '../database/schema/orders';
@@ -31,18 +32,20 @@ const ORDER_COLUMNS = {
 export type VisitedOrder = Pick<OrderRow, keyof typeof ORDER_COLUMNS> &
   OptionalCoordinates & { polygon: Polygon };
 
+type OrderSnapshot = VisitedOrder & { isVisitStored: boolean };
+
 export interface VisitStatements {
   /** Reads both in one snapshot, so that a concurrent repeat is never mistaken for a conflict. */
-  findOrder(
-    orderId: string,
-    visitId: string,
-  ): Promise<(VisitedOrder & { isVisitStored: boolean }) | undefined>;
+  findOrder(orderId: string, visitId: string): Promise<OrderSnapshot | undefined>;
   /** Returns false, and writes nothing, when the order changed or the id was stored meanwhile. */
   insertVisit(row: VisitRow, transitions: OrderStatus[], deviceId: string | null): Promise<boolean>;
 }
 
+/** A parameter that takes its value from a field of the `row` placeholder. */
 function bindVisitField(field: keyof VisitRow): SQL {
-  return sql`${sql.param(sql.placeholder(field), visits[field])}::${sql.raw(visits[field].getSQLType())}`;
+  const column: Column = visits[field];
+  const encoder = { mapToDriverValue: (row: VisitRow) => column.mapToDriverValue(row[field]) };
+  return sql`${sql.param<unknown, unknown>(sql.placeholder('row'), encoder)}::${sql.raw(column.getSQLType())}`;
 }
 
 function isDuplicateVisitError(error: unknown): boolean {
@@ -52,13 +55,16 @@ function isDuplicateVisitError(error: unknown): boolean {
 
 /** The hot path: two prepared statements, the second of which is the whole transaction. */
 export function prepareVisitStatements(database: Database): VisitStatements {
+  // One JSON column is cheaper for the driver and Drizzle to decode than fifteen columns.
   const orderQuery = database
     .select({
-      ...ORDER_COLUMNS,
-      lat: customers.lat,
-      lng: customers.lng,
-      polygon: zones.polygon,
-      isVisitStored: sql<boolean>`exists (select from ${visits} where ${visits.id} = ${sql.placeholder('visitId')})`,
+      order: buildJsonObject<OrderSnapshot>({
+        ...ORDER_COLUMNS,
+        lat: customers.lat,
+        lng: customers.lng,
+        polygon: zones.polygon,
+        isVisitStored: sql<boolean>`exists (select from ${visits} where ${visits.id} = ${sql.placeholder('visitId')})`,
+      }),
     })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
@@ -71,7 +77,7 @@ export function prepareVisitStatements(database: Database): VisitStatements {
     database
       .update(orders)
       .set({
-        status: sql`${sql.placeholder('outcome')}::order_status`,
+        status: sql`${sql.placeholder('status')}::order_status`,
         rescheduledTo: sql`coalesce(${bindVisitField('rescheduledTo')}, ${orders.rescheduledTo})`,
         statusChangedAt: bindVisitField('occurredAt'),
         updatedAt: buildNextUpdatedAt(bindVisitField('receivedAt')),
@@ -115,14 +121,16 @@ export function prepareVisitStatements(database: Database): VisitStatements {
     .prepare('insert_visit');
 
   return {
-    findOrder: async (orderId, visitId) => (await orderQuery.execute({ orderId, visitId }))[0],
+    findOrder: async (orderId, visitId) =>
+      (await orderQuery.execute({ orderId, visitId }))[0]?.order,
     async insertVisit(row, transitions, deviceId) {
       const event = JSON.stringify({
         type: 'zone_changed',
         zoneId: row.zoneId,
       } satisfies ServerEvent);
+      const values = { row, status: row.outcome, transitions, deviceId, event };
       try {
-        return (await insertStatement.execute({ transitions, deviceId, event, ...row })).length > 0;
+        return (await insertStatement.execute(values)).length > 0;
       } catch (error) {
         if (isDuplicateVisitError(error)) return false;
         throw error;
