@@ -1,5 +1,6 @@
 import { signatureSchema } from '@constancia/domain';
 import sharp from 'sharp';
+import { parseLargeJson } from '../http/parse-json';
 import { ProblemError } from '../http/problem';
 
 const MAX_PHOTO_PIXELS = 25_000_000;
@@ -16,7 +17,7 @@ async function decodeJpeg(content: Buffer): Promise<void> {
 export async function validateEvidence(path: string, content: Buffer): Promise<void> {
   const isSignature = path.endsWith('.json');
   try {
-    if (isSignature) signatureSchema.parse(JSON.parse(content.toString()));
+    if (isSignature) signatureSchema.parse(parseLargeJson(content.toString()));
     else await decodeJpeg(content);
   } catch {
     const expectedContent = isSignature

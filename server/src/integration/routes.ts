@@ -14,10 +14,10 @@ import {
 import { createRoute } from '@hono/zod-openapi';
 import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
-import { validator } from 'hono/validator';
 import { z } from 'zod';
 import { runTransaction } from '../database/client';
 import type { AppDependencies } from '../dependencies';
+import { parseLargeJson } from '../http/parse-json';
 import { createValidationError, ProblemError } from '../http/problem';
 import {
   allowCallers,
@@ -42,14 +42,11 @@ function createBatchSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<{ items
 const envelopeSchema = createBatchSchema(z.unknown());
 
 /** Leaves the items to `parseBatch`, which reports their errors with those of their references. */
-const validateEnvelope = validator('json', (body, { req }) => {
-  if (!req.header('Content-Type')?.includes('json')) {
-    throw new ProblemError('unsupported_media_type', 'Expected Content-Type: application/json');
-  }
-  const result = envelopeSchema.safeParse(body);
+function parseEnvelope(text: string): { items: unknown[] } {
+  const result = envelopeSchema.safeParse(parseLargeJson(text));
   if (!result.success) throw createValidationError(result.error.issues);
   return result.data;
-});
+}
 
 const eventsRoute = createRoute({
   method: 'get',
@@ -89,9 +86,16 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
         ...PROBLEM_RESPONSES,
       },
     });
-    app.put(path, middleware, validateEnvelope, async ({ req, json, get }) => {
+    app.put(path, middleware, async ({ req, json, get }) => {
+      if (!req.header('Content-Type')?.includes('json')) {
+        throw new ProblemError('unsupported_media_type', 'Expected Content-Type: application/json');
+      }
+      // A queued batch stays text, which can be 20 times smaller than its parsed form.
+      const text = await req.text().catch(() => {
+        throw new ProblemError('validation_failed', 'The request body is incomplete');
+      });
       const result: BatchResult = await batchMutex.runExclusive(() => {
-        const batch = parseBatch(itemSchema, req.valid('json').items);
+        const batch = parseBatch(itemSchema, parseEnvelope(text).items);
         return runTransaction(database, async (transaction) => {
           // One batch at a time across processes, so that its checks hold until it commits.
           await transaction.execute(
