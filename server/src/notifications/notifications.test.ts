@@ -3,8 +3,8 @@ import { createParser } from 'eventsource-parser';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTeamFixture, createUserFixture, generateTestId } from '../testing/fixtures';
 import { createDeliveryRequest } from '../testing/requests';
-import { setUpServerSuite, SUITE_TIME } from '../testing/suite-server';
-import { startTestServer } from '../testing/test-server';
+import { startServerProcess } from '../testing/server-process';
+import { setUpServerSuite } from '../testing/suite-server';
 import { LISTENER_APPLICATION_NAME } from './event-listener';
 import { MAX_STREAMS_PER_USER } from './push-hub';
 
@@ -37,15 +37,18 @@ async function openStream(user, url = server.url) {
 }
 
 describe('push stream', () => {
-  it("delivers a notification written through another server, in the user's language", async () => {
-    const otherServer = await startTestServer({ DATABASE_URL: server.config.DATABASE_URL });
-    onTestFinished(() => otherServer.stop());
-    otherServer.setTime(SUITE_TIME);
+  it('carries a translated notification, a delivery and a sign-out to another process', async () => {
+    const otherProcess = await startServerProcess({ DATABASE_URL: server.config.DATABASE_URL });
+    onTestFinished(async () => void (await otherProcess.stop('SIGKILL')));
+    // The other process checks sessions against the system's clock.
+    server.setTime(null);
+    Object.assign(team, await createTeamFixture(server));
     const courier = await createUserFixture(server, 'courier', {
       zoneIds: [team.zone.id],
       language: 'es',
     });
-    const stream = await openStream(courier, otherServer.url);
+    const stream = await openStream(courier, otherProcess.url);
+    const supervisorStream = await openStream(team.supervisor, otherProcess.url);
 
     await sendAlert({ courierId: courier.id, message: 'Vía cerrada\n\ndata: {}' });
 
@@ -55,6 +58,14 @@ describe('push stream', () => {
       body: 'Vía cerrada\n\ndata: {}',
     };
     await waitUntil(() => expect(stream.messages).toMatchObject([{ notification }]));
+
+    await team.courier.api.post('/deliveries', createDeliveryRequest(await team.createOrder()));
+    await waitUntil(() => expect(supervisorStream.messages).toEqual([{ type: 'data_changed' }]));
+
+    await courier.api.sendRequest('DELETE', '/auth/session');
+    await waitUntil(() =>
+      expect([stream.isClosed, supervisorStream.isClosed]).toEqual([true, false]),
+    );
   });
 
   it("signals a delivery to its zone's supervisors only", async () => {
