@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startBackend } from '../../dev/scripts/backend';
 import { findFreePort, LOOPBACK_ADDRESS } from '../../dev/scripts/ports';
+import { bindQueryRows } from '../../server/src/testing/query-rows';
 import { createTestDatabase } from '../../server/src/testing/test-database';
 import { serveWebExport } from './web-export';
 
@@ -31,8 +32,7 @@ export async function startTestStack(environment: Record<string, string> = {}) {
     setTime(time: string | number | Date | null) {
       clockOffsetMs = time === null ? 0 : new Date(time).getTime() - Date.now();
     },
-    queryRows: async (text: string, values?: unknown[]) =>
-      (await backend.database.$client.query(text, values)).rows,
+    queryRows: bindQueryRows(() => backend.database),
     async stop() {
       webServer.stop();
       await backend.stop();

@@ -1,4 +1,5 @@
 import { computeSha256 } from '../../server/src/checksum';
+import { bindQueryRows } from '../../server/src/testing/query-rows';
 import type { SimulatedCourier, Simulation } from './simulated-courier';
 
 /** Maps each requirement to its violations. */
@@ -35,7 +36,7 @@ export async function verifyResults(
   couriers: SimulatedCourier[],
   reassignedOrderIds: Set<string>,
 ): Promise<Violations> {
-  const queryRows = async (text: string) => (await controlServer.database.$client.query(text)).rows;
+  const queryRows = bindQueryRows(() => controlServer.database);
   const visits = await queryRows('select id, order_id, courier_id, outcome_state from visits');
   const orders = await queryRows('select id, courier_id, status, version from orders');
   const files = await queryRows('select path, sha256 from evidence_files');

@@ -28,6 +28,8 @@ it("survives losing its connection while storing a job's result, and runs later 
   const jobId = await addJob();
   await waitUntil(async () => {
     expect((await fetch(`${apiProcess.url}/health`)).status).toBe(200);
-    return (await queryRows('select from graphile_worker.jobs where id = $1', jobId)).length === 0;
+    return (
+      (await queryRows('select from graphile_worker.jobs where id = $1', [jobId])).length === 0
+    );
   });
 });

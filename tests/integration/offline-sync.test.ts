@@ -104,7 +104,7 @@ describe('offline sync on the real server', () => {
     await phone.waitUntilUploaded();
     expect(await readOrder(order)).toMatchObject({ visits: [{ id, outcomeState: 'applied' }] });
     expect(
-      await queryRows('select action, device_id from audit_entries where entity_id = $1', id),
+      await queryRows('select action, device_id from audit_entries where entity_id = $1', [id]),
     ).toEqual([{ action: 'delivery.recorded', device_id: 'test-device' }]);
   });
 
@@ -138,7 +138,7 @@ describe('offline sync on the real server', () => {
 
     expect(phone.network.countRequests('POST /audit-entries')).toBe(2);
     expect(
-      await queryRows('select 1 from audit_entries where user_id = $1', team.courier.id),
+      await queryRows('select 1 from audit_entries where user_id = $1', [team.courier.id]),
     ).toHaveLength(501);
   });
 

@@ -81,7 +81,7 @@ describe.each(Object.entries(ROUTE_TABLE))('%s', (route, { access, getPrivateTex
       const [{ max: lastId }] = await queryRows('select max(id) from audit_entries');
       await sendRouteRequest(route, request, getAllowedToken(route, scenario));
 
-      const entries = await queryRows('select * from audit_entries where id > $1', lastId);
+      const entries = await queryRows('select * from audit_entries where id > $1', [lastId]);
       expect(entries).not.toEqual([]);
       for (const entry of entries) {
         expect(entry.details?.apiKeyName ?? (entry.user_id && entry.device_id)).toBeTruthy();

@@ -191,7 +191,7 @@ async function verifyServer(model: Model, { orderIds, supervisor }: System) {
        (select coalesce(json_object_agg(path, sha256), '{}') from evidence_files
          where visit_id = visits.id) as checksums
      from visits where order_id = any($1)`,
-    orderIds,
+    [orderIds],
   );
   const expectedVisits = model.confirmedVisits.map(({ id, files }) => ({
     id,

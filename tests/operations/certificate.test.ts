@@ -104,15 +104,17 @@ describe('the rendered certificate', () => {
     const zoneName = repeatToLength('San Martín de Porres y Rímac', 200);
     const comment = repeatToLength('¿Quién firmó? La señora dice:\n«jamás llegó».', 500);
     const receiptNumber = 'W'.repeat(64);
-    await queryRows('update zones set name = $1 where id = $2', zoneName, team.zone.id);
-    await queryRows('update users set name = $1 where $2 = any(zone_ids)', userName, team.zone.id);
+    await queryRows('update zones set name = $1 where id = $2', [zoneName, team.zone.id]);
+    await queryRows('update users set name = $1 where $2 = any(zone_ids)', [
+      userName,
+      team.zone.id,
+    ]);
     const orderValues = { id: 'o'.repeat(128), receiptNumber, customer: { name, address } };
     const order = await team.createOrder(orderValues);
     const { id, checksums } = await recordDelivery(order, { id: '1x2-'.repeat(16), receiverName });
     await queryRows(
       "update visits set review_state = 'pending', review_reasons = $1 where id = $2",
-      REVIEW_REASONS,
-      id,
+      [REVIEW_REASONS, id],
     );
     await team.supervisor.api.post('/reviews', { id, visitId: id, decision: 'rejected', comment });
 

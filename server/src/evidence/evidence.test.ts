@@ -47,7 +47,7 @@ describe('evidence', () => {
     );
     expect((await team.supervisor.api.get(`/photos/${photoPath}`)).body.equals(photo)).toBe(true);
     expect(
-      await queryRows('select from audit_entries where entity_id = $1', photoPath),
+      await queryRows('select from audit_entries where entity_id = $1', [photoPath]),
     ).toHaveLength(1);
   });
 
@@ -106,10 +106,10 @@ describe('evidence', () => {
   it("shows a delivery's evidence to the new supervisor of an order that changed zone", async () => {
     const { photoPath } = await createDeliveryWithEvidence();
     await uploadFile(photoPath, photo);
-    const [{ id }] = await queryRows('select id from visits where zone_id = $1', team.zone.id);
+    const [{ id }] = await queryRows('select id from visits where zone_id = $1', [team.zone.id]);
     const { zone, supervisor } = await createTeamFixture(server);
 
-    await queryRows('update orders set zone_id = $1 where zone_id = $2', zone.id, team.zone.id);
+    await queryRows('update orders set zone_id = $1 where zone_id = $2', [zone.id, team.zone.id]);
 
     for (const path of [
       `/photos/${photoPath}`,

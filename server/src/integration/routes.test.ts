@@ -7,7 +7,7 @@ const { server, team, api, queryRows, putItems, storeCustomer, readOrder } =
   setUpIntegrationSuite();
 
 const readChangeXid = async ({ id }) =>
-  BigInt((await queryRows('select change_xid from orders where id = $1', id))[0].change_xid);
+  BigInt((await queryRows('select change_xid from orders where id = $1', [id]))[0].change_xid);
 
 describe('every batch route', () => {
   it.each(['zones', 'users', 'customers', 'orders'])('%s refuses a bad request', async (name) => {
@@ -114,7 +114,7 @@ describe('PUT /integration/customers', () => {
     expect(
       await queryRows(
         'select action, details from audit_entries where entity_id = $1 order by id',
-        id,
+        [id],
       ),
     ).toEqual([
       { action: 'customer.created', details: { apiKeyName } },

@@ -29,7 +29,7 @@ const readVisit = async (id: string) =>
 const listSignalAudits = (id: string) =>
   queryRows(
     "select from audit_entries where action = 'review.signals_changed' and entity_id = $1",
-    id,
+    [id],
   );
 
 describe('evaluateChangedRoutes', () => {

@@ -101,7 +101,7 @@ describe('push stream', () => {
 
     await queryRows(
       'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name = $1',
-      LISTENER_APPLICATION_NAME,
+      [LISTENER_APPLICATION_NAME],
     );
     await waitUntil(() => expect(interruptedStream.isClosed).toBe(true));
     const stream = await openStream(team.courier);

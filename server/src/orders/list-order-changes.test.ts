@@ -58,10 +58,9 @@ describe('GET /orders/changes', () => {
     await reassignOrder(team.supervisor, reassignedOrder.id, team.otherCourier.id);
     for (const order of deliveredOrders)
       await team.courier.api.post('/deliveries', createDeliveryRequest(order));
-    await queryRows(
-      "update zones set name = 'Lince Norte', change_xid = default where id = $1",
+    await queryRows("update zones set name = 'Lince Norte', change_xid = default where id = $1", [
       team.zone.id,
-    );
+    ]);
     await replica.downloadAll();
 
     expect([...replica.orders.values()].map((order) => order.status)).toEqual(
@@ -101,8 +100,7 @@ describe('GET /orders/changes', () => {
         await queryRows(
           `with changed as (update orders set priority = 'high', change_xid = default where id = $1 returning id)
            select pg_sleep($2 / 1000.0) from changed`,
-          order.id,
-          delaysMs.pop(),
+          [order.id, delaysMs.pop()],
         );
       }
     });

@@ -125,7 +125,7 @@ describe('GET /reports/heat-map', () => {
          jsonb_populate_record(visits, jsonb_build_object(
            'id', visits.id || n, 'lat', -12.09 + n % 70 / 7000.0, 'lng', -77.04 + n / 70 / 7000.0)) as copy
        where visits.zone_id = $1 and visits.out_of_zone`,
-      team.zone.id,
+      [team.zone.id],
     );
 
     const heatMap = heatMapSchema.parse(

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createTeamFixture, type TeamFixture } from './fixtures';
+import { bindQueryRows } from './query-rows';
 import { startTestServer, type TestServer } from './test-server';
 
 /** 10:00 in Lima. */
@@ -15,7 +16,5 @@ export function setUpServerSuite(environment?: Record<string, string>) {
     Object.assign(team, await createTeamFixture(server));
   });
   afterAll(() => server.stop?.());
-  const queryRows = async (text: string, ...values: unknown[]) =>
-    (await server.database.$client.query(text, values)).rows;
-  return { server, team, queryRows };
+  return { server, team, queryRows: bindQueryRows(() => server.database) };
 }

@@ -39,10 +39,9 @@ describe('POST /deliveries', () => {
       ['delivered', 'Ana Quispe'],
     ]);
     expect(
-      await queryRows(
-        'select action, user_id, device_id from audit_entries where entity_id = $1',
+      await queryRows('select action, user_id, device_id from audit_entries where entity_id = $1', [
         request.id,
-      ),
+      ]),
     ).toEqual([
       { action: 'delivery.recorded', user_id: team.courier.id, device_id: TEST_DEVICE_ID },
     ]);
@@ -57,7 +56,7 @@ describe('POST /deliveries', () => {
     for (const { status, body } of responses)
       expect([status, body]).toEqual([201, responses[0].body]);
     expect(
-      await queryRows('select from audit_entries where entity_id = $1', request.id),
+      await queryRows('select from audit_entries where entity_id = $1', [request.id]),
     ).toHaveLength(1);
   });
 

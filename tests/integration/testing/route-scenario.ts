@@ -4,6 +4,7 @@ import {
   createTeamFixture,
   generateTestId,
 } from '../../../server/src/testing/fixtures';
+import { bindQueryRows } from '../../../server/src/testing/query-rows';
 import {
   createDeliveryRequest,
   createEvidenceForm,
@@ -108,7 +109,6 @@ export function setUpRouteSuite() {
     sendRouteRequest,
     createScenario: () => createScenario(environment),
     fetchOpenApiDocument: async () => (await environment.anonymousApi.get('/openapi.json')).body,
-    queryRows: async (text: string, ...values: unknown[]) =>
-      (await environment.server.database.$client.query(text, values)).rows,
+    queryRows: bindQueryRows(() => environment.server.database),
   };
 }

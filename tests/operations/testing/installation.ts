@@ -4,6 +4,7 @@ import { systemClock } from '../../../server/src/dependencies';
 import { createStorage } from '../../../server/src/storage/create-storage';
 import { createEvidenceStorage } from '../../../server/src/storage/evidence-storage';
 import { generateTestId, type TeamFixture } from '../../../server/src/testing/fixtures';
+import { bindQueryRows } from '../../../server/src/testing/query-rows';
 import {
   createDeliveryRequest,
   createEvidenceForm,
@@ -27,7 +28,7 @@ export async function createInstallation(storageKind = 'directory', backupUrl?: 
     evidenceStorage: createEvidenceStorage(config.EVIDENCE_URL),
     backupStorage: createStorage(config.BACKUP_URL),
     clock: systemClock,
-    queryRows: async (text: string) => (await database.$client.query(text)).rows,
+    queryRows: bindQueryRows(() => database),
     createRestoreTarget: () => createInstallation(storageKind, config.BACKUP_URL),
     async startServer() {
       const server = await startTestServer(config);
