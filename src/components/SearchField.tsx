@@ -17,7 +17,11 @@ interface SearchFieldProps {
   testID?: string;
 }
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  style,
+  onChangeText,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasText = inputProps.value !== '';
@@ -25,6 +29,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
     <View style={[styles.field, style]}>
       <AppTextInput
         {...inputProps}
+        onChangeText={onChangeText}
         role="searchbox"
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
@@ -41,7 +46,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
           icon="close"
           variant="plain"
           accessibilityLabel={t('actions.clearSearch')}
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => onChangeText('')}
           style={styles.clearButton}
         />
       )}

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { memo, useContext, useEffect } from 'react';
+import { memo, useContext, useDeferredValue, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -130,13 +130,15 @@ const MemoizedSheetPanel = memo(SheetPanel, (_previousProps, { visible }) => !vi
 export function Sheet(props: SheetProps): ReactElement | null {
   const { visible, onClose } = props;
   const registerOpenSheet = useContext(OpenSheetContext);
-  const { mountKey, ...presentation } = useSheetPresentation(visible, onClose);
+  // Closing is deferred, so that the result of a choice paints first.
+  const isOpen = useDeferredValue(visible) || visible;
+  const { mountKey, ...presentation } = useSheetPresentation(isOpen, onClose);
 
   useEffect(() => {
-    if (!visible) return;
+    if (!isOpen) return;
     Keyboard.dismiss();
     return registerOpenSheet?.();
-  }, [visible, registerOpenSheet]);
+  }, [isOpen, registerOpenSheet]);
 
   useHardwareBack(visible, onClose);
 

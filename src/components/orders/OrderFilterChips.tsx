@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -56,8 +56,7 @@ export function OrderFilterChips({
           {...sheetProps}
           {...sheet}
           filter={filter}
-          // The filtered list paints without waiting for the sheet to render its closing.
-          onClose={() => startTransition(() => setSheet({ ...sheet, visible: false }))}
+          onClose={() => setSheet({ ...sheet, visible: false })}
         />
       )}
     </>

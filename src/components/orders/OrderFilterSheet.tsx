@@ -1,5 +1,5 @@
 import { ORDER_STATUSES, PRIORITIES } from '@constancia/domain';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { OPTION_FILTER_KEYS, resolveDateRange } from '../../services/orders/orderFilter';
@@ -30,15 +30,13 @@ export function OrderFilterSheet({
   field,
   visible,
   onClose,
+  filter,
   onFilterChange,
   zones,
-  ...listState
+  countOptions,
 }: OrderFilterSheetProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const { today } = useFormatter();
-  // After Apply, the list paints without waiting for the closing sheet to render the new filter.
-  const filter = useDeferredValue(listState.filter);
-  const countOptions = useDeferredValue(listState.countOptions);
   const controlProps = { visible, onClose, title: t(`filter.${field}`) };
   const optionsByField = {
     status: ORDER_STATUSES.map((value) => ({ value, label: t(`common:status.${value}`) })),
