@@ -1,5 +1,5 @@
 import { MAX_POLYGON_POINTS } from '@constancia/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
 import { buildAnyCondition } from '../database/expressions';
@@ -8,6 +8,7 @@ import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 
 const MAX_ISSUE_COUNT_PER_ITEM = 12;
+const ARRAY_CHUNK_LENGTH = 32;
 
 export interface ItemError {
   index: number;
@@ -70,12 +71,30 @@ export async function checkZoneReferences<Field extends string>(
   });
 }
 
-/** zod reports every element of an array before its length, so a huge one is refused first. */
-function findOversizedField(input: unknown): string | undefined {
+/** zod builds an issue for every invalid element, which takes seconds for a batch of long arrays. */
+function findLongArrayError(
+  itemSchema: z.ZodType,
+  input: unknown,
+): Omit<ItemError, 'index'> | undefined {
   if (typeof input !== 'object' || input === null || Array.isArray(input)) return undefined;
-  return Object.entries(input).find(
-    ([, value]) => Array.isArray(value) && value.length > MAX_POLYGON_POINTS,
-  )?.[0];
+  const longArrays = Object.entries(input).filter(
+    ([, value]) => Array.isArray(value) && value.length > ARRAY_CHUNK_LENGTH,
+  );
+  for (const [field, elements] of longArrays) {
+    if (elements.length > MAX_POLYGON_POINTS) {
+      return { field, cause: `Expected at most ${MAX_POLYGON_POINTS} elements` };
+    }
+    const fieldSchema = itemSchema instanceof z.ZodObject && itemSchema.shape[field];
+    if (!(fieldSchema instanceof z.ZodType)) continue;
+    for (let offset = 0; offset < elements.length; offset += ARRAY_CHUNK_LENGTH) {
+      const { error } = fieldSchema.safeParse(elements.slice(offset, offset + ARRAY_CHUNK_LENGTH));
+      const issue = error?.issues.find(({ path }) => path.length > 0);
+      if (!issue) continue;
+      const path = [field, ...issue.path.with(0, offset + Number(issue.path[0]))];
+      return { field: path.join('.'), cause: issue.message };
+    }
+  }
+  return undefined;
 }
 
 export function parseBatch<Item extends { id: string }>(
@@ -84,9 +103,9 @@ export function parseBatch<Item extends { id: string }>(
 ): ParsedBatch<Item> {
   const batch: ParsedBatch<Item> = { entries: [], errors: [] };
   for (const [index, input] of inputs.entries()) {
-    const field = findOversizedField(input);
-    if (field !== undefined) {
-      batch.errors.push({ index, field, cause: `Expected at most ${MAX_POLYGON_POINTS} elements` });
+    const arrayError = findLongArrayError(itemSchema, input);
+    if (arrayError) {
+      batch.errors.push({ index, ...arrayError });
       continue;
     }
     const { data: item, error } = itemSchema.safeParse(input);

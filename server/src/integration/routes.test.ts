@@ -41,6 +41,18 @@ describe('PUT /integration/zones', () => {
     ]);
   });
 
+  it('names the first invalid point of each long polygon', async () => {
+    const items = [0, 4321].map((validPointCount) => ({
+      id: generateTestId('z'),
+      name: 'Zone',
+      polygon: Array(5000).fill([0, 999]).fill([0, 0], 0, validPointCount),
+    }));
+    expect((await putItems('zones', items)).body.errors).toMatchObject([
+      { index: 0, field: 'polygon.0.1' },
+      { index: 1, field: 'polygon.4321.1' },
+    ]);
+  });
+
   it('sends a new name to phones with the orders that they hold, and with no older one', async () => {
     const openOrder = await team.createOrder();
     const oldOrder = await team.createOrder({
