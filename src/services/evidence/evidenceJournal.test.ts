@@ -116,14 +116,14 @@ describe('the journal', () => {
   it.each([
     ['start', (phone) => phone.restart()],
     ['file', takeAnotherPhoto],
-  ])('deletes entries older than 10 minutes at the next %s', async (_name, runAction) => {
+  ])('keeps entries for 10 minutes, and deletes them at a later %s', async (_name, runAction) => {
     const { phone, paths } = await deliverTwoReceipts();
     const countEntries = async () =>
       (await listJournalRows(phone)).filter(({ path }) => paths.includes(path)).length;
     await advanceTime(10 * MINUTE_MS);
     await runAction(phone);
     expect(await countEntries()).toBe(4);
-    await advanceTime(1);
+    await advanceTime(10 * MINUTE_MS);
     await runAction(phone);
     expect(await countEntries()).toBe(0);
   });

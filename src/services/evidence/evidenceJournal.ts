@@ -18,13 +18,14 @@ export type JournalEntry = Omit<typeof evidenceJournal.$inferInsert, 'writtenAtM
 export class EvidenceJournal {
   /** Files whose restoration failed. Their entries do not expire in this session. */
   private readonly damagedPaths: string[] = [];
+  private lastExpiryCheckAtMs = 0;
 
   constructor(
     private readonly database: LocalDatabase,
     private readonly files: EvidenceFiles,
   ) {}
 
-  /** Also deletes the expired entries, which keeps `restoreFiles` short. */
+  /** Also deletes the expired entries, once per retention period, to keep `restoreFiles` short. */
   async storeEntries(db: Queryable, entries: JournalEntry[]): Promise<void> {
     const nowMs = Date.now();
     if (entries.length > 0) {
@@ -40,6 +41,8 @@ export class EvidenceJournal {
           },
         });
     }
+    if (Math.abs(nowMs - this.lastExpiryCheckAtMs) < ENTRY_RETENTION_MS) return;
+    this.lastExpiryCheckAtMs = nowMs;
     const isExpired = notBetween(
       evidenceJournal.writtenAtMs,
       nowMs - ENTRY_RETENTION_MS,

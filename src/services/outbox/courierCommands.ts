@@ -13,8 +13,7 @@ import { drafts } from '../database/schema';
 import type { JournalEntry } from '../evidence/evidenceJournal';
 import type { SessionContext } from '../session/sessionContext';
 import { buildProvisionalDelivery, buildProvisionalIncident } from '../visits/provisionalVisit';
-import { findHistoryEntry } from '../visits/visitQueries';
-import { storeVisits } from '../visits/visitStorage';
+import { insertProvisionalVisit } from '../visits/visitStorage';
 import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from './outboxItem';
 
 export type DeliveryInput = Omit<z.input<typeof deliveryRequestSchema>, 'version'>;
@@ -52,10 +51,11 @@ export function createCourierCommands(
     buildRecord: (order: Order) => { write: OutboxWrite; visit: Visit },
   ): Promise<void> {
     await transaction.delete(drafts).where(eq(drafts.orderId, orderId));
-    if (await findHistoryEntry(transaction, visitId)) return;
     const order = await getOrder(transaction, orderId);
     const { write, visit } = buildRecord(order);
     const subject = buildOutboxSubject(order);
+    const entry = { visit, ...subject, zoneName: order.zoneName };
+    if (!(await insertProvisionalVisit(context, transaction, entry))) return;
     const fileItems = [...new Set(listEvidencePaths(visit))].map((path): NewOutboxItem => ({
       kind: 'photo',
       orderId,
@@ -63,8 +63,6 @@ export function createCourierCommands(
       payload: { visitId, path },
     }));
     await outbox.enqueueItems(transaction, [{ ...write, subject }, ...fileItems]);
-    const entry = { visit, ...subject, zoneName: order.zoneName };
-    await storeVisits(context, transaction, [entry], { isDownloaded: false });
   }
 
   return {

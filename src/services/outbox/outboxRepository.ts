@@ -151,7 +151,7 @@ export class OutboxRepository {
     this.onOrdersChange(orderIds);
     this.stores.syncStatus.setState({
       pendingCount: this.unsentGroupKeys.size,
-      unsentOrderIds: new Set(this.unsentGroupKeys),
+      unsentOrderIds: { has: (orderId) => this.unsentGroupKeys.has(orderId) },
       failedCount: this.failedGroupKeys.size,
       heldCount: this.heldGroupKeys.size,
     });

@@ -15,7 +15,7 @@ export interface OrdersState {
 export interface SyncStatus {
   /** Orders with something still to upload, plus unsent alerts. */
   pendingCount: number;
-  unsentOrderIds: ReadonlySet<string>;
+  unsentOrderIds: Pick<ReadonlySet<string>, 'has'>;
   /** The part of `pendingCount` with a flagged or refused item. */
   failedCount: number;
   /** Orders with a visit that the server holds for review. */

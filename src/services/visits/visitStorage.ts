@@ -12,31 +12,56 @@ import type { Transaction } from '../database/localDatabase';
 import { visits } from '../database/schema';
 import type { SessionContext } from '../session/sessionContext';
 
-export async function storeVisits(
+function buildVisitRow(
   { stores }: SessionContext,
+  entry: HistoryEntry,
+  isDownloaded: boolean,
+): typeof visits.$inferInsert {
+  const { visit, receiptNumber, customerName, address } = entry;
+  const occurredAt = new Date(getVisitTime(visit));
+  return {
+    id: visit.id,
+    orderId: visit.orderId,
+    outcome: getVisitOutcome(visit),
+    outcomeState: visit.outcomeState,
+    occurredAt: occurredAt.toISOString(),
+    businessDate: getBusinessDate(occurredAt, stores.profile.getState().businessTimeZone),
+    searchText: buildOrderSearchText(receiptNumber, { name: customerName, address }),
+    isDownloaded,
+    entry,
+  };
+}
+
+function publishAfterCommit({ stores }: SessionContext, transaction: Transaction): void {
+  transaction.afterCommit(() => stores.visitsRevision.setState((revision) => revision + 1));
+}
+
+export async function storeVisits(
+  context: SessionContext,
   transaction: Transaction,
   entries: HistoryEntry[],
   { isDownloaded }: { isDownloaded: boolean },
 ): Promise<void> {
   if (entries.length === 0) return;
-  const { businessTimeZone } = stores.profile.getState();
-  const rows = entries.map((entry) => {
-    const { visit, receiptNumber, customerName, address } = entry;
-    const occurredAt = new Date(getVisitTime(visit));
-    return {
-      id: visit.id,
-      orderId: visit.orderId,
-      outcome: getVisitOutcome(visit),
-      outcomeState: visit.outcomeState,
-      occurredAt: occurredAt.toISOString(),
-      businessDate: getBusinessDate(occurredAt, businessTimeZone),
-      searchText: buildOrderSearchText(receiptNumber, { name: customerName, address }),
-      isDownloaded,
-      entry,
-    };
-  });
+  const rows = entries.map((entry) => buildVisitRow(context, entry, isDownloaded));
   await upsertRows(transaction, visits, rows);
-  transaction.afterCommit(() => stores.visitsRevision.setState((revision) => revision + 1));
+  publishAfterCommit(context, transaction);
+}
+
+/** Returns false, and changes nothing, when a visit with the same id is stored. */
+export async function insertProvisionalVisit(
+  context: SessionContext,
+  transaction: Transaction,
+  entry: HistoryEntry,
+): Promise<boolean> {
+  const insertedRows = await transaction
+    .insert(visits)
+    .values(buildVisitRow(context, entry, false))
+    .onConflictDoNothing({ target: visits.id })
+    .returning({ id: visits.id });
+  if (insertedRows.length === 0) return false;
+  publishAfterCommit(context, transaction);
+  return true;
 }
 
 /** Leaves stored visits alone: the delta download keeps those current, and may be more recent. */
