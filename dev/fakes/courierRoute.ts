@@ -72,7 +72,8 @@ export function getSession(): UserSession | null {
 }
 
 export function trackScreen(screen?: { params?: { orderId?: string } }): void {
-  selectOrder(screen?.params?.orderId);
+  const orderId = screen?.params?.orderId;
+  if (orderId !== selectedOrderId) selectOrder(orderId);
 }
 
 /** Moves the courier to the address of a receipt just before the app learns of its scan. */

@@ -67,6 +67,22 @@ function TabButton({
   );
 }
 
+function RouteTabButton({
+  route,
+  navigation,
+  isSelected,
+}: {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
+  isSelected: boolean;
+}): ReactElement {
+  function handlePress(): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+  return <TabButton name={route.name as TabName} isSelected={isSelected} onPress={handlePress} />;
+}
+
 /** With `onScanPress`, a Scan pill sits between the two halves of the tabs. */
 export function TabBar({
   state,
@@ -76,19 +92,11 @@ export function TabBar({
 }: BottomTabBarProps & { onScanPress?: () => void }): ReactElement {
   const styles = useStyles();
   const buttons = state.routes.map((route, index) => (
-    <TabButton
+    <RouteTabButton
       key={route.key}
-      name={route.name as TabName}
+      route={route}
+      navigation={navigation}
       isSelected={index === state.index}
-      onPress={() => {
-        const event = navigation.emit({
-          type: 'tabPress',
-          target: route.key,
-          canPreventDefault: true,
-        });
-        if (index !== state.index && !event.defaultPrevented)
-          navigation.navigate(route.name, route.params);
-      }}
     />
   ));
   const centerIndex = buttons.length / 2;
