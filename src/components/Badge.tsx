@@ -18,7 +18,12 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   const { fill } = useToneStyles()[tone];
   const styles = useStyles();
   return (
-    <AppText variant="badge" color={tone} style={[styles.badge, fill, style]}>
+    <AppText
+      aria-label={icon && label}
+      variant="badge"
+      color={tone}
+      style={[styles.badge, fill, style]}
+    >
       {icon && <InlineIcon name={icon} />}
       {icon ? ` ${label}` : label}
     </AppText>

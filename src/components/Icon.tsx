@@ -31,7 +31,10 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
   );
 }
 
-/** An icon within a text, whose size and colour it takes. It needs no view of its own. */
+/**
+ * An icon within a text, whose size and colour it takes. Give that text an `aria-label`, because a
+ * phone's screen reader gets nested texts as one string.
+ */
 export function InlineIcon({ name }: { name: IconName }): ReactElement {
   return (
     <Text aria-hidden style={styles.glyph}>

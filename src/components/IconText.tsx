@@ -14,6 +14,7 @@ interface IconTextProps {
 export function IconText({ icon, text, tone }: IconTextProps): ReactElement {
   return (
     <AppText
+      aria-label={text}
       variant="footnote"
       color={tone ?? 'secondary'}
       weight={tone && 'bold'}
