@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Easing, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -12,6 +12,13 @@ import type { ToastContent } from './toast';
 
 // The lowest edge of any header's controls, from the safe area: a title over a two-line subtitle.
 const HEADER_CONTROLS_BOTTOM = 76;
+
+// Android animates a toast on the JavaScript thread, where the default spring delays the next action.
+// The exit has nothing to show, because a hidden toast has no content.
+const ANIMATION_CONFIG = {
+  enter: { type: 'timing', duration: 200, easing: Easing.out(Easing.cubic) },
+  exit: { type: 'timing', duration: 0 },
+} as const;
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -68,7 +75,12 @@ export function ToastHost(): ReactElement {
   const top = useSafeAreaInsets().top + HEADER_CONTROLS_BOTTOM * headerScale;
   return (
     <View style={[styles.layer, { top }]}>
-      <Toast type="card" config={TOAST_CONFIG} topOffset={spacing.xxs} />
+      <Toast
+        type="card"
+        config={TOAST_CONFIG}
+        animationConfig={ANIMATION_CONFIG}
+        topOffset={spacing.xxs}
+      />
     </View>
   );
 }
