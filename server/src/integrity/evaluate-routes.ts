@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   addCalendarDays,
   computeRouteSignals,
@@ -18,6 +19,17 @@ import type { AppDependencies } from '../dependencies';
 import { publishChanges } from '../notifications/publish-changes';
 
 type IntegrityDependencies = Pick<AppDependencies, 'database' | 'clock'>;
+
+const PAUSE_FACTOR = 3;
+const MAX_PAUSE_MS = 200;
+
+/** Requests share this thread. A step takes longer on a busy one, and so does the pause after it. */
+async function runThrottled<Result>(step: () => PromiseLike<Result>): Promise<Result> {
+  const startTimeMs = performance.now();
+  const result = await step();
+  await setTimeout(Math.min((performance.now() - startTimeMs) * PAUSE_FACTOR, MAX_PAUSE_MS));
+  return result;
+}
 
 async function storeSignals(
   transaction: QueryExecutor,
@@ -86,8 +98,10 @@ async function evaluateRoute(
   for (const row of rows) {
     const signals = signalsById.get(row.id) ?? [];
     if (!planSignalUpdate(row.review, signals)) continue;
-    await runTransaction(database, (transaction) =>
-      storeSignals(transaction, row.id, signals, clock.now()),
+    await runThrottled(() =>
+      runTransaction(database, (transaction) =>
+        storeSignals(transaction, row.id, signals, clock.now()),
+      ),
     );
   }
 }
@@ -108,7 +122,7 @@ export async function evaluateChangedRoutes(
       .where(and(eq(visits.kind, 'delivery'), gte(visits.createdXid, progress?.nextXid ?? '0')));
     for (const route of routes) {
       signal?.throwIfAborted();
-      await evaluateRoute(dependencies, route);
+      await runThrottled(() => evaluateRoute(dependencies, route));
     }
     await database
       .insert(integrityProgress)
