@@ -9,10 +9,9 @@ import { downloadMissingHistory } from '../../src/services/history/historyDownlo
 import { countVisits, listHistoryDays } from '../../src/services/history/historyQueries';
 import { startSyncedPhone } from './testing/server-phone';
 
-const { server, team } = setUpServerSuite();
+const { server, team } = setUpServerSuite({}, { time: null });
 
 it('completes the history of a new phone, and resumes after an interrupted page', async () => {
-  server.setTime(null);
   const getPastDate = (dayCount) => addCalendarDays(getToday(server), -dayCount);
   for (const dayCount of [1, 10, 12, 12, 20, 40]) {
     const capturedAt = `${getPastDate(dayCount)}T19:30:00-05:00`;

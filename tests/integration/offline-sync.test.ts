@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createJpegFixture } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { startTestServer } from '../../server/src/testing/test-server';
@@ -8,9 +8,7 @@ import { SIGNATURE_FIXTURE } from '../../src/services/testing/fixtures';
 import { waitUntil } from '../../src/services/testing/waitUntil';
 import { startSyncedPhone } from './testing/server-phone';
 
-const { server, team, queryRows } = setUpServerSuite();
-// The phones use the system's clock.
-beforeEach(() => server.setTime(null));
+const { server, team, queryRows } = setUpServerSuite({}, { time: null });
 
 async function startPhone(user, apiServer = server) {
   const phone = await startSyncedPhone(apiServer, user.id);

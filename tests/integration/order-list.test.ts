@@ -25,12 +25,11 @@ const NAMES = ['Elena Muñoz', 'ÁLVARO MUNOZ', 'Güido 100% Gas', 'Bodega_Sol',
 const ADDRESSES = ['Av. Perú 10', 'Jr. Junín 100', 'Calle Ñandú 7'];
 const SEARCH_TERMS = ['munoz', 'MUÑ', 'alv', 'ü', '100', '%', '_', "'", '\\', 'av.', 'r-1', 'ñ'];
 
-const { server, team } = setUpServerSuite();
+const { server, team } = setUpServerSuite({}, { time: null });
 
 const createSelectionArbitrary = (values) => fc.oneof(fc.constant([]), fc.subarray([...values]));
 
 it('lists the same ids, in the same order and with the same counts, as GET /orders', async () => {
-  server.setTime(null);
   const today = getToday(server);
   const zoneIds = [
     team.zone.id,

@@ -15,7 +15,7 @@ import { signInUser, startSyncedPhone } from './testing/server-phone';
 const SEED = Number(process.env.MODEL_SEED ?? 20270107);
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 25);
 const ORDER_COUNT = 5;
-const { server, queryRows } = setUpServerSuite();
+const { server, queryRows } = setUpServerSuite({}, { time: null });
 const photo = await createJpegFixture();
 
 /** What must be true, whatever the network and the processes did. */
@@ -223,7 +223,6 @@ it(
   'stores every confirmed record exactly once, and the phones end equal to the server',
   { timeout: RUN_COUNT * 10_000 },
   async () => {
-    server.setTime(null);
     const commandsArbitrary = fc.commands(COMMANDS, { maxCommands: 60, size: 'max' });
     const property = fc.asyncProperty(commandsArbitrary, async (commands) => {
       const system = await startSystem();
