@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_BATCH_BODY_BYTES, MAX_EVIDENCE_BYTES } from '@constancia/domain';
 import { expect, it, onTestFinished } from 'vitest';
 import { DEFAULT_MAX_BODY_BYTES } from '../../server/src/http/body-limit';
-import { createApiKeyFixture, createSessionFixture } from '../../server/src/testing/fixtures';
+import { createApiKeyFixture } from '../../server/src/testing/fixtures';
 import { createEvidenceForm, createJpegFixture } from '../../server/src/testing/requests';
 import { startServerProcess } from '../../server/src/testing/server-process';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
@@ -22,11 +22,9 @@ const MAX_BODY_BYTES_BY_PATH = {
   [BATCH_PATH]: MAX_BATCH_BODY_BYTES,
 };
 
-const { server, team } = setUpServerSuite();
+const { server, team } = setUpServerSuite({}, { time: null });
 
 async function startApiProcess(environment = {}) {
-  server.setTime(null);
-  const courier = await createSessionFixture(server, team.courier.id);
   const apiKey = await createApiKeyFixture(server);
   const apiProcess = await startServerProcess({
     DATABASE_URL: server.config.DATABASE_URL,
@@ -35,7 +33,7 @@ async function startApiProcess(environment = {}) {
   onTestFinished(async () => void (await apiProcess.stop('SIGKILL')));
 
   function buildOptions(path: string, headers = {}) {
-    const [method, { token }] = path === BATCH_PATH ? ['PUT', apiKey] : ['POST', courier];
+    const [method, { token }] = path === BATCH_PATH ? ['PUT', apiKey] : ['POST', team.courier];
     return { method, headers: { Authorization: `Bearer ${token}`, ...headers } };
   }
 
