@@ -27,7 +27,7 @@ test('Dashboard when empty, offline and failing', async ({ team, openPhone }) =>
   await expect(getButton(page, /^Overdue: 0/)).toBeVisible();
   await captureScreen(page, 'dashboard-empty');
   await setDevice({ isOffline: true });
-  await expect(getVisibleText(page, /Last updated: /)).toBeVisible();
+  await expect(getVisibleText(page, /^\W Last updated: /)).toBeVisible();
   await captureScreen(page, 'dashboard-offline');
   await page.getByRole('radio', { name: 'Heat map' }).click();
   await expect(getButton(page, 'Retry')).toBeVisible();

@@ -28,11 +28,11 @@ test('Review', async ({ seed, openPhone }) => {
 
   await chooseOption(page, /^Show: /, 'Waiting');
   await applyReviewFilter(page, 'Courier', 'Carla Rojas');
-  await expect(getVisibleText(page, /Unlikely travel speed/).first()).toBeAttached();
+  await expect(getVisibleText(page, /^\W Unlikely travel speed/).first()).toBeAttached();
   await setDevice({ isOffline: true });
-  await expect(page.getByTestId('review-list').getByText(/Last updated: /)).toBeVisible();
+  await expect(page.getByTestId('review-list').getByText(/^\W Last updated: /)).toBeVisible();
   await captureScreen(page, 'review-offline');
-  await getVisibleText(page, /Unlikely travel speed/)
+  await getVisibleText(page, /^\W Unlikely travel speed/)
     .first()
     .click();
   await expect(page.getByTestId('visit-evidence')).toBeVisible();

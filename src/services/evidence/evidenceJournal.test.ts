@@ -114,19 +114,22 @@ describe('the journal', () => {
   });
 
   it.each([
-    ['start', (phone) => phone.restart()],
-    ['file', takeAnotherPhoto],
-  ])('keeps entries for 10 minutes, and deletes them at a later %s', async (_name, runAction) => {
-    const { phone, paths } = await deliverTwoReceipts();
-    const countEntries = async () =>
-      (await listJournalRows(phone)).filter(({ path }) => paths.includes(path)).length;
-    await advanceTime(10 * MINUTE_MS);
-    await runAction(phone);
-    expect(await countEntries()).toBe(4);
-    await advanceTime(10 * MINUTE_MS);
-    await runAction(phone);
-    expect(await countEntries()).toBe(0);
-  });
+    ['start', 1, (phone) => phone.restart()],
+    ['file', 10 * MINUTE_MS, takeAnotherPhoto],
+  ])(
+    'keeps entries for 10 minutes, and deletes them at a later %s',
+    async (_name, delayMs, runAction) => {
+      const { phone, paths } = await deliverTwoReceipts();
+      const countEntries = async () =>
+        (await listJournalRows(phone)).filter(({ path }) => paths.includes(path)).length;
+      await advanceTime(10 * MINUTE_MS);
+      await runAction(phone);
+      expect(await countEntries()).toBe(4);
+      await advanceTime(delayMs);
+      await runAction(phone);
+      expect(await countEntries()).toBe(0);
+    },
+  );
 
   it('keeps a photo that it has no space to journal', async () => {
     const { phone, draftId } = await startProofWithPhoto();

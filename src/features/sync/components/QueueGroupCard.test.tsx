@@ -41,8 +41,10 @@ it('names what is waiting, and offers no way to discard it', () => {
     createItemFixture(),
     ...['a.json', 'b.jpg', 'c.jpg'].map((path) => createFileFixture(path)),
   ]);
-  for (const expectedText of ['Waiting', 'Delivery', 'Signature', 'Photo × 2']) {
-    expect(screen.getByText(expectedText, { exact: false })).toBeVisible();
+  expect(screen.getByText('Waiting')).toBeVisible();
+  for (const expectedText of ['Delivery', 'Signature', 'Photo × 2']) {
+    // The badge's icon is one private-use character.
+    expect(screen.getByText(new RegExp(`^\\p{Co} ${expectedText}$`, 'u'))).toBeVisible();
   }
   expect(screen.queryByRole('button')).toBeNull();
 });
