@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { useToneStyles } from '../theme/colorStyles';
+import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -29,7 +30,7 @@ export function Notice({
   style,
   testID,
 }: NoticeProps): ReactElement {
-  const { fill, border } = useTheme().tones[tone];
+  const { fill, border } = useToneStyles()[tone];
   const styles = useNoticeStyles();
   const isTextLarge = useIsTextLarge();
   const actionButton = action && (
@@ -47,7 +48,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       testID={testID}
-      style={[styles.notice, { backgroundColor: fill, borderColor: border }, style]}
+      style={[styles.notice, fill, border, style]}
     >
       {icon && <Icon name={icon} color={tone} />}
       <View style={styles.text}>

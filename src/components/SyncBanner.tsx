@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import type { SyncSummary } from '../hooks/useSyncSummary';
-import { useTheme } from '../theme/theme';
+import { useToneStyles } from '../theme/colorStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useNoticeStyles } from './Notice';
@@ -33,14 +33,14 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const styles = useNoticeStyles();
   const navigation = useNavigation();
   const { state, tone, icon, title, detail } = useSyncSummary();
-  const { fill, border } = useTheme().tones[tone];
+  const { fill, border } = useToneStyles()[tone];
   if (!useBannerVisibility(state)) return null;
 
   return (
     <Touchable
       testID="sync-banner"
       onPress={() => navigation.navigate('SyncQueue')}
-      style={[styles.notice, { backgroundColor: fill, borderColor: border }, style]}
+      style={[styles.notice, fill, border, style]}
     >
       <Icon name={icon} color={tone} />
       <AppText variant="footnote" color={tone} style={styles.text}>

@@ -11,7 +11,8 @@ import { useErrorText } from '../../../i18n/errorText';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import type { ToneName } from '../../../theme/colors';
-import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { useToneStyles } from '../../../theme/colorStyles';
+import { createThemedStyles } from '../../../theme/theme';
 import { countItemsByLabel, getQueueState } from '../queueGroups';
 import type { QueueGroup, QueueState } from '../queueGroups';
 
@@ -43,7 +44,7 @@ export function QueueGroupCard({
   group: QueueGroup;
 }): ReactElement {
   const { t } = useTranslation('sync');
-  const { tones } = useTheme();
+  const toneStyles = useToneStyles();
   const styles = useStyles();
   const { formatDateTime, formatTimeWithSeconds } = useFormatter();
   const getErrorText = useErrorText();
@@ -85,7 +86,7 @@ export function QueueGroupCard({
         ))}
       </ChipGroup>
       {state !== 'queued' && (
-        <View style={[styles.explanation, { backgroundColor: tones[tone].fill }]}>
+        <View style={[styles.explanation, toneStyles[tone].fill]}>
           <AppText variant="label" color={tone}>
             {state === 'held' ? t('explanation.held') : getErrorText(lastError)}
           </AppText>
