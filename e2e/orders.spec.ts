@@ -80,6 +80,47 @@ test('scrolling reaches the last order, and returns to the same search', async (
   await expect(page.getByRole('checkbox', { name: 'High 30' })).toBeVisible();
 });
 
+test('rows fill the screen in order, at any height, scrolled or not', async ({
+  team,
+  openPhone,
+}) => {
+  await team.createOrders(40, (index) => ({ customer: { name: `Stop ${index}` } }));
+  const { page } = await openPhone(team.courier);
+  const list = page.getByTestId('order-list');
+  const expectFilledScreen = () =>
+    expect(async () => {
+      const rows = await page
+        .getByTestId('order-row')
+        .evaluateAll((elements) =>
+          elements
+            .map((row) => ({ ...row.getBoundingClientRect().toJSON(), label: row.ariaLabel }))
+            .sort((left, right) => left.top - right.top),
+        );
+      const listBox = await list.boundingBox();
+      // A screen reader scrolls on only if the last row is not entirely visible.
+      expect(rows.at(-1).bottom).toBeGreaterThan(listBox.y + listBox.height);
+      for (const [index, { label, top }] of rows.entries()) {
+        expect(label).toContain(`Stop ${index},`);
+        if (index > 0) expect(top - rows[index - 1].bottom).toBe(10);
+      }
+    }).toPass({ timeout: 5000 });
+
+  await expectFilledScreen();
+  for (const height of [1400, 480, 893]) {
+    await page.setViewportSize({ width: 390, height });
+    await expectFilledScreen();
+    for (const offset of [30, 0]) {
+      await list.evaluate((element, top) => (element.scrollTop = top), offset);
+      await expectFilledScreen();
+    }
+  }
+
+  await page.getByRole('searchbox').fill('no such customer');
+  await expect(page.getByText('No match for these filters')).toBeInViewport();
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await expectFilledScreen();
+});
+
 test('Order detail starts the route, opens maps, and shows evidence and a reassignment', async ({
   team,
   openPhone,

@@ -5,6 +5,8 @@ import { createThemedStyles, useTheme } from '../theme/theme';
 
 export type CardListProps<Item> = Omit<FlashListProps<Item>, 'onScroll'> & {
   ref?: Ref<FlashListRef<Item>>;
+  /** Called when the list leaves its top, and when it returns there. */
+  onScrolledChange?: (isScrolled: boolean) => void;
 };
 
 // By default the list follows its first visible row, which a delivery moves to the very end.
@@ -14,25 +16,32 @@ const INITIAL_DRAW = { initialDrawBatchSize: 8 };
 const DRAW_DISTANCE = 250;
 // A list opens, and is searched and filtered, at its top. There it draws ahead only across the gap
 // between two rows, so that a screen reader can move on, and lays out enough for a first fling.
-const UNSCROLLED_DRAW_DISTANCE = 8;
-const UNSCROLLED_ITEM_COUNT = 50;
+export const UNSCROLLED_DRAW_DISTANCE = 10;
+export const UNSCROLLED_ITEM_COUNT = 50;
 
 /** A screen's main list, with its padding, keyboard handling and pull to refresh. */
 export function CardList<Item>({
   data,
   refreshing,
   onRefresh,
+  onScrolledChange,
   ...listProps
 }: CardListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
+
+  function updateIsScrolled(nextIsScrolled: boolean): void {
+    setIsScrolled(nextIsScrolled);
+    onScrolledChange?.(nextIsScrolled);
+  }
+
   return (
     <FlashList
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       data={isScrolled ? data : data?.slice(0, UNSCROLLED_ITEM_COUNT)}
       drawDistance={isScrolled ? DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => updateIsScrolled(nativeEvent.contentOffset.y > 0)}
       overrideProps={INITIAL_DRAW}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
@@ -55,5 +64,6 @@ export function CardList<Item>({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  // Fills the screen, so that an item that grows is not clipped until the list has measured it.
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 }));

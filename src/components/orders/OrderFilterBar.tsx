@@ -43,7 +43,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
   const canClear = search !== '' || isFilterActive(filter);
 
   return (
-    <View style={styles.bar}>
+    <>
       <View style={styles.searchLine}>
         <SearchField
           value={search}
@@ -63,13 +63,14 @@ export function OrderFilterBar<Sort extends OrderSort>({
       <SectionLabel
         label={[countText, t(sortKey)].filter(Boolean).join(' · ')}
         action={canClear ? { label: t('filter.clear'), onPress: onClear } : undefined}
+        style={styles.resultLine}
       />
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  bar: { gap: 10, paddingBottom: spacing.xs },
   searchLine: { flexDirection: 'row', gap: spacing.xs },
   searchField: { flex: 1 },
+  resultLine: { marginBottom: spacing.xs },
 }));

@@ -6,6 +6,10 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { StatusBadge } from './OrderBadges';
 
+const MIN_CARD_HEIGHT = 98;
+const CARD_MARGIN = 10;
+export const MIN_STRIPED_ROW_HEIGHT = MIN_CARD_HEIGHT + CARD_MARGIN;
+
 interface StripedRowProps {
   status: OrderStatus;
   customerName: string;
@@ -51,7 +55,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     columnGap: 10,
     rowGap: spacing.xxs,
-    marginBottom: 10,
+    minHeight: MIN_CARD_HEIGHT,
+    marginBottom: CARD_MARGIN,
     paddingVertical: spacing.sm,
   },
   // A badge wider than half the row moves to a line of its own.

@@ -1,6 +1,5 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { countOptions, createOrderSearch, filterOrders } from './filterOrders';
+import { countOptions, filterOrders } from './filterOrders';
 import { EMPTY_ORDER_FILTER } from './orderFilter';
 import { buildOrderIndex } from './orderIndex';
 import { createLocalOrder, TODAY } from './testing/localOrderFixture';
@@ -30,8 +29,8 @@ const orders = [
 ];
 
 const orderIndex = buildOrderIndex(orders, 'route');
-const listIds = (filter, search = '', today = TODAY) =>
-  filterOrders(createOrderSearch(orderIndex)(search), { ...EMPTY_ORDER_FILTER, ...filter }, today)
+const listIds = (filter, today = TODAY) =>
+  filterOrders(orderIndex, { ...EMPTY_ORDER_FILTER, ...filter }, today)
     .map(({ order }) => order.id)
     .sort();
 
@@ -48,35 +47,7 @@ describe('filterOrders', () => {
   });
 
   it('resolves "today" on the day of use', () => {
-    expect(listIds({ date: 'today' }, '', '2027-01-05')).toEqual(['c']);
-  });
-
-  it.each([
-    ['munoz', ['a']],
-    ['HUAMÁN', ['c']],
-    [' 318  risso ', ['a']],
-    ['s001-7', ['c']],
-    ['.*', []],
-  ])('searches name, address and receipt number for %j', (search, expectedIds) => {
-    expect(listIds({}, search)).toEqual(expectedIds);
-  });
-
-  it('finds the same orders whatever was searched before', () => {
-    const editArbitrary = fc.tuple(
-      fc.nat(2),
-      fc.constantFrom('', 'a', 'o', 's', 'Ñ', ' ', '1', 'ri'),
-    );
-    fc.assert(
-      fc.property(fc.array(editArbitrary, { minLength: 2 }), (edits) => {
-        const searchOrders = createOrderSearch(orderIndex);
-        let search = '';
-        for (const [deletedCount, typedText] of edits) {
-          search = search.slice(0, search.length - deletedCount) + typedText;
-          expect(searchOrders(search)).toEqual(createOrderSearch(orderIndex)(search));
-        }
-      }),
-      { seed: 20_270_108 },
-    );
+    expect(listIds({ date: 'today' }, '2027-01-05')).toEqual(['c']);
   });
 
   it.each([

@@ -1,21 +1,7 @@
-import { normalizeSearchText, splitSearchTerms, type OrderCounts } from '@constancia/domain';
+import type { OrderCounts } from '@constancia/domain';
 import { isFilterActive, OPTION_FILTER_KEYS, resolveDateRange } from './orderFilter';
 import type { OptionField, OrderFilter } from './orderFilter';
 import type { OrderIndex } from './orderIndex';
-
-/** Returns a search function. One that extends the previous search reads only its matches. */
-export function createOrderSearch(orderIndex: OrderIndex): (search: string) => OrderIndex {
-  let previous = { text: '', matches: orderIndex };
-  return (search) => {
-    const text = normalizeSearchText(search);
-    let matches = text.startsWith(previous.text) ? previous.matches : orderIndex;
-    for (const term of splitSearchTerms(text)) {
-      matches = matches.filter(({ searchText }) => searchText.includes(term));
-    }
-    previous = { text, matches };
-    return matches;
-  };
-}
 
 /** Returns the matches, still sorted. */
 export function filterOrders(

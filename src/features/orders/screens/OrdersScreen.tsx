@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { NoMatchingOrders } from '../../../components/orders/NoMatchingOrders';
 import { OrderFilterBar } from '../../../components/orders/OrderFilterBar';
@@ -12,18 +11,13 @@ import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useOrdersWhileFocused } from '../../../hooks/useOrdersWhileFocused';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useFormatter } from '../../../i18n/useFormatter';
-import {
-  countOptions,
-  createOrderSearch,
-  filterOrders,
-} from '../../../services/orders/filterOrders';
+import { countOptions, filterOrders } from '../../../services/orders/filterOrders';
 import {
   EMPTY_ORDER_FILTER,
   ORDER_SORTS,
   type OrderFilter,
   type OrderSort,
 } from '../../../services/orders/orderFilter';
-import { buildOrderIndex } from '../../../services/orders/orderIndex';
 import { runInBackground } from '../../../services/sync/backgroundTasks';
 import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -33,6 +27,7 @@ import { DaySummary } from '../components/DaySummary';
 import { OrderListPlaceholder } from '../components/OrderListPlaceholder';
 import { SortOriginNotice } from '../components/SortOriginNotice';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useOrderMatches } from '../hooks/useOrderMatches';
 import { useSortOrigin } from '../hooks/useSortOrigin';
 
 function CourierOrderList({
@@ -41,7 +36,6 @@ function CourierOrderList({
   onOrderPress: (orderId: string) => void;
 }): ReactElement {
   const session = useUserSession();
-  const styles = useStyles();
   const { today } = useFormatter();
   const allOrders = useOrdersWhileFocused();
   const zones = useZones();
@@ -55,11 +49,7 @@ function CourierOrderList({
   const listRef = useRef<FlashListRef<OrderListItem>>(null);
   useScrollToTop(listRef);
 
-  const searchOrders = useMemo(
-    () => createOrderSearch(buildOrderIndex(allOrders, sort, origin)),
-    [allOrders, sort, origin],
-  );
-  const matches = useMemo(() => searchOrders(search), [searchOrders, search]);
+  const matches = useOrderMatches(allOrders, search, sort, origin);
   const entries = useMemo(() => filterOrders(matches, filter, today), [matches, filter, today]);
   const hasOrders = allOrders.length > 0;
 
@@ -79,7 +69,7 @@ function CourierOrderList({
 
   // The header scrolls with the rows, and shrinks for the keyboard, to leave a small screen room.
   const header = (
-    <View style={styles.header}>
+    <>
       {!isKeyboardVisible && <DaySummary />}
       {sort === 'nearest' && !origin && <SortOriginNotice {...sortOrigin} />}
       <OrderFilterBar
@@ -95,7 +85,7 @@ function CourierOrderList({
         resultCount={entries.length}
         countOptions={(field) => countOptions(matches, filter, today, field)}
       />
-    </View>
+    </>
   );
   const emptyState = hasOrders ? (
     <NoMatchingOrders onClear={clearFilters} />
@@ -106,7 +96,7 @@ function CourierOrderList({
   return (
     <OrderList
       ref={listRef}
-      entries={entries}
+      results={entries}
       origin={origin}
       onOrderPress={onOrderPress}
       refreshing={refreshing}
@@ -139,5 +129,4 @@ export function OrdersScreen({ navigation }: TabScreenProps<'Orders'>): ReactEle
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   banner: { marginHorizontal: spacing.md, marginBottom: 10 },
-  header: { gap: 10 },
 }));

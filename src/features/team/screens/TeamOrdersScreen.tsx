@@ -113,7 +113,7 @@ export function TeamOrdersScreen({
       }
     >
       <OrderList
-        entries={orders.map((order) => ({ order, isUnsent: unsentOrderIds.has(order.id) }))}
+        results={orders.map((order) => ({ order, isUnsent: unsentOrderIds.has(order.id) }))}
         onOrderPress={openOrder}
         onEndReached={result.requestNextPage}
         header={

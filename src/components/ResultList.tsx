@@ -1,0 +1,101 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { createContext, Fragment, useContext, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
+import { CardList, UNSCROLLED_DRAW_DISTANCE, UNSCROLLED_ITEM_COUNT } from './CardList';
+import type { CardListProps } from './CardList';
+
+const FIRST_SCREEN = 'first-screen';
+const FIRST_SCREEN_ONLY = [FIRST_SCREEN] as const;
+
+export type ResultListItem<Result> = Result | typeof FIRST_SCREEN;
+
+export interface ResultListProps<Result> extends Pick<
+  CardListProps<ResultListItem<Result>>,
+  'ref' | 'refreshing' | 'onRefresh' | 'onEndReached' | 'testID'
+> {
+  /** The search and filter controls, which scroll with the results. */
+  header: ReactNode;
+  results: readonly Result[];
+  /** Follows the results, or stands in for them. */
+  footer: ReactElement | null;
+  renderResult: (result: Result) => ReactElement;
+  getResultKey: (result: Result) => string;
+  /** No row is shorter than this, its margin included. */
+  minRowHeight: number;
+}
+
+const FirstScreenContext = createContext<ReactNode>(null);
+
+function FirstScreen(): ReactNode {
+  return useContext(FirstScreenContext);
+}
+
+const getItemType = (item: unknown): string => (item === FIRST_SCREEN ? FIRST_SCREEN : 'result');
+
+/**
+ * A list whose rows are replaced on every keystroke. The header and the rows that fit below it are
+ * one list item, filled through a context: new results then take one commit, where a change of
+ * FlashList's data takes two or three and a measurement. The other rows join once it is scrolled.
+ */
+export function ResultList<Result extends object>({
+  ref,
+  refreshing,
+  onRefresh,
+  onEndReached,
+  testID,
+  header,
+  results,
+  footer,
+  renderResult,
+  getResultKey,
+  minRowHeight,
+}: ResultListProps<Result>): ReactElement {
+  const [listHeight, onListLayout] = useLayoutHeight(useWindowDimensions().height);
+  const [headerHeight, onHeaderLayout] = useLayoutHeight(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const availableHeight = Math.max(0, listHeight - headerHeight) + UNSCROLLED_DRAW_DISTANCE;
+  const firstRowCount = Math.floor(availableHeight / minRowHeight) + 1;
+  const reservedRowCount = isScrolled
+    ? 0
+    : Math.min(results.length, UNSCROLLED_ITEM_COUNT) - firstRowCount;
+
+  const firstScreen = (
+    <>
+      <View onLayout={onHeaderLayout} style={styles.header}>
+        {header}
+      </View>
+      {results.slice(0, firstRowCount).map((result, index) => (
+        // The index as the key reuses a row's views for the next result.
+        <Fragment key={index}>{renderResult(result)}</Fragment>
+      ))}
+      {reservedRowCount > 0 && <View style={{ height: reservedRowCount * minRowHeight }} />}
+    </>
+  );
+  const renderItem = ({ item }: ListRenderItemInfo<ResultListItem<Result>>): ReactElement =>
+    item === FIRST_SCREEN ? <FirstScreen /> : renderResult(item);
+  const getItemKey = (item: ResultListItem<Result>): string =>
+    item === FIRST_SCREEN ? item : `result:${getResultKey(item)}`;
+
+  return (
+    <FirstScreenContext value={firstScreen}>
+      <CardList<ResultListItem<Result>>
+        ref={ref}
+        testID={testID}
+        data={isScrolled ? [FIRST_SCREEN, ...results.slice(firstRowCount)] : FIRST_SCREEN_ONLY}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListFooterComponent={footer}
+        refreshing={refreshing}
+        onRefresh={onRefresh}
+        onEndReached={onEndReached}
+        onLayout={onListLayout}
+        onScrolledChange={setIsScrolled}
+      />
+    </FirstScreenContext>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 10 } });
