@@ -16,7 +16,7 @@ FlashList.mockImplementation(({ data, renderItem, keyExtractor, ...viewProps }) 
 const listProps = {
   testID: 'list',
   footer: null,
-  minRowHeight: 100,
+  getMinRowHeight: ({ id }) => (/\d/.test(id) ? 40 : 100),
   renderResult: ({ id }) => <Text testID="row">{id}</Text>,
   getResultKey: ({ id }) => id,
 };
@@ -65,6 +65,11 @@ it.each([
 ])('draws past the bottom edge with headerHeight=%d', (height, expectedIds) => {
   setLayout(screen.getByText('Search'), { width: 400, height });
   expect(readRowIds()).toBe(expectedIds);
+});
+
+it('draws more rows where some are shorter', () => {
+  screen.rerender(buildList('1a2b3c'));
+  expect(readRowIds()).toBe('1a2b');
 });
 
 it('keeps its rows while the screen is hidden', () => {

@@ -13,7 +13,7 @@ export type ResultListItem<Result> = Result | typeof FIRST_SCREEN;
 
 export interface ResultListProps<Result> extends Pick<
   CardListProps<ResultListItem<Result>>,
-  'ref' | 'refreshing' | 'onRefresh' | 'onEndReached' | 'testID'
+  'ref' | 'refreshing' | 'onRefresh' | 'onEndReached' | 'onEndReachedThreshold' | 'testID'
 > {
   /** The search and filter controls, which scroll with the results. */
   header: ReactNode;
@@ -22,8 +22,10 @@ export interface ResultListProps<Result> extends Pick<
   footer: ReactElement | null;
   renderResult: (result: Result) => ReactElement;
   getResultKey: (result: Result) => string;
-  /** No row is shorter than this, its margin included. */
-  minRowHeight: number;
+  /** Rows of one type can reuse each other's views. */
+  getResultType?: (result: Result) => string;
+  /** A lower bound, with the row's margin. */
+  getMinRowHeight: (result: Result) => number;
 }
 
 const FirstScreenContext = createContext<ReactNode>(null);
@@ -32,7 +34,11 @@ function FirstScreen(): ReactNode {
   return useContext(FirstScreenContext);
 }
 
-const getItemType = (item: unknown): string => (item === FIRST_SCREEN ? FIRST_SCREEN : 'result');
+function countRowsStartingWithin(rowHeights: number[], availableHeight: number): number {
+  let bottom = 0;
+  const lastIndex = rowHeights.findIndex((height) => (bottom += height) > availableHeight);
+  return lastIndex === -1 ? rowHeights.length : lastIndex + 1;
+}
 
 /**
  * A list whose rows are replaced on every keystroke. The header and the rows that fit below it are
@@ -44,22 +50,23 @@ export function ResultList<Result extends object>({
   refreshing,
   onRefresh,
   onEndReached,
+  onEndReachedThreshold,
   testID,
   header,
   results,
   footer,
   renderResult,
   getResultKey,
-  minRowHeight,
+  getResultType,
+  getMinRowHeight,
 }: ResultListProps<Result>): ReactElement {
   const [listHeight, onListLayout] = useLayoutHeight(useWindowDimensions().height);
   const [headerHeight, onHeaderLayout] = useLayoutHeight(0);
   const [isScrolled, setIsScrolled] = useState(false);
-  const availableHeight = Math.max(0, listHeight - headerHeight) + UNSCROLLED_DRAW_DISTANCE;
-  const firstRowCount = Math.floor(availableHeight / minRowHeight) + 1;
-  const reservedRowCount = isScrolled
-    ? 0
-    : Math.min(results.length, UNSCROLLED_ITEM_COUNT) - firstRowCount;
+  const availableHeight = listHeight - headerHeight + UNSCROLLED_DRAW_DISTANCE;
+  const rowHeights = results.slice(0, UNSCROLLED_ITEM_COUNT).map(getMinRowHeight);
+  const firstRowCount = countRowsStartingWithin(rowHeights, availableHeight);
+  const undrawnHeight = rowHeights.slice(firstRowCount).reduce((sum, height) => sum + height, 0);
 
   const firstScreen = (
     <>
@@ -70,13 +77,15 @@ export function ResultList<Result extends object>({
         // The index as the key reuses a row's views for the next result.
         <Fragment key={index}>{renderResult(result)}</Fragment>
       ))}
-      {reservedRowCount > 0 && <View style={{ height: reservedRowCount * minRowHeight }} />}
+      {!isScrolled && <View style={{ height: undrawnHeight }} />}
     </>
   );
   const renderItem = ({ item }: ListRenderItemInfo<ResultListItem<Result>>): ReactElement =>
     item === FIRST_SCREEN ? <FirstScreen /> : renderResult(item);
   const getItemKey = (item: ResultListItem<Result>): string =>
     item === FIRST_SCREEN ? item : `result:${getResultKey(item)}`;
+  const getItemType = (item: ResultListItem<Result>): string | undefined =>
+    item === FIRST_SCREEN ? item : getResultType?.(item);
 
   return (
     <FirstScreenContext value={firstScreen}>
@@ -91,6 +100,7 @@ export function ResultList<Result extends object>({
         refreshing={refreshing}
         onRefresh={onRefresh}
         onEndReached={onEndReached}
+        onEndReachedThreshold={onEndReachedThreshold}
         onLayout={onListLayout}
         onScrolledChange={setIsScrolled}
       />

@@ -12,7 +12,7 @@ export type OrderListItem = ResultListItem<OrderListEntry>;
 
 interface OrderListProps extends Omit<
   ResultListProps<OrderListEntry>,
-  'renderResult' | 'getResultKey' | 'minRowHeight' | 'testID'
+  'renderResult' | 'getResultKey' | 'getResultType' | 'getMinRowHeight' | 'testID'
 > {
   onOrderPress: (orderId: string) => void;
   /** When set, each row shows its distance from this point. */
@@ -36,7 +36,7 @@ export function OrderList({ onOrderPress, origin, ...listProps }: OrderListProps
       testID="order-list"
       renderResult={renderOrder}
       getResultKey={getOrderId}
-      minRowHeight={MIN_STRIPED_ROW_HEIGHT}
+      getMinRowHeight={() => MIN_STRIPED_ROW_HEIGHT}
     />
   );
 }

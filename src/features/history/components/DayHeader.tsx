@@ -6,6 +6,8 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { HistoryDay } from '../../../services/history/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 
+export const MIN_DAY_HEADER_HEIGHT = 32;
+
 export const DayHeader = memo(function DayHeader({ date, visitCount, deliveredCount }: HistoryDay) {
   const { t } = useTranslation('history');
   const { formatDayWithDate, formatNumber } = useFormatter();
@@ -33,6 +35,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
+    minHeight: MIN_DAY_HEADER_HEIGHT,
     paddingVertical: spacing.xs,
   },
 }));

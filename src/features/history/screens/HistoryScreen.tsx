@@ -4,7 +4,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { CardList } from '../../../components/CardList';
 import { Chip } from '../../../components/Chip';
 import {
   DateRangeSheet,
@@ -12,6 +11,8 @@ import {
   type DateRangePreset,
 } from '../../../components/DateRangeSheet';
 import { EmptyState } from '../../../components/EmptyState';
+import { MIN_STRIPED_ROW_HEIGHT } from '../../../components/orders/StripedRow';
+import { ResultList, type ResultListItem } from '../../../components/ResultList';
 import { SearchField } from '../../../components/SearchField';
 import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
@@ -22,7 +23,7 @@ import { readHistoryListing, type HistoryListing } from '../../../services/histo
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CoverageNotice } from '../components/CoverageNotice';
-import { DayHeader } from '../components/DayHeader';
+import { DayHeader, MIN_DAY_HEADER_HEIGHT } from '../components/DayHeader';
 import { ExportButton } from '../components/ExportButton';
 import { VisitRow } from '../components/VisitRow';
 import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
@@ -39,6 +40,8 @@ const MIN_WIDTH_WITH_ICONS = 360;
 const getItemKey = (item: HistoryItem): string =>
   'entry' in item ? item.entry.visit.id : `day:${item.date}`;
 const getItemType = (item: HistoryItem): string => ('entry' in item ? 'visit' : 'day');
+const getMinItemHeight = (item: HistoryItem): number =>
+  'entry' in item ? MIN_STRIPED_ROW_HEIGHT : MIN_DAY_HEADER_HEIGHT;
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation(['history', 'common']);
@@ -51,7 +54,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const [period, setPeriod] = useState<DateRangePreset | DateRange>(DEFAULT_PERIOD);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const listRef = useRef<FlashListRef<ResultListItem<HistoryItem>>>(null);
   useScrollToTop(listRef);
 
   const isPreset = typeof period === 'string';
@@ -67,12 +70,14 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   );
   const visitCount = listing?.visitCount ?? 0;
 
+  // Doubling keeps the total reading linear, although each query starts from the top.
+  const doubleRowLimit = useCallback(() => setRowLimit(rowLimit * 2), [rowLimit]);
   const openVisit = useCallback(
     (visitId: string) => navigation.navigate('VisitDetail', { visitId }),
     [navigation],
   );
   const renderItem = useCallback(
-    ({ item }: { item: HistoryItem }) =>
+    (item: HistoryItem) =>
       'entry' in item ? (
         <VisitRow
           entry={item.entry}
@@ -143,21 +148,19 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       }
       scrollable={false}
     >
-      <CardList
+      <ResultList
         {...refreshProps}
         ref={listRef}
         testID="history-list"
-        data={listing?.items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        ListEmptyComponent={renderPlaceholder()}
+        header={header}
+        results={listing?.items ?? []}
+        footer={visitCount > 0 ? null : renderPlaceholder()}
+        renderResult={renderItem}
+        getResultKey={getItemKey}
+        getResultType={getItemType}
+        getMinRowHeight={getMinItemHeight}
         onEndReachedThreshold={2}
-        onEndReached={() => {
-          // Doubling keeps the total reading linear, although each query starts from the top.
-          if (rowLimit < visitCount) setRowLimit(rowLimit * 2);
-        }}
+        onEndReached={rowLimit < visitCount ? doubleRowLimit : undefined}
       />
       <DateRangeSheet
         visible={isPeriodSheetOpen}
