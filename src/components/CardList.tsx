@@ -25,6 +25,7 @@ export function CardList<Item>({
   refreshing,
   onRefresh,
   onScrolledChange,
+  contentContainerStyle,
   ...listProps
 }: CardListProps<Item>): ReactElement {
   const { colors } = useTheme();
@@ -45,7 +46,7 @@ export function CardList<Item>({
       overrideProps={INITIAL_DRAW}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       refreshControl={
         onRefresh ? (
           <RefreshControl
@@ -64,6 +65,5 @@ export function CardList<Item>({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  // Fills the screen, so that an item that grows is not clipped until the list has measured it.
-  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 }));

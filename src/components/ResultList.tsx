@@ -103,9 +103,14 @@ export function ResultList<Result extends object>({
         onEndReachedThreshold={onEndReachedThreshold}
         onLayout={onListLayout}
         onScrolledChange={setIsScrolled}
+        contentContainerStyle={styles.content}
       />
     </FirstScreenContext>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 10 } });
+const styles = StyleSheet.create({
+  // Fills the screen, so that added rows are not clipped before the list has measured them.
+  content: { flexGrow: 1 },
+  header: { gap: 10 },
+});

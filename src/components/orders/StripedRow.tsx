@@ -52,6 +52,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: 10,
     rowGap: spacing.xxs,
