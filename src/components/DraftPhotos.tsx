@@ -37,27 +37,32 @@ export function DraftPhotos({
   const capture = useCapture();
   const { externalLinks } = usePlatform();
   const [failure, setFailure] = useState<'denied' | 'failed' | null>(null);
+  // The draft lists a new photo before its row is written, and a visible photo must survive a crash.
+  const [pathsBeforeCapture, setPathsBeforeCapture] = useState<string[] | null>(null);
+  const storedPaths = photoPaths.filter((path) => pathsBeforeCapture?.includes(path) ?? true);
 
   async function takePhoto(): Promise<void> {
     onCapturingChange(true);
+    setPathsBeforeCapture(photoPaths);
     try {
       setFailure((await addPhoto(capture, draftId)) === 'denied' ? 'denied' : null);
     } catch (error) {
       logFailure(`addPhoto with draftId=${draftId}`, error);
       setFailure('failed');
     }
+    setPathsBeforeCapture(null);
     onCapturingChange(false);
   }
 
   return (
     <View style={styles.section}>
       <SectionLabel
-        label={t('photos.label', { photoCount: photoPaths.length, maxCount: MAX_PHOTO_COUNT })}
+        label={t('photos.label', { photoCount: storedPaths.length, maxCount: MAX_PHOTO_COUNT })}
       />
       <View style={styles.tiles}>
-        {photoPaths.map((path, index) => (
+        {storedPaths.map((path, index) => (
           <View key={path}>
-            <PhotoTile paths={photoPaths} index={index} size={TILE_SIZE} />
+            <PhotoTile paths={storedPaths} index={index} size={TILE_SIZE} />
             <Touchable
               testID="remove-photo"
               aria-label={t('photos.remove', { position: index + 1 })}
@@ -70,7 +75,7 @@ export function DraftPhotos({
             </Touchable>
           </View>
         ))}
-        {photoPaths.length < MAX_PHOTO_COUNT && (
+        {storedPaths.length < MAX_PHOTO_COUNT && (
           <Touchable
             testID="add-photo"
             aria-label={t('photos.addLabel')}

@@ -19,7 +19,7 @@ interface OrderFilterBarProps<Sort extends OrderSort>
   onClear: () => void;
 }
 
-/** Search, sort, filter chips and the result count, for the header of an `OrderList`. */
+/** Search, sort, filter chips and the result count, for a parent that sets their gap. */
 export function OrderFilterBar<Sort extends OrderSort>({
   search,
   onSearchChange,
