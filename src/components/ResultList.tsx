@@ -2,7 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { createContext, Fragment, useContext, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLayoutHeight } from '../hooks/useLayoutHeight';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { CardList, UNSCROLLED_DRAW_DISTANCE, UNSCROLLED_ITEM_COUNT } from './CardList';
 import type { CardListProps } from './CardList';
 
@@ -60,17 +60,19 @@ export function ResultList<Result extends object>({
   getResultType,
   getMinRowHeight,
 }: ResultListProps<Result>): ReactElement {
-  const [listHeight, onListLayout] = useLayoutHeight(useWindowDimensions().height);
-  const [headerHeight, onHeaderLayout] = useLayoutHeight(0);
+  const windowSize = useWindowDimensions();
+  const [listSize, handleListLayout] = useLayoutSize();
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [isScrolled, setIsScrolled] = useState(false);
-  const availableHeight = listHeight - headerHeight + UNSCROLLED_DRAW_DISTANCE;
+  const availableHeight =
+    (listSize ?? windowSize).height - (headerSize?.height ?? 0) + UNSCROLLED_DRAW_DISTANCE;
   const rowHeights = results.slice(0, UNSCROLLED_ITEM_COUNT).map(getMinRowHeight);
   const firstRowCount = countRowsStartingWithin(rowHeights, availableHeight);
   const undrawnHeight = rowHeights.slice(firstRowCount).reduce((sum, height) => sum + height, 0);
 
   const firstScreen = (
     <>
-      <View onLayout={onHeaderLayout} style={styles.header}>
+      <View onLayout={handleHeaderLayout} style={styles.header}>
         {header}
       </View>
       {results.slice(0, firstRowCount).map((result, index) => (
@@ -101,7 +103,7 @@ export function ResultList<Result extends object>({
         onRefresh={onRefresh}
         onEndReached={onEndReached}
         onEndReachedThreshold={onEndReachedThreshold}
-        onLayout={onListLayout}
+        onLayout={handleListLayout}
         onScrolledChange={setIsScrolled}
         contentContainerStyle={styles.content}
       />

@@ -1,10 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { MapViewProps } from '../../platform/views';
 import { createThemedStyles } from '../../theme/theme';
 import { IconButton } from '../IconButton';
@@ -99,14 +99,8 @@ function MapCanvas({
 /** A map that needs no tiles, no API key and no connection. */
 export function SchematicMap(props: SchematicMapProps): ReactElement {
   const styles = useStyles();
-  const [size, setSize] = useState<MapSize | null>(null);
+  const [size, handleLayout] = useLayoutSize();
   const { south, west, north, east } = props.bounds;
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { width, height } = nativeEvent.layout;
-    // A screen that another one covers can report an empty layout.
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
