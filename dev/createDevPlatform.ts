@@ -4,7 +4,7 @@ import { generateId } from '../src/platform/native/ids';
 import { keyValueStorage } from '../src/platform/native/keyValueStorage';
 import { createSignInBrowser } from '../src/platform/native/signInBrowser';
 import type { Platform } from '../src/platform/platform';
-import { API_BASE_URL } from './apiBaseUrl';
+import { DEV_API_URL } from './apiBaseUrl';
 import { appLifecycle } from './fakes/appLifecycle';
 import { biometrics } from './fakes/biometrics';
 import { installCamera } from './fakes/camera';
@@ -34,14 +34,14 @@ export function createDevPlatform(): Platform {
   onRingCode(trackScannedCode);
 
   return {
-    apiBaseUrl: API_BASE_URL,
+    apiBaseUrl: DEV_API_URL,
     appVersion,
     generateId,
     keyValueStorage,
     openSqliteConnection,
     feedback: createFeedback(),
     signInBrowser: createSignInBrowser({
-      apiBaseUrl: API_BASE_URL,
+      apiBaseUrl: DEV_API_URL,
       redirectUri: window.location.origin + SIGN_IN_REDIRECT_PATH,
     }),
     tokenStorage,

@@ -8,7 +8,7 @@ import { selectRuntimePackages, type LockedPackages } from './runtime-packages';
 const MAIN_ENTRY_PATH = 'server/src/main.ts';
 const BUNDLED_WORKSPACES = ['server', 'packages/domain'];
 
-function writeJson(path: string, value: object): Promise<void> {
+function writeJsonFile(path: string, value: object): Promise<void> {
   return writeFile(path, `${JSON.stringify(value, null, 2)}\n`);
 }
 
@@ -38,7 +38,7 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     recursive: true,
   });
   const identity = { name: 'constancia-server', version: lockfile.version };
-  await writeJson(join(outputDirectory, 'package.json'), {
+  await writeJsonFile(join(outputDirectory, 'package.json'), {
     ...identity,
     private: true,
     type: 'module',
@@ -47,7 +47,7 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     // swagger-ui-dist reports each installation to a third party unless this is set.
     scarfSettings: { enabled: false },
   });
-  await writeJson(join(outputDirectory, 'package-lock.json'), {
+  await writeJsonFile(join(outputDirectory, 'package-lock.json'), {
     ...identity,
     lockfileVersion: 3,
     packages: { '': { ...identity, dependencies }, ...packages },

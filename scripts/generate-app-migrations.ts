@@ -5,8 +5,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const SCHEMA_PATH = 'src/services/database/schema.ts';
-const MIGRATIONS_DIRECTORY = 'src/services/database/migrations';
+const SCHEMA_PATH = 'src/services/storage/schema.ts';
+const MIGRATIONS_DIRECTORY = 'src/services/storage/migrations';
 
 execFileSync(
   'npx',

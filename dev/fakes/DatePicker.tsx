@@ -13,7 +13,7 @@ import { es } from 'date-fns/locale/es';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../src/components/AppText';
+import { Typography } from '../../src/components/Typography';
 import { Button } from '../../src/components/Button';
 import { Dialog } from '../../src/components/Dialog';
 import { IconButton } from '../../src/components/IconButton';
@@ -56,7 +56,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
         onPress={() => onConfirm(date)}
         style={[styles.cell, date === value && styles.selected, isDisabled && styles.disabled]}
       >
-        <AppText color={date === value ? 'onAccent' : 'text'}>{day.getDate()}</AppText>
+        <Typography color={date === value ? 'onAccent' : 'text'}>{day.getDate()}</Typography>
       </Touchable>
     );
   }
@@ -70,17 +70,17 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     >
       <View style={styles.header} testID={`date-picker-month-${format(month, 'yyyy-MM')}`}>
         {renderMonthButton(-1)}
-        <AppText variant="cardTitle" style={styles.monthName}>
+        <Typography variant="cardTitle" style={styles.monthName}>
           {formatMonth(0)}
-        </AppText>
+        </Typography>
         {renderMonthButton(1)}
       </View>
       <View style={styles.grid}>
         {ISO_WEEKDAYS.map((weekday) => (
           <View key={weekday} style={styles.cell}>
-            <AppText variant="sectionLabel" color="secondary">
+            <Typography variant="sectionLabel" color="secondary">
               {format(setISODay(month, weekday), 'EEEEE', { locale })}
-            </AppText>
+            </Typography>
           </View>
         ))}
         {ISO_WEEKDAYS.slice(1, getISODay(month)).map((weekday) => (

@@ -1,6 +1,6 @@
 import type { Order, Role, Zone } from '@constancia/domain';
 import { createStore } from 'zustand/vanilla';
-import { findNextStop, isDeliverable } from '../../src/services/drafts/continuousScanning';
+import { findNextStop, isDeliverable } from '../../src/services/capture/continuousScanning';
 import type { UserSession } from '../../src/services/session/userSession';
 
 export interface CourierRoute {

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@constancia/domain';
 import type { PushChannel, PushChannelOptions } from '../../src/platform/push';
 import { createStreamPushChannel } from '../../src/platform/push-stream/streamPushChannel';
-import { API_BASE_URL } from '../apiBaseUrl';
+import { DEV_API_URL } from '../apiBaseUrl';
 import { FakePushChannel } from './FakePushChannel';
 import { fetchWhileOnline } from './network';
 
@@ -9,7 +9,7 @@ let latestChannel: FakePushChannel | undefined;
 
 export function createPushChannel(options: PushChannelOptions): PushChannel {
   latestChannel = new FakePushChannel(
-    createStreamPushChannel(fetchWhileOnline, API_BASE_URL, options),
+    createStreamPushChannel(fetchWhileOnline, DEV_API_URL, options),
   );
   return latestChannel;
 }

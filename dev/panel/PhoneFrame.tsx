@@ -8,7 +8,7 @@ import { BUSINESS_TIME_ZONE } from '../seed/business-time';
 import { PanelIcon } from './PanelIcon';
 
 const SCREEN_SIZE = { width: 390, height: 844 };
-const FRAME_SIZE = { width: 410, height: 864 };
+const PHONE_FRAME_SIZE = { width: 410, height: 864 };
 const WINDOW_MARGIN = 16;
 const MIN_SCALE = 0.6;
 
@@ -33,10 +33,12 @@ interface PhoneFrameProps {
 /** Runs the app in an iframe, so that its window size, sheets and dialogs are a phone's. */
 export function PhoneFrame({ simulator, onLoad }: PhoneFrameProps): ReactElement {
   const availableHeight = useWindowDimensions().height - 2 * WINDOW_MARGIN;
-  const scale = Math.max(MIN_SCALE, Math.min(1, availableHeight / FRAME_SIZE.height));
+  const scale = Math.max(MIN_SCALE, Math.min(1, availableHeight / PHONE_FRAME_SIZE.height));
   return (
-    <main style={{ width: FRAME_SIZE.width * scale, height: FRAME_SIZE.height * scale }}>
-      <div className="dev-phone" style={{ ...FRAME_SIZE, transform: `scale(${scale})` }}>
+    <main
+      style={{ width: PHONE_FRAME_SIZE.width * scale, height: PHONE_FRAME_SIZE.height * scale }}
+    >
+      <div className="dev-phone" style={{ ...PHONE_FRAME_SIZE, transform: `scale(${scale})` }}>
         <iframe
           title="Constancia"
           src="/?framed"

@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { useState, type ReactElement } from 'react';
 import { Logo } from '../../src/components/Logo';
 import { FONT_ASSETS } from '../../src/theme/fontAssets';
-import { API_BASE_URL } from '../apiBaseUrl';
+import { DEV_API_URL } from '../apiBaseUrl';
 import type { Simulator } from '../fakes/simulator';
 import { DevPanel } from './DevPanel';
 import { PanelIcon } from './PanelIcon';
@@ -41,7 +41,7 @@ export function SimulatorPage(): ReactElement {
             <PanelIcon name="phone-portrait-outline" />
             Second phone
           </a>
-          <a className="dev-button" href={`${API_BASE_URL}/docs`} target="_blank" rel="noreferrer">
+          <a className="dev-button" href={`${DEV_API_URL}/docs`} target="_blank" rel="noreferrer">
             <PanelIcon name="code-slash-outline" />
             API docs
           </a>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 
 const DEFAULT_SIZE = 40;
 
@@ -27,14 +27,14 @@ export function Avatar({
       aria-hidden
       style={[styles.avatar, { width: size, height: size, borderRadius: size * 0.3 }]}
     >
-      <AppText
+      <Typography
         variant={size > DEFAULT_SIZE ? 'heading' : 'small'}
         weight="bold"
         color="accent"
         allowFontScaling={false}
       >
         {getInitials(name)}
-      </AppText>
+      </Typography>
     </View>
   );
 }

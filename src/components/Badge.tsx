@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { useToneStyles } from '../theme/colorStyles';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { InlineIcon } from './Icon';
 import type { IconName } from './Icon';
 
@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   const { fill } = useToneStyles()[tone];
   const styles = useStyles();
   return (
-    <AppText
+    <Typography
       aria-label={icon && label}
       variant="badge"
       color={tone}
@@ -26,7 +26,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
     >
       {icon && <InlineIcon name={icon} />}
       {icon ? ` ${label}` : label}
-    </AppText>
+    </Typography>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, resolveColor, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -78,7 +78,7 @@ export function Button({
       <View style={styles.content}>
         {loading && <ActivityIndicator aria-hidden color={resolveColor(theme, color)} />}
         {!loading && icon && <Icon name={icon} color={color} />}
-        <AppText
+        <Typography
           variant={compact && shape === 'filled' ? 'button' : LABEL_VARIANTS[shape]}
           weight="bold"
           color={color}
@@ -86,7 +86,7 @@ export function Button({
           style={styles.label}
         >
           {label}
-        </AppText>
+        </Typography>
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Sheet } from './Sheet';
@@ -49,13 +49,13 @@ export function ChoiceSheet<Value extends string>({
             >
               {option.icon && <Icon name={option.icon} size={22} color={iconColor} />}
               <View style={styles.text}>
-                <AppText weight="semibold" color={isSelected ? 'accent' : 'text'}>
+                <Typography weight="semibold" color={isSelected ? 'accent' : 'text'}>
                   {option.label}
-                </AppText>
+                </Typography>
                 {option.description !== undefined && (
-                  <AppText variant="footnote" color="secondary">
+                  <Typography variant="footnote" color="secondary">
                     {option.description}
-                  </AppText>
+                  </Typography>
                 )}
               </View>
               <Icon

@@ -8,9 +8,9 @@ import { useFormatter } from '../i18n/useFormatter';
 import { useRecordActivity } from '../store/ActivityContext';
 import { usePlatform } from '../store/PlatformContext';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Card } from './Card';
-import { Chip } from './Chip';
+import { PillButton } from './PillButton';
 import { ChipGroup } from './ChipGroup';
 import { FilterSheetActions } from './FilterSheetActions';
 import { Icon } from './Icon';
@@ -73,7 +73,7 @@ function DateRangeForm({
     <>
       <ChipGroup role="radiogroup">
         {presets.map((preset) => (
-          <Chip
+          <PillButton
             key={preset}
             role="radio"
             label={t(`dates.${preset}`)}
@@ -94,10 +94,10 @@ function DateRangeForm({
               style={styles.bound}
             >
               <View style={styles.boundText}>
-                <AppText variant="caption" color="secondary">
+                <Typography variant="caption" color="secondary">
                   {t(`dates.${bound}`)}
-                </AppText>
-                <AppText weight="semibold">{dateText}</AppText>
+                </Typography>
+                <Typography weight="semibold">{dateText}</Typography>
               </View>
               <Icon name="calendar-outline" color="accent" />
             </Card>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTouchObserver } from '../store/ActivityContext';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 
@@ -58,13 +58,13 @@ export function Dialog({
           <View style={styles.dialog} onAccessibilityEscape={onClose}>
             <View style={styles.header}>
               {icon && <IconCircle icon={icon} tone={tone} size={56} />}
-              <AppText role="heading" variant="heading" align="center">
+              <Typography role="heading" variant="heading" align="center">
                 {title}
-              </AppText>
+              </Typography>
               {message !== undefined && (
-                <AppText variant="small" color="secondary" align="center">
+                <Typography variant="small" color="secondary" align="center">
                   {message}
-                </AppText>
+                </Typography>
               )}
             </View>
             {children}

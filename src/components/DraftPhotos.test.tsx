@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../i18n/i18n';
-import { addPhoto } from '../services/drafts/draftPhotos';
+import { addPhoto } from '../services/capture/draftPhotos';
 import { DraftPhotos } from './DraftPhotos';
 
-jest.mock('../services/drafts/draftPhotos', () => ({ addPhoto: jest.fn() }));
+jest.mock('../services/capture/draftPhotos', () => ({ addPhoto: jest.fn() }));
 jest.mock('../store/captureHooks', () => ({ useCapture: () => ({}) }));
 jest.mock('../store/PlatformContext', () => ({ usePlatform: () => ({}) }));
 jest.mock('./evidence/PhotoTile', () => ({ PhotoTile: () => null }));

@@ -2,18 +2,18 @@ import { MAX_PHOTO_COUNT } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { addPhoto, removePhoto } from '../services/drafts/draftPhotos';
+import { addPhoto, removePhoto } from '../services/capture/draftPhotos';
 import { useCapture } from '../store/captureHooks';
 import { usePlatform } from '../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { PhotoTile } from './evidence/PhotoTile';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
-import { logFailure } from '../services/drafts/failureLog';
+import { logFailure } from '../services/capture/failureLog';
 
 const TILE_SIZE = 76;
 
@@ -89,9 +89,9 @@ export function DraftPhotos({
             ) : (
               <Icon name="camera-outline" size={26} color="accent" />
             )}
-            <AppText variant="caption" weight="bold" color="accent">
+            <Typography variant="caption" weight="bold" color="accent">
               {t('photos.add')}
-            </AppText>
+            </Typography>
           </Touchable>
         )}
       </View>

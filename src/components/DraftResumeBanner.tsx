@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { getDraftOrder, type Draft } from '../services/drafts/draft';
+import { getDraftOrder, type Draft } from '../services/capture/draft';
 import { useDrafts } from '../store/captureHooks';
 import { ChoiceSheet } from './ChoiceSheet';
 import { Notice } from './Notice';

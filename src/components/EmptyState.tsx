@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Button } from './Button';
 import type { ButtonAction } from './Button';
 import type { IconName } from './Icon';
@@ -21,13 +21,13 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   return (
     <View style={styles.container}>
       <IconCircle icon={icon} tone={tone} />
-      <AppText variant="heading" align="center" style={styles.title}>
+      <Typography variant="heading" align="center" style={styles.title}>
         {title}
-      </AppText>
+      </Typography>
       {message !== undefined && (
-        <AppText variant="small" color="secondary" align="center">
+        <Typography variant="small" color="secondary" align="center">
           {message}
-        </AppText>
+        </Typography>
       )}
       {action && <Button {...action} variant="outlined" style={styles.action} />}
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 
 export interface Fact {
   label: string;
@@ -20,12 +20,12 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactElement {
         .filter(({ value }) => value)
         .map(({ label, value, tone }) => (
           <View key={label} accessible style={styles.fact}>
-            <AppText variant="caption" weight="semibold" color="secondary">
+            <Typography variant="caption" weight="semibold" color="secondary">
               {label}
-            </AppText>
-            <AppText variant="button" weight="medium" color={tone}>
+            </Typography>
+            <Typography variant="button" weight="medium" color={tone}>
               {value}
-            </AppText>
+            </Typography>
           </View>
         ))}
     </View>

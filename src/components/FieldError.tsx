@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Icon } from './Icon';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
@@ -12,9 +12,9 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
   return (
     <View role="alert" style={styles.row}>
       <Icon name="alert-circle" size={16} color="danger" />
-      <AppText variant="label" color="danger" style={styles.message}>
+      <Typography variant="label" color="danger" style={styles.message}>
         {message}
-      </AppText>
+      </Typography>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ToneName } from '../theme/colors';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { InlineIcon, type IconName } from './Icon';
 
 interface IconTextProps {
@@ -13,7 +13,7 @@ interface IconTextProps {
 /** A short fact after its icon. A `tone` emphasizes it. */
 export function IconText({ icon, text, tone }: IconTextProps): ReactElement {
   return (
-    <AppText
+    <Typography
       aria-label={text}
       variant="footnote"
       color={tone ?? 'secondary'}
@@ -22,7 +22,7 @@ export function IconText({ icon, text, tone }: IconTextProps): ReactElement {
     >
       <InlineIcon name={icon} />
       {` ${text}`}
-    </AppText>
+    </Typography>
   );
 }
 

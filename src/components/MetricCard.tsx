@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { applyOpacity } from '../theme/colors';
 import type { ToneName } from '../theme/colors';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, CompactTextScope } from './AppText';
+import { Typography, CompactTextScope } from './Typography';
 import { DIAGONAL_GRADIENT } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -53,17 +53,17 @@ export function MetricCard({
             <View style={[styles.iconTile, { backgroundColor: applyOpacity(text, 0.13) }]}>
               <Icon name={icon} size={18} color={tone} />
             </View>
-            <AppText variant="label" style={isLabelInline && styles.inlineLabel}>
+            <Typography variant="label" style={isLabelInline && styles.inlineLabel}>
               {label}
-            </AppText>
+            </Typography>
           </View>
-          <AppText variant="metric" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+          <Typography variant="metric" color={tone} numberOfLines={1} adjustsFontSizeToFit>
             {value}
-          </AppText>
+          </Typography>
           {caption !== undefined && (
-            <AppText variant="caption" color="secondary">
+            <Typography variant="caption" color="secondary">
               {caption}
-            </AppText>
+            </Typography>
           )}
         </CompactTextScope>
       </LinearGradient>

@@ -5,7 +5,7 @@ import type { ToneName } from '../theme/colors';
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { useToneStyles } from '../theme/colorStyles';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -38,9 +38,9 @@ export function Notice({
       onPress={() => action.onPress()}
       style={[styles.action, !isTextLarge && styles.inlineAction]}
     >
-      <AppText variant="label" weight="bold" color={tone} align="right">
+      <Typography variant="label" weight="bold" color={tone} align="right">
         {action.label}
-      </AppText>
+      </Typography>
     </Touchable>
   );
   return (
@@ -53,14 +53,14 @@ export function Notice({
       {icon && <Icon name={icon} color={tone} />}
       <View style={styles.text}>
         {title !== undefined && (
-          <AppText variant="label" weight="bold" color={tone}>
+          <Typography variant="label" weight="bold" color={tone}>
             {title}
-          </AppText>
+          </Typography>
         )}
         {message !== undefined && (
-          <AppText variant="footnote" color={tone}>
+          <Typography variant="footnote" color={tone}>
             {message}
-          </AppText>
+          </Typography>
         )}
         {isTextLarge && actionButton}
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadNotificationCount } from '../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { IconButton } from './IconButton';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -25,9 +25,9 @@ export function NotificationBell(): ReactElement {
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.counter}>
-          <AppText variant="badge" color={counter.text} maxFontSizeMultiplier={1.3}>
+          <Typography variant="badge" color={counter.text} maxFontSizeMultiplier={1.3}>
             {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
-          </AppText>
+          </Typography>
         </View>
       )}
     </View>

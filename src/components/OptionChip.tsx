@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Chip } from './Chip';
+import { PillButton } from './PillButton';
 import { OptionSheet } from './OptionSheet';
 
 interface OptionChipProps<Value extends string> {
@@ -18,7 +18,7 @@ interface SelectionChipProps {
 
 export function SelectionChip({ title, selectedCount, onPress }: SelectionChipProps): ReactElement {
   return (
-    <Chip
+    <PillButton
       dropdown
       label={selectedCount > 0 ? `${title} · ${selectedCount}` : title}
       selected={selectedCount > 0}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Chip } from './Chip';
+import { PillButton } from './PillButton';
 import { ChipGroup } from './ChipGroup';
 import { FilterSheetActions } from './FilterSheetActions';
 import { Sheet } from './Sheet';
@@ -26,7 +26,7 @@ function OptionForm<Value extends string>({
         {options.map(({ value, label }) => {
           const isSelected = draftValues.includes(value);
           return (
-            <Chip
+            <PillButton
               key={value}
               role="checkbox"
               label={label}

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { CompactTextScope } from './AppText';
+import { CompactTextScope } from './Typography';
 
 export interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> {
   children?: ReactNode;

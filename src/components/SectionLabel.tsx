@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Button } from './Button';
 import type { ButtonAction } from './Button';
 
@@ -16,19 +16,19 @@ export function SectionLabel({ label, action, style }: SectionLabelProps): React
   const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
-      <AppText role="heading" variant="sectionLabel" color="secondary" style={styles.label}>
+      <Typography role="heading" variant="sectionLabel" color="secondary" style={styles.label}>
         {label}
-      </AppText>
+      </Typography>
       {action && <Button {...action} variant="text" style={styles.action} />}
     </View>
   );
 }
 
-const ROW_HEIGHT = 20;
+const LABEL_ROW_HEIGHT = 20;
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: ROW_HEIGHT },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: LABEL_ROW_HEIGHT },
   label: { flex: 1 },
   // The touch target overflows the row, so that the layout does not shift when it appears.
-  action: { marginVertical: (ROW_HEIGHT - sizes.touchTarget) / 2, maxWidth: '50%' },
+  action: { marginVertical: (LABEL_ROW_HEIGHT - sizes.touchTarget) / 2, maxWidth: '50%' },
 }));

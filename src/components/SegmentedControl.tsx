@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, COMPACT_FONT_SCALE } from './AppText';
+import { Typography, COMPACT_FONT_SCALE } from './Typography';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
-              <AppText
+              <Typography
                 variant="label"
                 color={color}
                 align="center"
@@ -59,7 +59,7 @@ export function SegmentedControl<Value extends string>({
                 style={styles.label}
               >
                 {option.label}
-              </AppText>
+              </Typography>
             </View>
           </Touchable>
         );

@@ -18,7 +18,7 @@ import {
 } from '../hooks/useSheetPresentation';
 import { useTouchObserver } from '../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { IconButton } from './IconButton';
 import { OpenSheetContext } from './SheetProvider';
 
@@ -104,9 +104,9 @@ function SheetPanel({
             style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
           >
             <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <Typography role="heading" variant="heading" style={styles.title}>
                 {title}
-              </AppText>
+              </Typography>
               <IconButton
                 icon="close"
                 variant="plain"

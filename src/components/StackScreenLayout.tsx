@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, CompactTextScope } from './AppText';
+import { Typography, CompactTextScope } from './Typography';
 import { IconButton } from './IconButton';
 import { ScreenBody } from './ScreenBody';
 import type { ScreenBodyProps } from './ScreenBody';
@@ -42,7 +42,7 @@ export function StackScreenLayout({
           onPress={onBack ?? (() => navigation.goBack())}
         />
         <CompactTextScope>
-          <AppText
+          <Typography
             role="heading"
             variant="barTitle"
             align="center"
@@ -50,7 +50,7 @@ export function StackScreenLayout({
             style={styles.title}
           >
             {title}
-          </AppText>
+          </Typography>
           <View style={styles.headerAction}>{headerAction}</View>
         </CompactTextScope>
       </View>

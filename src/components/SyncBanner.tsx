@@ -6,7 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import type { SyncSummary } from '../hooks/useSyncSummary';
 import { useToneStyles } from '../theme/colorStyles';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Icon } from './Icon';
 import { useNoticeStyles } from './Notice';
 import { Touchable } from './Touchable';
@@ -43,15 +43,15 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
       style={[styles.notice, fill, border, style]}
     >
       <Icon name={icon} color={tone} />
-      <AppText variant="footnote" color={tone} style={styles.text}>
-        <AppText variant="label" weight="bold" color={tone}>
+      <Typography variant="footnote" color={tone} style={styles.text}>
+        <Typography variant="label" weight="bold" color={tone}>
           {title}
-        </AppText>
+        </Typography>
         {detail !== undefined && ` · ${detail}`}
-      </AppText>
-      <AppText variant="label" weight="bold" color={tone}>
+      </Typography>
+      <Typography variant="label" weight="bold" color={tone}>
         {t('actions.details')}
-      </AppText>
+      </Typography>
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, CompactTextScope } from './AppText';
+import { Typography, CompactTextScope } from './Typography';
 import { NotificationBell } from './NotificationBell';
 import { ScreenBody } from './ScreenBody';
 import type { ScreenBodyProps } from './ScreenBody';
@@ -32,13 +32,13 @@ export function TabScreenLayout({
       >
         <View style={styles.titles}>
           <CompactTextScope>
-            <AppText role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
+            <Typography role="heading" variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
               {title}
-            </AppText>
+            </Typography>
             {typeof subtitle === 'string' ? (
-              <AppText variant="small" weight="medium" color="secondary">
+              <Typography variant="small" weight="medium" color="secondary">
                 {subtitle}
-              </AppText>
+              </Typography>
             ) : (
               subtitle
             )}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { AppText } from './AppText';
-import { AppTextInput } from './AppTextInput';
-import type { AppTextInputProps } from './AppTextInput';
+import { Typography } from './Typography';
+import { ThemedTextInput } from './ThemedTextInput';
+import type { ThemedTextInputProps } from './ThemedTextInput';
 import { FieldError } from './FieldError';
 
-interface TextFieldProps extends AppTextInputProps {
+interface TextFieldProps extends ThemedTextInputProps {
   label: string;
   error?: string;
   hint?: string;
@@ -26,17 +26,17 @@ export function TextField({
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <AppText aria-hidden variant="sectionLabel" color="secondary" style={styles.label}>
+        <Typography aria-hidden variant="sectionLabel" color="secondary" style={styles.label}>
           {label}
-        </AppText>
+        </Typography>
         {showCounter && (
-          <AppText
+          <Typography
             variant="caption"
             color="secondary"
-          >{`${inputProps.value?.length ?? 0}/${inputProps.maxLength}`}</AppText>
+          >{`${inputProps.value?.length ?? 0}/${inputProps.maxLength}`}</Typography>
         )}
       </View>
-      <AppTextInput
+      <ThemedTextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
         {...inputProps}
@@ -44,9 +44,9 @@ export function TextField({
       />
       <FieldError message={error} />
       {!error && hint !== undefined && (
-        <AppText variant="footnote" color="secondary">
+        <Typography variant="footnote" color="secondary">
           {hint}
-        </AppText>
+        </Typography>
       )}
     </View>
   );

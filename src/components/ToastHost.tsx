@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { AppText, COMPACT_FONT_SCALE, CompactTextScope } from './AppText';
+import { Typography, COMPACT_FONT_SCALE, CompactTextScope } from './Typography';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { hideToast } from './toast';
-import type { ToastContent } from './toast';
+import { hideToast } from '../store/toast';
+import type { ToastContent } from '../store/toast';
 
 // The lowest edge of any header's controls, from the safe area: a title over a two-line subtitle.
 const HEADER_CONTROLS_BOTTOM = 76;
@@ -41,13 +41,13 @@ function ToastCard({ tone, title, message, onPress }: ToastContent): ReactElemen
       >
         <Icon name={TONE_ICONS[tone]} size={26} color={tone} />
         <View style={styles.text}>
-          <AppText variant="button" weight="extrabold">
+          <Typography variant="button" weight="extrabold">
             {title}
-          </AppText>
+          </Typography>
           {message !== undefined && (
-            <AppText variant="footnote" numberOfLines={3}>
+            <Typography variant="footnote" numberOfLines={3}>
               {message}
-            </AppText>
+            </Typography>
           )}
         </View>
         {onPress && <Icon name="chevron-forward" size={18} color={tone} />}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { LocalOrder } from '../services/sync/localOrder';
+import type { LocalOrder } from '../services/orders/localOrder';
 import { useUserSession } from '../store/UserSessionProvider';
 
 /** Catches up when the screen regains the focus, so that a covered list does not slow a scan. */

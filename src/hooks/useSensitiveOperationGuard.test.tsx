@@ -1,9 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
-import { showToast } from '../components/toast';
+import { displayToast } from '../store/toast';
 import { createSessionFixture } from '../store/testing/sessionFixture';
 import { useSensitiveOperationGuard } from './useSensitiveOperationGuard';
 
-jest.mock('../components/toast', () => ({ showToast: jest.fn() }));
+jest.mock('../store/toast', () => ({ displayToast: jest.fn() }));
 
 function renderGuard(biometricEnabled, authenticate) {
   const { stores, wrapper } = createSessionFixture({ platform: { biometrics: { authenticate } } });
@@ -27,7 +27,7 @@ it.each([
   ['locked_out', false],
 ])('maps the result %s to %s, and explains a refusal', async (result, expectedDecision) => {
   expect(await renderGuard(true, async () => result)()).toBe(expectedDecision);
-  expect(showToast).toHaveBeenCalledTimes(expectedDecision ? 0 : 1);
+  expect(displayToast).toHaveBeenCalledTimes(expectedDecision ? 0 : 1);
 });
 
 it('refuses when the prompt throws', async () => {

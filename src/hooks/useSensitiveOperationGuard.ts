@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/toast';
+import { displayToast } from '../store/toast';
 import { usePlatform } from '../store/PlatformContext';
 import { useSettings } from '../store/sessionHooks';
 
@@ -18,7 +18,7 @@ export function useIdentityCheck(): IdentityCheck {
       .authenticate({ promptMessage: t('identityCheck.prompt'), cancelLabel: t('actions.cancel') })
       .catch(() => 'failed' as const);
     if (result === 'passed' || result === 'unavailable') return true;
-    showToast({
+    displayToast({
       tone: 'warning',
       title: t('identityCheck.failed'),
       message: result === 'locked_out' ? t('identityCheck.lockedOut') : undefined,

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/toast';
+import { displayToast } from '../store/toast';
 import { useUserSession } from '../store/UserSessionProvider';
 import { useErrorToast } from './useErrorToast';
 import { useSensitiveOperationGuard } from './useSensitiveOperationGuard';
@@ -27,7 +27,7 @@ export function useSupervisorWrite(): (write: SupervisorWrite) => Promise<boolea
       if (isSensitive && !(await confirmIdentity())) return false;
       await enqueue();
       const message = stores.syncStatus.getState().isOnline ? undefined : t('live.queued');
-      showToast({ tone: 'success', title: successTitle, message });
+      displayToast({ tone: 'success', title: successTitle, message });
       return true;
     } catch (error) {
       showError(error);

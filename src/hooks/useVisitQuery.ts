@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Queryable } from '../services/database/localDatabase';
+import type { Queryable } from '../services/storage/localDatabase';
 import { useVisitsRevision } from '../store/sessionHooks';
 import { useUserSession } from '../store/UserSessionProvider';
 

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/AppText';
+import { Typography } from '../components/Typography';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/theme';
@@ -53,7 +53,7 @@ function TabButton({
           color={isScan ? 'onAccent' : color}
         />
       </View>
-      <AppText
+      <Typography
         variant="badge"
         weight="semibold"
         color={color}
@@ -62,7 +62,7 @@ function TabButton({
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {t(labelKey)}
-      </AppText>
+      </Typography>
     </Touchable>
   );
 }

@@ -1,12 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { SearchField } from '../components/SearchField';
+import { SearchBox } from '../components/SearchBox';
 import { TextField } from '../components/TextField';
 import '../i18n/i18n';
 import { ActivityContext } from './ActivityContext';
 
 it.each([
   ['TextField', TextField, { label: 'Name' }],
-  ['SearchField', SearchField, { placeholder: 'Name' }],
+  ['SearchBox', SearchBox, { placeholder: 'Name' }],
 ])('records typing in a %s as activity', (_name, Field, props) => {
   const recordActivity = jest.fn();
   const onChangeText = jest.fn();

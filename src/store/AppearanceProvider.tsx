@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { I18N_BY_LANGUAGE } from '../i18n/i18n';
 import type { ColorScheme } from '../theme/colors';
-import { getTheme, ThemeContext } from '../theme/theme';
+import { selectTheme, ThemeContext } from '../theme/theme';
 
 interface AppearanceProviderProps {
   language: Language;
@@ -21,7 +21,10 @@ export function AppearanceProvider({
   children,
 }: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = getTheme(themePreference === 'system' ? systemScheme : themePreference, userRole);
+  const theme = selectTheme(
+    themePreference === 'system' ? systemScheme : themePreference,
+    userRole,
+  );
   return (
     <I18nextProvider i18n={I18N_BY_LANGUAGE[language]}>
       <ThemeContext value={theme}>{children}</ThemeContext>

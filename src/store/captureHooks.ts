@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import type { CaptureContext } from '../services/drafts/captureContext';
-import { findProofDraft } from '../services/drafts/draft';
-import type { DraftsState } from '../services/drafts/draftRepository';
-import type { LocationState } from '../services/location/locationTracker';
+import type { CaptureContext } from '../services/capture/captureContext';
+import { findProofDraft } from '../services/capture/draft';
+import type { DraftsState } from '../services/capture/draftRepository';
+import type { LocationState } from '../services/capture/location/locationTracker';
 import { useUserSession } from './UserSessionProvider';
 
 export function useCapture(): CaptureContext {

@@ -2,10 +2,10 @@ import type { Notification, Profile, Zone } from '@constancia/domain';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { OutboxItem } from '../services/outbox/outboxItem';
-import type { SessionEventHandler } from '../services/session/sessionEvents';
+import type { SyncEventHandler } from '../services/sync/syncEvents';
 import type { SyncStatus } from '../services/session/sessionStores';
 import type { Settings } from '../services/settings/settingsSchema';
-import type { LocalOrder } from '../services/sync/localOrder';
+import type { LocalOrder } from '../services/orders/localOrder';
 import { useUserSession } from './UserSessionProvider';
 
 export function useProfile(): Profile {
@@ -59,7 +59,7 @@ export function useUnreadNotificationCount(): number {
   );
 }
 
-export function useSessionEvent(handler: SessionEventHandler): void {
+export function useSyncEvent(handler: SyncEventHandler): void {
   const session = useUserSession();
   const handleEvent = useEffectEvent(handler);
   useEffect(() => session.onEvent((event) => handleEvent(event)), [session]);

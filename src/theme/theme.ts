@@ -41,11 +41,11 @@ const THEMES: Record<Role, Record<ColorScheme, Theme>> = {
 };
 
 /** The signed-out screens have no role, and use the blue accent. */
-export function getTheme(scheme: ColorScheme, role: Role | null): Theme {
+export function selectTheme(scheme: ColorScheme, role: Role | null): Theme {
   return THEMES[role ?? 'supervisor'][scheme];
 }
 
-export const ThemeContext = createContext(getTheme('light', null));
+export const ThemeContext = createContext(selectTheme('light', null));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -4,9 +4,9 @@ import { getToday } from '../../server/src/dependencies';
 import { backdateChanges } from '../../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
-import { readHistoryCoverage } from '../../src/services/history/historyCoverage';
-import { downloadMissingHistory } from '../../src/services/history/historyDownload';
-import { countVisits, listHistoryDays } from '../../src/services/history/historyQueries';
+import { readHistoryCoverage } from '../../src/services/visits/historyCoverage';
+import { downloadMissingHistory } from '../../src/services/visits/historyDownload';
+import { countVisits, listHistoryDays } from '../../src/services/visits/historyQueries';
 import { startSyncedPhone } from './testing/server-phone';
 
 const { server, team } = setUpServerSuite({}, { time: null });

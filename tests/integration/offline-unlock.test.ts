@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { MINUTE_MS } from '../../src/services/session/testing/authPlatform';
+import { MINUTE_MS } from '../../src/services/auth/testing/authPlatform';
 import { setUpDeviceSuite, WAIT_OPTIONS } from './testing/auth-device';
 
 const { startSignedInDevice } = setUpDeviceSuite({ OFFLINE_UNLOCK_HOURS: '8' });
-const LABELS = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
+const PROMPT_LABELS = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
 
 const waitForReachability = (device, isReachable) =>
   expect.poll(() => device.getState().isServerReachable, WAIT_OPTIONS).toBe(isReachable);
@@ -25,7 +25,7 @@ async function lockOffline({
 describe('offline unlock', () => {
   it('opens local work without a token, and uploads only after a sign-in', async () => {
     const device = await lockOffline();
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getSession().hasToken).toBe(false);
     expect(device.platform.deviceState.token).toBeNull();
 
@@ -50,7 +50,7 @@ describe('offline unlock', () => {
     const device = await lockOffline({ idleMinutes: 7 * 60 + 50 });
     await device.restartApp();
     await waitForReachability(device, false);
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     await device.restartApp(5);
     expect(device.getStatus()).toBe('signed_in');
 
@@ -71,7 +71,7 @@ describe('offline unlock', () => {
     ['the sensor is locked out', { biometricResult: 'locked_out' }, 'biometric_locked_out'],
   ])('stays locked when %s', async (_name, options, failure) => {
     const device = await lockOffline(options);
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getState()).toMatchObject({ phase: { status: 'locked' }, failure });
   });
 
@@ -82,7 +82,7 @@ describe('offline unlock', () => {
     const device = await lockOffline();
     expect(device.getState().canUnlockOffline).toBe(true);
     device.platform.idleClock.shiftWallTime(offsetMinutes * MINUTE_MS);
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getStatus()).toBe('locked');
     expect(device.getState().canUnlockOffline).toBe(false);
   });
@@ -91,18 +91,18 @@ describe('offline unlock', () => {
     const device = await lockOffline();
     device.setOnline(true);
     await waitForReachability(device, true);
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getStatus()).toBe('locked');
 
     device.network.isOnline = false;
     await device.signIn();
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getStatus()).toBe('signed_in');
   });
 
   it('keeps local work open after a failed sign-in, and closes it for another user', async () => {
     const device = await lockOffline();
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     const offlineSession = device.getSession();
     await device.signIn();
     expect(device.getSession()).toBe(offlineSession);
@@ -119,18 +119,18 @@ describe('offline unlock', () => {
     await waitForReachability(device, false);
     onTestFinished(vi.spyOn(console, 'error').mockImplementation(() => {}).mockRestore);
     vi.spyOn(device.platform, 'openSqliteConnection').mockRejectedValueOnce(new Error('Disk full'));
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getState().failure).toBe('storage_failed');
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getStatus()).toBe('signed_in');
   });
 
   it('is not offered after a sign-out', async () => {
     const device = await lockOffline();
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     await device.controller.signOut();
     await waitForReachability(device, false);
-    await device.controller.unlockOffline(LABELS);
+    await device.controller.unlockOffline(PROMPT_LABELS);
     expect(device.getStatus()).toBe('signed_out');
   });
 });

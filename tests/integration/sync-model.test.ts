@@ -6,7 +6,7 @@ import { createTeamFixture } from '../../server/src/testing/fixtures';
 import { createJpegFixture } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { createApiClient } from '../../src/services/api/apiClient';
-import { visits } from '../../src/services/database/schema';
+import { visits } from '../../src/services/storage/schema';
 import * as faults from '../../src/services/testing/faultProxy';
 import { createIncidentInput } from '../../src/services/testing/fixtures';
 import { waitUntil } from '../../src/services/testing/waitUntil';

@@ -2,7 +2,7 @@ import type { Customer, OrderItem } from '@constancia/domain';
 import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { customers, users } from '../database/schema/organization';
-import type { OrderRow } from '../orders/order-updates';
+import type { OrderRecord } from '../orders/order-updates';
 import { checkItems, checkUniqueField, checkZoneReferences, getValidItems } from './batch';
 import type { Batch } from './batch';
 import { indexById } from './upsert';
@@ -49,14 +49,14 @@ async function checkCouriers(
 }
 
 /** True when the sender has seen the order's latest state, a supervisor's changes included. */
-export function hasCurrentUpdatedAt(item: OrderItem, stored: OrderRow): boolean {
+export function hasCurrentUpdatedAt(item: OrderItem, stored: OrderRecord): boolean {
   return Date.parse(item.updatedAt ?? '') === Date.parse(stored.updatedAt);
 }
 
 /** Returns the items with their customers, or refuses the batch. */
 export async function checkOrders(
   batch: Batch<OrderItem>,
-  storedById: Map<string, OrderRow>,
+  storedById: Map<string, OrderRecord>,
 ): Promise<CheckedOrderItem[]> {
   const customerById = indexById(
     await batch.transaction

@@ -11,7 +11,7 @@ import { orders, statusHistory } from '../database/schema/orders';
 import { getToday } from '../dependencies';
 import { createNotifications } from '../notifications/create-notifications';
 import { publishOrderChanges } from '../notifications/publish-changes';
-import type { OrderRow } from '../orders/order-updates';
+import type { OrderRecord } from '../orders/order-updates';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
 import type { Batch, BatchContext } from './batch';
 import { checkOrders, hasCurrentUpdatedAt, type CheckedOrderItem } from './check-orders';
@@ -23,7 +23,7 @@ const GUARDED_FIELDS = ['courierId', 'priority'] as const;
 
 function findSkipCause(
   item: OrderItem,
-  stored: OrderRow,
+  stored: OrderRecord,
   field: SkippedChange['field'],
 ): SkippedChange['cause'] | null {
   if (item[field] === undefined || item[field] === stored[field]) return null;
@@ -41,7 +41,7 @@ function buildNewRow(item: CheckedOrderItem, now: string): typeof orders.$inferI
   });
 }
 
-function getApplicableValues(item: CheckedOrderItem, stored: OrderRow): Partial<OrderRow> {
+function getApplicableValues(item: CheckedOrderItem, stored: OrderRecord): Partial<OrderRecord> {
   const { customer, updatedAt, ...fields } = item;
   return {
     ...fields,
@@ -53,9 +53,9 @@ function getApplicableValues(item: CheckedOrderItem, stored: OrderRow): Partial<
 }
 
 function addDerivedChanges(
-  { stored, changes }: RowUpdate<OrderRow>,
+  { stored, changes }: RowUpdate<OrderRecord>,
   now: Date,
-): RowUpdate<OrderRow> {
+): RowUpdate<OrderRecord> {
   // Always advances, so that a resent item cannot match it again.
   const updatedAtMs = Math.max(now.getTime(), Date.parse(stored.updatedAt) + 1);
   const reassignment = changes.courierId !== undefined && {
@@ -71,7 +71,7 @@ function addDerivedChanges(
 async function writeHistory(
   { dependencies, transaction, now }: BatchContext,
   newOrderIds: string[],
-  updates: RowUpdate<OrderRow>[],
+  updates: RowUpdate<OrderRecord>[],
 ): Promise<void> {
   const occurredAt = now.toISOString();
   const today = getToday(dependencies);
@@ -88,8 +88,8 @@ async function writeHistory(
 
 function listSkippedChanges(
   items: OrderItem[],
-  storedById: Map<string, OrderRow>,
-  updatedById: Map<string, OrderRow>,
+  storedById: Map<string, OrderRecord>,
+  updatedById: Map<string, OrderRecord>,
 ): SkippedChange[] {
   return items.flatMap((item, index) => {
     const stored = storedById.get(item.id);

@@ -12,19 +12,19 @@ import { buildNextUpdatedAt } from './order-expressions';
 import { createOrderNotFoundError } from './read-order';
 import { returnDueOrdersToPending } from './return-to-pending';
 
-export type OrderRow = typeof orders.$inferSelect;
+export type OrderRecord = typeof orders.$inferSelect;
 
 /** A transaction that holds the lock on `order`. */
 export interface OrderWrite {
   transaction: QueryExecutor;
   caller: Caller;
-  order: OrderRow;
+  order: OrderRecord;
   now: Date;
   today: string;
 }
 
 export function wasEverAssigned(
-  order: Pick<OrderRow, 'courierId' | 'formerCourierIds'>,
+  order: Pick<OrderRecord, 'courierId' | 'formerCourierIds'>,
   courierId: string,
 ): boolean {
   return order.courierId === courierId || order.formerCourierIds.includes(courierId);
@@ -63,7 +63,7 @@ export function runOrderWrite<Result>(
 
 export interface OrderUpdate {
   auditAction: string;
-  changes: Partial<Pick<OrderRow, 'status' | 'rescheduledTo' | 'courierId' | 'priority'>>;
+  changes: Partial<Pick<OrderRecord, 'status' | 'rescheduledTo' | 'courierId' | 'priority'>>;
   /** Given for a change of status or courier, which are the changes that increase the version. */
   history?: { event: StatusHistoryEvent; occurredAt: string; userId: string };
   notifications?: { userId: string; content: NotificationContent }[];

@@ -4,7 +4,7 @@ import type { ListableStorage } from './object-storage';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 const RETRY_COUNT = 3;
-const DEFAULT_REGION = 'us-east-1';
+const DEFAULT_S3_REGION = 'us-east-1';
 
 /** Sufficient for error codes and for this product's keys, which need no XML escapes. */
 function listElementTexts(xml: string, elementName: string): string[] {
@@ -20,7 +20,7 @@ export function createS3Storage(url: string): ListableStorage {
     accessKeyId: decodeURIComponent(username),
     secretAccessKey: decodeURIComponent(password),
     service: 's3',
-    region: searchParams.get('region') ?? DEFAULT_REGION,
+    region: searchParams.get('region') ?? DEFAULT_S3_REGION,
     retries: RETRY_COUNT,
   });
 

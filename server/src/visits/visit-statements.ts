@@ -11,7 +11,7 @@ import { customers, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { EVENT_CHANNEL, type ServerEvent } from '../notifications/events';
 import { buildNextUpdatedAt } from '../orders/order-expressions';
-import type { OrderRow } from '../orders/order-updates';
+import type { OrderRecord } from '../orders/order-updates';
 import type { VisitRow } from './serialize-visit';
 
 const ORDER_COLUMNS = {
@@ -29,7 +29,7 @@ const ORDER_COLUMNS = {
 };
 
 /** An order with its customer's coordinates and its zone's polygon. */
-export type VisitedOrder = Pick<OrderRow, keyof typeof ORDER_COLUMNS> &
+export type VisitedOrder = Pick<OrderRecord, keyof typeof ORDER_COLUMNS> &
   OptionalCoordinates & { polygon: Polygon };
 
 type OrderSnapshot = VisitedOrder & { isVisitStored: boolean };

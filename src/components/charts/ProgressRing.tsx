@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ToneName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 
 const DEFAULT_SIZE = 108;
 
@@ -50,9 +50,9 @@ export function ProgressRing({
           />
         )}
       </Svg>
-      <AppText variant={size < DEFAULT_SIZE ? 'cardTitle' : 'title'} maxFontSizeMultiplier={1.1}>
+      <Typography variant={size < DEFAULT_SIZE ? 'cardTitle' : 'title'} maxFontSizeMultiplier={1.1}>
         {formatPercent(percent)}
-      </AppText>
+      </Typography>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import {
   useTheme,
   type ForegroundColor,
 } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Icon } from '../Icon';
 
 /** A visit reaches the server before its files, so a 404 means that the upload is still queued. */
@@ -36,7 +36,7 @@ export function EvidencePlaceholder({
         <>
           <Icon name={ERROR_ICONS[getEvidenceErrorKey(error)]} color={color} />
           {!iconOnly && (
-            <AppText
+            <Typography
               variant="caption"
               color={color}
               align="center"
@@ -44,7 +44,7 @@ export function EvidencePlaceholder({
               adjustsFontSizeToFit
             >
               {t(`evidence.${getEvidenceErrorKey(error)}`)}
-            </AppText>
+            </Typography>
           )}
         </>
       ) : (

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { StatusBadge } from '../orders/OrderBadges';
+import { OrderStatusBadge } from '../orders/OrderBadges';
 import { PhotoTile } from './PhotoTile';
 import { ReviewResult, type ReviewResultProps } from './ReviewResult';
 import { SignatureImage } from './SignatureImage';
@@ -21,9 +21,9 @@ function EvidenceSection({
 }): ReactElement {
   return (
     <View style={useStyles().section}>
-      <AppText variant="caption" weight="semibold" color="secondary">
+      <Typography variant="caption" weight="semibold" color="secondary">
         {label}
-      </AppText>
+      </Typography>
       {children}
     </View>
   );
@@ -38,10 +38,10 @@ export function VisitEvidenceCard({ visit, reviewerName }: ReviewResultProps): R
   return (
     <Card style={styles.card} testID="visit-evidence">
       <View style={styles.header}>
-        <AppText role="heading" variant="button" style={styles.title}>
+        <Typography role="heading" variant="button" style={styles.title}>
           {t(`evidence.title.${kind}`)}
-        </AppText>
-        {kind === 'incident' && <StatusBadge status={getVisitOutcome(visit)} />}
+        </Typography>
+        {kind === 'incident' && <OrderStatusBadge status={getVisitOutcome(visit)} />}
       </View>
       <ReviewResult visit={visit} reviewerName={reviewerName} />
       {outcomeState !== 'applied' && (
@@ -56,7 +56,7 @@ export function VisitEvidenceCard({ visit, reviewerName }: ReviewResultProps): R
       )}
       {kind === 'incident' && visit.note !== '' && (
         <EvidenceSection label={t('evidence.note')}>
-          <AppText variant="small">{visit.note}</AppText>
+          <Typography variant="small">{visit.note}</Typography>
         </EvidenceSection>
       )}
       {kind === 'delivery' && visit.signaturePath !== null && (

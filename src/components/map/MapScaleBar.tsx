@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { computeScaleBarLengthM } from './mapProjection';
 
 const MAX_BAR_WIDTH = 64;
@@ -15,9 +15,9 @@ export function MapScaleBar({ metersPerPixel }: { metersPerPixel: number }): Rea
   return (
     <View style={styles.container} aria-hidden>
       <View style={[styles.bar, { width: lengthM / metersPerPixel }]} />
-      <AppText variant="badge" weight="medium" color="secondary" maxFontSizeMultiplier={1.3}>
+      <Typography variant="badge" weight="medium" color="secondary" maxFontSizeMultiplier={1.3}>
         {formatDistance(lengthM)}
-      </AppText>
+      </Typography>
     </View>
   );
 }

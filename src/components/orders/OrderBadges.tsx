@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { PRIORITY_TONES, STATUS_TONES } from '../../theme/theme';
 import { Badge } from '../Badge';
 
-export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
+export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactElement {
   const { formatLabel } = useFormatter();
   return <Badge label={formatLabel(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }

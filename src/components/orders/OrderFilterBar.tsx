@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { isFilterActive, type OrderSort } from '../../services/orders/orderFilter';
 import { createThemedStyles } from '../../theme/theme';
 import { ChipRow } from '../ChipRow';
-import { SearchField } from '../SearchField';
+import { SearchBox } from '../SearchBox';
 import { SectionLabel } from '../SectionLabel';
 import { OrderFilterChips, type OrderFilterChipsProps } from './OrderFilterChips';
 import { OrderSortButton, type OrderSortButtonProps } from './OrderSortButton';
@@ -45,7 +45,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
   return (
     <>
       <View style={styles.searchLine}>
-        <SearchField
+        <SearchBox
           value={search}
           onChangeText={onSearchChange}
           placeholder={t('filter.searchPlaceholder')}

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { resolveDateRange } from '../../services/orders/orderFilter';
-import { Chip } from '../Chip';
+import { PillButton } from '../PillButton';
 import { SelectionChip } from '../OptionChip';
 import { OrderFilterSheet, type FilterField, type OrderFilterProps } from './OrderFilterSheet';
 
@@ -38,7 +38,7 @@ export function OrderFilterChips({
           selectedCount={filter.zoneIds.length}
           onPress={() => openSheet('zone')}
         />
-        <Chip
+        <PillButton
           dropdown
           label={dateText ?? t('filter.date')}
           accessibilityLabel={dateText && `${t('filter.date')}: ${dateText}`}

@@ -13,10 +13,10 @@ import { View } from 'react-native';
 import { useBusinessDate } from '../../store/sessionHooks';
 import { usePlatform } from '../../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { HighValueBadge, PriorityBadge, StatusBadge, UnsentBadge } from './OrderBadges';
+import { HighValueBadge, PriorityBadge, OrderStatusBadge, UnsentBadge } from './OrderBadges';
 import { IconText } from '../IconText';
 
 const MAP_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.3;
@@ -55,7 +55,7 @@ export function OrderSummaryCard({
       {point && <AddressMap point={point} address={customer.address} />}
       <View style={styles.content}>
         <View style={styles.badges}>
-          <StatusBadge status={getEffectiveStatus(order, today)} />
+          <OrderStatusBadge status={getEffectiveStatus(order, today)} />
           <PriorityBadge priority={order.priority} />
           {order.highValue && <HighValueBadge />}
           {isOverdue(order, today) && (
@@ -66,12 +66,12 @@ export function OrderSummaryCard({
           )}
           {isUnsent && <UnsentBadge />}
         </View>
-        <AppText role="heading" variant="title">
+        <Typography role="heading" variant="title">
           {customer.name}
-        </AppText>
-        <AppText variant="small" selectable>
+        </Typography>
+        <Typography variant="small" selectable>
           {customer.address} · {order.zoneName}
-        </AppText>
+        </Typography>
         {!point && <IconText icon="map-outline" text={t('detail.noCoordinates')} />}
       </View>
     </Card>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createThemedStyles, STATUS_TONES, useTheme } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 
@@ -34,9 +34,9 @@ export function StatusTimeline({ entries, currentUserId }: StatusTimelineProps):
 
   return (
     <Card style={styles.card}>
-      <AppText role="heading" variant="button">
+      <Typography role="heading" variant="button">
         {t('detail.statusHistory')}
-      </AppText>
+      </Typography>
       <View role="list">
         {[...entries].reverse().map(({ event, status, occurredAt, userId, userName }, index) => {
           const isStatusChange = event === 'status_changed';
@@ -51,12 +51,12 @@ export function StatusTimeline({ entries, currentUserId }: StatusTimelineProps):
                 {index < entries.length - 1 && <View style={styles.connector} />}
               </View>
               <View style={styles.text}>
-                <AppText variant="small" weight="bold" color={tone}>
+                <Typography variant="small" weight="bold" color={tone}>
                   {isStatusChange ? t(`common:status.${status}`) : t(`event.${event}`)}
-                </AppText>
-                <AppText variant="footnote" color="secondary">
+                </Typography>
+                <Typography variant="footnote" color="secondary">
                   {[formatDateTime(occurredAt), authorName].filter(Boolean).join(' · ')}
-                </AppText>
+                </Typography>
               </View>
             </View>
           );

@@ -2,9 +2,9 @@ import type { OrderStatus } from '@constancia/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createThemedStyles, STATUS_TONES } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Card } from '../Card';
-import { StatusBadge } from './OrderBadges';
+import { OrderStatusBadge } from './OrderBadges';
 
 const MIN_CARD_HEIGHT = 98;
 const CARD_MARGIN = 10;
@@ -36,13 +36,13 @@ export function StripedRow({
   const isTextLarge = useIsTextLarge();
   return (
     <Card {...cardProps} stripeTone={STATUS_TONES[status]} style={styles.card}>
-      <AppText variant="cardTitle" style={isTextLarge ? styles.fullLine : styles.title}>
+      <Typography variant="cardTitle" style={isTextLarge ? styles.fullLine : styles.title}>
         {customerName}
-      </AppText>
-      <StatusBadge status={status} />
-      <AppText variant="small" style={styles.fullLine}>
+      </Typography>
+      <OrderStatusBadge status={status} />
+      <Typography variant="small" style={styles.fullLine}>
         {address}
-      </AppText>
+      </Typography>
       {children}
     </Card>
   );

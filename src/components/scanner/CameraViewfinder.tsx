@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { createCameraCodeFilter } from '../../services/scanning/cameraCodeFilter';
+import { createCameraCodeFilter } from '../../services/capture/scanning/cameraCodeFilter';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 

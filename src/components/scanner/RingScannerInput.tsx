@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { createRingInputBuffer } from '../../services/scanning/ringInputBuffer';
+import { createRingInputBuffer } from '../../services/capture/scanning/ringInputBuffer';
 
 const FOCUS_CHECK_INTERVAL_MS = 250;
 

@@ -6,7 +6,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { formatZoneNames } from '../../services/supervision/teamMembers';
 import { useProfile } from '../../store/sessionHooks';
 import { createThemedStyles } from '../../theme/theme';
-import { AppText } from '../AppText';
+import { Typography } from '../Typography';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
@@ -64,11 +64,11 @@ export function CourierOption({
       <Avatar name={name} />
       <View style={styles.text}>
         <SplitRow>
-          <AppText variant="cardTitle">{name}</AppText>
+          <Typography variant="cardTitle">{name}</Typography>
           {hasLoad && (
-            <AppText variant="label" weight="bold" color="accent">
+            <Typography variant="label" weight="bold" color="accent">
               {openText}
-            </AppText>
+            </Typography>
           )}
         </SplitRow>
         {hasLoad && (
@@ -78,9 +78,9 @@ export function CourierOption({
             accessibilityLabel={openText}
           />
         )}
-        <AppText variant="footnote" color="secondary">
+        <Typography variant="footnote" color="secondary">
           {detailText}
-        </AppText>
+        </Typography>
       </View>
       <Icon
         name={ICONS_BY_ROLE[role][isSelected ? 'selected' : 'unselected']}

@@ -9,7 +9,7 @@ import { useTouchObserver } from '../../store/ActivityContext';
 import { createThemedStyles } from '../../theme/theme';
 import { CardList } from '../CardList';
 import { EmptyState } from '../EmptyState';
-import { SearchField } from '../SearchField';
+import { SearchBox } from '../SearchBox';
 import { StackScreenLayout } from '../StackScreenLayout';
 import { CourierOption, type OptionRole } from './CourierOption';
 import { QueryFallback } from './QueryFallback';
@@ -78,7 +78,7 @@ export function CourierPicker({
         style={styles.screen}
       >
         <StackScreenLayout title={title} scrollable={false} footer={footer} onBack={onClose}>
-          <SearchField
+          <SearchBox
             placeholder={t('picker.searchPlaceholder')}
             value={search}
             onChangeText={(text) => {

@@ -1,6 +1,6 @@
 import { evaluateDeliveryLocation, type LocationEvaluation, type Zone } from '@constancia/domain';
-import type { DraftScan } from '../../services/drafts/draft';
-import { isAccurateFix } from '../../services/location/locationFix';
+import type { DraftScan } from '../../services/capture/draft';
+import { isAccurateFix } from '../../services/capture/location/locationFix';
 
 interface ScanEvaluation {
   /** Null without a fix, or when the phone lacks the order's zone. */

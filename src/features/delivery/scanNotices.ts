@@ -6,8 +6,8 @@ import {
   MAX_RECEIPTS_PER_PROOF,
   type DraftScan,
   type OrderSnapshot,
-} from '../../services/drafts/draft';
-import type { ScanRefusal } from '../../services/scanning/classifyScan';
+} from '../../services/capture/draft';
+import type { ScanRefusal } from '../../services/capture/scanning/classifyScan';
 import { evaluateScan } from './evaluateScan';
 
 export const FEEDBACK_BY_NOTICE_TYPE = {

@@ -17,7 +17,7 @@ export function createFeedback(): Feedback {
   const playerByKind: Partial<Record<FeedbackKind, AudioPlayer>> = {};
   let isAudioModeSet = false;
 
-  async function playSound(kind: FeedbackKind): Promise<void> {
+  async function playFeedbackSound(kind: FeedbackKind): Promise<void> {
     if (!isAudioModeSet) {
       // The app has its own sound switch, and a beep must not pause spoken directions.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
@@ -33,7 +33,7 @@ export function createFeedback(): Feedback {
       // A busy speaker or a missing vibrator must not fail a scan.
       void Promise.allSettled([
         notificationAsync(PATTERNS[kind].haptic),
-        withSound && playSound(kind),
+        withSound && playFeedbackSound(kind),
       ]);
     },
   };

@@ -1,6 +1,6 @@
 import { getBusinessDate, getScheduledDate, isOverdue } from '@constancia/domain';
 import type { OutcomeCounts } from '@constancia/domain';
-import type { LocalOrder } from '../sync/localOrder';
+import type { LocalOrder } from './localOrder';
 
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 const UTC_OFFSET_STEP_MS = 15 * 60_000;

@@ -5,7 +5,7 @@ import {
   STATUS_SORT_RANKS,
 } from '@constancia/domain';
 import type { Coordinates } from '@constancia/domain';
-import type { LocalOrder } from '../sync/localOrder';
+import type { LocalOrder } from './localOrder';
 import type { OrderSort } from './orderFilter';
 
 const MISSING_SORT_KEY = Number.MAX_SAFE_INTEGER;

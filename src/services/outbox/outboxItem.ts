@@ -20,7 +20,7 @@ export type OutboxWrite =
   | { kind: 'review'; orderId: string; payload: ReviewRequest }
   | { kind: 'alert'; orderId: null; payload: AlertRequest };
 
-export type OutboxState =
+export type OutboxItemState =
   /** Waiting for its first attempt, or for the retry at `nextAttemptAtMs`. */
   | 'queued'
   /** Its retries are exhausted. */
@@ -37,7 +37,13 @@ export type OutboxState =
   | 'sent';
 
 /** The states of the items that the queue lists. */
-export const LISTED_STATES: OutboxState[] = ['queued', 'flagged', 'refused', 'held', 'superseded'];
+export const LISTED_STATES: OutboxItemState[] = [
+  'queued',
+  'flagged',
+  'refused',
+  'held',
+  'superseded',
+];
 
 /** Identifies the order to the user, also after it has left the phone. */
 export interface OutboxSubject {
@@ -47,7 +53,7 @@ export interface OutboxSubject {
 }
 
 export interface OutboxProgress {
-  state: OutboxState;
+  state: OutboxItemState;
   attempts: number;
   nextAttemptAtMs: number | null;
   /** An `ApiError.code`, or `file_missing`. Never a response's text. */

@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
-import { matchAnyValue } from '../database/batchStatements';
-import type { Transaction } from '../database/localDatabase';
-import { outbox } from '../database/schema';
+import { matchAnyValue } from '../storage/batchStatements';
+import type { Transaction } from '../storage/localDatabase';
+import { outbox } from '../storage/schema';
 import type { SessionStores } from '../session/sessionStores';
 import {
   hasFailed,

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { forwardUnchanged, respondWithProblem } from '../testing/faultProxy';
 import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
-import { getStorageName } from './storageName';
-import { readUnsentCount } from './unsentCount';
+import { getStorageName } from '../storage/storageName';
+import { readUnsentCount } from '../sync/unsentCount';
 
 describe('createUserSession', () => {
   it('signs out once and keeps the outbox when several requests return 401 together', async () => {

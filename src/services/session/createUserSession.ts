@@ -1,30 +1,30 @@
 import type { Profile } from '@constancia/domain';
 import { createApiClient } from '../api/apiClient';
-import { insertAuditEntry } from '../audit/deviceAudit';
-import { openLocalDatabase } from '../database/localDatabase';
-import { readSyncState } from '../database/syncState';
-import { closeCapture, openCapture } from '../drafts/openCapture';
-import { createEvidenceAccess } from '../evidence/evidenceAccess';
-import { EvidenceJournal } from '../evidence/evidenceJournal';
-import { loadNotifications, markNotificationsRead } from '../notifications/notificationInbox';
-import { createCourierCommands } from '../outbox/courierCommands';
+import { insertAuditEntry } from '../outbox/deviceAudit';
+import { openLocalDatabase } from '../storage/localDatabase';
+import { readSyncState } from '../storage/syncState';
+import { closeCapture, openCapture } from '../capture/openCapture';
+import { createEvidenceAccess } from '../visits/evidenceAccess';
+import { EvidenceJournal } from '../visits/evidenceJournal';
+import { loadNotifications, markNotificationsRead } from '../sync/notificationInbox';
+import { createCourierCommands } from '../capture/courierCommands';
 import { OutboxRepository } from '../outbox/outboxRepository';
-import { createSupervisorCommands } from '../outbox/supervisorCommands';
+import { createSupervisorCommands } from '../supervision/supervisorCommands';
 import { UNAUDITED_SETTING_KEYS } from '../settings/settingsSchema';
 import { openSettingsService } from '../settings/settingsService';
 import { adoptDatabaseEpoch } from '../sync/databaseEpoch';
-import { OrderRepository } from '../sync/orderRepository';
+import { OrderRepository } from '../orders/orderRepository';
 import { Reachability } from '../sync/reachability';
-import { startSyncEngine } from '../sync/syncEngine';
-import { loadZones } from '../sync/zoneStorage';
+import { startSyncScheduler } from '../sync/syncScheduler';
+import { loadZones } from '../orders/zoneRepository';
 import { storeMissingVisits } from '../visits/visitStorage';
-import { startBusinessDateTimer } from './businessDateTimer';
-import { createQueryClient, persistQueryCache } from './queryCache';
+import { startBusinessDateTimer } from '../clock/businessDateTimer';
+import { createQueryClient, persistQueryCache } from '../sync/queryCache';
 import type { SessionContext, SessionPlatform } from './sessionContext';
-import { createSessionEvents } from './sessionEvents';
+import { createSyncEvents } from '../sync/syncEvents';
 import { createSessionStores } from './sessionStores';
-import { getStorageName } from './storageName';
-import { persistUnsentCount } from './unsentCount';
+import { getStorageName } from '../storage/storageName';
+import { persistUnsentCount } from '../sync/unsentCount';
 import type { UserSession } from './userSession';
 
 export interface UserSessionOptions {
@@ -82,7 +82,7 @@ export async function createUserSession(
     reachability,
     orders,
     outbox,
-    events: createSessionEvents(),
+    events: createSyncEvents(),
     queryClient: createQueryClient(),
     database,
     evidenceFiles,
@@ -98,7 +98,7 @@ export async function createUserSession(
   };
   const { queryClient } = context;
 
-  let engine: ReturnType<typeof startSyncEngine> | null = null;
+  let engine: ReturnType<typeof startSyncScheduler> | null = null;
   const commitWrite: typeof database.write = async (operation) => {
     const result = await database.write(operation);
     engine?.requestUpload();
@@ -123,7 +123,7 @@ export async function createUserSession(
   const stopBusinessDateTimer = startBusinessDateTimer(context);
   persistUnsentCount(context);
   engine = hasToken
-    ? startSyncEngine(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
+    ? startSyncScheduler(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
     : null;
 
   let disposal: Promise<void> | undefined;

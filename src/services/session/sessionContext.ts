@@ -2,12 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Platform } from '../../platform/platform';
 import type { EvidenceFiles } from '../../platform/storage';
 import type { ApiClient } from '../api/apiClient';
-import type { LocalDatabase } from '../database/localDatabase';
-import type { EvidenceJournal } from '../evidence/evidenceJournal';
+import type { LocalDatabase } from '../storage/localDatabase';
+import type { EvidenceJournal } from '../visits/evidenceJournal';
 import type { OutboxRepository } from '../outbox/outboxRepository';
-import type { OrderRepository } from '../sync/orderRepository';
+import type { OrderRepository } from '../orders/orderRepository';
 import type { Reachability } from '../sync/reachability';
-import type { SessionEvents } from './sessionEvents';
+import type { SyncEvents } from '../sync/syncEvents';
 import type { SessionStores } from './sessionStores';
 
 export type SessionPlatform = Pick<
@@ -39,7 +39,7 @@ export interface SessionContext {
   queryClient: QueryClient;
   reachability: Reachability;
   stores: SessionStores;
-  events: SessionEvents;
+  events: SyncEvents;
   orders: OrderRepository;
   outbox: OutboxRepository;
 }

@@ -1,7 +1,7 @@
 import { getBusinessDate, type Notification, type Profile, type Zone } from '@constancia/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { settingsSchema, type Settings } from '../settings/settingsSchema';
-import type { LocalOrder } from '../sync/localOrder';
+import type { LocalOrder } from '../orders/localOrder';
 
 /** Reads the latest orders, and is replaced whenever they change. */
 export type OrderLookup<Item = LocalOrder> = Pick<ReadonlyMap<string, Item>, 'get' | 'has'>;

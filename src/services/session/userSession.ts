@@ -2,15 +2,15 @@ import type { DeviceAuditAction, HistoryEntry } from '@constancia/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import type { EvidenceFiles } from '../../platform/storage';
 import type { ApiClient } from '../api/apiClient';
-import type { LocalDatabase } from '../database/localDatabase';
-import type { CaptureContext } from '../drafts/captureContext';
-import type { EvidenceAccess } from '../evidence/evidenceAccess';
-import type { CourierCommands } from '../outbox/courierCommands';
+import type { LocalDatabase } from '../storage/localDatabase';
+import type { CaptureContext } from '../capture/captureContext';
+import type { EvidenceAccess } from '../visits/evidenceAccess';
+import type { CourierCommands } from '../capture/courierCommands';
 import type { OutboxItem } from '../outbox/outboxItem';
-import type { SupervisorCommands } from '../outbox/supervisorCommands';
+import type { SupervisorCommands } from '../supervision/supervisorCommands';
 import type { Settings } from '../settings/settingsSchema';
-import type { LocalOrder } from '../sync/localOrder';
-import type { SessionEvents } from './sessionEvents';
+import type { LocalOrder } from '../orders/localOrder';
+import type { SyncEvents } from '../sync/syncEvents';
 import type { SessionStores } from './sessionStores';
 
 /** Everything that belongs to one signed-in user. A command resolves once it is stored locally. */
@@ -25,7 +25,7 @@ export interface UserSession extends CourierCommands, SupervisorCommands {
   evidence: EvidenceAccess;
   /** The first argument of the functions in `services/drafts`. */
   capture: CaptureContext;
-  onEvent: SessionEvents['onEvent'];
+  onEvent: SyncEvents['onEvent'];
   /** Also finds an order that has left the courier. */
   findOrder(orderId: string): Promise<LocalOrder | null>;
   /** Adds the entries of `GET /history` that the phone lacks. */

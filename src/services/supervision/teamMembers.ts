@@ -1,4 +1,4 @@
-import { normalizeSearchText, splitSearchTerms } from '@constancia/domain';
+import { foldCaseAndAccents, splitSearchTerms } from '@constancia/domain';
 import type { Order, Profile, Progress, TeamMember } from '@constancia/domain';
 
 export type RouteState = 'no_orders' | 'not_started' | 'en_route' | 'finished';
@@ -19,7 +19,7 @@ export function formatZoneNames({ zoneIds }: TeamMember, zones: Profile['zones']
 export function filterCouriersByName(members: TeamMember[], search: string): TeamMember[] {
   const terms = splitSearchTerms(search);
   return members.filter(({ name }) =>
-    terms.every((term) => normalizeSearchText(name).includes(term)),
+    terms.every((term) => foldCaseAndAccents(name).includes(term)),
   );
 }
 

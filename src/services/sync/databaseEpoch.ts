@@ -1,7 +1,7 @@
 import { and, inArray, ne } from 'drizzle-orm';
-import type { Transaction } from '../database/localDatabase';
-import { auditEntries, outbox, visits } from '../database/schema';
-import { deleteSyncState, readSyncState, writeSyncState } from '../database/syncState';
+import type { Transaction } from '../storage/localDatabase';
+import { auditEntries, outbox, visits } from '../storage/schema';
+import { deleteSyncState, readSyncState, writeSyncState } from '../storage/syncState';
 import { REQUEUED_PROGRESS } from '../outbox/outboxRepository';
 import type { SessionContext } from '../session/sessionContext';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { saveOrder } from '../../../dev/in-memory-server/server-state';
-import { writeSyncState } from '../database/syncState';
+import { writeSyncState } from '../storage/syncState';
 import {
   dropRequest,
   dropResponse,

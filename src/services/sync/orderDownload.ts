@@ -1,12 +1,12 @@
 import { MAX_PAGE_SIZE, type OrderChanges } from '@constancia/domain';
 import { ApiError } from '../api/apiError';
-import type { Transaction } from '../database/localDatabase';
-import { readSyncState, writeSyncState } from '../database/syncState';
-import { resetHistoryCoverage } from '../history/historyCoverage';
+import type { Transaction } from '../storage/localDatabase';
+import { readSyncState, writeSyncState } from '../storage/syncState';
+import { resetHistoryCoverage } from '../visits/historyCoverage';
 import type { SessionContext } from '../session/sessionContext';
 import { storeVisits } from '../visits/visitStorage';
 import { adoptDatabaseEpoch } from './databaseEpoch';
-import { storeZones } from './zoneStorage';
+import { storeZones } from '../orders/zoneRepository';
 
 // A small first page puts rows on the screen while the rest downloads.
 const FIRST_PAGE_SIZE = 100;

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { outbox, visits } from '../database/schema';
+import { outbox, visits } from '../storage/schema';
 import { interceptRoute, respondWithProblem } from '../testing/faultProxy';
 import { SIGNATURE_FIXTURE } from '../testing/fixtures';
 import { startScenario } from '../testing/inMemoryScenario';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@constancia/domain';
 import { and, inArray, lt } from 'drizzle-orm';
-import { matchAnyValue } from '../database/batchStatements';
-import { auditEntries, evidenceCopies, outbox } from '../database/schema';
+import { matchAnyValue } from '../storage/batchStatements';
+import { auditEntries, evidenceCopies, outbox } from '../storage/schema';
 import type { SessionContext } from '../session/sessionContext';
 
 /** How long the phone can send an acknowledged write again after a restore from backup. */

@@ -7,7 +7,7 @@ import {
   type SyncedOrder,
   type Zone,
 } from '@constancia/domain';
-import type { DeliveryInput, IncidentInput } from '../outbox/courierCommands';
+import type { DeliveryInput, IncidentInput } from '../capture/courierCommands';
 
 const BUSINESS_TIME_ZONE = 'America/Lima';
 

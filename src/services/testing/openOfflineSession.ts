@@ -1,11 +1,11 @@
 import { buildOrderSearchText, type Profile, type SyncedOrder } from '@constancia/domain';
-import { upsertRows } from '../database/batchStatements';
-import { openLocalDatabase } from '../database/localDatabase';
-import * as tables from '../database/schema';
-import { writeSyncState } from '../database/syncState';
+import { upsertRows } from '../storage/batchStatements';
+import { openLocalDatabase } from '../storage/localDatabase';
+import * as tables from '../storage/schema';
+import { writeSyncState } from '../storage/syncState';
 import { createUserSession } from '../session/createUserSession';
 import type { SessionPlatform } from '../session/sessionContext';
-import { getStorageName } from '../session/storageName';
+import { getStorageName } from '../storage/storageName';
 import { createProfileFixture } from './fixtures';
 import { createNodePlatform } from './nodePlatform';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Profile } from '@constancia/domain';
 import type { SqliteConnection } from '../../platform/storage';
-import { DatabaseClosedError } from '../database/localDatabase';
+import { DatabaseClosedError } from '../storage/localDatabase';
 import { createUserSession } from '../session/createUserSession';
 import type { SessionPlatform } from '../session/sessionContext';
-import type { SessionEvent } from '../session/sessionEvents';
+import type { SyncEvent } from '../sync/syncEvents';
 import type { UserSession } from '../session/userSession';
 import { startFaultProxy } from './faultProxy';
 import { createDeliveryInput, SIGNATURE_FIXTURE } from './fixtures';
@@ -49,7 +49,7 @@ export async function createTestPhone(
     network,
     platform,
     session: undefined as unknown as UserSession,
-    events: [] as SessionEvent[],
+    events: [] as SyncEvent[],
     unauthorizedCount: 0,
     getStatus: () => phone.session.stores.syncStatus.getState(),
     getOrder: (orderId: string) => phone.session.stores.orders.getState().orderById.get(orderId),

@@ -1,7 +1,7 @@
 import type { HistoryEntry, Visit } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
-import type { Queryable } from '../database/localDatabase';
-import { visits } from '../database/schema';
+import type { Queryable } from '../storage/localDatabase';
+import { visits } from '../storage/schema';
 
 /** Returns the courier's own visits to an order, oldest first, including queued ones. */
 export async function listOrderVisits(db: Queryable, orderId: string): Promise<Visit[]> {

@@ -7,9 +7,9 @@ import {
   type Visit,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
-import { matchAnyValue, upsertRows } from '../database/batchStatements';
-import type { Transaction } from '../database/localDatabase';
-import { visits } from '../database/schema';
+import { matchAnyValue, upsertRows } from '../storage/batchStatements';
+import type { Transaction } from '../storage/localDatabase';
+import { visits } from '../storage/schema';
 import type { SessionContext } from '../session/sessionContext';
 
 function buildVisitRow(

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createSessionEvents } from '../../services/session/sessionEvents';
+import { createSyncEvents } from '../../services/sync/syncEvents';
 import { createSessionStores } from '../../services/session/sessionStores';
 import { createProfileFixture } from '../../services/testing/fixtures';
 import { AppearanceProvider } from '../AppearanceProvider';
@@ -9,7 +9,7 @@ import { UserSessionProvider } from '../UserSessionProvider';
 /** Real stores and events without a database, so that a test sets the state that a view reads. */
 export function createSessionFixture({ platform = {}, profile = createProfileFixture() } = {}) {
   const stores = createSessionStores(profile, true);
-  const { emitEvent, onEvent } = createSessionEvents();
+  const { emitEvent, onEvent } = createSyncEvents();
   const session = {
     hasToken: true,
     queryClient: new QueryClient(),

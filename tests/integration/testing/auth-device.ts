@@ -1,9 +1,9 @@
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { createTeamFixture } from '../../../server/src/testing/fixtures';
-import { createAuthController } from '../../../src/services/session/authController';
-import { createAuthStorage } from '../../../src/services/session/authStorage';
-import { createAuthPlatform, MINUTE_MS } from '../../../src/services/session/testing/authPlatform';
+import { createAuthController } from '../../../src/services/auth/authController';
+import { createAuthStorage } from '../../../src/services/auth/authStorage';
+import { createAuthPlatform, MINUTE_MS } from '../../../src/services/auth/testing/authPlatform';
 import { createDeliveryInput } from '../../../src/services/testing/fixtures';
 import {
   createSignInAttempt,

@@ -22,7 +22,7 @@ export interface RouteEntry {
   getPrivateText?(scenario: Scenario): string;
 }
 
-const ANYONE: Access = {
+const ALLOW_ALL: Access = {
   none: 'allowed',
   otherCourier: 'allowed',
   otherSupervisor: 'allowed',
@@ -30,7 +30,7 @@ const ANYONE: Access = {
   supervisor: 'allowed',
   apiKey: 'allowed',
 };
-const NOBODY: Access = {
+const DENY_ALL: Access = {
   none: 401,
   otherCourier: 403,
   otherSupervisor: 403,
@@ -38,14 +38,14 @@ const NOBODY: Access = {
   supervisor: 403,
   apiKey: 403,
 };
-const API_KEY: Access = { ...NOBODY, apiKey: 'allowed' };
-const ANY_USER: Access = { ...ANYONE, none: 401, apiKey: 403 };
-const FILTERED_OUTSIDERS = { otherCourier: 'filtered', otherSupervisor: 'filtered' } as const;
-const OWN_ACCOUNT: Access = { ...ANY_USER, ...FILTERED_OUTSIDERS, supervisor: 'filtered' };
-const ORDER_READERS: Access = { ...ANYONE, none: 401, otherCourier: 404, otherSupervisor: 404 };
-const COURIER_LIST: Access = { ...NOBODY, courier: 'allowed', otherCourier: 'filtered' };
-const COURIER_WRITE: Access = { ...NOBODY, courier: 'allowed', otherCourier: 404 };
-const SUPERVISOR_WRITE: Access = { ...NOBODY, supervisor: 'allowed', otherSupervisor: 404 };
+const API_KEY: Access = { ...DENY_ALL, apiKey: 'allowed' };
+const ANY_USER: Access = { ...ALLOW_ALL, none: 401, apiKey: 403 };
+const OUT_OF_SCOPE_FILTERED = { otherCourier: 'filtered', otherSupervisor: 'filtered' } as const;
+const OWN_ACCOUNT: Access = { ...ANY_USER, ...OUT_OF_SCOPE_FILTERED, supervisor: 'filtered' };
+const ORDER_READERS: Access = { ...ALLOW_ALL, none: 401, otherCourier: 404, otherSupervisor: 404 };
+const COURIER_LIST: Access = { ...DENY_ALL, courier: 'allowed', otherCourier: 'filtered' };
+const COURIER_WRITE: Access = { ...DENY_ALL, courier: 'allowed', otherCourier: 404 };
+const SUPERVISOR_WRITE: Access = { ...DENY_ALL, supervisor: 'allowed', otherSupervisor: 404 };
 const SUPERVISOR_READ: Access = { ...SUPERVISOR_WRITE, apiKey: 'allowed' };
 const SUPERVISOR_LIST: Access = { ...SUPERVISOR_READ, otherSupervisor: 'filtered' };
 
@@ -59,14 +59,14 @@ const getScannedValue = ({ delivery }: Scenario) => delivery.scannedValue;
 
 /** One entry for each route of the OpenAPI document. */
 export const ROUTE_TABLE: Record<string, RouteEntry> = {
-  'GET /health': { access: ANYONE },
+  'GET /health': { access: ALLOW_ALL },
   'GET /metrics': { access: API_KEY },
   'GET /auth/authorize': {
-    access: ANYONE,
+    access: ALLOW_ALL,
     buildRequest: () => ({ query: createSignInAttempt().authorizeQuery }),
   },
   'GET /auth/callback': {
-    access: ANYONE,
+    access: ALLOW_ALL,
     async buildRequest({ environment: { server, addAccount } }) {
       const browser = createHttpBrowser();
       const { authorizePath } = createSignInAttempt();
@@ -76,7 +76,7 @@ export const ROUTE_TABLE: Record<string, RouteEntry> = {
     },
   },
   'POST /auth/session': {
-    access: ANYONE,
+    access: ALLOW_ALL,
     buildRequest: async ({ environment: { authorizeAccount, addAccount } }) => ({
       body: (await authorizeAccount(addAccount().id)).sessionRequest,
     }),
@@ -86,7 +86,7 @@ export const ROUTE_TABLE: Record<string, RouteEntry> = {
   'PATCH /me': { access: ANY_USER, buildRequest: () => ({ body: { language: 'es' } }) },
 
   'GET /orders': {
-    access: { ...ORDER_READERS, ...FILTERED_OUTSIDERS },
+    access: { ...ORDER_READERS, ...OUT_OF_SCOPE_FILTERED },
     buildRequest: ({ zone, courier }) => ({ query: { zone: zone.id, courier: courier.id } }),
     getPrivateText: getOrderId,
   },

@@ -1,5 +1,5 @@
 /** Removes case and accents, so that "munoz" finds "Muñoz". */
-export function normalizeSearchText(text: string): string {
+export function foldCaseAndAccents(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -7,12 +7,12 @@ export function normalizeSearchText(text: string): string {
 }
 
 export function splitSearchTerms(search: string): string[] {
-  return normalizeSearchText(search).split(/\s+/).filter(Boolean);
+  return foldCaseAndAccents(search).split(/\s+/).filter(Boolean);
 }
 
 export function buildOrderSearchText(
   receiptNumber: string,
   customer: { name: string; address: string },
 ): string {
-  return normalizeSearchText(`${receiptNumber} ${customer.name} ${customer.address}`);
+  return foldCaseAndAccents(`${receiptNumber} ${customer.name} ${customer.address}`);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { createAuthController } from '../../../services/session/authController';
+import { createAuthController } from '../../../services/auth/authController';
 import { usePlatform } from '../../../store/PlatformContext';
 import { LockScreen } from '../screens/LockScreen';
 import { SignInScreen } from '../screens/SignInScreen';

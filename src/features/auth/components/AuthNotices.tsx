@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import type { AuthState, EndedSession } from '../../../services/session/authState';
+import type { AuthStatus, EndedSession } from '../../../services/auth/authStatus';
 
 interface AuthNoticesProps {
-  state: AuthState;
+  state: AuthStatus;
   endedSession?: EndedSession;
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { usePlatform } from '../../../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -36,17 +36,17 @@ export function AuthScreenLayout({
         <View style={styles.body}>
           <View style={styles.card}>
             <View style={styles.header}>{header}</View>
-            <AppText color="secondary" align="center" style={styles.description}>
+            <Typography color="secondary" align="center" style={styles.description}>
               {description}
-            </AppText>
+            </Typography>
             {children}
           </View>
         </View>
         <View style={styles.footer}>
           <LanguageSwitch />
-          <AppText variant="footnote" color={theme.signIn.textSecondary}>
+          <Typography variant="footnote" color={theme.signIn.textSecondary}>
             {t('version', { version: appVersion })}
-          </AppText>
+          </Typography>
         </View>
       </ScrollView>
     </NightCityBackground>

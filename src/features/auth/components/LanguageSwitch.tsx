@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Touchable } from '../../../components/Touchable';
 import { LANGUAGE_NAMES } from '../../../i18n/i18n';
 import { useDevicePreferences } from '../../../store/DevicePreferencesContext';
@@ -27,13 +27,13 @@ export function LanguageSwitch(): ReactElement {
               onPress={() => setLanguage(language)}
               style={styles.option}
             >
-              <AppText
+              <Typography
                 variant="footnote"
                 weight={isSelected ? 'bold' : 'regular'}
                 color={isSelected ? colors.text : colors.textSecondary}
               >
                 {LANGUAGE_NAMES[language]}
-              </AppText>
+              </Typography>
             </Touchable>
           </Fragment>
         );

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useLanguage } from '../../../i18n/i18n';
-import type { AuthController } from '../../../services/session/authController';
+import type { AuthController } from '../../../services/auth/authController';
 import type { UserSession } from '../../../services/session/userSession';
 import { ActivityContext, useTouchObserver } from '../../../store/ActivityContext';
 import { AuthContext, type AuthActions } from '../../../store/AuthContext';
@@ -43,7 +43,7 @@ export function SignedInProvider({
       signIn: () =>
         void controller.signIn(language).then(() => {
           const { failure } = controller.store.getState();
-          if (failure) showToast({ tone: 'danger', title: t(`failure.${failure}`) });
+          if (failure) displayToast({ tone: 'danger', title: t(`failure.${failure}`) });
         }),
     }),
     [controller, isSigningIn, language, t],

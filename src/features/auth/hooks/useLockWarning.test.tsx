@@ -1,11 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { createStore } from 'zustand';
-import { hideToast, showToast } from '../../../components/toast';
+import { hideToast, displayToast } from '../../../store/toast';
 import '../../../i18n/i18n';
 import { PlatformProvider } from '../../../store/PlatformContext';
 import { useLockWarning } from './useLockWarning';
 
-jest.mock('../../../components/toast');
+jest.mock('../../../store/toast');
 beforeEach(() => void jest.clearAllMocks().useFakeTimers());
 
 function renderLockWarning(remainingMinutes: number) {
@@ -37,7 +37,7 @@ describe('useLockWarning', () => {
     const { setLockImminent, playFeedback } = renderLockWarning(2);
     setLockImminent(true);
     expect(playFeedback.mock.calls).toEqual([['warning', { withSound: true }]]);
-    expect(showToast).toHaveBeenCalledWith(
+    expect(displayToast).toHaveBeenCalledWith(
       expect.objectContaining({ title: 'The app locks in under 2 minutes' }),
     );
     setLockImminent(false);

@@ -1,11 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { hideToast, showToast } from '../../../components/toast';
-import type { AuthController } from '../../../services/session/authController';
-import { LOCK_WARNING_LEAD_MS } from '../../../services/session/inactivityMonitor';
+import { hideToast, displayToast } from '../../../store/toast';
+import type { AuthController } from '../../../services/auth/authController';
+import { LOCK_WARNING_LEAD_MS } from '../../../services/auth/inactivityMonitor';
 import type { UserSession } from '../../../services/session/userSession';
-import { runInBackground } from '../../../services/sync/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/backgroundTasks';
 import { usePlatform } from '../../../store/PlatformContext';
 
 const NOTIFICATION_ID = 'lock-warning';
@@ -24,7 +24,7 @@ export function useLockWarning(controller: AuthController, session: UserSession)
     if (!isLockImminent || !isForeground) return;
     const withSound = session.stores.settings.getState().soundEnabled;
     feedback.playFeedback('warning', { withSound });
-    showToast({
+    displayToast({
       tone: 'warning',
       title: t('warning.title'),
       message: t('warning.toastMessage'),

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { useLanguage } from '../../../i18n/i18n';
-import type { AuthController } from '../../../services/session/authController';
-import type { EndedSession } from '../../../services/session/authState';
+import type { AuthController } from '../../../services/auth/authController';
+import type { EndedSession } from '../../../services/auth/authStatus';
 import { AuthNotices } from '../components/AuthNotices';
 import { AuthScreenLayout } from '../components/AuthScreenLayout';
 
@@ -30,9 +30,9 @@ export function LockScreen({ controller, lockedSession }: LockScreenProps): Reac
       header={
         <>
           <IconCircle icon="lock-closed-outline" size={72} />
-          <AppText role="heading" variant="title" align="center">
+          <Typography role="heading" variant="title" align="center">
             {t('lock.title')}
-          </AppText>
+          </Typography>
         </>
       }
     >

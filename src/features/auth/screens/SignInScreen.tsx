@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
+import { Typography, COMPACT_FONT_SCALE } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Logo } from '../../../components/Logo';
 import { useLanguage } from '../../../i18n/i18n';
-import type { AuthController } from '../../../services/session/authController';
-import type { EndedSession } from '../../../services/session/authState';
+import type { AuthController } from '../../../services/auth/authController';
+import type { EndedSession } from '../../../services/auth/authStatus';
 import { AuthNotices } from '../components/AuthNotices';
 import { AuthScreenLayout } from '../components/AuthScreenLayout';
 
@@ -27,17 +27,17 @@ export function SignInScreen({ controller, expiredSession }: SignInScreenProps):
         <>
           <Logo />
           <View>
-            <AppText
+            <Typography
               role="heading"
               variant="screenTitle"
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               align="center"
             >
               {t('common:appName')}
-            </AppText>
-            <AppText variant="sectionLabel" color="secondary" align="center">
+            </Typography>
+            <Typography variant="sectionLabel" color="secondary" align="center">
               {t('signIn.tagline')}
-            </AppText>
+            </Typography>
           </View>
         </>
       }

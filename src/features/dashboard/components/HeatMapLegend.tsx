@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Icon } from '../../../components/Icon';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
@@ -19,24 +19,24 @@ export function HeatMapLegend({ heatMap }: { heatMap: HeatMap | undefined }): Re
   return (
     <View style={styles.legend}>
       <View style={styles.row}>
-        <AppText aria-hidden variant="footnote" color="secondary">
+        <Typography aria-hidden variant="footnote" color="secondary">
           {t('heatMap.fewer')}
-        </AppText>
+        </Typography>
         <LinearGradient colors={heat} {...HORIZONTAL_GRADIENT} style={styles.scale} />
-        <AppText aria-hidden variant="footnote" color="secondary">
+        <Typography aria-hidden variant="footnote" color="secondary">
           {t('heatMap.more')}
-        </AppText>
-        <AppText variant="label" weight="bold" style={styles.count}>
+        </Typography>
+        <Typography variant="label" weight="bold" style={styles.count}>
           {count === undefined
             ? t('common:loading')
             : t('deliveryCount', { count, total: formatNumber(count) })}
-        </AppText>
+        </Typography>
       </View>
       <View style={styles.row} aria-hidden>
         <Icon name="location" size={16} color="danger" />
-        <AppText variant="footnote" color="secondary">
+        <Typography variant="footnote" color="secondary">
           {t('heatMap.outOfZonePin')}
-        </AppText>
+        </Typography>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import type { Report } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SplitRow } from '../../../components/supervision/SplitRow';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -24,12 +24,12 @@ export function IncidentReasonsCard({ report }: { report: Report }): ReactElemen
       {reasons.map(({ reason, count }) => (
         <View key={reason} style={styles.reason}>
           <SplitRow>
-            <AppText variant="small" weight="medium">
+            <Typography variant="small" weight="medium">
               {t(`common:incidentReason.${reason}`)}
-            </AppText>
-            <AppText variant="label" weight="bold">
+            </Typography>
+            <Typography variant="label" weight="bold">
               {formatNumber(count)}
-            </AppText>
+            </Typography>
           </SplitRow>
           <ProgressBar
             total={total}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
@@ -24,7 +24,7 @@ export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement
       <View
         style={[styles.dot, { backgroundColor: tones[isLive ? 'success' : 'neutral'].solid }]}
       />
-      <AppText
+      <Typography
         variant="small"
         weight="medium"
         color="secondary"
@@ -32,7 +32,7 @@ export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement
         style={styles.text}
       >
         {parts.join(' · ')}
-      </AppText>
+      </Typography>
     </View>
   );
 }

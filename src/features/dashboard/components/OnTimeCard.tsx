@@ -2,7 +2,7 @@ import { computePercent, type Report } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles } from '../../../theme/theme';
@@ -29,15 +29,15 @@ export function OnTimeCard({
           accessibilityLabel={t('onTime.title')}
         />
         <View style={styles.text}>
-          <AppText variant="title">
+          <Typography variant="title">
             {t('partOfTotal', {
               part: formatNumber(onTimeCount),
               total: formatNumber(deliveryCount),
             })}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
+          </Typography>
+          <Typography variant="footnote" color="secondary">
             {t('onTime.caption')}
-          </AppText>
+          </Typography>
         </View>
       </View>
     </ReportCard>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { createThemedStyles } from '../../../theme/theme';
@@ -22,9 +22,9 @@ export function ReportCard({
     <Card accessibilityLabel={title} style={styles.card}>
       <SectionLabel label={title} />
       {isEmpty ? (
-        <AppText variant="small" color="secondary">
+        <Typography variant="small" color="secondary">
           {emptyMessage}
-        </AppText>
+        </Typography>
       ) : (
         children
       )}

@@ -1,16 +1,16 @@
 import { addCalendarDays, MAX_REPORT_RANGE_DAYS, type DateRange } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { DateRangeSheet, type DateRangePreset } from '../../../components/DateRangeSheet';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
 import type { DashboardScope } from '../hooks/useDashboardQueries';
 
-const PERIOD_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
+const DATE_RANGE_SHORTCUTS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
 // No zone has an empty id.
 const ALL_ZONES = '';
 
@@ -37,13 +37,16 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
     const earliestDate = addCalendarDays(range.to, 1 - MAX_REPORT_RANGE_DAYS);
     if (range.from >= earliestDate) return onPeriodChange(range);
     onPeriodChange({ ...range, from: earliestDate });
-    showToast({ tone: 'info', title: t('scope.periodShortened', { days: MAX_REPORT_RANGE_DAYS }) });
+    displayToast({
+      tone: 'info',
+      title: t('scope.periodShortened', { days: MAX_REPORT_RANGE_DAYS }),
+    });
   }
 
   return (
     <ChipGroup>
       {zones.length > 1 && (
-        <Chip
+        <PillButton
           dropdown
           label={zoneText}
           accessibilityLabel={`${t('scope.zone')}: ${zoneText}`}
@@ -51,7 +54,7 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
           onPress={() => setIsZoneSheetOpen(true)}
         />
       )}
-      <Chip
+      <PillButton
         dropdown
         selected
         label={periodText}
@@ -72,7 +75,7 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
       <DateRangeSheet
         visible={isPeriodSheetOpen}
         title={t('scope.period')}
-        presets={PERIOD_PRESETS}
+        presets={DATE_RANGE_SHORTCUTS}
         value={scope.dateRange}
         maximumDate={today}
         onApply={applyPeriod}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { SplitRow } from '../../../components/supervision/SplitRow';
 import { Touchable } from '../../../components/Touchable';
@@ -30,9 +30,9 @@ function ProgressLegend({
       {entries.map(({ name, count, color }) => (
         <View key={name} style={styles.legendEntry}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <AppText variant="caption" color="secondary">
+          <Typography variant="caption" color="secondary">
             {t(`legend.${name}`)} {formatNumber(count)}
-          </AppText>
+          </Typography>
         </View>
       ))}
     </View>
@@ -75,13 +75,13 @@ export function ZoneProgressCard({
               style={styles.zone}
             >
               <SplitRow>
-                <AppText variant="button">{name}</AppText>
-                <AppText variant="footnote" color="secondary">
+                <Typography variant="button">{name}</Typography>
+                <Typography variant="footnote" color="secondary">
                   {countText} ·{' '}
-                  <AppText variant="label" weight="bold">
+                  <Typography variant="label" weight="bold">
                     {percentText}
-                  </AppText>
-                </AppText>
+                  </Typography>
+                </Typography>
               </SplitRow>
               <OutcomeBar progress={progress} accessibilityLabel={name} />
             </Touchable>

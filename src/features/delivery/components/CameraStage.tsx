@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScanFrame } from '../../../components/scanner/ScanFrame';
-import { getTheme, ThemeContext, useTheme } from '../../../theme/theme';
+import { selectTheme, ThemeContext, useTheme } from '../../../theme/theme';
 import { FEEDBACK_BY_NOTICE_TYPE, type ScanNotice } from '../scanNotices';
 import { ScanResultCard } from './ScanResultCard';
 
@@ -29,7 +29,7 @@ export function CameraStage({ notice }: { notice: ScanNotice | null }): ReactEle
         <ScanFrame size={frameSize} color={isSuccess ? tones.success.text : undefined} />
         {notice && (
           <View style={styles.result}>
-            <ThemeContext value={getTheme('light', 'courier')}>
+            <ThemeContext value={selectTheme('light', 'courier')}>
               <ScanResultCard notice={notice} variant="compact" />
             </ThemeContext>
           </View>

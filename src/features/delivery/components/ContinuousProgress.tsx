@@ -4,12 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { findNextStop } from '../../../services/drafts/continuousScanning';
-import { listDraftOrderIds } from '../../../services/drafts/draft';
+import { findNextStop } from '../../../services/capture/continuousScanning';
+import { listDraftOrderIds } from '../../../services/capture/draft';
 import { useDrafts } from '../../../store/captureHooks';
 import { useOrders } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
@@ -44,20 +44,20 @@ export function ContinuousProgress({
   return (
     <Card style={styles.card}>
       <View accessible style={styles.counter}>
-        <AppText testID="continuous-count" variant="metric" color="accent">
+        <Typography testID="continuous-count" variant="metric" color="accent">
           {formatNumber(deliveredCount)}
-        </AppText>
-        <AppText variant="caption" color="secondary">
+        </Typography>
+        <Typography variant="caption" color="secondary">
           {t('continuous.delivered', { count: deliveredCount })}
-        </AppText>
+        </Typography>
       </View>
       <View accessible testID="next-stop" style={styles.nextStop}>
-        <AppText variant="sectionLabel" color="secondary">
+        <Typography variant="sectionLabel" color="secondary">
           {t('continuous.nextStop')}
-        </AppText>
-        <AppText variant="heading" numberOfLines={3}>
+        </Typography>
+        <Typography variant="heading" numberOfLines={3}>
           {nextStop?.customer.address ?? t('continuous.routeFinished')}
-        </AppText>
+        </Typography>
         {nextStop && !isHandoverAllowed(nextStop, 'mailbox') && (
           <Badge tone="violet" icon="person-outline" label={t('continuous.inPerson')} />
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { isAccurateFix } from '../../../services/location/locationFix';
+import { isAccurateFix } from '../../../services/capture/location/locationFix';
 import { useLocationState } from '../../../store/captureHooks';
 
 export function GpsBadge(): ReactElement {

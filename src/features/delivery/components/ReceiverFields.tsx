@@ -8,7 +8,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldError } from '../../../components/FieldError';
 import { TextField } from '../../../components/TextField';
@@ -77,7 +77,7 @@ export const ReceiverFields = memo(function ReceiverFields({
           <>
             <ChipGroup role="radiogroup" aria-label={t('proof.receiverRelation')}>
               {RECEIVER_RELATIONS.map((relation) => (
-                <Chip
+                <PillButton
                   key={relation}
                   testID={`relation-${relation}`}
                   role="radio"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
@@ -37,23 +37,23 @@ export function RingStage({ notice, hasRingInput, isContinuous }: RingStageProps
         {!isContinuous && !isShortScreen && (
           <>
             <IconCircle icon="barcode-outline" />
-            <AppText variant="title" align="center">
+            <Typography variant="title" align="center">
               {t('scan.ringTitle')}
-            </AppText>
+            </Typography>
           </>
         )}
-        <AppText variant="small" color="secondary" align="center">
+        <Typography variant="small" color="secondary" align="center">
           {t(hasRingInput ? 'scan.ringReady' : 'scan.ringPairing')}
-        </AppText>
+        </Typography>
       </View>
       {notice ? (
         <ScanResultCard notice={notice} variant="large" />
       ) : (
         <Card style={resultStyles.large}>
           <Icon name="radio-outline" size={36} color="accent" />
-          <AppText variant="heading" align="center">
+          <Typography variant="heading" align="center">
             {t('scan.waiting')}
-          </AppText>
+          </Typography>
         </Card>
       )}
     </View>

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, CompactTextScope } from '../../../components/AppText';
+import { Typography, CompactTextScope } from '../../../components/Typography';
 import { IconButton } from '../../../components/IconButton';
 import { ThemedStatusBar } from '../../../components/ThemedStatusBar';
-import { createThemedStyles, getTheme, ThemeContext, useTheme } from '../../../theme/theme';
+import { createThemedStyles, selectTheme, ThemeContext, useTheme } from '../../../theme/theme';
 
 interface ScanLayoutProps {
   title: string;
@@ -38,7 +38,7 @@ export function ScanLayout({
   const isFocused = useIsFocused();
   const { scanner, spacing } = theme;
   return (
-    <ThemeContext value={isOverlay ? getTheme('dark', 'courier') : theme}>
+    <ThemeContext value={isOverlay ? selectTheme('dark', 'courier') : theme}>
       {isFocused && <ThemedStatusBar />}
       <CompactTextScope>
         {' '}
@@ -64,22 +64,22 @@ export function ScanLayout({
               onPress={navigation.goBack}
             />
             <View style={styles.titles}>
-              <AppText
+              <Typography
                 role="heading"
                 variant="barTitle"
                 align="center"
                 color={isOverlay ? scanner.text : 'text'}
               >
                 {title}
-              </AppText>
+              </Typography>
               {subtitle !== undefined && (
-                <AppText
+                <Typography
                   variant="footnote"
                   align="center"
                   color={isOverlay ? scanner.textSecondary : 'secondary'}
                 >
                   {subtitle}
-                </AppText>
+                </Typography>
               )}
             </View>
             <View style={styles.headerAction}>{headerAction}</View>

@@ -4,11 +4,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { isDeliverable, type UnattendedMethod } from '../../../services/drafts/continuousScanning';
-import { findProofDraftById } from '../../../services/drafts/draft';
+import { isDeliverable, type UnattendedMethod } from '../../../services/capture/continuousScanning';
+import { findProofDraftById } from '../../../services/capture/draft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 import { useOrder } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
@@ -66,13 +66,13 @@ export const ScanPanel = memo(function ScanPanel({
   return (
     <>
       <View style={styles.subject}>
-        <AppText variant="cardTitle" numberOfLines={2}>
+        <Typography variant="cardTitle" numberOfLines={2}>
           {title}
-        </AppText>
+        </Typography>
         <View style={styles.detailRow}>
-          <AppText variant="footnote" color="secondary" style={styles.detail}>
+          <Typography variant="footnote" color="secondary" style={styles.detail}>
             {detail}
-          </AppText>
+          </Typography>
           <GpsBadge />
         </View>
       </View>

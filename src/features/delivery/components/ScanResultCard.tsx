@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import type { FeedbackKind } from '../../../platform/device';
@@ -31,13 +31,13 @@ export function ScanResultCard({ notice, variant }: ScanResultCardProps): ReactE
     <Card testID="scan-result" tone={tone} style={styles[variant]}>
       <Icon name={icon} size={isLarge ? 36 : 24} color={tone} />
       <View role="alert" style={styles.text}>
-        <AppText variant={isLarge ? 'heading' : 'button'} color={tone} align={align}>
+        <Typography variant={isLarge ? 'heading' : 'button'} color={tone} align={align}>
           {title}
-        </AppText>
+        </Typography>
         {message !== undefined && (
-          <AppText variant={isLarge ? 'small' : 'footnote'} align={align}>
+          <Typography variant={isLarge ? 'small' : 'footnote'} align={align}>
             {message}
-          </AppText>
+          </Typography>
         )}
       </View>
     </Card>

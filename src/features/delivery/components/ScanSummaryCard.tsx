@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { DraftScan } from '../../../services/drafts/draft';
+import type { DraftScan } from '../../../services/capture/draft';
 import { useZones } from '../../../store/sessionHooks';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
@@ -31,9 +31,9 @@ function ScanFact({
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={15} color={tone} />
-      <AppText variant="label" weight="bold" color={tone} style={styles.factLabel}>
+      <Typography variant="label" weight="bold" color={tone} style={styles.factLabel}>
         {label}
-      </AppText>
+      </Typography>
     </View>
   );
 }
@@ -72,12 +72,12 @@ export const ScanSummaryCard = memo(function ScanSummaryCard({
       <View style={styles.header}>
         <Icon name={TONE_ICONS[tone]} size={30} color={tone} />
         <View style={styles.titles}>
-          <AppText variant="cardTitle">
+          <Typography variant="cardTitle">
             {t('receipt', { receiptNumber: order.receiptNumber })}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
+          </Typography>
+          <Typography variant="footnote" color="secondary">
             {order.customer.address}
-          </AppText>
+          </Typography>
         </View>
         {onRemove && (
           <IconButton

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Path } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useRecordActivity } from '../../../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
@@ -77,9 +77,9 @@ export const SignaturePad = memo(function SignaturePad({
           style={styles.pad}
         >
           {!isSigned && activeStroke.length === 0 && (
-            <AppText variant="small" color="secondary" align="center" style={styles.inert}>
+            <Typography variant="small" color="secondary" align="center" style={styles.inert}>
               {t('signature.placeholder')}
-            </AppText>
+            </Typography>
           )}
           <View style={[StyleSheet.absoluteFill, styles.inert]}>
             <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}`}>

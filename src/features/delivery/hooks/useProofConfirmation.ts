@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { confirmProof, type ConfirmationResult } from '../../../services/drafts/confirmProof';
-import type { ProofDraft } from '../../../services/drafts/draft';
+import { confirmProof, type ConfirmationResult } from '../../../services/capture/confirmProof';
+import type { ProofDraft } from '../../../services/capture/draft';
 import { useCapture } from '../../../store/captureHooks';
 
 // A confirmation usually ends sooner, and rendering a spinner would only delay it.
@@ -39,7 +39,7 @@ export function useProofConfirmation(
       return setConfirmationState(result);
     }
     playFeedback('success');
-    showToast({
+    displayToast({
       tone: 'success',
       title: t('proof.saved', { count: draft.scans.length }),
       message: draft.scans[0].order.customer.address,

@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useStore } from 'zustand';
-import { getCurrentOrder, proofFormSchema } from '../../../services/drafts/confirmProof';
-import type { ProofDraft, ProofFields } from '../../../services/drafts/draft';
+import { getCurrentOrder, proofFormSchema } from '../../../services/capture/confirmProof';
+import type { ProofDraft, ProofFields } from '../../../services/capture/draft';
 import { useCapture } from '../../../store/captureHooks';
 
 export type ProofFormControls = UseFormReturn<ProofFields, unknown, Handover>;

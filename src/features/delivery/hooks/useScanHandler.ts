@@ -3,14 +3,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { runBestEffort } from '../../../services/drafts/failureLog';
-import { deliverUnattended } from '../../../services/drafts/continuousScanning';
+import { runBestEffort } from '../../../services/capture/failureLog';
+import { deliverUnattended } from '../../../services/capture/continuousScanning';
 import type {
   AutomaticResult,
   UnattendedMethod,
-} from '../../../services/drafts/continuousScanning';
-import { addReceipt, recordScan, type MatchedScan } from '../../../services/drafts/proofScans';
-import { classifyScan } from '../../../services/scanning/classifyScan';
+} from '../../../services/capture/continuousScanning';
+import { addReceipt, recordScan, type MatchedScan } from '../../../services/capture/proofScans';
+import { classifyScan } from '../../../services/capture/scanning/classifyScan';
 import { useRecordActivity } from '../../../store/ActivityContext';
 import { useCapture } from '../../../store/captureHooks';
 import type { StackScreenProps } from '../../../types/navigation';

@@ -1,5 +1,5 @@
 import type { ScanMethod } from '@constancia/domain';
-import { runBestEffort } from '../../../services/drafts/failureLog';
+import { runBestEffort } from '../../../services/capture/failureLog';
 import { useSettings } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 

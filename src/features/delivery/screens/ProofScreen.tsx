@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useLastDefinedValue } from '../../../hooks/useLastDefinedValue';
-import { findProofDraft, findProofDraftById } from '../../../services/drafts/draft';
+import { findProofDraft, findProofDraftById } from '../../../services/capture/draft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 import type { StackScreenProps } from '../../../types/navigation';
 import { ProofForm } from '../components/ProofForm';

@@ -7,7 +7,7 @@ import { CameraViewfinder } from '../../../components/scanner/CameraViewfinder';
 import { RingScannerInput } from '../../../components/scanner/RingScannerInput';
 import { useCameraAccess } from '../../../components/scanner/useCameraAccess';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
-import type { UnattendedMethod } from '../../../services/drafts/continuousScanning';
+import type { UnattendedMethod } from '../../../services/capture/continuousScanning';
 import { useLocationState } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
 import type { StackScreenProps } from '../../../types/navigation';

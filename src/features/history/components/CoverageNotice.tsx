@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { readHistoryCoverage } from '../../../services/history/historyCoverage';
-import { downloadMissingHistory } from '../../../services/history/historyDownload';
+import { readHistoryCoverage } from '../../../services/visits/historyCoverage';
+import { downloadMissingHistory } from '../../../services/visits/historyDownload';
 import { useSyncStatus } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { HistoryDay } from '../../../services/history/historyQueries';
+import type { HistoryDay } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 
 export const MIN_DAY_HEADER_HEIGHT = 32;
@@ -21,10 +21,10 @@ export const DayHeader = memo(function DayHeader({ date, visitCount, deliveredCo
 
   return (
     <View accessible role="heading" style={styles.header} testID="history-day">
-      <AppText variant="sectionLabel">{formatDayWithDate(date)}</AppText>
-      <AppText variant="caption" weight="medium" color="secondary">
+      <Typography variant="sectionLabel">{formatDayWithDate(date)}</Typography>
+      <Typography variant="caption" weight="medium" color="secondary">
         {totals.filter(Boolean).join(' · ')}
-      </AppText>
+      </Typography>
     </View>
   );
 });

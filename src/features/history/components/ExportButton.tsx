@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ExportPlan } from '../../../services/history/historyExport';
-import type { HistoryFilter } from '../../../services/history/historyQueries';
+import type { ExportPlan } from '../../../services/visits/historyExport';
+import type { HistoryFilter } from '../../../services/visits/historyQueries';
 import { useHistoryExport } from '../hooks/useHistoryExport';
 
 export function ExportButton({

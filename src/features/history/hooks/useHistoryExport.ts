@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useSensitiveOperationGuard } from '../../../hooks/useSensitiveOperationGuard';
 import { useLanguage } from '../../../i18n/i18n';
 import {
   createHistoryExport,
   planHistoryExport,
   type ExportPlan,
-} from '../../../services/history/historyExport';
-import type { HistoryFilter } from '../../../services/history/historyQueries';
+} from '../../../services/visits/historyExport';
+import type { HistoryFilter } from '../../../services/visits/historyQueries';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
@@ -29,7 +29,7 @@ export function useHistoryExport(): HistoryExport {
   const { fileSharing } = usePlatform();
   const confirmIdentity = useSensitiveOperationGuard();
   const [partialPlan, setPartialPlan] = useState<ExportPlan | null>(null);
-  const showFailure = (): void => showToast({ tone: 'danger', title: t('export.failed') });
+  const showFailure = (): void => displayToast({ tone: 'danger', title: t('export.failed') });
 
   // No success message follows, because a cancelled share sheet resolves too.
   async function shareExport({ filter }: ExportPlan): Promise<void> {

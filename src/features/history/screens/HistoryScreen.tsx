@@ -4,7 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import {
   DateRangeSheet,
   getPresetRange,
@@ -13,13 +13,13 @@ import {
 import { EmptyState } from '../../../components/EmptyState';
 import { MIN_STRIPED_ROW_HEIGHT } from '../../../components/orders/StripedRow';
 import { ResultList, type ResultListItem } from '../../../components/ResultList';
-import { SearchField } from '../../../components/SearchField';
+import { SearchBox } from '../../../components/SearchBox';
 import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { readHistoryListing, type HistoryListing } from '../../../services/history/historyQueries';
+import { readHistoryListing, type HistoryListing } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CoverageNotice } from '../components/CoverageNotice';
@@ -30,7 +30,7 @@ import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
 
 type HistoryItem = HistoryListing['items'][number];
 
-const PERIOD_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
+const DATE_RANGE_SHORTCUTS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
 // A bounded default, because a new phone downloads the whole period.
 const DEFAULT_PERIOD = 'last30Days';
 const INITIAL_ROW_LIMIT = 40;
@@ -115,7 +115,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
 
   const header = (
     <View style={styles.header}>
-      <SearchField
+      <SearchBox
         value={search}
         placeholder={t('searchPlaceholder')}
         onChangeText={(text) => {
@@ -124,7 +124,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         }}
       />
       <View style={styles.controls}>
-        <Chip
+        <PillButton
           dropdown
           icon={hasIcons ? 'calendar-outline' : undefined}
           label={periodText}
@@ -165,7 +165,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       <DateRangeSheet
         visible={isPeriodSheetOpen}
         title={t('period')}
-        presets={PERIOD_PRESETS}
+        presets={DATE_RANGE_SHORTCUTS}
         value={range}
         maximumDate={today}
         onApply={(chosenRange, preset) => {

@@ -2,12 +2,12 @@ import { getVisitOutcome } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
-import { StatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
+import { OrderStatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
 import { IconText } from '../../../components/IconText';
 import { SkeletonList } from '../../../components/Skeleton';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
@@ -60,15 +60,15 @@ export function VisitDetailScreen({
         <>
           <Card style={styles.summary}>
             <View style={styles.badges}>
-              <StatusBadge status={getVisitOutcome(entry.visit)} />
+              <OrderStatusBadge status={getVisitOutcome(entry.visit)} />
               {isUnsent && <UnsentBadge />}
             </View>
-            <AppText role="heading" variant="title">
+            <Typography role="heading" variant="title">
               {entry.customerName}
-            </AppText>
-            <AppText variant="small">
+            </Typography>
+            <Typography variant="small">
               {entry.address} · {entry.zoneName}
-            </AppText>
+            </Typography>
             <IconText
               icon="receipt-outline"
               text={t('detail.receipt', { receiptNumber: entry.receiptNumber })}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { discardDraft } from '../../../services/drafts/discardDraft';
+import { discardDraft } from '../../../services/capture/discardDraft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 
 /** Asks before any navigation, Android's back button included, abandons a stored draft. */

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { DraftPhotos } from '../../../components/DraftPhotos';
 import { DraftWriteWarning } from '../../../components/DraftWriteWarning';
@@ -13,11 +13,11 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { TextField } from '../../../components/TextField';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { OrderSnapshot } from '../../../services/drafts/draft';
-import { submitIncident } from '../../../services/drafts/submitIncident';
+import type { OrderSnapshot } from '../../../services/capture/draft';
+import { submitIncident } from '../../../services/capture/submitIncident';
 import { useCapture, useLocationState } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import { useIncidentForm, type IncidentPrefill } from '../hooks/useIncidentForm';
@@ -25,7 +25,7 @@ import { DiscardIncidentDialog } from './DiscardIncidentDialog';
 import { IncidentOrderCard } from './IncidentOrderCard';
 import { ReasonList } from './ReasonList';
 import { RescheduleDateChips } from './RescheduleDateChips';
-import { logFailure } from '../../../services/drafts/failureLog';
+import { logFailure } from '../../../services/capture/failureLog';
 
 interface IncidentFormProps {
   order: OrderSnapshot;
@@ -66,7 +66,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
       logFailure(`submitIncident with draftId=${draftId}`, error);
       return setSaveState('failed');
     }
-    showToast({ tone: 'success', title: t('saved'), message: outcomeSummary });
+    displayToast({ tone: 'success', title: t('saved'), message: outcomeSummary });
     onSaved();
   }
 
@@ -98,13 +98,13 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
             />
           )}
           {outcome !== null && (
-            <AppText
+            <Typography
               variant="label"
               color={outcome === 'rejected' ? 'danger' : 'violet'}
               align="center"
             >
               {outcomeSummary}
-            </AppText>
+            </Typography>
           )}
           <Button
             testID="save-incident"

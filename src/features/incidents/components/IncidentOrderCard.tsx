@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import type { OrderSnapshot } from '../../../services/drafts/draft';
+import type { OrderSnapshot } from '../../../services/capture/draft';
 import { createThemedStyles } from '../../../theme/theme';
 
 interface IncidentOrderCardProps {
@@ -17,10 +17,10 @@ export function IncidentOrderCard({ order, hasPosition }: IncidentOrderCardProps
   const styles = useStyles();
   return (
     <Card>
-      <AppText variant="cardTitle">{order.customer.name}</AppText>
-      <AppText variant="small" color="secondary">
+      <Typography variant="cardTitle">{order.customer.name}</Typography>
+      <Typography variant="small" color="secondary">
         {order.customer.address}
-      </AppText>
+      </Typography>
       <View style={styles.badges}>
         <Badge icon="receipt-outline" label={order.receiptNumber} />
         <Badge

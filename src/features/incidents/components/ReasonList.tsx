@@ -2,7 +2,7 @@ import { INCIDENT_REASONS, type IncidentReason } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../theme/theme';
@@ -43,13 +43,13 @@ export function ReasonList({ value, onChange }: ReasonListProps): ReactElement {
               size={22}
               color={isSelected ? 'onAccent' : 'secondary'}
             />
-            <AppText
+            <Typography
               weight="semibold"
               color={isSelected ? 'onAccent' : 'text'}
               style={styles.label}
             >
               {label}
-            </AppText>
+            </Typography>
             {isSelected && <Icon name="checkmark-circle" size={22} color="onAccent" />}
           </Touchable>
         );

@@ -1,7 +1,7 @@
 import { addCalendarDays, getRescheduleRange } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePlatform } from '../../../store/PlatformContext';
@@ -27,7 +27,7 @@ export function RescheduleDateChips({ value, onChange }: RescheduleDateChipsProp
     <>
       <ChipGroup role="radiogroup" aria-label={t('newDate')}>
         {shortcutDates.map((date) => (
-          <Chip
+          <PillButton
             key={date}
             role="radio"
             label={date === from ? formatDay(date) : formatDayWithDate(date)}
@@ -35,7 +35,7 @@ export function RescheduleDateChips({ value, onChange }: RescheduleDateChipsProp
             onPress={() => onChange(date)}
           />
         ))}
-        <Chip
+        <PillButton
           role="radio"
           icon="calendar-outline"
           label={customDate ? formatDayWithDate(customDate) : t('otherDate')}

@@ -4,9 +4,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { findIncidentDraft, orderSnapshotSchema } from '../../../services/drafts/draft';
-import type { IncidentDraft, IncidentFields, OrderSnapshot } from '../../../services/drafts/draft';
-import { createIncidentFormSchema } from '../../../services/drafts/submitIncident';
+import { findIncidentDraft, orderSnapshotSchema } from '../../../services/capture/draft';
+import type { IncidentDraft, IncidentFields, OrderSnapshot } from '../../../services/capture/draft';
+import { createIncidentFormSchema } from '../../../services/capture/submitIncident';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 import { useProfile } from '../../../store/sessionHooks';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useLastDefinedValue } from '../../../hooks/useLastDefinedValue';
-import { getDraftOrder } from '../../../services/drafts/draft';
+import { getDraftOrder } from '../../../services/capture/draft';
 import { useDrafts } from '../../../store/captureHooks';
 import { useOrder } from '../../../store/sessionHooks';
 import type { StackScreenProps } from '../../../types/navigation';

@@ -2,7 +2,7 @@ import { formatNotification } from '@constancia/domain';
 import type { Notification, NotificationType } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/Icon';
@@ -39,18 +39,18 @@ export function NotificationCard({
     >
       <IconCircle {...TYPE_ICONS[type]} size={40} />
       <View style={styles.text}>
-        <AppText variant="cardTitle" weight={read ? 'semibold' : 'extrabold'}>
+        <Typography variant="cardTitle" weight={read ? 'semibold' : 'extrabold'}>
           {title}
-        </AppText>
-        <AppText variant="small">{body}</AppText>
-        <AppText variant="caption" color="secondary" style={styles.footer}>
+        </Typography>
+        <Typography variant="small">{body}</Typography>
+        <Typography variant="caption" color="secondary" style={styles.footer}>
           {formatDateTime(receivedAt)}
           {!read && (
-            <AppText variant="caption" weight="bold" color="accent">
+            <Typography variant="caption" weight="bold" color="accent">
               {`  ${formatLabel('notifications:unread')}`}
-            </AppText>
+            </Typography>
           )}
-        </AppText>
+        </Typography>
       </View>
       {opensOrder && (
         <View style={styles.chevron}>

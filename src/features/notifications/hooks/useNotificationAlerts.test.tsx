@@ -1,11 +1,11 @@
 import { renderHook } from '@testing-library/react-native';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { createSessionFixture } from '../../../store/testing/sessionFixture';
 import { useNotificationAlerts } from './useNotificationAlerts';
 
 const mockNavigation = { navigate: jest.fn() };
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
-jest.mock('../../../components/toast', () => ({ showToast: jest.fn() }));
+jest.mock('../../../store/toast', () => ({ displayToast: jest.fn() }));
 
 const NOTIFICATION = {
   id: 'notification-1',
@@ -38,7 +38,7 @@ beforeEach(() => jest.clearAllMocks());
 
 it("shows a toast in the app's language, which opens the order and marks it read", () => {
   const { session, localNotifications } = receiveNotification({ isForeground: true });
-  const [toast] = jest.mocked(showToast).mock.lastCall;
+  const [toast] = jest.mocked(displayToast).mock.lastCall;
   expect(toast).toMatchObject({ title: 'New order assigned', message: 'S001-1 · Jr. Risso 318' });
   expect(localNotifications.scheduleNotification).not.toHaveBeenCalled();
 
@@ -49,7 +49,7 @@ it("shows a toast in the app's language, which opens the order and marks it read
 
 it('shows a system notification in the background, which opens the order', () => {
   const { localNotifications } = receiveNotification({ isForeground: false });
-  expect(showToast).not.toHaveBeenCalled();
+  expect(displayToast).not.toHaveBeenCalled();
   expect(localNotifications.scheduleNotification).toHaveBeenCalledWith(
     expect.objectContaining({ title: 'New order assigned', orderId: 'order-1' }),
   );
@@ -61,6 +61,6 @@ it('shows a system notification in the background, which opens the order', () =>
 
 it('opens the inbox when the order has left the courier', () => {
   receiveNotification({ isForeground: true, localOrderIds: [] });
-  jest.mocked(showToast).mock.lastCall[0].onPress();
+  jest.mocked(displayToast).mock.lastCall[0].onPress();
   expect(mockNavigation.navigate).toHaveBeenCalledWith('Notifications');
 });

@@ -2,13 +2,13 @@ import { formatNotification } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLanguage } from '../../../i18n/i18n';
-import { runInBackground } from '../../../services/sync/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/backgroundTasks';
 import { usePlatform } from '../../../store/PlatformContext';
-import { useSessionEvent } from '../../../store/sessionHooks';
+import { useSyncEvent } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { canOpenOrder } from '../notificationTarget';
 
@@ -51,7 +51,7 @@ export function useNotificationAlerts(): void {
     [localNotifications, openOrderOrInbox],
   );
 
-  useSessionEvent((event) => {
+  useSyncEvent((event) => {
     if (event.type !== 'notification_received') return;
     const { id, orderId, content } = event.notification;
     const { type, title, body } = formatNotification(content, language);
@@ -60,7 +60,7 @@ export function useNotificationAlerts(): void {
       return;
     }
     playFeedback('warning');
-    showToast({
+    displayToast({
       tone: type === 'alert' ? 'warning' : 'info',
       title,
       message: body,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { useDayProgress } from '../../../hooks/useDayProgress';
@@ -19,21 +19,21 @@ export function DayProgressCard(): ReactElement | null {
   return (
     <Card style={styles.card} testID="day-progress">
       <View style={styles.summary}>
-        <AppText variant="small">
-          <AppText variant="heading" weight="extrabold">
+        <Typography variant="small">
+          <Typography variant="heading" weight="extrabold">
             {formatNumber(delivered)}
-          </AppText>{' '}
+          </Typography>{' '}
           {t('progress.ofTotalDelivered', { total: formatNumber(total) })}
-        </AppText>
+        </Typography>
         {remaining === 0 && (
-          <AppText variant="label" color="success">
+          <Typography variant="label" color="success">
             {t('progress.finished')}
-          </AppText>
+          </Typography>
         )}
         {remaining > 0 && overdue > 0 && (
-          <AppText variant="footnote" color="secondary">
+          <Typography variant="footnote" color="secondary">
             {t('progress.overdue', { count: overdue, total: formatNumber(overdue) })}
-          </AppText>
+          </Typography>
         )}
       </View>
       <OutcomeBar accessibilityLabel={t('progress.label')} progress={progress} />

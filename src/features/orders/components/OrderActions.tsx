@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useHasProofDraft } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -24,7 +24,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const canVisit = planVisitTransitions(status, 'delivered') !== null;
   const routeStart = useMutation({
     mutationFn: () => session.startRoute(orderId),
-    onError: () => showToast({ tone: 'danger', title: t('detail.startRouteFailed') }),
+    onError: () => displayToast({ tone: 'danger', title: t('detail.startRouteFailed') }),
   });
 
   return (
@@ -39,7 +39,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
             point &&
             externalLinks
               .openMaps(point, customer.address)
-              .catch(() => showToast({ tone: 'danger', title: t('detail.openInMapsFailed') }))
+              .catch(() => displayToast({ tone: 'danger', title: t('detail.openInMapsFailed') }))
           }
           style={styles.action}
         />

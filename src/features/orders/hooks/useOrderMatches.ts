@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import type { OrderSort } from '../../../services/orders/orderFilter';
 import { createOrderIndexer, type OrderIndex } from '../../../services/orders/orderIndex';
 import { createOrderSearch } from '../../../services/orders/orderSearch';
-import type { LocalOrder } from '../../../services/sync/localOrder';
+import type { LocalOrder } from '../../../services/orders/localOrder';
 
 // Longer than the screen transition that follows a delivery.
 const CORPUS_BUILD_DELAY_MS = 400;

@@ -18,7 +18,7 @@ import {
   type OrderFilter,
   type OrderSort,
 } from '../../../services/orders/orderFilter';
-import { runInBackground } from '../../../services/sync/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/backgroundTasks';
 import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';

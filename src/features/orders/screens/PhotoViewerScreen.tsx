@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { EvidencePlaceholder } from '../../../components/evidence/EvidencePlaceholder';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
@@ -61,7 +61,7 @@ export function PhotoViewerScreen({
           onPress={() => moveIndex(-1)}
           style={styles.control}
         />
-        <AppText
+        <Typography
           role="heading"
           variant="barTitle"
           color={scanner.text}
@@ -69,7 +69,7 @@ export function PhotoViewerScreen({
           style={styles.fill}
         >
           {title}
-        </AppText>
+        </Typography>
         <IconButton
           icon="chevron-forward"
           variant="overlay"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -33,20 +33,20 @@ export function GoalCard({ deliveredCount, dailyGoal, goalPercent }: GoalCardPro
         accessibilityLabel={`${t('goal.label')}: ${formatPercent(goalPercent)}`}
       />
       <View style={styles.text}>
-        <AppText variant="sectionLabel" color="secondary">
+        <Typography variant="sectionLabel" color="secondary">
           {t('goal.label')}
-        </AppText>
+        </Typography>
         {dailyGoal > 0 && (
-          <AppText variant="title">
+          <Typography variant="title">
             {t('goal.progress', {
               delivered: formatNumber(deliveredCount),
               goal: formatNumber(dailyGoal),
             })}
-          </AppText>
+          </Typography>
         )}
-        <AppText variant="footnote" color={goalPercent === 100 ? 'success' : 'secondary'}>
+        <Typography variant="footnote" color={goalPercent === 100 ? 'success' : 'secondary'}>
           {getCaption()}
-        </AppText>
+        </Typography>
       </View>
     </Card>
   );

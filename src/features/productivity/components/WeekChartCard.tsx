@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { BarChart } from '../../../components/charts/BarChart';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { DailyOutcomes } from '../../../services/productivity/dailyOutcomes';
+import type { DailyOutcomes } from '../../../services/visits/dailyOutcomes';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 
 const LEGEND_LINE_WIDTH = 20;
@@ -26,9 +26,9 @@ export function WeekChartCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="button" style={styles.title}>
+        <Typography role="heading" variant="button" style={styles.title}>
           {t('common:dates.last7Days')}
-        </AppText>
+        </Typography>
         {dailyGoal > 0 && (
           <>
             <Svg width={LEGEND_LINE_WIDTH} height={2}>
@@ -40,9 +40,9 @@ export function WeekChartCard({
                 strokeDasharray="4 4"
               />
             </Svg>
-            <AppText variant="footnote" color="secondary">
+            <Typography variant="footnote" color="secondary">
               {t('chart.goal', { goal: formatNumber(dailyGoal) })}
-            </AppText>
+            </Typography>
           </>
         )}
       </View>

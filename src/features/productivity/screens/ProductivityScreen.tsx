@@ -7,7 +7,7 @@ import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { listDailyOutcomes } from '../../../services/productivity/dailyOutcomes';
+import { listDailyOutcomes } from '../../../services/visits/dailyOutcomes';
 import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
 import { GoalCard } from '../components/GoalCard';
 import { TodayMetrics } from '../components/TodayMetrics';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { FilterSheetActions } from '../../../components/FilterSheetActions';
 import { CourierPicker } from '../../../components/supervision/CourierPicker';
 import { useTeam } from '../../../hooks/useTeam';
@@ -24,7 +24,7 @@ export function CourierFilterChip({ selectedIds, onApply }: CourierFilterChipPro
 
   return (
     <>
-      <Chip
+      <PillButton
         dropdown
         label={selectedIds.length > 0 ? `${title} · ${selectedIds.length}` : title}
         selected={selectedIds.length > 0}

@@ -2,7 +2,7 @@ import type { ReviewItem } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { Notice } from '../../../components/Notice';
@@ -19,19 +19,19 @@ export function ReasonsCard({ item }: { item: ReviewItem }): ReactElement {
   const acceptanceText = explainAcceptance(item, t);
   return (
     <Card accessibilityLabel={t('detail.reasons')} style={styles.card}>
-      <AppText role="heading" variant="button">
+      <Typography role="heading" variant="button">
         {t('detail.reasons')}
-      </AppText>
+      </Typography>
       {item.visit.reviewReasons.map((reason) => (
         <View key={reason} accessible style={styles.reason}>
           <IconCircle {...REASON_APPEARANCES[reason]} size={32} />
           <View style={styles.text}>
-            <AppText variant="small" weight="bold">
+            <Typography variant="small" weight="bold">
               {translateCommon(`reviewReason.${reason}`)}
-            </AppText>
-            <AppText variant="small" color="secondary">
+            </Typography>
+            <Typography variant="small" color="secondary">
               {explainReviewReason(reason, item, { t, formatter })}
-            </AppText>
+            </Typography>
           </View>
         </View>
       ))}

@@ -9,7 +9,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
@@ -88,9 +88,9 @@ export function RejectionDialog({
             size={24}
             color={isReopenChecked ? 'accent' : 'secondary'}
           />
-          <AppText weight="medium" style={styles.label}>
+          <Typography weight="medium" style={styles.label}>
             {t('rejection.reopen')}
-          </AppText>
+          </Typography>
         </Touchable>
       )}
     </ConfirmDialog>

@@ -1,7 +1,7 @@
 import { INCIDENT_REASONS, REVIEW_REASONS, type ReviewPage } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { OptionChip } from '../../../components/OptionChip';
@@ -45,7 +45,7 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
       />
       <ChipRow>
         {filter.outOfZone && (
-          <Chip
+          <PillButton
             selected
             role="checkbox"
             icon="close"
@@ -53,7 +53,7 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
             onPress={() => onChange({ outOfZone: undefined })}
           />
         )}
-        <Chip
+        <PillButton
           dropdown
           label={t(`state.${filter.state}`)}
           accessibilityLabel={`${t('state.label')}: ${t(`state.${filter.state}`)}`}

@@ -2,7 +2,7 @@ import { getBusinessDate, getVisitTime, type ReviewItem } from '@constancia/doma
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { PhotoThumbnail } from '../../../components/evidence/PhotoTile';
 import { ReviewResult } from '../../../components/evidence/ReviewResult';
 import { Icon } from '../../../components/Icon';
@@ -63,27 +63,27 @@ export const ReviewSummary = memo(function ReviewSummary({
           />
         )}
         <ReviewBadges visit={visit} />
-        <AppText variant="footnote" color="secondary" style={styles.time}>
+        <Typography variant="footnote" color="secondary" style={styles.time}>
           {isToday ? formatter.formatTime(time) : formatter.formatDateTime(time)}
-        </AppText>
+        </Typography>
       </View>
       <View style={styles.row}>
         <View style={styles.identity}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <Typography variant="cardTitle" numberOfLines={2}>
             {order.customer.name}
-          </AppText>
-          <AppText variant="small" numberOfLines={2}>
+          </Typography>
+          <Typography variant="small" numberOfLines={2}>
             {order.customer.address}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
+          </Typography>
+          <Typography variant="footnote" color="secondary">
             {[courierName, ...facts].filter(Boolean).join(' · ')}
-          </AppText>
+          </Typography>
         </View>
         {photoPath !== undefined && <PhotoThumbnail path={photoPath} size={THUMBNAIL_SIZE} />}
       </View>
       {explanation !== '' && (
         <View style={styles.explanation}>
-          <AppText variant="small">{explanation}</AppText>
+          <Typography variant="small">{explanation}</Typography>
         </View>
       )}
       {visit.reviewState !== 'pending' && (

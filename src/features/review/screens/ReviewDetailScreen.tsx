@@ -2,7 +2,7 @@ import { getEffectiveStatus, type ReviewItem } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
@@ -31,12 +31,12 @@ function VisitOverviewCard({ item }: { item: ReviewItem }): ReactElement {
       <VisitMap item={item} height={MAP_HEIGHT} showLegend />
       <View style={styles.content}>
         <View>
-          <AppText role="heading" variant="title">
+          <Typography role="heading" variant="title">
             {order.customer.name}
-          </AppText>
-          <AppText variant="small">
+          </Typography>
+          <Typography variant="small">
             {order.customer.address} · {order.zoneName}
-          </AppText>
+          </Typography>
         </View>
         <FactGrid
           facts={[

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIdentityCheck } from '../../../hooks/useSensitiveOperationGuard';
 import { usePlatform } from '../../../store/PlatformContext';
@@ -20,7 +20,7 @@ export function BiometricSettings(): ReactElement {
 
   async function changeOption(biometricEnabled: boolean): Promise<void> {
     if (biometricEnabled && !(await biometrics.isAvailable())) {
-      showToast({ tone: 'warning', title: t('biometrics.unavailable') });
+      displayToast({ tone: 'warning', title: t('biometrics.unavailable') });
       return;
     }
     // Turning it off prompts too: otherwise whoever holds the phone could remove the check.

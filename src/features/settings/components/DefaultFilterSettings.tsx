@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { OrderFilterChips } from '../../../components/orders/OrderFilterChips';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -28,9 +28,9 @@ export function DefaultFilterSettings(): ReactElement {
           updateSettings({ defaultOrderFilter, orderFilter: null })
         }
       />
-      <AppText variant="footnote" color="secondary">
+      <Typography variant="footnote" color="secondary">
         {t(`defaultFilters.${role}`)}
-      </AppText>
+      </Typography>
     </View>
   );
 }

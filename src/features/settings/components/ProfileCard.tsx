@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -17,10 +17,10 @@ export function ProfileCard(): ReactElement {
     <Card style={styles.card}>
       <Avatar name={name} size={56} />
       <View style={styles.text}>
-        <AppText variant="heading">{name}</AppText>
-        <AppText variant="small" color="secondary" numberOfLines={3}>
+        <Typography variant="heading">{name}</Typography>
+        <Typography variant="small" color="secondary" numberOfLines={3}>
           {[t(`common:role.${role}`), zoneNames].filter(Boolean).join(' · ')}
-        </AppText>
+        </Typography>
         {role === 'courier' && dailyGoal > 0 && (
           <Badge tone="success" icon="flag-outline" label={t('dailyGoal', { goal: dailyGoal })} />
         )}

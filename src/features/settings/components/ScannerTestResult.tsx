@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { listUsLayoutCodes } from '../../../services/scanning/keyboardLayouts';
+import { listUsLayoutCodes } from '../../../services/capture/scanning/keyboardLayouts';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 
@@ -38,15 +38,15 @@ export function ScannerTestResult({ code }: { code: string }): ReactElement {
     <Card tone={tone} style={styles.card}>
       <Icon name={icon} size={28} color={tone} />
       <View style={styles.text}>
-        <AppText variant="cardTitle" color={tone}>
+        <Typography variant="cardTitle" color={tone}>
           {title}
-        </AppText>
-        <AppText weight="semibold" numberOfLines={4}>
+        </Typography>
+        <Typography weight="semibold" numberOfLines={4}>
           {code}
-        </AppText>
-        <AppText variant="footnote" color="secondary">
+        </Typography>
+        <Typography variant="footnote" color="secondary">
           {message}
-        </AppText>
+        </Typography>
       </View>
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -26,15 +26,15 @@ function RowLayout({
       <Icon name={icon} size={22} color="accent" />
       <View style={styles.text}>
         <View style={styles.labelLine}>
-          <AppText variant="button" weight="semibold" style={styles.label}>
+          <Typography variant="button" weight="semibold" style={styles.label}>
             {label}
-          </AppText>
+          </Typography>
           {value}
         </View>
         {description !== undefined && (
-          <AppText variant="footnote" color="secondary">
+          <Typography variant="footnote" color="secondary">
             {description}
-          </AppText>
+          </Typography>
         )}
       </View>
       {accessory}
@@ -59,9 +59,9 @@ export function SettingsRow({
       {...labelProps}
       value={
         value !== undefined && (
-          <AppText variant="small" weight="medium" color={valueColor}>
+          <Typography variant="small" weight="medium" color={valueColor}>
             {value}
-          </AppText>
+          </Typography>
         )
       }
       accessory={onPress && <Icon name="chevron-forward" size={18} color="secondary" />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -61,20 +61,20 @@ export function QueueGroupCard({
     <Card testID="queue-card" stripeTone={tone} style={styles.card}>
       <View style={styles.identity}>
         <View style={styles.titleRow}>
-          <AppText variant="cardTitle" weight="extrabold">
+          <Typography variant="cardTitle" weight="extrabold">
             {subject?.receiptNumber ?? t(`kind.${primaryItem.kind}`)}
-          </AppText>
+          </Typography>
           <Badge label={t(`state.${state}`)} tone={tone} />
         </View>
         {subject && (
-          <AppText variant="small">{`${subject.customerName}\n${subject.address}`}</AppText>
+          <Typography variant="small">{`${subject.customerName}\n${subject.address}`}</Typography>
         )}
         {primaryItem.kind === 'alert' && (
-          <AppText variant="small">{primaryItem.payload.message}</AppText>
+          <Typography variant="small">{primaryItem.payload.message}</Typography>
         )}
-        <AppText variant="footnote" color="secondary">
+        <Typography variant="footnote" color="secondary">
           {formatDateTime(createdAt)}
-        </AppText>
+        </Typography>
       </View>
       <ChipGroup style={styles.items}>
         {countItemsByLabel(items).map(([label, itemCount]) => (
@@ -87,26 +87,26 @@ export function QueueGroupCard({
       </ChipGroup>
       {state !== 'queued' && (
         <View style={[styles.explanation, toneStyles[tone].fill]}>
-          <AppText variant="label" color={tone}>
+          <Typography variant="label" color={tone}>
             {state === 'held' ? t('explanation.held') : getErrorText(lastError)}
-          </AppText>
+          </Typography>
           {hasStopped && (
-            <AppText variant="footnote" color={tone}>
+            <Typography variant="footnote" color={tone}>
               {t(`explanation.${state}`)}
-            </AppText>
+            </Typography>
           )}
         </View>
       )}
       {canRetry && (
         <View style={styles.actionRow}>
           <View style={styles.attempts}>
-            <AppText variant="label" color="secondary">
+            <Typography variant="label" color="secondary">
               {t('attempts', { count: attempts })}
-            </AppText>
+            </Typography>
             {nextAttemptAtMs !== null && (
-              <AppText variant="caption" color="secondary">
+              <Typography variant="caption" color="secondary">
                 {t('nextAttempt', { time: formatTimeWithSeconds(nextAttemptAtMs) })}
-              </AppText>
+              </Typography>
             )}
           </View>
           <Button

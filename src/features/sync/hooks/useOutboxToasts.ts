@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useErrorText } from '../../../i18n/errorText';
-import { useSessionEvent } from '../../../store/sessionHooks';
+import { useSyncEvent } from '../../../store/sessionHooks';
 
 const TITLE_KEYS = {
   order_reassigned: 'toast.reassigned',
@@ -17,11 +17,11 @@ export function useOutboxToasts(): void {
   const { t } = useTranslation('sync');
   const getErrorText = useErrorText();
   const navigation = useNavigation();
-  useSessionEvent((event) => {
+  useSyncEvent((event) => {
     if (event.type === 'notification_received') return;
     const { subject, state, lastError } = event.item;
     const reason = state === 'held' ? t('toast.proofHeld') : getErrorText(lastError);
-    showToast({
+    displayToast({
       tone: 'warning',
       title: t(TITLE_KEYS[event.type]),
       message: subject ? `${subject.receiptNumber} · ${reason}` : reason,

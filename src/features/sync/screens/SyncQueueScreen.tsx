@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
@@ -29,15 +29,15 @@ function SyncStatusCard(): ReactElement {
     <Card testID="sync-status" style={styles.statusCard}>
       <IconCircle icon={icon} tone={tone} size={48} />
       <View aria-live="polite" style={styles.statusText}>
-        <AppText variant="heading">{title}</AppText>
+        <Typography variant="heading">{title}</Typography>
         {detail !== undefined && (
-          <AppText variant="label" color={tone}>
+          <Typography variant="label" color={tone}>
             {detail}
-          </AppText>
+          </Typography>
         )}
-        <AppText variant="footnote" color="secondary">
+        <Typography variant="footnote" color="secondary">
           {lastSyncAt ? t('lastSync', { time: formatDateTime(lastSyncAt) }) : t('neverSynced')}
-        </AppText>
+        </Typography>
       </View>
     </Card>
   );

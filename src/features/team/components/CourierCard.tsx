@@ -2,7 +2,7 @@ import type { TeamMember } from '@constancia/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -81,12 +81,12 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
       <View style={styles.header}>
         <Avatar name={name} />
         <View style={styles.identity}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <Typography variant="cardTitle" numberOfLines={2}>
             {name}
-          </AppText>
-          <AppText variant="footnote" color="secondary" numberOfLines={2}>
+          </Typography>
+          <Typography variant="footnote" color="secondary" numberOfLines={2}>
             {formatZoneNames(courier, zones)}
-          </AppText>
+          </Typography>
         </View>
         {!isTextLarge && <View style={styles.state}>{stateBadge}</View>}
       </View>
@@ -94,12 +94,12 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
       <OutcomeBar progress={progress} accessibilityLabel={deliveredText} />
       <View style={styles.figures}>
         <SplitRow>
-          <AppText variant="small" weight="bold">
+          <Typography variant="small" weight="bold">
             {deliveredText}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
+          </Typography>
+          <Typography variant="footnote" color="secondary">
             {activityText}
-          </AppText>
+          </Typography>
         </SplitRow>
         <View style={styles.details}>
           <IconText icon="flash-outline" text={efficiencyText} />

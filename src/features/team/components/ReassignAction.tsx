@@ -1,7 +1,7 @@
 import type { Order, TeamMember } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { CourierPicker } from '../../../components/supervision/CourierPicker';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
@@ -54,9 +54,9 @@ export function ReassignAction({ order }: { order: Order }): ReactElement {
           footer={
             candidate && (
               <>
-                <AppText variant="footnote" color="secondary" align="center">
+                <Typography variant="footnote" color="secondary" align="center">
                   {t('reassign.confirmMessage', { receiptNumber: order.receiptNumber })}
-                </AppText>
+                </Typography>
                 <Button
                   label={t('reassign.confirm', { name: candidate.name })}
                   onPress={() => confirmReassignment(candidate)}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { FieldError } from '../../../components/FieldError';
@@ -71,13 +71,13 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
       >
         <IconCircle icon={value.kind === 'courier' ? 'person-outline' : 'map-outline'} size={40} />
         <View style={styles.text}>
-          <AppText weight="semibold" color={selectedOption ? 'text' : 'secondary'}>
+          <Typography weight="semibold" color={selectedOption ? 'text' : 'secondary'}>
             {selectedOption?.label ?? prompt}
-          </AppText>
+          </Typography>
           {selectedOption && (
-            <AppText variant="footnote" color="secondary">
+            <Typography variant="footnote" color="secondary">
               {selectedOption.description}
-            </AppText>
+            </Typography>
           )}
         </View>
         <Icon name="chevron-down" color="secondary" />

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/toast';
+import { displayToast } from '../../../store/toast';
 import { useErrorText } from '../../../i18n/errorText';
 import { useLanguage } from '../../../i18n/i18n';
 import { usePlatform } from '../../../store/PlatformContext';
@@ -29,7 +29,11 @@ export function useCertificateSharing(
       });
     },
     onError: (error) =>
-      showToast({ tone: 'danger', title: t('certificate.failed'), message: getErrorText(error) }),
+      displayToast({
+        tone: 'danger',
+        title: t('certificate.failed'),
+        message: getErrorText(error),
+      }),
   });
   return { shareCertificate: mutate, isSharing: isPending };
 }

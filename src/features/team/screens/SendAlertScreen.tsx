@@ -6,7 +6,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { PillButton } from '../../../components/PillButton';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -106,7 +106,7 @@ export function SendAlertScreen({
           <SectionLabel label={t('alert.templatesLabel')} />
           <ChipGroup>
             {TEMPLATE_NAMES.map((name) => (
-              <Chip
+              <PillButton
                 key={name}
                 label={t(`alert.templates.${name}.label`)}
                 onPress={() =>

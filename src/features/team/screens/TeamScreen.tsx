@@ -6,7 +6,7 @@ import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { OrderRow } from '../../../components/orders/OrderRow';
-import { SearchField } from '../../../components/SearchField';
+import { SearchBox } from '../../../components/SearchBox';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
 import { NextPageFallback, QueryFallback } from '../../../components/supervision/QueryFallback';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
@@ -97,7 +97,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement
         onEndReached={isSearching ? orderSearch.requestNextPage : undefined}
         ListHeaderComponent={
           <View style={styles.section}>
-            <SearchField
+            <SearchBox
               value={searchInput}
               onChangeText={setSearchInput}
               placeholder={t('searchPlaceholder')}

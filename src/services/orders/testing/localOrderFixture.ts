@@ -1,5 +1,5 @@
 import { buildOrderSearchText, type SyncedOrder } from '@constancia/domain';
-import { buildLocalOrder } from '../../sync/localOrder';
+import { buildLocalOrder } from '../localOrder';
 import { createOrderFixture, createProfileFixture } from '../../testing/fixtures';
 
 export const TODAY = '2027-01-07';

@@ -1,0 +1,246 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
+import { orders } from '../storage/schema';
+import { SIGNATURE_FIXTURE } from '../testing/fixtures';
+import { findScanBlocker } from './confirmProof';
+import { discardDraft } from './discardDraft';
+import { addPhoto, removePhoto } from './draftPhotos';
+import { addReceipt, recordScan, retryLocation } from './proofScans';
+import {
+  advanceTime,
+  openCaptureHarness,
+  RECEIVER,
+  registerCaptureHooks,
+} from './testing/captureHarness';
+
+registerCaptureHooks();
+
+describe('time and position', () => {
+  it('are those of the scan when the courier confirms two minutes later and 300 m away', async () => {
+    const phone = await openCaptureHarness({});
+    phone.capture.location.retainWatch();
+    const draftId = await phone.startProof();
+    await advanceTime(120_000);
+    phone.gps.emitReading({ lat: -12.1227, lng: -77.03, accuracyM: 3 });
+    expect(await phone.confirmProof(draftId)).toBe('saved');
+    expect(phone.listPayloads('delivery')).toMatchObject([
+      {
+        capturedAt: '2027-01-07T15:00:00.000Z',
+        locationCapturedAt: '2027-01-07T15:00:00.000Z',
+        lat: -12.12,
+        accuracyM: 8,
+        scanMethod: 'ring',
+        biometricPassed: null,
+      },
+    ]);
+  });
+
+  it('block confirmation without a fix, and record a retried fix with its own time', async () => {
+    const phone = await openCaptureHarness({});
+    const { draftId } = recordScan(phone.capture, { order: phone.orders[0], scanMethod: 'camera' });
+    phone.capture.drafts.updateProof(draftId, () => RECEIVER);
+    const getBlocker = () => findScanBlocker(phone.listDrafts()[0].scans, Date.now());
+    expect(getBlocker()).toBe('locating');
+    await advanceTime(15_000);
+    expect(getBlocker()).toBe('no_fix');
+    expect(await phone.confirmProof(draftId)).toBe('not_ready');
+
+    const retry = retryLocation(phone.capture, draftId);
+    await advanceTime(5000);
+    phone.gps.emitReading();
+    await retry;
+    await phone.confirmProof(draftId);
+    expect(phone.listPayloads('delivery')).toMatchObject([
+      { capturedAt: '2027-01-07T15:00:00.000Z', locationCapturedAt: '2027-01-07T15:00:20.000Z' },
+    ]);
+  });
+
+  it('need a new scan after 30 minutes, which keeps the fields', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
+    await advanceTime(30 * 60_000 + 1000);
+    expect(await phone.confirmProof(draftId)).toBe('not_ready');
+    const { fixSettled } = recordScan(phone.capture, {
+      order: phone.orders[0],
+      scanMethod: 'camera',
+    });
+    phone.gps.emitReading({ lat: -12.125 });
+    await fixSettled;
+    await phone.confirmProof(draftId);
+    expect(phone.listPayloads('delivery')).toMatchObject([
+      {
+        ...RECEIVER,
+        capturedAt: '2027-01-07T15:30:01.000Z',
+        lat: -12.125,
+        signaturePath: expect.any(String),
+      },
+    ]);
+  });
+});
+
+describe('confirmation', () => {
+  it('saves one delivery, after one prompt, when Confirm is tapped repeatedly', async () => {
+    const phone = await openCaptureHarness({ highValue: true });
+    const draftId = await phone.startProof();
+    expect(await Promise.all([phone.confirmProof(draftId), phone.confirmProof(draftId)])).toEqual([
+      'saved',
+      'ignored',
+    ]);
+    expect(await phone.confirmProof(draftId)).toBe('ignored');
+    expect(phone.biometrics.authenticate).toHaveBeenCalledOnce();
+    expect(phone.listPayloads('delivery')).toMatchObject([{ biometricPassed: true }]);
+    expect(await phone.listDraftRows()).toEqual([]);
+  });
+
+  it.each(['cancelled', 'failed', 'locked_out'])(
+    'saves nothing when the prompt is %s',
+    async (result) => {
+      const phone = await openCaptureHarness({ highValue: true });
+      phone.biometrics.authenticate.mockResolvedValue(result);
+      expect(await phone.confirmProof(await phone.startProof())).toBe(result);
+      expect(phone.session.listOutboxItems()).toEqual([]);
+      expect(await phone.listDraftRows()).toHaveLength(1);
+    },
+  );
+
+  it('saves a high-value delivery as unverified on a phone without biometrics', async () => {
+    const phone = await openCaptureHarness({ highValue: true });
+    phone.biometrics.isAvailable.mockResolvedValue(false);
+    await phone.confirmProof(await phone.startProof());
+    expect(phone.listPayloads('delivery')).toMatchObject([{ biometricPassed: false }]);
+  });
+
+  it('keeps the draft on a full disk, and saves it once there is space', async () => {
+    const phone = await openCaptureHarness({});
+    phone.disk.isFull = true;
+    const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
+    expect(await phone.confirmProof(draftId)).toBe('write_failed');
+    expect(phone.capture.drafts.store.getState()).toMatchObject({
+      drafts: [RECEIVER],
+      hasWriteFailed: true,
+    });
+    expect(phone.session.listOutboxItems()).toEqual([]);
+    phone.disk.isFull = false;
+    expect(await phone.confirmProof(draftId)).toBe('saved');
+    expect(await phone.listDraftRows()).toEqual([]);
+  });
+
+  it('reports the delivery as saved when the UI throws after the commit', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof();
+    vi.spyOn(console, 'error').mockImplementation(() => {});
+    for (const store of [phone.capture.drafts.store, phone.session.stores.orders]) {
+      store.subscribe(() => {
+        throw new Error('Render failed');
+      });
+    }
+    expect(await phone.confirmProof(draftId)).toBe('saved');
+    expect(phone.listPayloads('delivery')).toHaveLength(1);
+  });
+
+  it('ignores edits, photo removal and Discard while the commit is in flight', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof();
+    await addPhoto(phone.capture, draftId);
+    const [path] = phone.listDrafts()[0].photoPaths;
+    const confirmation = phone.confirmProof(draftId);
+    phone.capture.drafts.updateProof(draftId, () => ({ receiverName: 'Late edit' }));
+    await Promise.all([
+      removePhoto(phone.capture, draftId, path),
+      discardDraft(phone.capture, draftId),
+      confirmation,
+    ]);
+    expect(phone.listPayloads('delivery')).toMatchObject([{ ...RECEIVER, photoPaths: [path] }]);
+    expect(await phone.session.evidenceFiles.hasFile(path)).toBe(true);
+    expect(await phone.listDraftRows()).toEqual([]);
+  });
+
+  it('saves the proof of an order that has left the courier', async () => {
+    const phone = await openCaptureHarness({ id: 'order-1' });
+    const draftId = await phone.startProof();
+    await phone.session.database.write((db) =>
+      db.update(orders).set({ isHidden: true }).where(eq(orders.id, 'order-1')),
+    );
+    await phone.restart();
+    expect(phone.session.stores.orders.getState().orders).toEqual([]);
+    expect(await phone.confirmProof(draftId)).toBe('saved');
+  });
+
+  it('does not store a dot as a signature', async () => {
+    const phone = await openCaptureHarness({});
+    const signature = { ...SIGNATURE_FIXTURE, strokes: [[[5, 5]]] };
+    await phone.confirmProof(await phone.startProof(undefined, { signature }));
+    expect(phone.listPayloads('delivery')).toMatchObject([{ signaturePath: null }]);
+  });
+
+  it.each([
+    { receiverName: ' A ' },
+    { receiverName: 'A'.repeat(81) },
+    { receiverRelation: null },
+    { handoverMethod: 'mailbox' },
+  ])('refuses %o', async (changes) => {
+    const phone = await openCaptureHarness({});
+    expect(await phone.confirmProof(await phone.startProof(undefined, changes))).toBe('not_ready');
+  });
+
+  it('drops the receiver and signature from an unattended handover', async () => {
+    const phone = await openCaptureHarness({ unattendedAllowed: true });
+    await phone.confirmProof(
+      await phone.startProof(undefined, {
+        handoverMethod: 'under_door',
+        signature: SIGNATURE_FIXTURE,
+      }),
+    );
+    expect(phone.listPayloads('delivery')).toMatchObject([
+      {
+        handoverMethod: 'under_door',
+        receiverName: null,
+        receiverRelation: null,
+        signaturePath: null,
+      },
+    ]);
+  });
+});
+
+describe('several receipts for one receiver', () => {
+  it('gives each its own time, position and copies of the evidence', async () => {
+    const phone = await openCaptureHarness({}, { highValue: true });
+    const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
+    await addPhoto(phone.capture, draftId);
+    await advanceTime(20_000);
+    const secondScan = { order: phone.orders[1], scanMethod: 'camera' };
+    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('added');
+    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('already_scanned');
+    phone.gps.emitReading({ lat: -12.1201 });
+    await advanceTime(0);
+    await phone.confirmProof(draftId);
+
+    const deliveries = phone.listPayloads('delivery');
+    expect(deliveries).toMatchObject([
+      { ...RECEIVER, capturedAt: '2027-01-07T15:00:00.000Z', lat: -12.12, biometricPassed: null },
+      { ...RECEIVER, capturedAt: '2027-01-07T15:00:20.000Z', lat: -12.1201, biometricPassed: true },
+    ]);
+    expect(new Set(phone.listPayloads('photo').map(({ path }) => path)).size).toBe(4);
+    for (const { signaturePath, photoPaths } of deliveries) {
+      expect(JSON.parse(await phone.session.evidenceFiles.readText(signaturePath))).toEqual(
+        SIGNATURE_FIXTURE,
+      );
+      expect(await phone.session.evidenceFiles.readText(photoPaths[0])).toBe('cache://door');
+    }
+  });
+
+  it('takes a receipt from its own blank draft, but not from one with a receiver', async () => {
+    const phone = await openCaptureHarness({}, {}, {});
+    const [, blankOrder, namedOrder] = phone.orders;
+    const draftId = await phone.startProof();
+    await phone.startProof(blankOrder, { receiverName: '' });
+    await phone.startProof(namedOrder);
+    expect(addReceipt(phone.capture, draftId, { order: blankOrder, scanMethod: 'ring' })).toBe(
+      'added',
+    );
+    expect(addReceipt(phone.capture, draftId, { order: namedOrder, scanMethod: 'ring' })).toBe(
+      'in_other_proof',
+    );
+    expect(phone.listDrafts().map(({ scans }) => scans.length)).toEqual([2, 1]);
+  });
+});

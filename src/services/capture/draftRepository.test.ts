@@ -1,0 +1,172 @@
+import { describe, expect, it, vi } from 'vitest';
+import { drafts } from '../storage/schema';
+import { SIGNATURE_FIXTURE } from '../testing/fixtures';
+import { discardDraft, removeDraftOrder } from './discardDraft';
+import { addPhoto } from './draftPhotos';
+import { addReceipt, recordScan } from './proofScans';
+import {
+  advanceTime,
+  openCaptureHarness,
+  RECEIVER,
+  registerCaptureHooks,
+} from './testing/captureHarness';
+
+registerCaptureHooks();
+
+describe('stored drafts', () => {
+  it("start the next order's proof with nothing from the previous one", async () => {
+    const phone = await openCaptureHarness({}, {});
+    await addPhoto(
+      phone.capture,
+      await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE }),
+    );
+    recordScan(phone.capture, { order: phone.orders[1], scanMethod: 'ring' });
+    expect(phone.listDrafts()[1]).toMatchObject({
+      receiverName: '',
+      receiverRelation: null,
+      signature: null,
+      photoPaths: [],
+      scans: [{ fix: null }],
+    });
+  });
+
+  it('write a burst of changes in one transaction', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof();
+    await phone.listDraftRows();
+    const writeSpy = vi.spyOn(phone.session.database, 'write');
+    for (const receiverName of ['L', 'Lu', 'Luz'])
+      phone.capture.drafts.updateProof(draftId, () => ({ receiverName }));
+    await phone.restart();
+    expect(writeSpy).toHaveBeenCalledOnce();
+    expect(phone.listDrafts()).toMatchObject([{ receiverName: 'Luz' }]);
+  });
+
+  it('keep the best fix so far, and stop waiting, after a restart', async () => {
+    const phone = await openCaptureHarness({});
+    recordScan(phone.capture, { order: phone.orders[0], scanMethod: 'ring' });
+    phone.gps.emitReading({ accuracyM: 90 });
+    await phone.restart();
+    expect(phone.listDrafts()[0].scans).toMatchObject([
+      { isLocating: false, fix: { accuracyM: 90 } },
+    ]);
+  });
+
+  it('skip a row of another schema version without deleting it', async () => {
+    const phone = await openCaptureHarness({});
+    await phone.startProof();
+    await phone.session.database.write((db) =>
+      db.insert(drafts).values({ orderId: 'other', content: { schemaVersion: 2 }, updatedAt: '' }),
+    );
+    await phone.restart();
+    expect(phone.listDrafts()).toHaveLength(1);
+    expect(await phone.listDraftRows()).toHaveLength(2);
+  });
+
+  it('are discarded with an audit entry and without their files', async () => {
+    const phone = await openCaptureHarness({ id: 'order-1' });
+    const draftId = await phone.startProof();
+    await addPhoto(phone.capture, draftId);
+    const [path] = phone.listDrafts()[0].photoPaths;
+    await discardDraft(phone.capture, draftId);
+    expect(await phone.listDraftRows()).toEqual([]);
+    expect(await phone.session.evidenceFiles.hasFile(path)).toBe(false);
+    expect(await phone.listAuditEntries()).toMatchObject([
+      { action: 'draft.discarded', entityId: 'order-1' },
+    ]);
+  });
+
+  it('move to the next receipt when the first one is removed', async () => {
+    const phone = await openCaptureHarness({ id: 'order-1' }, { id: 'order-2' });
+    const draftId = await phone.startProof();
+    addReceipt(phone.capture, draftId, { order: phone.orders[1], scanMethod: 'ring' });
+    await removeDraftOrder(phone.capture, draftId, 'order-1');
+    expect(await phone.listDraftRows()).toMatchObject([
+      { orderId: 'order-2', content: { drafts: [RECEIVER] } },
+    ]);
+  });
+});
+
+describe('photos', () => {
+  async function openSystemCamera(phone, draftId) {
+    let finishCapture;
+    phone.photoCapture.capturePhoto.mockReturnValueOnce(
+      new Promise((resolve) => (finishCapture = resolve)),
+    );
+    const result = addPhoto(phone.capture, draftId);
+    await advanceTime(0);
+    return { result, finishCapture };
+  }
+
+  it('are restored with the scan, fix, fields and signature after the process dies in the camera', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
+    await addPhoto(phone.capture, draftId);
+    const [expectedDraft] = phone.listDrafts();
+    await openSystemCamera(phone, draftId);
+    // A killed process performs no final write.
+    vi.spyOn(phone.capture.drafts, 'flushChanges').mockResolvedValue(false);
+    phone.photoCapture.recoverPendingPhoto.mockResolvedValueOnce('cache://pending');
+    await phone.restart();
+
+    const [draft] = phone.listDrafts();
+    expect(draft).toEqual({
+      ...expectedDraft,
+      photoPaths: [...expectedDraft.photoPaths, expect.any(String)],
+    });
+    expect(await phone.session.evidenceFiles.readText(draft.photoPaths[1])).toBe('cache://pending');
+  });
+
+  it('are recovered only by the user who took them', async () => {
+    const phone = await openCaptureHarness({});
+    await phone.restart('courier-2');
+    await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-1');
+    await openSystemCamera(phone, await phone.startProof());
+    phone.photoCapture.recoverPendingPhoto.mockResolvedValueOnce('cache://pending');
+
+    await phone.restart('courier-2');
+    expect(phone.listDrafts()[0].photoPaths).toEqual([]);
+    await phone.restart('courier-1');
+    expect(phone.listDrafts()[0].photoPaths).toHaveLength(1);
+  });
+
+  it("never reach another user's draft when Android reports them after the recovery", async () => {
+    const phone = await openCaptureHarness({});
+    await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-1');
+    phone.photoCapture.recoverPendingPhoto.mockResolvedValueOnce('cache://late');
+
+    await phone.restart('courier-2');
+    await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-2');
+    expect(phone.listDrafts()[0].photoPaths).toEqual([]);
+  });
+
+  it('are dropped when the camera returns after another user signed in', async () => {
+    const phone = await openCaptureHarness({});
+    const { result, finishCapture } = await openSystemCamera(phone, await phone.startProof());
+    await phone.restart('courier-2');
+    await phone.startProof();
+    finishCapture({ type: 'captured', temporaryUri: 'cache://late' });
+    expect(await result).toBe('cancelled');
+    expect(phone.listDrafts()[0].photoPaths).toEqual([]);
+  });
+
+  it('wait for the fix before the system camera opens', async () => {
+    const phone = await openCaptureHarness({});
+    const { draftId } = recordScan(phone.capture, { order: phone.orders[0], scanMethod: 'ring' });
+    const result = addPhoto(phone.capture, draftId);
+    await advanceTime(3000);
+    expect(phone.photoCapture.capturePhoto).not.toHaveBeenCalled();
+    phone.gps.emitReading();
+    expect(await result).toBe('captured');
+  });
+
+  it('stop at three', async () => {
+    const phone = await openCaptureHarness({});
+    const draftId = await phone.startProof();
+    await Promise.all([1, 2, 3, 4].map(() => addPhoto(phone.capture, draftId)));
+    expect(phone.listDrafts()[0].photoPaths).toHaveLength(3);
+  });
+});

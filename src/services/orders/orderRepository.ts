@@ -1,0 +1,169 @@
+import {
+  addCalendarDays,
+  buildOrderSearchText,
+  getBusinessDate,
+  isOpenStatus,
+  SYNC_WINDOW_DAYS,
+  type SyncedOrder,
+} from '@constancia/domain';
+import { eq } from 'drizzle-orm';
+import { matchAnyValue, upsertRows } from '../storage/batchStatements';
+import type { Queryable, Transaction } from '../storage/localDatabase';
+import { drafts, orders } from '../storage/schema';
+import type { OutboxItem } from '../outbox/outboxItem';
+import type { OrderLookup, SessionStores } from '../session/sessionStores';
+import { buildLocalOrder, type LocalOrder } from './localOrder';
+
+type StoredOrder = typeof orders.$inferSelect;
+
+function buildStoredOrder(content: SyncedOrder, isHidden: boolean): StoredOrder {
+  const searchText = buildOrderSearchText(content.receiptNumber, content.customer);
+  return { id: content.id, content, searchText, isHidden };
+}
+
+/** Gives a map that changes in place the new identity that memoization needs, without a copy. */
+function createLookup(orderByKey: ReadonlyMap<string, LocalOrder>): OrderLookup {
+  return { get: (key) => orderByKey.get(key), has: (key) => orderByKey.has(key) };
+}
+
+/** The orders table, and the orders store that follows each commit. */
+export class OrderRepository {
+  private readonly visibleRowById = new Map<string, StoredOrder>();
+  private readonly orderById = new Map<string, LocalOrder>();
+  private readonly orderByQrValue = new Map<string, LocalOrder>();
+
+  constructor(
+    private readonly stores: SessionStores,
+    private readonly listOutboxItems: (orderId: string) => readonly OutboxItem[],
+  ) {}
+
+  async loadOrders(transaction: Transaction): Promise<void> {
+    const rows = await transaction.select().from(orders).where(eq(orders.isHidden, false));
+    this.indexAfterCommit(transaction, rows, []);
+  }
+
+  /** Also finds a hidden order. */
+  async findOrder(db: Queryable, orderId: string): Promise<LocalOrder | null> {
+    const row = await this.findRow(db, orderId);
+    return row ? this.buildOrder(row) : null;
+  }
+
+  /** With `isFirstPage`, every order that the page omits is hidden until a later page has it. */
+  async storeDownloadedOrders(
+    transaction: Transaction,
+    page: { items: SyncedOrder[]; removedOrderIds: string[] },
+    isFirstPage: boolean,
+  ): Promise<void> {
+    const downloadedIds = new Set(page.items.map(({ id }) => id));
+    const removedIds = (
+      isFirstPage ? [...this.visibleRowById.keys()] : page.removedOrderIds
+    ).filter((id) => !downloadedIds.has(id) && this.visibleRowById.has(id));
+    const changedRows = page.items
+      .filter((order) => {
+        const stored = this.visibleRowById.get(order.id)?.content;
+        if (!stored) return true;
+        // A page that was read before an upload was acknowledged must not roll the order back.
+        // The first page may: after a restore, the server's versions are legitimately lower.
+        if (order.version < stored.version) return isFirstPage;
+        return JSON.stringify(order) !== JSON.stringify(stored);
+      })
+      .map((order) => buildStoredOrder(order, false));
+
+    await upsertRows(transaction, orders, changedRows);
+    if (removedIds.length > 0) {
+      await transaction
+        .update(orders)
+        .set({ isHidden: true })
+        .where(matchAnyValue(orders.id, removedIds));
+    }
+    this.indexAfterCommit(transaction, changedRows, removedIds);
+  }
+
+  /** Stores the state that an upload's response implies, unless a download has overtaken it. */
+  async storeAcknowledgedOrder(
+    transaction: Transaction,
+    orderId: string,
+    version: number,
+    updateOrder: (order: SyncedOrder) => SyncedOrder,
+  ): Promise<void> {
+    const stored = await this.findRow(transaction, orderId);
+    if (!stored || stored.content.version >= version) return;
+    const row = buildStoredOrder({ ...updateOrder(stored.content), version }, stored.isHidden);
+    await upsertRows(transaction, orders, [row]);
+    if (!row.isHidden) this.indexAfterCommit(transaction, [row], []);
+  }
+
+  /** Deletes finished orders outside the sync window that no draft or outbox item refers to. */
+  async deleteExpiredOrders(transaction: Transaction): Promise<void> {
+    const { businessTimeZone } = this.stores.profile.getState();
+    const firstDate = addCalendarDays(this.stores.businessDate.getState(), -SYNC_WINDOW_DAYS);
+    const latestExpiryBound = addCalendarDays(firstDate, 2);
+    const draftRows = await transaction.select({ orderId: drafts.orderId }).from(drafts);
+    const draftOrderIds = new Set(draftRows.map(({ orderId }) => orderId));
+    const expiredIds = [...this.orderById.values()]
+      .filter(({ id, status }) => !isOpenStatus(status) && !draftOrderIds.has(id))
+      .filter(({ id }) => this.listOutboxItems(id).length === 0)
+      // Skips the time zone conversion for most orders, because it is slow on Hermes.
+      .filter((order) => order.statusChangedAt < latestExpiryBound)
+      .filter((order) => getBusinessDate(order.statusChangedAt, businessTimeZone) < firstDate)
+      .map(({ id }) => id);
+    await transaction.delete(orders).where(matchAnyValue(orders.id, expiredIds));
+    this.indexAfterCommit(transaction, [], expiredIds);
+  }
+
+  /** Applies a new business date, which can return a rescheduled order to pending. */
+  publishRescheduledOrders(): void {
+    const rescheduled = [...this.orderById.values()].filter((order) => order.rescheduledTo);
+    this.publishOrders(rescheduled.map(({ id }) => id));
+  }
+
+  /** Rebuilds the given orders. Every other order keeps its identity. */
+  publishOrders(orderIds: Iterable<string>): void {
+    const { orderById, orderByQrValue } = this;
+    let hasChanged = false;
+    for (const orderId of orderIds) {
+      const previous = orderById.get(orderId);
+      const row = this.visibleRowById.get(orderId);
+      if (previous && orderByQrValue.get(previous.qrValue) === previous) {
+        orderByQrValue.delete(previous.qrValue);
+      }
+      if (row) {
+        const order = this.buildOrder(row);
+        orderById.set(orderId, order);
+        orderByQrValue.set(order.qrValue, order);
+      } else {
+        orderById.delete(orderId);
+      }
+      if (previous || row) hasChanged = true;
+    }
+    if (!hasChanged) return;
+    this.stores.orders.setState({
+      orders: [...orderById.values()],
+      orderById: createLookup(orderById),
+      orderByQrValue: createLookup(orderByQrValue),
+    });
+  }
+
+  private async findRow(db: Queryable, orderId: string): Promise<StoredOrder | undefined> {
+    const visibleRow = this.visibleRowById.get(orderId);
+    return visibleRow ?? db.select().from(orders).where(eq(orders.id, orderId)).get();
+  }
+
+  private buildOrder(row: StoredOrder): LocalOrder {
+    const { profile, businessDate } = this.stores;
+    const items = this.listOutboxItems(row.id);
+    return buildLocalOrder(row, items, profile.getState(), businessDate.getState());
+  }
+
+  private indexAfterCommit(
+    transaction: Transaction,
+    rows: StoredOrder[],
+    removedIds: string[],
+  ): void {
+    transaction.afterCommit(() => {
+      for (const id of removedIds) this.visibleRowById.delete(id);
+      for (const row of rows) this.visibleRowById.set(row.id, row);
+      this.publishOrders([...removedIds, ...rows.map(({ id }) => id)]);
+    });
+  }
+}

@@ -1,0 +1,95 @@
+import type { Order, Visit } from '@constancia/domain';
+import { ApiError } from '../api/apiError';
+import type { SessionContext } from '../session/sessionContext';
+import type { OutboxItem } from '../outbox/outboxItem';
+
+type Transport = Pick<SessionContext, 'api' | 'evidenceFiles'>;
+
+export type SendResult =
+  /** `orderVersion` is present when the write itself produced that version. */
+  | { type: 'accepted'; orderVersion?: number; visit?: Visit }
+  /** The server stored the visit for review, and left the order unchanged. */
+  | { type: 'held'; visit: Visit }
+  | { type: 'refused'; errorCode: string; currentOrder?: Order }
+  | { type: 'failed'; errorCode: string }
+  /** The session ended, or a record took the file's slot. The item is unchanged. */
+  | { type: 'interrupted' };
+
+async function sendFile(
+  context: Transport,
+  path: string,
+  signal?: AbortSignal,
+): Promise<SendResult> {
+  const { api, evidenceFiles } = context;
+  // Android reports a missing file as a network error, which would be retried indefinitely.
+  if (!(await evidenceFiles.hasFile(path))) return { type: 'refused', errorCode: 'file_missing' };
+  const formData = new FormData();
+  formData.append('path', path);
+  await evidenceFiles.appendToFormData(formData, 'file', path);
+  await api.uploadEvidence(formData, signal);
+  return { type: 'accepted' };
+}
+
+async function sendRequest(
+  context: Transport,
+  item: OutboxItem,
+  signal?: AbortSignal,
+): Promise<SendResult> {
+  const { api } = context;
+  const acceptOrder = (order: Order): SendResult => ({
+    type: 'accepted',
+    orderVersion: order.version,
+  });
+  const acceptVisit = (visit: Visit): SendResult => ({
+    type: 'accepted',
+    orderVersion: visit.orderVersion,
+    visit,
+  });
+  switch (item.kind) {
+    case 'delivery':
+      return acceptVisit(await api.createDelivery(item.payload));
+    case 'incident':
+      return acceptVisit(await api.createIncident(item.payload));
+    case 'status':
+      return acceptOrder(await api.changeStatus(item.orderId, item.payload));
+    case 'assignment':
+      return acceptOrder(await api.assignOrder(item.orderId, item.payload));
+    case 'photo':
+      // After a restore from backup, the server still has most of a month's photos.
+      if (item.completedAt && (await api.hasEvidence(item.payload.path, signal))) {
+        return { type: 'accepted' };
+      }
+      return sendFile(context, item.payload.path, signal);
+    case 'priority':
+      await api.changePriority(item.orderId, item.payload);
+      return { type: 'accepted' };
+    case 'review':
+      await api.decideReview(item.payload);
+      return { type: 'accepted' };
+    case 'alert':
+      await api.sendAlert(item.payload);
+      return { type: 'accepted' };
+  }
+}
+
+/** Makes one attempt, and never rejects. `signal` cancels a file's upload. */
+export async function sendItem(
+  context: Transport,
+  item: OutboxItem,
+  signal?: AbortSignal,
+): Promise<SendResult> {
+  try {
+    return await sendRequest(context, item, signal);
+  } catch (error) {
+    // Only reading an evidence file throws anything else.
+    if (!(error instanceof ApiError)) return { type: 'failed', errorCode: 'file_missing' };
+    const { kind, code: errorCode, problem } = error;
+    if (kind === 'cancelled' || kind === 'unauthorized') return { type: 'interrupted' };
+    if (kind !== 'refused') return { type: 'failed', errorCode };
+    const isVisit = item.kind === 'delivery' || item.kind === 'incident';
+    if (isVisit && errorCode === 'order_conflict' && problem?.visit) {
+      return { type: 'held', visit: problem.visit };
+    }
+    return { type: 'refused', errorCode, currentOrder: problem?.order };
+  }
+}
