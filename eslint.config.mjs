@@ -9,18 +9,40 @@ const TEST_FILES = ['**/*.test.*', '**/testing/**', 'e2e/**', 'tests/**', 'bench
 const APP_LAYERS = [
   ['navigation'],
   ['features'],
-  ['components', 'store', 'hooks'],
+  ['components'],
+  ['hooks'],
+  ['store'],
   ['services'],
   ['platform'],
 ].map((names) => names.map((name) => `./src/${name}`));
 
+const SERVICE_LAYERS = [
+  'auth',
+  'session',
+  'capture',
+  'supervision',
+  'sync',
+  'settings',
+  'orders',
+  'visits',
+  'outbox',
+  'clock',
+  'tasks',
+  'api',
+  'storage',
+].map((name) => [`./src/services/${name}`]);
+
+const listLayerBoundaries = (layers) =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
+
 const featureNames = existsSync('src/features') ? readdirSync('src/features') : [];
 
 const importBoundaries = [
-  ...APP_LAYERS.slice(1).map((target, index) => ({
-    target,
-    from: APP_LAYERS.slice(0, index + 1).flat(),
-  })),
+  ...listLayerBoundaries(APP_LAYERS),
+  ...listLayerBoundaries(SERVICE_LAYERS),
+  // Screens call services, never the database or the HTTP client.
+  { target: APP_LAYERS.slice(0, -2).flat(), from: './src/services/storage' },
+  { target: APP_LAYERS.slice(0, -2).flat(), from: './src/services/api', except: ['./apiError.ts'] },
   ...featureNames.map((name) => ({
     target: `./src/features/${name}`,
     from: './src/features',

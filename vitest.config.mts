@@ -9,7 +9,11 @@ export default defineConfig({
         test: {
           ...timeouts,
           name: 'unit',
-          include: ['{packages,src,dev,plugins,scripts}/**/*.test.ts', '*.test.ts'],
+          include: [
+            '{packages,src,dev,plugins,scripts}/**/*.test.ts',
+            'tests/sync/**/*.test.ts',
+            '*.test.ts',
+          ],
           exclude: ['**/node_modules/**', 'src/platform/native/**'],
         },
       },

@@ -3,17 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { addPhoto, removePhoto } from '../services/capture/draftPhotos';
+import { logFailure } from '../services/tasks/failureLog';
 import { useCapture } from '../store/captureHooks';
 import { usePlatform } from '../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { Typography } from './Typography';
 import { PhotoTile } from './evidence/PhotoTile';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
-import { logFailure } from '../services/capture/failureLog';
+import { Typography } from './Typography';
 
 const TILE_SIZE = 76;
 

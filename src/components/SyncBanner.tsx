@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useSyncSummary } from '../hooks/useSyncSummary';
-import type { SyncSummary } from '../hooks/useSyncSummary';
 import { useToneStyles } from '../theme/colorStyles';
-import { Typography } from './Typography';
 import { Icon } from './Icon';
 import { useNoticeStyles } from './Notice';
 import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+import type { SyncSummary } from './useSyncSummary';
+import { useSyncSummary } from './useSyncSummary';
 
 // An upload that finishes sooner would only shift the list under the user's thumb.
 const UPLOAD_DISPLAY_DELAY_MS = 1500;

@@ -7,7 +7,7 @@ export function useSyncRefresh(): { refreshing: boolean; onRefresh: () => void }
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(() => {
     setRefreshing(true);
-    void session.syncNow().finally(() => setRefreshing(false));
+    void session.sync.syncNow().finally(() => setRefreshing(false));
   }, [session]);
   return { refreshing, onRefresh };
 }

@@ -3,6 +3,9 @@ import { useUserSession } from '../store/UserSessionProvider';
 import { useLiveQuery, type LiveResult } from './useLiveQuery';
 
 export function useTeam(): LiveResult<TeamMember[]> {
-  const { api } = useUserSession();
-  return useLiveQuery({ queryKey: ['team'], queryFn: async () => (await api.listTeam()).items });
+  const { supervision } = useUserSession();
+  return useLiveQuery({
+    queryKey: ['team'],
+    queryFn: async () => (await supervision.listTeam()).items,
+  });
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Queryable } from '../services/storage/localDatabase';
+import type { HistoryService } from '../services/visits/historyService';
 import { useVisitsRevision } from '../store/sessionHooks';
 import { useUserSession } from '../store/UserSessionProvider';
 
@@ -10,12 +10,12 @@ import { useUserSession } from '../store/UserSessionProvider';
  */
 export function useVisitQuery<Result>(
   queryKey: readonly unknown[],
-  readResult: (db: Queryable) => Promise<Result>,
+  readResult: (history: HistoryService) => Promise<Result>,
 ): UseQueryResult<Result> {
-  const { database } = useUserSession();
+  const { history } = useUserSession();
   return useQuery({
     queryKey: ['local', ...queryKey, useVisitsRevision()],
-    queryFn: () => database.read(readResult),
+    queryFn: () => readResult(history),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     staleTime: 'static',

@@ -1,11 +1,11 @@
 import type { Notification, Profile, Zone } from '@constancia/domain';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import type { OutboxItem } from '../services/outbox/outboxItem';
-import type { SyncEventHandler } from '../services/sync/syncEvents';
-import type { SyncStatus } from '../services/session/sessionStores';
-import type { Settings } from '../services/settings/settingsSchema';
 import type { LocalOrder } from '../services/orders/localOrder';
+import type { OutboxItem } from '../services/outbox/outboxItem';
+import type { Settings } from '../services/settings/settingsSchema';
+import type { SyncEventHandler } from '../services/sync/syncEvents';
+import type { SyncStatus } from '../services/sync/syncStatus';
 import { useUserSession } from './UserSessionProvider';
 
 export function useProfile(): Profile {
@@ -45,7 +45,7 @@ export function useSyncStatus<Selected>(selector: (status: SyncStatus) => Select
 
 export function useOutboxItems(): readonly OutboxItem[] {
   const session = useUserSession();
-  return useSyncExternalStore(session.stores.outboxRevision.subscribe, session.listOutboxItems);
+  return useSyncExternalStore(session.sync.onOutboxChange, session.sync.listOutboxItems);
 }
 
 export function useNotifications(): Notification[] {
@@ -62,5 +62,5 @@ export function useUnreadNotificationCount(): number {
 export function useSyncEvent(handler: SyncEventHandler): void {
   const session = useUserSession();
   const handleEvent = useEffectEvent(handler);
-  useEffect(() => session.onEvent((event) => handleEvent(event)), [session]);
+  useEffect(() => session.sync.onEvent((event) => handleEvent(event)), [session]);
 }

@@ -69,7 +69,7 @@ export async function startCourier(simulation: Simulation, courierId: string, ra
   async function deliverNextOrder(): Promise<boolean> {
     const order = phone.listOrders().find(({ status }) => status !== 'delivered');
     if (!order) return false;
-    if (random.drawBoolean(0.2)) await phone.session.startRoute(order.id);
+    if (random.drawBoolean(0.2)) await phone.session.commands.startRoute(order.id);
     // Decoders ignore bytes after a JPEG's end marker, and they make every checksum distinct.
     const photo = Buffer.concat([simulation.photo, Buffer.from(`${courierId}/${order.id}`)]);
     const evidence = { photos: [photo], isSigned: random.drawBoolean(0.3) };

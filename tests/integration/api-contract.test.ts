@@ -6,12 +6,13 @@ import { createTeamFixture } from '../../server/src/testing/fixtures';
 import { createEvidenceForm, createJpegFixture } from '../../server/src/testing/requests';
 import { startTestServer, type TestServer } from '../../server/src/testing/test-server';
 import { createApiClient, type ApiClient } from '../../src/services/api/apiClient';
+import { createHttpClient } from '../../src/services/api/httpClient';
 import {
   createDeliveryInput,
   createIncidentInput,
   createOrderFixture,
 } from '../../src/services/testing/fixtures';
-import { COURIER, OTHER_COURIER, SUPERVISOR } from '../../src/services/testing/inMemoryScenario';
+import { COURIER, OTHER_COURIER, SUPERVISOR } from '../sync/testing/in-memory-scenario';
 
 let realServer: TestServer;
 beforeAll(async () => void (realServer = await startTestServer()));
@@ -57,7 +58,7 @@ describe.each([
   beforeEach(async () => {
     const { baseUrl, users } = await seedServer();
     [courier, otherCourier, supervisor, stranger] = [...users, { token: 'unknown' }].map(
-      ({ token }) => createApiClient({ baseUrl, token, deviceId: 'test-device' }),
+      ({ token }) => createApiClient(createHttpClient({ baseUrl, token, deviceId: 'test-device' })),
     );
     orders = (await courier.listOrders()).items;
     [order] = orders;

@@ -60,7 +60,7 @@ describe('signing in', () => {
     const fetchSpy = vi.spyOn(globalThis, 'fetch');
     await device.signIn();
     await device.queueDelivery();
-    const rows = await device.getSession().database.read(async (database) => {
+    const rows = await device.getSession().data.database.read(async (database) => {
       const tables = await database.values(sql`select name from sqlite_master where type='table'`);
       return Promise.all(
         tables.map(([name]) => database.values(sql`select * from ${sql.identifier(name)}`)),
@@ -94,7 +94,7 @@ describe('a restart', () => {
     const device = await startSignedInDevice();
     await device.queueDelivery();
     await device.restartApp(14);
-    await device.getSession().syncNow();
+    await device.getSession().sync.syncNow();
     expect(device.getSession().stores.syncStatus.getState().pendingCount).toBe(1);
     expect(device.controller.getRemainingMs()).toBe(60_000);
     device.setOnline(true);
@@ -119,7 +119,7 @@ describe('a restart', () => {
     'stays locked with both clocks at the last activity; failing write: %s',
     async (failingWrite) => {
       const device = await startSignedInDevice();
-      await device.getSession().syncNow();
+      await device.getSession().sync.syncNow();
       const { tokenStorage, keyValueStorage } = device.platform;
       mockConsoleError();
       const spies = {
@@ -169,7 +169,7 @@ describe('the end of a session', () => {
     const { deviceState } = device.platform;
     const { token } = deviceState;
     deviceState.visibleNotificationCount = 2;
-    await device.getSession().updateSettings({ biometricEnabled: true });
+    await device.getSession().settings.updateSettings({ biometricEnabled: true });
     await device.queueDelivery();
 
     device.advanceIdleMinutes(15);
@@ -235,7 +235,7 @@ describe('a second user of the phone', () => {
       const { network, team } = device;
       const firstSession = device.getSession();
       const photoPath = `${team.courier.id}.jpg`;
-      await firstSession.evidenceFiles.writeFile(photoPath, await createJpegFixture());
+      await firstSession.data.evidenceFiles.writeFile(photoPath, await createJpegFixture());
       const { orderId } = await device.queueDelivery({ photoPaths: [photoPath] });
       const releaseResponse = await new Promise<() => void>((resolve) => {
         network.responseDelayByUrl.set('/deliveries', () => new Promise(resolve));
@@ -249,15 +249,15 @@ describe('a second user of the phone', () => {
       network.requests.length = 0;
       releaseResponse();
       // The system camera returns its photo to the session that opened it.
-      await firstSession.evidenceFiles.importPhoto('file:///cache/photo.jpg', 'late.jpg');
+      await firstSession.data.evidenceFiles.importPhoto('file:///cache/photo.jpg', 'late.jpg');
 
       const secondSession = device.getSession();
-      await secondSession.syncNow();
+      await secondSession.sync.syncNow();
       expect(secondSession.stores.orders.getState().orders).toEqual([]);
-      expect(secondSession.listOutboxItems()).toEqual([]);
-      expect(await secondSession.findOrder(orderId)).toBeNull();
-      expect(await secondSession.evidenceFiles.hasFile(photoPath)).toBe(false);
-      expect(await secondSession.evidenceFiles.hasFile('late.jpg')).toBe(false);
+      expect(secondSession.sync.listOutboxItems()).toEqual([]);
+      expect(await secondSession.orders.findOrder(orderId)).toBeNull();
+      expect(await secondSession.data.evidenceFiles.hasFile(photoPath)).toBe(false);
+      expect(await secondSession.data.evidenceFiles.hasFile('late.jpg')).toBe(false);
       expect(network.requests.filter(({ method }) => method === 'post')).toEqual([]);
 
       await device.controller.signOut();

@@ -5,7 +5,7 @@ import { backdateChanges } from '../../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { readHistoryCoverage } from '../../src/services/visits/historyCoverage';
-import { downloadMissingHistory } from '../../src/services/visits/historyDownload';
+
 import { countVisits, listHistoryDays } from '../../src/services/visits/historyQueries';
 import { startSyncedPhone } from './testing/server-phone';
 
@@ -25,7 +25,7 @@ it('completes the history of a new phone, and resumes after an interrupted page'
   onTestFinished(stop);
   const range = { from: getPastDate(29), to: getPastDate(0) };
   const readLocalHistory = () =>
-    session.database.read(async (db) => ({
+    session.data.database.read(async (db) => ({
       visitCount: countVisits(await listHistoryDays(db, { range, search: '' })),
       completeSince: (await readHistoryCoverage(db, range)).completeSince,
     }));
@@ -39,13 +39,13 @@ it('completes the history of a new phone, and resumes after an interrupted page'
     .mockImplementation(listSmallPage)
     .mockImplementationOnce(listSmallPage)
     .mockRejectedValueOnce(new Error('Connection lost'));
-  await expect(downloadMissingHistory(session, range)).rejects.toThrow('Connection lost');
+  await expect(session.history.downloadMissingDays(range)).rejects.toThrow('Connection lost');
   expect(await readLocalHistory()).toEqual({ visitCount: 3, completeSince: getPastDate(11) });
 
-  await downloadMissingHistory(session, range);
+  await session.history.downloadMissingDays(range);
   expect(await readLocalHistory()).toEqual({ visitCount: 5, completeSince: range.from });
 
   listHistorySpy.mockClear();
-  await downloadMissingHistory(session, range);
+  await session.history.downloadMissingDays(range);
   expect(listHistorySpy).not.toHaveBeenCalled();
 });

@@ -27,7 +27,7 @@ async function deliverWhileOffline() {
     ['red', 'green', 'blue'].map((color) => createJpegFixture(color)),
   );
   phone.setOnline(false);
-  await phone.session.startRoute(order.id);
+  await phone.session.commands.startRoute(order.id);
   return { order, phone, delivery: await phone.deliverOrder(order.id, { photos, isSigned: true }) };
 }
 
@@ -69,7 +69,7 @@ describe('offline sync on the real server', () => {
     }
 
     const review = { visitId: delivery.id, decision: 'accepted' } as const;
-    await session.decideReview(await readOrder(order), review);
+    await session.supervision.decideReview(await readOrder(order), review);
     await waitUntil(() => phone.getStatus().heldCount === 0);
     expect(await readOrder(order)).toMatchObject({ status: 'delivered' });
     expect(phone.listItems()).toEqual([]);
@@ -98,7 +98,7 @@ describe('offline sync on the real server', () => {
     expect(await readOrder(order)).toMatchObject({ status: 'delivered' });
 
     phone.network.interceptor = forwardUnchanged;
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     await phone.waitUntilUploaded();
     expect(await readOrder(order)).toMatchObject({ visits: [{ id, outcomeState: 'applied' }] });
     expect(
@@ -114,9 +114,12 @@ describe('offline sync on the real server', () => {
     await waitUntil(() => phone.getStatus().isPushConnected);
 
     const { session } = await startPhone(team.supervisor);
-    await session.reassignOrder(await readOrder(order), team.otherCourier.id);
+    await session.supervision.reassignOrder(await readOrder(order), team.otherCourier.id);
     await waitUntil(() => phone.getOrder(order.id) && phone.events.length === 1);
-    await session.sendAlert({ zoneId: team.zone.id, message: 'Av. Arequipa está cerrada' });
+    await session.supervision.sendAlert({
+      zoneId: team.zone.id,
+      message: 'Av. Arequipa está cerrada',
+    });
     await waitUntil(() => phone.events.length === 2);
 
     expect(phone.events).toMatchObject([
@@ -129,7 +132,7 @@ describe('offline sync on the real server', () => {
     const phone = await startPhone(team.courier);
     phone.setOnline(false);
     for (let index = 0; index < 501; index += 1) {
-      await phone.session.recordAudit('scan.mismatched', `order-${index}`);
+      await phone.session.sync.recordAudit('scan.mismatched', `order-${index}`);
     }
     phone.setOnline(true);
     await phone.waitUntilIdle();

@@ -16,7 +16,7 @@ async function lockOffline({
   const device = await startSignedInDevice();
   device.platform.deviceState.biometricResult = biometricResult;
   await device.queueDelivery();
-  await device.getSession().updateSettings({ biometricEnabled });
+  await device.getSession().settings.updateSettings({ biometricEnabled });
   device.advanceIdleMinutes(idleMinutes);
   await waitForReachability(device, false);
   return device;
@@ -31,7 +31,7 @@ describe('offline unlock', () => {
 
     device.network.requests.length = 0;
     device.setOnline(true);
-    await device.getSession().syncNow();
+    await device.getSession().sync.syncNow();
     expect(device.network.requests.filter(({ url }) => url === '/deliveries')).toEqual([]);
     expect(device.getSession().stores.syncStatus.getState().pendingCount).toBe(1);
 
@@ -109,8 +109,8 @@ describe('offline unlock', () => {
 
     device.setOnline(true);
     await device.signIn(device.team.otherCourier.id);
-    expect(device.getSession().listOutboxItems()).toEqual([]);
-    await expect(offlineSession.findOrder('o_1')).rejects.toThrow();
+    expect(device.getSession().sync.listOutboxItems()).toEqual([]);
+    await expect(offlineSession.orders.findOrder('o_1')).rejects.toThrow();
   });
 
   it('can be tried again after the database failed to open', async ({ onTestFinished }) => {

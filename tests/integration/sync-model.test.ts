@@ -6,6 +6,7 @@ import { createTeamFixture } from '../../server/src/testing/fixtures';
 import { createJpegFixture } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { createApiClient } from '../../src/services/api/apiClient';
+import { createHttpClient } from '../../src/services/api/httpClient';
 import { visits } from '../../src/services/storage/schema';
 import * as faults from '../../src/services/testing/faultProxy';
 import { createIncidentInput } from '../../src/services/testing/fixtures';
@@ -28,7 +29,7 @@ interface Model {
 async function startSystem() {
   const team = await createTeamFixture(server);
   const createUserClient = ({ token }) =>
-    createApiClient({ baseUrl: server.url, deviceId: 'd', token });
+    createApiClient(createHttpClient({ baseUrl: server.url, deviceId: 'd', token }));
   const orders = await Promise.all(Array.from({ length: ORDER_COUNT }, () => team.createOrder()));
   const couriers = await Promise.all(
     [team.courier, team.otherCourier].map(async (user) => ({
@@ -112,14 +113,14 @@ const COMMANDS = [
   deliverCommand,
   deliverCommand,
   defineCourierAction('startRoute', async ({ phone, orderId }) => {
-    await phone.session.startRoute(orderId);
+    await phone.session.commands.startRoute(orderId);
     return 'en_route';
   }),
   defineCourierAction('reportIncident', async ({ model, phone, orderId, variant }) => {
     const rescheduledTo = addCalendarDays(phone.session.stores.businessDate.getState(), 2);
     const outcome = variant % 2 ? ({ outcome: 'rescheduled', rescheduledTo } as const) : {};
     const incident = createIncidentInput(phone.getOrder(orderId), outcome);
-    await phone.session.reportIncident(incident);
+    await phone.session.commands.reportIncident(incident);
     model.confirmedVisits.push({ id: incident.id, orderId, files: new Map() });
     return incident.outcome;
   }),
@@ -154,12 +155,12 @@ const COMMANDS = [
       requestCount++ % ((variant % 3) + 1) ? forwardRequest() : fault(request, forwardRequest);
   }),
   defineCommand('toggleConnection', ({ phone }) => phone.setOnline(phone.network.isOffline)),
-  defineCommand('syncNow', ({ phone }) => phone.session.syncNow()),
+  defineCommand('syncNow', ({ phone }) => phone.session.sync.syncNow()),
   defineCommand('restart', ({ phone }) => phone.openSession()),
   defineCommand('scheduleCrash', ({ phone, variant }) => phone.scheduleCrash(variant)),
   defineCommand('receive401', async ({ phone, courier }) => {
     phone.network.interceptor = faults.respondWithProblem('unauthenticated');
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     phone.network.interceptor = faults.forwardUnchanged;
     await phone.openSession(await signInUser(server, courier.id));
   }),
@@ -176,7 +177,7 @@ async function settleSystem({ couriers, supervisor }: System) {
     await decideVisit(supervisor, visit.id, index % 2 === 0);
   }
   for (const { phone } of couriers) {
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     await waitUntil(() => phone.getStatus().heldCount === 0, 5000);
   }
 }
@@ -212,7 +213,7 @@ async function verifyPhones({ couriers }: System) {
   for (const { phone, api } of couriers) {
     const phoneOrders = phone.listOrders().map(({ searchText, isUnsent, ...order }) => order);
     expect(sortById(phoneOrders)).toEqual(sortById((await api.listOrderChanges()).items));
-    const phoneRows = await phone.session.database.read((db) => db.select().from(visits));
+    const phoneRows = await phone.session.data.database.read((db) => db.select().from(visits));
     expect(sortById(phoneRows.map(({ entry }) => entry.visit))).toEqual(
       sortById((await api.listHistory()).items.map(({ visit }) => visit)),
     );

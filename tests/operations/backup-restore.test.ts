@@ -95,11 +95,11 @@ describe.each(STORAGE_KINDS)('backup and restore with a %s', (storageKind) => {
     const orders = [await team.createOrder(), await team.createOrder()];
     const platform = createNodePlatform();
     const { session } = await signInOnPhone(platform, sourceServer, team.courier.id);
-    await session.syncNow();
+    await session.sync.syncNow();
     const photo = await createJpegFixture();
     async function deliverOnPhone(order, id: string) {
-      await session.evidenceFiles.writeFile(`${id}.jpg`, photo);
-      await session.confirmDelivery([
+      await session.data.evidenceFiles.writeFile(`${id}.jpg`, photo);
+      await session.commands.confirmDelivery([
         createDeliveryInput(order, { id, photoPaths: [`${id}.jpg`] }),
       ]);
       await waitForUploads(session);

@@ -1,5 +1,5 @@
 import type { Role } from '@constancia/domain';
-import type { OrderLookup } from '../../services/session/sessionStores';
+import type { OrderLookup } from '../../services/orders/orderRepository';
 
 /** A courier can open only an order that is still theirs; a supervisor reads it from the server. */
 export function canOpenOrder(

@@ -4,6 +4,8 @@ import type { z } from 'zod';
 import { ApiError, classifyErrorResponse } from './apiError';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+// A 200 KB photo takes about a minute on a 2G connection.
+export const TRANSFER_TIMEOUT_MS = 90_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
@@ -20,6 +22,13 @@ export interface HttpClient {
     schema: Schema,
     config: AxiosRequestConfig,
   ): Promise<z.output<Schema>>;
+  getJson<Output>(
+    schema: z.ZodType<Output>,
+    url: string,
+    params?: object,
+    signal?: AbortSignal,
+  ): Promise<Output>;
+  postJson<Output>(schema: z.ZodType<Output>, url: string, data: object): Promise<Output>;
   requestBytes(mimeType: string, config: AxiosRequestConfig): Promise<Uint8Array>;
   /** True when a HEAD request finds content of `mimeType`. Any failure gives false. */
   probeResource(mimeType: string, config: AxiosRequestConfig): Promise<boolean>;
@@ -81,8 +90,13 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     return outcome;
   }
 
+  const requestJson: HttpClient['requestJson'] = (schema, config) =>
+    sendRequest(config, ({ data }) => schema.safeParse(data).data);
+
   return {
-    requestJson: (schema, config) => sendRequest(config, ({ data }) => schema.safeParse(data).data),
+    requestJson,
+    getJson: (schema, url, params, signal) => requestJson(schema, { url, params, signal }),
+    postJson: (schema, url, data) => requestJson(schema, { method: 'POST', url, data }),
     requestBytes: (mimeType, config) =>
       sendRequest({ ...config, responseType: 'arraybuffer' }, (response) =>
         hasContentType(response, mimeType) ? new Uint8Array(response.data) : undefined,

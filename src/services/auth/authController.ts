@@ -1,10 +1,10 @@
 import type { Language } from '@constancia/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BiometricLabels, BiometricResult } from '../../platform/device';
-import { checkServerHealth, exchangeAuthorizationCode } from '../api/apiClient';
-import { reportUnexpectedError } from '../tasks/backgroundTasks';
-import { INITIAL_AUTH_STATUS, reduceAuthStatus } from './authStatus';
+import { checkServerHealth, exchangeAuthorizationCode } from '../api/accountApi';
+import { reportUnexpectedError } from '../tasks/failureLog';
 import type { AuthEvent, AuthFailure, AuthPhase, AuthStatus } from './authStatus';
+import { INITIAL_AUTH_STATUS, reduceAuthStatus } from './authStatus';
 import { createAuthStorage, type SignInRecord } from './authStorage';
 import { findOfflineUnlockRecord } from './offlineUnlock';
 import { startServerMonitor } from './serverMonitor';

@@ -1,5 +1,5 @@
 import type { Platform } from '../../platform/platform';
-import { runInBackground } from '../tasks/backgroundTasks';
+import { runInBackground } from '../tasks/failureLog';
 
 const SERVER_RECHECK_INTERVAL_MS = 30_000;
 

@@ -14,7 +14,7 @@ async function startPhone() {
   const order = createOrderFixture();
   const profile = createProfileFixture({ biometricEnabled: true, offlineUnlockHours: 8 });
   const session = await openOfflineSession({ platform, profile, orders: [order] });
-  await session.confirmDelivery([createDeliveryInput(order)]);
+  await session.commands.confirmDelivery([createDeliveryInput(order)]);
   await session.dispose();
 
   let phase;
@@ -64,7 +64,7 @@ describe('restoreSession', () => {
     await phone.restartApp(restart);
     expect(phone.getPhase()).toEqual({ status: 'locked', role: 'courier', unsentCount: 1 });
     await phone.unlockSession();
-    expect(phone.getPhase().session.listOutboxItems()).toMatchObject([{ kind: 'delivery' }]);
+    expect(phone.getPhase().session.sync.listOutboxItems()).toMatchObject([{ kind: 'delivery' }]);
   });
 
   it('continues from the last activity that version 1.0.0 stored', async () => {

@@ -1,23 +1,23 @@
 import type { DeviceAuditAction, SessionEndReason } from '@constancia/domain';
 import { Mutex } from 'async-mutex';
 import type { Platform } from '../../platform/platform';
+import { readClocks } from '../clock/clockReading';
 import { insertAuditEntry } from '../outbox/deviceAudit';
+import type { SessionPlatform } from '../session/createUserSession';
+import { createUserSession } from '../session/createUserSession';
+import type { UserSession } from '../session/userSession';
 import { openLocalDatabase } from '../storage/localDatabase';
-import { reportUnexpectedError, runInBackground } from '../tasks/backgroundTasks';
+import { getStorageName } from '../storage/storageName';
+import { readUnsentCount } from '../sync/unsentCount';
+import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
 import type { AuthEvent, AuthPhase } from './authStatus';
 import type { AuthStorage, SignInRecord } from './authStorage';
-import { readClocks } from '../clock/clockReading';
-import { createUserSession } from '../session/createUserSession';
 import {
   computeRemainingMs,
   startInactivityMonitor,
   type InactivityMonitor,
 } from './inactivityMonitor';
-import type { SessionPlatform } from '../session/sessionContext';
-import { getStorageName } from '../storage/storageName';
 import type { TokenRevoker } from './tokenRevoker';
-import { readUnsentCount } from '../sync/unsentCount';
-import type { UserSession } from '../session/userSession';
 
 export type AuthPlatform = SessionPlatform &
   Pick<
@@ -125,7 +125,7 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
     const userId = record.profile.id;
     return mutex.runExclusive(async () => {
       if (current?.getRecord().profile.id === userId) {
-        return current.session.recordAudit(action, userId);
+        return current.session.sync.recordAudit(action, userId);
       }
       const connection = await platform.openSqliteConnection(getStorageName(userId));
       const database = await openLocalDatabase(connection);

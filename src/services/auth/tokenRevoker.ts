@@ -1,6 +1,7 @@
 import type { SessionEndReason } from '@constancia/domain';
-import { createApiClient } from '../api/apiClient';
+import { createAccountApi } from '../api/accountApi';
 import type { ApiError } from '../api/apiError';
+import { createHttpClient } from '../api/httpClient';
 
 interface Revocation {
   token: string;
@@ -20,7 +21,7 @@ export function createTokenRevoker(baseUrl: string): TokenRevoker {
 
   async function revokeToken(revocation: Revocation): Promise<boolean> {
     const { reason, ...credentials } = revocation;
-    const isRevoked = await createApiClient({ baseUrl, ...credentials })
+    const isRevoked = await createAccountApi(createHttpClient({ baseUrl, ...credentials }))
       .endSession(reason)
       .then(
         () => true,

@@ -1,15 +1,30 @@
-import type { DeviceAuditAction } from '@constancia/domain';
-import type { LocationTracker } from './location/locationTracker';
+import type { Profile } from '@constancia/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Platform } from '../../platform/platform';
+import type { EvidenceFiles } from '../../platform/storage';
+import type { OrderRepository } from '../orders/orderRepository';
+import type { ZoneRepository } from '../orders/zoneRepository';
+import type { RecordAudit } from '../outbox/deviceAudit';
+import type { LocalDatabase } from '../storage/localDatabase';
+import type { EvidenceJournal } from '../visits/evidenceJournal';
 import type { CourierCommands } from './courierCommands';
-import type { SessionContext } from '../session/sessionContext';
 import type { DraftRepository } from './draftRepository';
+import type { LocationTracker } from './location/locationTracker';
 
-export interface CaptureDependencies extends Pick<
-  SessionContext,
-  'platform' | 'database' | 'evidenceFiles' | 'evidenceJournal' | 'stores' | 'signal'
-> {
+export interface CaptureDependencies {
+  platform: Pick<
+    Platform,
+    'generateId' | 'keyValueStorage' | 'location' | 'biometrics' | 'photoCapture'
+  >;
+  database: LocalDatabase;
+  evidenceFiles: EvidenceFiles;
+  evidenceJournal: EvidenceJournal;
+  orders: OrderRepository;
+  zones: ZoneRepository;
+  profile: StoreApi<Profile>;
+  signal: AbortSignal;
   commands: CourierCommands;
-  recordAudit(action: DeviceAuditAction, entityId: string): Promise<void>;
+  recordAudit: RecordAudit;
 }
 
 /** What the functions of this directory operate on. It lives as long as the user's session. */

@@ -98,7 +98,7 @@ describe('confirmation', () => {
       const phone = await openCaptureHarness({ highValue: true });
       phone.biometrics.authenticate.mockResolvedValue(result);
       expect(await phone.confirmProof(await phone.startProof())).toBe(result);
-      expect(phone.session.listOutboxItems()).toEqual([]);
+      expect(phone.session.sync.listOutboxItems()).toEqual([]);
       expect(await phone.listDraftRows()).toHaveLength(1);
     },
   );
@@ -119,7 +119,7 @@ describe('confirmation', () => {
       drafts: [RECEIVER],
       hasWriteFailed: true,
     });
-    expect(phone.session.listOutboxItems()).toEqual([]);
+    expect(phone.session.sync.listOutboxItems()).toEqual([]);
     phone.disk.isFull = false;
     expect(await phone.confirmProof(draftId)).toBe('saved');
     expect(await phone.listDraftRows()).toEqual([]);
@@ -151,14 +151,14 @@ describe('confirmation', () => {
       confirmation,
     ]);
     expect(phone.listPayloads('delivery')).toMatchObject([{ ...RECEIVER, photoPaths: [path] }]);
-    expect(await phone.session.evidenceFiles.hasFile(path)).toBe(true);
+    expect(await phone.session.data.evidenceFiles.hasFile(path)).toBe(true);
     expect(await phone.listDraftRows()).toEqual([]);
   });
 
   it('saves the proof of an order that has left the courier', async () => {
     const phone = await openCaptureHarness({ id: 'order-1' });
     const draftId = await phone.startProof();
-    await phone.session.database.write((db) =>
+    await phone.session.data.database.write((db) =>
       db.update(orders).set({ isHidden: true }).where(eq(orders.id, 'order-1')),
     );
     await phone.restart();
@@ -222,10 +222,10 @@ describe('several receipts for one receiver', () => {
     ]);
     expect(new Set(phone.listPayloads('photo').map(({ path }) => path)).size).toBe(4);
     for (const { signaturePath, photoPaths } of deliveries) {
-      expect(JSON.parse(await phone.session.evidenceFiles.readText(signaturePath))).toEqual(
+      expect(JSON.parse(await phone.session.data.evidenceFiles.readText(signaturePath))).toEqual(
         SIGNATURE_FIXTURE,
       );
-      expect(await phone.session.evidenceFiles.readText(photoPaths[0])).toBe('cache://door');
+      expect(await phone.session.data.evidenceFiles.readText(photoPaths[0])).toBe('cache://door');
     }
   });
 

@@ -1,13 +1,13 @@
 import { handoverSchema, isHandoverAllowed, type Handover } from '@constancia/domain';
 import type { z } from 'zod';
 import type { BiometricLabels, BiometricResult, Biometrics } from '../../platform/device';
-import type { DeliveryInput } from './courierCommands';
+import { logFailure } from '../tasks/failureLog';
 import type { CaptureContext } from './captureContext';
+import type { DeliveryInput } from './courierCommands';
 import { discardSupersededDrafts } from './discardDraft';
-import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
 import type { DraftScan, OrderSnapshot, ProofDraft } from './draft';
+import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
 import { getEvidencePaths, writeEvidenceFiles } from './proofEvidence';
-import { logFailure } from './failureLog';
 
 /** Why a proof cannot be confirmed yet, whatever its fields hold. */
 export type ScanBlocker = 'expired' | 'locating' | 'no_fix';
@@ -35,8 +35,8 @@ export function findScanBlocker(scans: DraftScan[], nowMs: number): ScanBlocker 
 }
 
 /** Returns the order as last downloaded, or its snapshot once it has left the courier. */
-export function getCurrentOrder({ stores }: CaptureContext, { order }: DraftScan): OrderSnapshot {
-  return stores.orders.getState().orderById.get(order.id) ?? order;
+export function getCurrentOrder({ orders }: CaptureContext, { order }: DraftScan): OrderSnapshot {
+  return orders.store.getState().orderById.get(order.id) ?? order;
 }
 
 function buildDelivery(

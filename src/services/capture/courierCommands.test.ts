@@ -17,8 +17,10 @@ async function openSession(options = {}) {
 
 const getOrder = (session, orderId) => session.stores.orders.getState().orderById.get(orderId);
 const saveDraft = (session, orderId) =>
-  session.database.write((db) => db.insert(drafts).values({ orderId, content: {}, updatedAt: '' }));
-const listDrafts = (session) => session.database.read((db) => db.select().from(drafts));
+  session.data.database.write((db) =>
+    db.insert(drafts).values({ orderId, content: {}, updatedAt: '' }),
+  );
+const listDrafts = (session) => session.data.database.read((db) => db.select().from(drafts));
 
 afterEach(() => {
   vi.useRealTimers();
@@ -31,11 +33,11 @@ describe('confirmDelivery', () => {
     await saveDraft(session, 'o1');
     const untouchedOrder = getOrder(session, 'o2');
 
-    await session.confirmDelivery([
+    await session.commands.confirmDelivery([
       createDeliveryInput(first, { signaturePath: 's.json', photoPaths: ['p.jpg'] }),
     ]);
 
-    expect(session.listOutboxItems().map(({ kind }) => kind)).toEqual([
+    expect(session.sync.listOutboxItems().map(({ kind }) => kind)).toEqual([
       'delivery',
       'photo',
       'photo',
@@ -53,8 +55,11 @@ describe('confirmDelivery', () => {
   it('stores one delivery when Confirm is tapped twice', async () => {
     const session = await openSession();
     const delivery = createDeliveryInput(first);
-    await Promise.all([session.confirmDelivery([delivery]), session.confirmDelivery([delivery])]);
-    expect(session.listOutboxItems()).toHaveLength(1);
+    await Promise.all([
+      session.commands.confirmDelivery([delivery]),
+      session.commands.confirmDelivery([delivery]),
+    ]);
+    expect(session.sync.listOutboxItems()).toHaveLength(1);
   });
 
   it('stores nothing and keeps the drafts when one of several deliveries is invalid', async () => {
@@ -62,11 +67,11 @@ describe('confirmDelivery', () => {
     await saveDraft(session, 'o1');
     const deliveries = [createDeliveryInput(first), createDeliveryInput(second, { lat: 200 })];
 
-    await expect(session.confirmDelivery(deliveries)).rejects.toThrow();
+    await expect(session.commands.confirmDelivery(deliveries)).rejects.toThrow();
 
-    expect(session.listOutboxItems()).toEqual([]);
+    expect(session.sync.listOutboxItems()).toEqual([]);
     expect(getOrder(session, 'o1').status).toBe('pending');
-    expect(await session.database.read((db) => listOrderVisits(db, 'o1'))).toEqual([]);
+    expect(await session.data.database.read((db) => listOrderVisits(db, 'o1'))).toEqual([]);
     expect(await listDrafts(session)).toHaveLength(1);
   });
 
@@ -76,14 +81,14 @@ describe('confirmDelivery', () => {
     session.stores.orders.subscribe(() => {
       throw new Error('Render failed');
     });
-    await session.confirmDelivery([createDeliveryInput(first)]);
-    expect(session.listOutboxItems()).toHaveLength(1);
+    await session.commands.confirmDelivery([createDeliveryInput(first)]);
+    expect(session.sync.listOutboxItems()).toHaveLength(1);
   });
 
   it('marks a distant delivery for review before the server has seen it', async () => {
     const session = await openSession();
-    await session.confirmDelivery([createDeliveryInput(first, { lat: -12.2 })]);
-    expect(await session.database.read((db) => listOrderVisits(db, 'o1'))).toMatchObject([
+    await session.commands.confirmDelivery([createDeliveryInput(first, { lat: -12.2 })]);
+    expect(await session.data.database.read((db) => listOrderVisits(db, 'o1'))).toMatchObject([
       { outOfZone: true, reviewState: 'pending' },
     ]);
   });
@@ -91,7 +96,10 @@ describe('confirmDelivery', () => {
   it('survives a restart, also when the session is disposed during the write', async () => {
     const platform = createNodePlatform();
     const session = await openSession({ platform });
-    await Promise.all([session.confirmDelivery([createDeliveryInput(first)]), session.dispose()]);
+    await Promise.all([
+      session.commands.confirmDelivery([createDeliveryInput(first)]),
+      session.dispose(),
+    ]);
     expect(await readUnsentCount(platform, 'courier-1')).toBe(1);
 
     const restarted = await openSession({ platform, orders: [] });
@@ -102,8 +110,8 @@ describe('confirmDelivery', () => {
 describe('startRoute', () => {
   it('queues one status change when tapped twice', async () => {
     const session = await openSession();
-    await Promise.all([session.startRoute('o1'), session.startRoute('o1')]);
-    expect(session.listOutboxItems()).toMatchObject([{ payload: { version: 1 } }]);
+    await Promise.all([session.commands.startRoute('o1'), session.commands.startRoute('o1')]);
+    expect(session.sync.listOutboxItems()).toMatchObject([{ payload: { version: 1 } }]);
     expect(getOrder(session, 'o1')).toMatchObject({ status: 'en_route', version: 1 });
   });
 });
@@ -116,7 +124,7 @@ describe('reportIncident', () => {
     const today = session.stores.businessDate.getState();
     expect(today).toBe('2027-01-07');
     const rescheduledTo = addCalendarDays(today, 1);
-    await session.reportIncident(
+    await session.commands.reportIncident(
       createIncidentInput(first, { outcome: 'rescheduled', rescheduledTo }),
     );
     return session;

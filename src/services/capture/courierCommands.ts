@@ -8,13 +8,12 @@ import {
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
+import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from '../outbox/outboxItem';
 import type { LocalDatabase, Transaction } from '../storage/localDatabase';
 import { drafts } from '../storage/schema';
+import type { LocalData } from '../sync/localData';
 import type { JournalEntry } from '../visits/evidenceJournal';
-import type { SessionContext } from '../session/sessionContext';
 import { buildProvisionalDelivery, buildProvisionalIncident } from '../visits/provisionalVisit';
-import { insertProvisionalVisit } from '../visits/visitStorage';
-import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from '../outbox/outboxItem';
 
 export type DeliveryInput = Omit<z.input<typeof deliveryRequestSchema>, 'version'>;
 export type IncidentInput = Omit<z.input<typeof incidentRequestSchema>, 'version'>;
@@ -32,15 +31,17 @@ export interface CourierCommands {
   reportIncident(incident: IncidentInput): Promise<void>;
 }
 
-export function createCourierCommands(
-  context: SessionContext,
-  commitWrite: LocalDatabase['write'],
-): CourierCommands {
-  const { outbox, platform, stores } = context;
-  const courierId = stores.profile.getState().id;
+interface CourierCommandDependencies extends Omit<LocalData, 'database' | 'evidenceFiles'> {
+  commitWrite: LocalDatabase['write'];
+  generateId(): string;
+}
+
+export function createCourierCommands(dependencies: CourierCommandDependencies): CourierCommands {
+  const { commitWrite, evidenceJournal, generateId, orders, outbox, visits, zones } = dependencies;
+  const courierId = dependencies.profile.getState().id;
 
   async function getOrder(transaction: Transaction, orderId: string): Promise<Order> {
-    const order = await context.orders.findOrder(transaction, orderId);
+    const order = await orders.findOrder(transaction, orderId);
     if (!order) throw new Error(`No local order with orderId=${orderId}`);
     return order;
   }
@@ -55,7 +56,7 @@ export function createCourierCommands(
     const { write, visit } = buildRecord(order);
     const subject = buildOutboxSubject(order);
     const entry = { visit, ...subject, zoneName: order.zoneName };
-    if (!(await insertProvisionalVisit(context, transaction, entry))) return;
+    if (!(await visits.insertProvisionalVisit(transaction, entry))) return;
     const fileItems = [...new Set(listEvidencePaths(visit))].map((path): NewOutboxItem => ({
       kind: 'photo',
       orderId,
@@ -71,7 +72,7 @@ export function createCourierCommands(
         const order = await getOrder(transaction, orderId);
         if (!validateStatusTransition(order.status, 'en_route', 'courier')) return;
         const payload = {
-          id: platform.generateId(),
+          id: generateId(),
           status: 'en_route' as const,
           version: order.version,
           occurredAt: new Date().toISOString(),
@@ -83,12 +84,12 @@ export function createCourierCommands(
     confirmDelivery: (deliveries, journalEntries = []) =>
       commitWrite(async (transaction) => {
         if (journalEntries.length > 0) {
-          await context.evidenceJournal.storeEntries(transaction, journalEntries);
+          await evidenceJournal.storeEntries(transaction, journalEntries);
         }
         for (const delivery of deliveries) {
           await saveVisit(transaction, delivery, (order) => {
             const payload = deliveryRequestSchema.parse({ ...delivery, version: order.version });
-            const zone = stores.zones.getState().find(({ id }) => id === order.zoneId);
+            const zone = zones.store.getState().find(({ id }) => id === order.zoneId);
             return {
               write: { kind: 'delivery', orderId: order.id, payload },
               visit: buildProvisionalDelivery(payload, order, zone, courierId),

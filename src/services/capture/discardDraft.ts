@@ -1,4 +1,4 @@
-import { runBestEffort } from './failureLog';
+import { runBestEffort } from '../tasks/failureLog';
 import type { CaptureContext } from './captureContext';
 import { listDraftOrderIds } from './draft';
 import { listDraftFiles } from './proofEvidence';

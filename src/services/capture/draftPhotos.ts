@@ -1,6 +1,6 @@
 import { MAX_PHOTO_COUNT } from '@constancia/domain';
 import type { PhotoCaptureResult } from '../../platform/device';
-import { runBestEffort } from './failureLog';
+import { runBestEffort } from '../tasks/failureLog';
 import type { CaptureContext } from './captureContext';
 import { deleteUnreferencedFiles } from './discardDraft';
 import { findProofDraftById } from './draft';

@@ -34,7 +34,7 @@ describe('stored drafts', () => {
     const phone = await openCaptureHarness({});
     const draftId = await phone.startProof();
     await phone.listDraftRows();
-    const writeSpy = vi.spyOn(phone.session.database, 'write');
+    const writeSpy = vi.spyOn(phone.session.data.database, 'write');
     for (const receiverName of ['L', 'Lu', 'Luz'])
       phone.capture.drafts.updateProof(draftId, () => ({ receiverName }));
     await phone.restart();
@@ -55,7 +55,7 @@ describe('stored drafts', () => {
   it('skip a row of another schema version without deleting it', async () => {
     const phone = await openCaptureHarness({});
     await phone.startProof();
-    await phone.session.database.write((db) =>
+    await phone.session.data.database.write((db) =>
       db.insert(drafts).values({ orderId: 'other', content: { schemaVersion: 2 }, updatedAt: '' }),
     );
     await phone.restart();
@@ -70,7 +70,7 @@ describe('stored drafts', () => {
     const [path] = phone.listDrafts()[0].photoPaths;
     await discardDraft(phone.capture, draftId);
     expect(await phone.listDraftRows()).toEqual([]);
-    expect(await phone.session.evidenceFiles.hasFile(path)).toBe(false);
+    expect(await phone.session.data.evidenceFiles.hasFile(path)).toBe(false);
     expect(await phone.listAuditEntries()).toMatchObject([
       { action: 'draft.discarded', entityId: 'order-1' },
     ]);
@@ -114,7 +114,9 @@ describe('photos', () => {
       ...expectedDraft,
       photoPaths: [...expectedDraft.photoPaths, expect.any(String)],
     });
-    expect(await phone.session.evidenceFiles.readText(draft.photoPaths[1])).toBe('cache://pending');
+    expect(await phone.session.data.evidenceFiles.readText(draft.photoPaths[1])).toBe(
+      'cache://pending',
+    );
   });
 
   it('are recovered only by the user who took them', async () => {

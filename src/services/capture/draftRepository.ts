@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { LocalDatabase } from '../storage/localDatabase';
 import { drafts as draftsTable } from '../storage/schema';
-import { draftRowContentSchema, findProofDraftById, getDraftOrder } from './draft';
+import { logFailure } from '../tasks/failureLog';
 import type { Draft, DraftRowContent, ProofDraft } from './draft';
-import { logFailure } from './failureLog';
+import { draftRowContentSchema, findProofDraftById, getDraftOrder } from './draft';
 
 export interface DraftsState {
   /** Oldest first. */

@@ -1,9 +1,9 @@
-import { createLocationTracker } from './location/locationTracker';
-import { runBestEffort } from './failureLog';
+import { runBestEffort } from '../tasks/failureLog';
 import type { CaptureContext, CaptureDependencies } from './captureContext';
 import { settleAutomaticDraft } from './continuousScanning';
 import { recoverPendingPhoto } from './draftPhotos';
 import { DraftRepository } from './draftRepository';
+import { createLocationTracker } from './location/locationTracker';
 
 /** Loads the user's drafts, and completes what a lock or the death of the process interrupted. */
 export async function openCapture(dependencies: CaptureDependencies): Promise<CaptureContext> {

@@ -1,5 +1,5 @@
-import { getBusinessDate, getRescheduleRange, incidentReportSchema } from '@constancia/domain';
 import type { IncidentReport } from '@constancia/domain';
+import { getBusinessDate, getRescheduleRange, incidentReportSchema } from '@constancia/domain';
 import type { z } from 'zod';
 import type { CaptureContext } from './captureContext';
 import { discardSupersededDrafts } from './discardDraft';
@@ -25,9 +25,7 @@ export function createIncidentFormSchema(
 export async function submitIncident(capture: CaptureContext, draft: IncidentDraft): Promise<void> {
   const createdAt = new Date().toISOString();
   const fix = capture.location.findRecentFix();
-  const report = createIncidentFormSchema(capture.stores.profile.getState().businessTimeZone).parse(
-    draft,
-  );
+  const report = createIncidentFormSchema(capture.profile.getState().businessTimeZone).parse(draft);
   await capture.drafts.commitDraft(draft, () =>
     capture.commands.reportIncident({
       ...report,

@@ -1,28 +1,39 @@
-import { getBusinessDate } from '@constancia/domain';
-import type { SessionContext } from '../session/sessionContext';
+import { getBusinessDate, type Profile } from '@constancia/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AppLifecycle } from '../../platform/device';
 
 const MINUTE_MS = 60_000;
 
+interface BusinessDateDependencies {
+  profile: StoreApi<Profile>;
+  appLifecycle: AppLifecycle;
+  signal: AbortSignal;
+}
+
 /**
- * Keeps `stores.businessDate` current, and returns the function that stops doing so. Checking on
- * each minute boundary also follows a corrected clock and daylight saving time.
+ * Returns a store of today's date in the company's time zone, updated until `signal` aborts.
+ * Checking on each minute boundary also follows a corrected clock and daylight saving time.
  */
-export function startBusinessDateTimer({ platform, stores, orders }: SessionContext): () => void {
+export function startBusinessDateTimer({
+  profile,
+  appLifecycle,
+  signal,
+}: BusinessDateDependencies): StoreApi<string> {
+  const getToday = (): string => getBusinessDate(Date.now(), profile.getState().businessTimeZone);
+  const store = createStore(getToday);
   let timer: ReturnType<typeof setTimeout>;
 
   function updateBusinessDate(): void {
     clearTimeout(timer);
     timer = setTimeout(updateBusinessDate, MINUTE_MS - (Date.now() % MINUTE_MS));
-    const businessDate = getBusinessDate(Date.now(), stores.profile.getState().businessTimeZone);
-    if (businessDate === stores.businessDate.getState()) return;
-    stores.businessDate.setState(businessDate);
-    orders.publishRescheduledOrders();
+    store.setState(getToday());
   }
 
   updateBusinessDate();
-  const removeForegroundHandler = platform.appLifecycle.onForegroundChange(updateBusinessDate);
-  return () => {
+  const removeForegroundHandler = appLifecycle.onForegroundChange(updateBusinessDate);
+  signal.addEventListener('abort', () => {
     clearTimeout(timer);
     removeForegroundHandler();
-  };
+  });
+  return store;
 }

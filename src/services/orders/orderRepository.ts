@@ -4,15 +4,25 @@ import {
   getBusinessDate,
   isOpenStatus,
   SYNC_WINDOW_DAYS,
+  type Profile,
   type SyncedOrder,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OutboxRepository } from '../outbox/outboxRepository';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
 import type { Queryable, Transaction } from '../storage/localDatabase';
 import { drafts, orders } from '../storage/schema';
-import type { OutboxItem } from '../outbox/outboxItem';
-import type { OrderLookup, SessionStores } from '../session/sessionStores';
 import { buildLocalOrder, type LocalOrder } from './localOrder';
+
+/** Reads the latest orders, and is replaced whenever they change. */
+export type OrderLookup<Item = LocalOrder> = Pick<ReadonlyMap<string, Item>, 'get' | 'has'>;
+
+export interface OrdersState {
+  orders: readonly LocalOrder[];
+  orderById: OrderLookup;
+  orderByQrValue: OrderLookup;
+}
 
 type StoredOrder = typeof orders.$inferSelect;
 
@@ -32,10 +42,21 @@ export class OrderRepository {
   private readonly orderById = new Map<string, LocalOrder>();
   private readonly orderByQrValue = new Map<string, LocalOrder>();
 
+  /** The courier's visible orders. Empty for a supervisor. */
+  readonly store = createStore<OrdersState>(() => ({
+    orders: [],
+    orderById: new Map(),
+    orderByQrValue: new Map(),
+  }));
+
   constructor(
-    private readonly stores: SessionStores,
-    private readonly listOutboxItems: (orderId: string) => readonly OutboxItem[],
-  ) {}
+    private readonly outbox: OutboxRepository,
+    private readonly profile: StoreApi<Profile>,
+    private readonly businessDate: StoreApi<string>,
+  ) {
+    outbox.onOrdersChange((orderIds) => this.publishOrders(orderIds));
+    businessDate.subscribe(() => this.publishRescheduledOrders());
+  }
 
   async loadOrders(transaction: Transaction): Promise<void> {
     const rows = await transaction.select().from(orders).where(eq(orders.isHidden, false));
@@ -95,14 +116,14 @@ export class OrderRepository {
 
   /** Deletes finished orders outside the sync window that no draft or outbox item refers to. */
   async deleteExpiredOrders(transaction: Transaction): Promise<void> {
-    const { businessTimeZone } = this.stores.profile.getState();
-    const firstDate = addCalendarDays(this.stores.businessDate.getState(), -SYNC_WINDOW_DAYS);
+    const { businessTimeZone } = this.profile.getState();
+    const firstDate = addCalendarDays(this.businessDate.getState(), -SYNC_WINDOW_DAYS);
     const latestExpiryBound = addCalendarDays(firstDate, 2);
     const draftRows = await transaction.select({ orderId: drafts.orderId }).from(drafts);
     const draftOrderIds = new Set(draftRows.map(({ orderId }) => orderId));
     const expiredIds = [...this.orderById.values()]
       .filter(({ id, status }) => !isOpenStatus(status) && !draftOrderIds.has(id))
-      .filter(({ id }) => this.listOutboxItems(id).length === 0)
+      .filter(({ id }) => this.outbox.listOrderItems(id).length === 0)
       // Skips the time zone conversion for most orders, because it is slow on Hermes.
       .filter((order) => order.statusChangedAt < latestExpiryBound)
       .filter((order) => getBusinessDate(order.statusChangedAt, businessTimeZone) < firstDate)
@@ -112,13 +133,13 @@ export class OrderRepository {
   }
 
   /** Applies a new business date, which can return a rescheduled order to pending. */
-  publishRescheduledOrders(): void {
+  private publishRescheduledOrders(): void {
     const rescheduled = [...this.orderById.values()].filter((order) => order.rescheduledTo);
     this.publishOrders(rescheduled.map(({ id }) => id));
   }
 
   /** Rebuilds the given orders. Every other order keeps its identity. */
-  publishOrders(orderIds: Iterable<string>): void {
+  private publishOrders(orderIds: Iterable<string>): void {
     const { orderById, orderByQrValue } = this;
     let hasChanged = false;
     for (const orderId of orderIds) {
@@ -137,7 +158,7 @@ export class OrderRepository {
       if (previous || row) hasChanged = true;
     }
     if (!hasChanged) return;
-    this.stores.orders.setState({
+    this.store.setState({
       orders: [...orderById.values()],
       orderById: createLookup(orderById),
       orderByQrValue: createLookup(orderByQrValue),
@@ -150,9 +171,8 @@ export class OrderRepository {
   }
 
   private buildOrder(row: StoredOrder): LocalOrder {
-    const { profile, businessDate } = this.stores;
-    const items = this.listOutboxItems(row.id);
-    return buildLocalOrder(row, items, profile.getState(), businessDate.getState());
+    const items = this.outbox.listOrderItems(row.id);
+    return buildLocalOrder(row, items, this.profile.getState(), this.businessDate.getState());
   }
 
   private indexAfterCommit(

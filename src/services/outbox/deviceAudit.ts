@@ -4,10 +4,12 @@ import {
   type DeviceAuditAction,
 } from '@constancia/domain';
 import { isNull } from 'drizzle-orm';
+import type { SyncApi } from '../api/syncApi';
 import { matchAnyValue } from '../storage/batchStatements';
-import type { Queryable } from '../storage/localDatabase';
+import type { LocalDatabase, Queryable } from '../storage/localDatabase';
 import { auditEntries } from '../storage/schema';
-import type { SessionContext } from '../session/sessionContext';
+
+export type RecordAudit = (action: DeviceAuditAction, entityId: string) => Promise<void>;
 
 export async function insertAuditEntry(
   db: Queryable,
@@ -20,7 +22,7 @@ export async function insertAuditEntry(
   await db.insert(auditEntries).values(deviceAuditEntrySchema.parse({ id, action, entityId, at }));
 }
 
-export async function uploadAuditEntries({ api, database }: SessionContext): Promise<void> {
+export async function uploadAuditEntries(database: LocalDatabase, api: SyncApi): Promise<void> {
   for (;;) {
     const rows = await database.read((db) =>
       db

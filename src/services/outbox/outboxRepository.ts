@@ -1,8 +1,8 @@
 import { eq, inArray } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { Transaction } from '../storage/localDatabase';
 import { outbox } from '../storage/schema';
-import type { SessionStores } from '../session/sessionStores';
 import {
   hasFailed,
   isUnsent,
@@ -23,6 +23,16 @@ export function getGroupKey(item: OutboxItem): string {
   return item.orderId ?? item.id;
 }
 
+export interface OutboxCounts {
+  /** Orders with something still to upload, plus unsent alerts. */
+  pendingCount: number;
+  unsentOrderIds: Pick<ReadonlySet<string>, 'has'>;
+  /** The part of `pendingCount` with a flagged or refused item. */
+  failedCount: number;
+  /** Orders with a visit that the server holds for review. */
+  heldCount: number;
+}
+
 function setMembership(keys: Set<string>, key: string, isMember: boolean): void {
   if (isMember) keys.add(key);
   else keys.delete(key);
@@ -37,10 +47,20 @@ export class OutboxRepository {
   private readonly retryTimeByItemId = new Map<string, number>();
   private sortedItems: OutboxItem[] | null = null;
 
-  constructor(
-    private readonly stores: SessionStores,
-    private readonly onOrdersChange: (orderIds: Set<string>) => void,
-  ) {}
+  private readonly orderChangeHandlers: ((orderIds: Set<string>) => void)[] = [];
+
+  /** Changes whenever `listItems` does. */
+  readonly store = createStore<OutboxCounts>(() => ({
+    pendingCount: 0,
+    unsentOrderIds: new Set(),
+    failedCount: 0,
+    heldCount: 0,
+  }));
+
+  /** `handler` runs before `store` changes. */
+  onOrdersChange(handler: (orderIds: Set<string>) => void): void {
+    this.orderChangeHandlers.push(handler);
+  }
 
   /** Oldest first. The array keeps its identity until an item changes. */
   listItems(): readonly OutboxItem[] {
@@ -148,13 +168,12 @@ export class OutboxRepository {
       if (item.orderId !== null) orderIds.add(item.orderId);
     }
     this.sortedItems = null;
-    this.onOrdersChange(orderIds);
-    this.stores.syncStatus.setState({
+    for (const handler of this.orderChangeHandlers) handler(orderIds);
+    this.store.setState({
       pendingCount: this.unsentGroupKeys.size,
       unsentOrderIds: { has: (orderId) => this.unsentGroupKeys.has(orderId) },
       failedCount: this.failedGroupKeys.size,
       heldCount: this.heldGroupKeys.size,
     });
-    this.stores.outboxRevision.setState((revision) => revision + 1);
   }
 }

@@ -1,31 +1,38 @@
 import type { Profile } from '@constancia/domain';
-import { createApiClient } from '../api/apiClient';
-import { insertAuditEntry } from '../outbox/deviceAudit';
-import { openLocalDatabase } from '../storage/localDatabase';
-import { readSyncState } from '../storage/syncState';
-import { closeCapture, openCapture } from '../capture/openCapture';
-import { createEvidenceAccess } from '../visits/evidenceAccess';
-import { EvidenceJournal } from '../visits/evidenceJournal';
-import { loadNotifications, markNotificationsRead } from '../sync/notificationInbox';
+import { createStore } from 'zustand/vanilla';
+import type { Platform } from '../../platform/platform';
+import { createApiClient, type ApiClient } from '../api/apiClient';
+import { createHttpClient } from '../api/httpClient';
 import { createCourierCommands } from '../capture/courierCommands';
-import { OutboxRepository } from '../outbox/outboxRepository';
-import { createSupervisorCommands } from '../supervision/supervisorCommands';
-import { UNAUDITED_SETTING_KEYS } from '../settings/settingsSchema';
-import { openSettingsService } from '../settings/settingsService';
-import { adoptDatabaseEpoch } from '../sync/databaseEpoch';
-import { OrderRepository } from '../orders/orderRepository';
-import { Reachability } from '../sync/reachability';
-import { startSyncScheduler } from '../sync/syncScheduler';
-import { loadZones } from '../orders/zoneRepository';
-import { storeMissingVisits } from '../visits/visitStorage';
+import { closeCapture, openCapture } from '../capture/openCapture';
 import { startBusinessDateTimer } from '../clock/businessDateTimer';
+import { createOrderService } from '../orders/orderService';
+import { openSettingsService } from '../settings/settingsService';
+import { createSupervisionService } from '../supervision/supervisionService';
+import { openLocalData, type LocalData } from '../sync/localData';
 import { createQueryClient, persistQueryCache } from '../sync/queryCache';
-import type { SessionContext, SessionPlatform } from './sessionContext';
-import { createSyncEvents } from '../sync/syncEvents';
-import { createSessionStores } from './sessionStores';
-import { getStorageName } from '../storage/storageName';
-import { persistUnsentCount } from '../sync/unsentCount';
+import { Reachability } from '../sync/reachability';
+import { openSyncService } from '../sync/syncService';
+import { createSyncStatusStore } from '../sync/syncStatus';
+import { createEvidenceAccess } from '../visits/evidenceAccess';
+import { createHistoryService } from '../visits/historyService';
 import type { UserSession } from './userSession';
+
+export type SessionPlatform = Pick<
+  Platform,
+  | 'apiBaseUrl'
+  | 'appVersion'
+  | 'generateId'
+  | 'keyValueStorage'
+  | 'openSqliteConnection'
+  | 'openEvidenceFiles'
+  | 'createPushChannel'
+  | 'connectivity'
+  | 'appLifecycle'
+  | 'location'
+  | 'biometrics'
+  | 'photoCapture'
+>;
 
 export interface UserSessionOptions {
   deviceId: string;
@@ -33,38 +40,24 @@ export interface UserSessionOptions {
   onUnauthorized(): void;
 }
 
-async function loadLocalState(context: SessionContext, hasToken: boolean): Promise<void> {
-  const { database, stores } = context;
-  await context.evidenceJournal.restoreFiles();
-  await database.write(async (transaction) => {
-    await context.outbox.loadItems(transaction);
-    await context.orders.loadOrders(transaction);
-    await loadZones(context, transaction);
-    await loadNotifications(context, transaction);
-    const lastSyncAt = await readSyncState(transaction, 'lastSyncAt');
-    if (lastSyncAt) stores.syncStatus.setState({ lastSyncAt, firstDownload: 'done' });
-    // Before the first upload, so that records which a restore lost precede their successors.
-    if (hasToken) {
-      await adoptDatabaseEpoch(context, transaction, stores.profile.getState().databaseEpoch);
-    }
-  });
-}
-
 /** Opens the user's local data and starts syncing. It never waits for the network. */
 export async function createUserSession(
   platform: SessionPlatform,
-  profile: Profile,
+  initialProfile: Profile,
   token: string | null,
   { deviceId, onUnauthorized }: UserSessionOptions,
-): Promise<UserSession> {
-  const hasToken = token !== null;
-  const storageName = getStorageName(profile.id);
+): Promise<UserSession & { data: LocalData; api: ApiClient }> {
+  const { appLifecycle, generateId, keyValueStorage } = platform;
   const abortController = new AbortController();
   const { signal } = abortController;
-  const stores = createSessionStores(profile, hasToken);
-  const reachability = new Reachability(stores.syncStatus);
-  const orders: OrderRepository = new OrderRepository(stores, (id) => outbox.listOrderItems(id));
-  const outbox = new OutboxRepository(stores, (orderIds) => orders.publishOrders(orderIds));
+  /** Run in reverse order of registration. */
+  const cleanups: (() => unknown)[] = [];
+  let disposal: Promise<void> | undefined;
+
+  async function runCleanups(): Promise<void> {
+    abortController.abort();
+    for (const cleanup of cleanups.reverse()) await cleanup();
+  }
 
   function handleUnauthorized(): void {
     if (signal.aborted) return;
@@ -72,106 +65,75 @@ export async function createUserSession(
     onUnauthorized();
   }
 
-  const evidenceFiles = platform.openEvidenceFiles(storageName);
-  const database = await openLocalDatabase(await platform.openSqliteConnection(storageName));
-  const context: SessionContext = {
-    platform,
-    storageName,
-    signal,
-    stores,
-    reachability,
-    orders,
-    outbox,
-    events: createSyncEvents(),
-    queryClient: createQueryClient(),
-    database,
-    evidenceFiles,
-    evidenceJournal: new EvidenceJournal(database, evidenceFiles),
-    api: createApiClient({
+  try {
+    const profile = createStore(() => initialProfile);
+    const businessDate = startBusinessDateTimer({ profile, appLifecycle, signal });
+    const data = await openLocalData(platform, profile, businessDate);
+    cleanups.push(data.database.close);
+
+    const status = createSyncStatusStore(data.outbox.store, token !== null);
+    const reachability = new Reachability(status);
+    const http = createHttpClient({
       baseUrl: platform.apiBaseUrl,
       deviceId,
       token,
       signal,
       onRequestSettled: (error) =>
         error?.kind === 'unauthorized' ? handleUnauthorized() : reachability.recordRequest(error),
-    }),
-  };
-  const { queryClient } = context;
+    });
+    const api = createApiClient(http);
+    const queryClient = createQueryClient();
+    cleanups.push(() => queryClient.clear());
+    if (initialProfile.role === 'supervisor') {
+      cleanups.push(await persistQueryCache(queryClient, data.database, platform.appVersion));
+    }
 
-  let engine: ReturnType<typeof startSyncScheduler> | null = null;
-  const commitWrite: typeof database.write = async (operation) => {
-    const result = await database.write(operation);
-    engine?.requestUpload();
-    return result;
-  };
-  const recordAudit: UserSession['recordAudit'] = async (action, entityId) => {
-    await database.write((db) => insertAuditEntry(db, platform.generateId(), action, entityId));
-    engine?.requestMetadataUpload();
-  };
-  const commands = createCourierCommands(context, commitWrite);
+    const sync = await openSyncService({
+      platform,
+      api,
+      data,
+      queryClient,
+      reachability,
+      businessDate,
+      status,
+      signal,
+    });
+    const { commitWrite, recordAudit } = sync;
+    const settings = await openSettingsService({ api, keyValueStorage, profile, recordAudit });
+    const commands = createCourierCommands({ ...data, commitWrite, generateId });
+    const capture = await openCapture({ ...data, platform, commands, recordAudit, signal });
+    cleanups.push(() => closeCapture(capture));
+    if (token !== null) {
+      await sync.startSync(settings, { token, deviceId, onUnauthorized: handleUnauthorized });
+    }
 
-  const [settings, capture] = await Promise.all([
-    openSettingsService(context),
-    loadLocalState(context, hasToken).then(() =>
-      openCapture({ ...context, commands, recordAudit }),
-    ),
-  ]).catch(async (error: unknown) => {
-    await database.close();
+    return {
+      hasToken: token !== null,
+      stores: {
+        profile,
+        businessDate,
+        settings: settings.store,
+        orders: data.orders.store,
+        zones: data.zones.store,
+        visitsRevision: data.visits.revision,
+        syncStatus: status,
+        notifications: sync.notifications,
+      },
+      api,
+      data,
+      queryClient,
+      settings,
+      sync,
+      commands,
+      capture,
+      orders: createOrderService({ ...data, api }),
+      history: createHistoryService({ ...data, api, recordAudit }),
+      evidence: createEvidenceAccess({ ...data, api }),
+      supervision: createSupervisionService({ ...data, http, commitWrite, generateId }),
+      dispose: () => (disposal ??= runCleanups()),
+    };
+  } catch (error) {
+    await runCleanups();
     throw error;
-  });
-  const stopPersisting = profile.role === 'supervisor' ? await persistQueryCache(context) : null;
-  const stopBusinessDateTimer = startBusinessDateTimer(context);
-  persistUnsentCount(context);
-  engine = hasToken
-    ? startSyncScheduler(context, settings, { token, deviceId, onUnauthorized: handleUnauthorized })
-    : null;
-
-  let disposal: Promise<void> | undefined;
-
-  return {
-    hasToken,
-    stores,
-    database,
-    queryClient,
-    api: context.api,
-    evidenceFiles: context.evidenceFiles,
-    evidence: createEvidenceAccess(context),
-    onEvent: context.events.onEvent,
-    capture,
-    ...commands,
-    ...createSupervisorCommands(context, commitWrite),
-    recordAudit,
-    findOrder: (orderId) => database.read((db) => orders.findOrder(db, orderId)),
-    storeHistoryEntries: (entries) =>
-      database.write((transaction) => storeMissingVisits(context, transaction, entries)),
-    async updateSettings(changes) {
-      const isAudited = Object.keys(changes).some((key) => !UNAUDITED_SETTING_KEYS.includes(key));
-      await Promise.all([
-        settings.saveSettings(changes),
-        isAudited && recordAudit('settings.changed', profile.id),
-      ]);
-    },
-    async markNotificationsRead(notificationIds) {
-      await markNotificationsRead(context, notificationIds);
-      engine?.requestMetadataUpload();
-    },
-    listOutboxItems: () => outbox.listItems(),
-    retryOutboxItem: async (itemId) => engine?.retryItem(itemId),
-    dismissOutboxItem: (itemId) =>
-      database.write(async (transaction) => {
-        const item = outbox.listItems().find(({ id }) => id === itemId);
-        if (item?.state !== 'superseded') return;
-        await outbox.updateItems(transaction, [itemId], { state: 'dismissed' });
-      }),
-    syncNow: async () => engine?.syncNow(),
-    dispose() {
-      if (disposal) return disposal;
-      abortController.abort();
-      stopBusinessDateTimer();
-      stopPersisting?.();
-      queryClient.clear();
-      disposal = closeCapture(capture).then(database.close);
-      return disposal;
-    },
-  };
+  }
 }

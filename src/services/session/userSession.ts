@@ -1,46 +1,41 @@
-import type { DeviceAuditAction, HistoryEntry } from '@constancia/domain';
+import type { Notification, Profile, Zone } from '@constancia/domain';
 import type { QueryClient } from '@tanstack/react-query';
-import type { EvidenceFiles } from '../../platform/storage';
-import type { ApiClient } from '../api/apiClient';
-import type { LocalDatabase } from '../storage/localDatabase';
+import type { StoreApi } from 'zustand/vanilla';
 import type { CaptureContext } from '../capture/captureContext';
-import type { EvidenceAccess } from '../visits/evidenceAccess';
 import type { CourierCommands } from '../capture/courierCommands';
-import type { OutboxItem } from '../outbox/outboxItem';
-import type { SupervisorCommands } from '../supervision/supervisorCommands';
+import type { OrdersState } from '../orders/orderRepository';
+import type { OrderService } from '../orders/orderService';
 import type { Settings } from '../settings/settingsSchema';
-import type { LocalOrder } from '../orders/localOrder';
-import type { SyncEvents } from '../sync/syncEvents';
-import type { SessionStores } from './sessionStores';
+import type { SettingsService } from '../settings/settingsService';
+import type { SupervisionService } from '../supervision/supervisionService';
+import type { SyncService } from '../sync/syncService';
+import type { SyncStatus } from '../sync/syncStatus';
+import type { EvidenceAccess } from '../visits/evidenceAccess';
+import type { HistoryService } from '../visits/historyService';
 
-/** Everything that belongs to one signed-in user. A command resolves once it is stored locally. */
-export interface UserSession extends CourierCommands, SupervisorCommands {
+/** The services of one signed-in user, for screens. No service receives this object. */
+export interface UserSession {
   /** False after an offline unlock: work is stored, and nothing is sent. */
   hasToken: boolean;
-  stores: SessionStores;
-  database: LocalDatabase;
-  api: ApiClient;
+  stores: {
+    profile: StoreApi<Profile>;
+    settings: StoreApi<Settings>;
+    businessDate: StoreApi<string>;
+    orders: StoreApi<OrdersState>;
+    zones: StoreApi<Zone[]>;
+    visitsRevision: StoreApi<number>;
+    syncStatus: StoreApi<SyncStatus>;
+    notifications: StoreApi<Notification[]>;
+  };
   queryClient: QueryClient;
-  evidenceFiles: EvidenceFiles;
+  settings: SettingsService;
+  sync: SyncService;
+  orders: OrderService;
+  history: HistoryService;
   evidence: EvidenceAccess;
-  /** The first argument of the functions in `services/drafts`. */
+  commands: CourierCommands;
   capture: CaptureContext;
-  onEvent: SyncEvents['onEvent'];
-  /** Also finds an order that has left the courier. */
-  findOrder(orderId: string): Promise<LocalOrder | null>;
-  /** Adds the entries of `GET /history` that the phone lacks. */
-  storeHistoryEntries(entries: HistoryEntry[]): Promise<void>;
-  /** `stores.settings` changes before this returns. */
-  updateSettings(changes: Partial<Settings>): Promise<void>;
-  recordAudit(action: DeviceAuditAction, entityId: string): Promise<void>;
-  markNotificationsRead(notificationIds: string[]): Promise<void>;
-  listOutboxItems(): readonly OutboxItem[];
-  /** Sends the item, and the other unsent items of its order, without waiting for their timers. */
-  retryOutboxItem(itemId: string): Promise<void>;
-  /** Removes a superseded item from the list. No other item can be removed. */
-  dismissOutboxItem(itemId: string): Promise<void>;
-  /** Retries every unsent item and downloads changes. Failures appear in `stores.syncStatus`. */
-  syncNow(): Promise<void>;
+  supervision: SupervisionService;
   /** Cancels requests and timers, completes pending local writes, and closes the database. */
   dispose(): Promise<void>;
 }

@@ -6,9 +6,9 @@ import {
   type ReviewItem,
 } from '@constancia/domain';
 import type { z } from 'zod';
-import type { LocalDatabase } from '../storage/localDatabase';
-import type { SessionContext } from '../session/sessionContext';
 import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from '../outbox/outboxItem';
+import type { OutboxRepository } from '../outbox/outboxRepository';
+import type { LocalDatabase } from '../storage/localDatabase';
 
 export type ReviewInput = Omit<z.input<typeof reviewRequestSchema>, 'id'>;
 export type AlertInput = Omit<z.input<typeof alertRequestSchema>, 'id'>;
@@ -24,10 +24,17 @@ export interface SupervisorCommands {
   sendAlert(alert: AlertInput): Promise<void>;
 }
 
-export function createSupervisorCommands(
-  { outbox, platform }: SessionContext,
-  commitWrite: LocalDatabase['write'],
-): SupervisorCommands {
+export interface SupervisorCommandDependencies {
+  outbox: OutboxRepository;
+  commitWrite: LocalDatabase['write'];
+  generateId(): string;
+}
+
+export function createSupervisorCommands({
+  outbox,
+  commitWrite,
+  generateId,
+}: SupervisorCommandDependencies): SupervisorCommands {
   const enqueueItems = (items: NewOutboxItem[]): Promise<void> =>
     commitWrite((transaction) => outbox.enqueueItems(transaction, items));
 
@@ -35,34 +42,34 @@ export function createSupervisorCommands(
     return {
       kind: 'review',
       orderId: order.id,
-      payload: reviewRequestSchema.parse({ ...review, id: platform.generateId() }),
+      payload: reviewRequestSchema.parse({ ...review, id: generateId() }),
       subject: buildOutboxSubject(order),
     };
   }
 
-  async function enqueueWrite(
+  async function enqueueCommand(
     order: Order | null,
     buildWrite: (id: string) => OutboxWrite,
   ): Promise<void> {
     const subject = order && buildOutboxSubject(order);
-    return enqueueItems([{ ...buildWrite(platform.generateId()), subject }]);
+    return enqueueItems([{ ...buildWrite(generateId()), subject }]);
   }
 
   return {
     reassignOrder: (order, courierId) =>
-      enqueueWrite(order, (id) => ({
+      enqueueCommand(order, (id) => ({
         kind: 'assignment',
         orderId: order.id,
         payload: { id, courierId },
       })),
     changePriority: (order, priority) =>
-      enqueueWrite(order, (id) => ({
+      enqueueCommand(order, (id) => ({
         kind: 'priority',
         orderId: order.id,
         payload: { id, priority },
       })),
     reopenOrder: (order) =>
-      enqueueWrite(order, (id) => ({
+      enqueueCommand(order, (id) => ({
         kind: 'status',
         orderId: order.id,
         payload: {
@@ -80,7 +87,7 @@ export function createSupervisorCommands(
         ),
       ),
     sendAlert: (alert) =>
-      enqueueWrite(null, (id) => ({
+      enqueueCommand(null, (id) => ({
         kind: 'alert',
         orderId: null,
         payload: alertRequestSchema.parse({ ...alert, id }),

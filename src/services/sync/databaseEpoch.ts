@@ -1,9 +1,8 @@
 import { and, inArray, ne } from 'drizzle-orm';
+import { OutboxRepository, REQUEUED_PROGRESS } from '../outbox/outboxRepository';
 import type { Transaction } from '../storage/localDatabase';
 import { auditEntries, outbox, visits } from '../storage/schema';
 import { deleteSyncState, readSyncState, writeSyncState } from '../storage/syncState';
-import { REQUEUED_PROGRESS } from '../outbox/outboxRepository';
-import type { SessionContext } from '../session/sessionContext';
 
 /**
  * Stores the server's epoch, and returns true when it replaces another one. The server was then
@@ -11,7 +10,7 @@ import type { SessionContext } from '../session/sessionContext';
  * server recognises by id those that it still has.
  */
 export async function adoptDatabaseEpoch(
-  context: SessionContext,
+  outboxRepository: OutboxRepository,
   transaction: Transaction,
   epoch: string,
 ): Promise<boolean> {
@@ -28,6 +27,6 @@ export async function adoptDatabaseEpoch(
     .update(outbox)
     .set(REQUEUED_PROGRESS)
     .where(and(inArray(outbox.state, ['sent', 'held']), ne(outbox.kind, 'alert')));
-  await context.outbox.loadItems(transaction);
+  await outboxRepository.loadItems(transaction);
   return true;
 }

@@ -1,35 +1,41 @@
 import { MAX_UPLOAD_BATCH_SIZE, type Notification } from '@constancia/domain';
 import { and, desc, eq } from 'drizzle-orm';
+import type { StoreApi } from 'zustand/vanilla';
+import type { SyncApi } from '../api/syncApi';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
-import type { Transaction } from '../storage/localDatabase';
+import type { LocalDatabase, Transaction } from '../storage/localDatabase';
 import { notifications } from '../storage/schema';
-import type { SessionContext } from '../session/sessionContext';
+import type { SyncEvents } from './syncEvents';
 
 /** The inbox shows this many of the newest notifications. */
 const INBOX_SIZE = 100;
 /** After a long time offline, only the newest notifications interrupt the user. */
 const MAX_ANNOUNCEMENT_COUNT = 3;
 
-export async function loadNotifications(
-  { stores }: SessionContext,
-  transaction: Transaction,
-): Promise<void> {
+export interface Inbox {
+  database: LocalDatabase;
+  /** Newest first. */
+  store: StoreApi<Notification[]>;
+  events: SyncEvents;
+}
+
+export async function loadNotifications({ store }: Inbox, transaction: Transaction): Promise<void> {
   const rows = await transaction
     .select()
     .from(notifications)
     .orderBy(desc(notifications.receivedAt))
     .limit(INBOX_SIZE);
   const inbox = rows.map((row) => ({ ...row.content, read: row.readState !== 'unread' }));
-  transaction.afterCommit(() => stores.notifications.setState(inbox, true));
+  transaction.afterCommit(() => store.setState(inbox, true));
 }
 
 /** Stores notifications, given newest first. One that arrives twice is announced once. */
 export function storeNotifications(
-  context: SessionContext,
+  inbox: Inbox,
   received: Notification[],
   { shouldAnnounce }: { shouldAnnounce: boolean },
 ): Promise<void> {
-  return context.database.write(async (transaction) => {
+  return inbox.database.write(async (transaction) => {
     const receivedIds = received.map(({ id }) => id);
     const storedRows = await transaction
       .select({ id: notifications.id, readState: notifications.readState })
@@ -48,35 +54,37 @@ export function storeNotifications(
       content,
     }));
     await upsertRows(transaction, notifications, rows);
-    await loadNotifications(context, transaction);
+    await loadNotifications(inbox, transaction);
     if (!shouldAnnounce) return;
     const announced = changed.filter(({ read }) => !read).slice(0, MAX_ANNOUNCEMENT_COUNT);
     for (const notification of announced.reverse()) {
       transaction.afterCommit(() =>
-        context.events.emitEvent({ type: 'notification_received', notification }),
+        inbox.events.emitEvent({ type: 'notification_received', notification }),
       );
     }
   });
 }
 
-export async function downloadNotifications(context: SessionContext): Promise<void> {
-  // On a new phone, the backlog fills the inbox without a toast for each entry.
-  const shouldAnnounce = context.stores.syncStatus.getState().lastSyncAt !== null;
-  const { items } = await context.api.listNotifications({ limit: INBOX_SIZE });
-  if (items.length > 0) await storeNotifications(context, items, { shouldAnnounce });
+export async function downloadNotifications(
+  inbox: Inbox,
+  api: SyncApi,
+  { shouldAnnounce }: { shouldAnnounce: boolean },
+): Promise<void> {
+  const { items } = await api.listNotifications({ limit: INBOX_SIZE });
+  if (items.length > 0) await storeNotifications(inbox, items, { shouldAnnounce });
 }
 
-export function markNotificationsRead(context: SessionContext, ids: string[]): Promise<void> {
-  return context.database.write(async (transaction) => {
+export function markNotificationsRead(inbox: Inbox, ids: string[]): Promise<void> {
+  return inbox.database.write(async (transaction) => {
     await transaction
       .update(notifications)
       .set({ readState: 'read_locally' })
       .where(and(matchAnyValue(notifications.id, ids), eq(notifications.readState, 'unread')));
-    await loadNotifications(context, transaction);
+    await loadNotifications(inbox, transaction);
   });
 }
 
-export async function uploadReadReceipts({ api, database }: SessionContext): Promise<void> {
+export async function uploadReadReceipts({ database }: Inbox, api: SyncApi): Promise<void> {
   for (;;) {
     const rows = await database.read((db) =>
       db

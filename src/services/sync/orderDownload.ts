@@ -1,28 +1,34 @@
 import { MAX_PAGE_SIZE, type OrderChanges } from '@constancia/domain';
+import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
+import type { SyncApi } from '../api/syncApi';
 import type { Transaction } from '../storage/localDatabase';
 import { readSyncState, writeSyncState } from '../storage/syncState';
 import { resetHistoryCoverage } from '../visits/historyCoverage';
-import type { SessionContext } from '../session/sessionContext';
-import { storeVisits } from '../visits/visitStorage';
 import { adoptDatabaseEpoch } from './databaseEpoch';
-import { storeZones } from '../orders/zoneRepository';
+import type { LocalData } from './localData';
+import type { SyncStatus } from './syncStatus';
 
 // A small first page puts rows on the screen while the rest downloads.
 const FIRST_PAGE_SIZE = 100;
 
+interface DownloadDependencies extends LocalData {
+  api: SyncApi;
+  businessDate: StoreApi<string>;
+  status: StoreApi<SyncStatus>;
+}
+
 async function storePage(
-  context: SessionContext,
+  { orders, outbox, visits, zones, businessDate }: DownloadDependencies,
   transaction: Transaction,
   page: OrderChanges,
   isFirstPage: boolean,
 ): Promise<void> {
-  const { orders, outbox } = context;
-  await storeZones(context, transaction, page.zones);
+  await zones.storeZones(transaction, page.zones);
   await orders.storeDownloadedOrders(transaction, page, isFirstPage);
-  await storeVisits(context, transaction, page.historyEntries, { isDownloaded: true });
+  await visits.storeVisits(transaction, page.historyEntries, { isDownloaded: true });
   await writeSyncState(transaction, 'changesCursor', page.nextCursor);
-  if (isFirstPage) await resetHistoryCoverage(transaction, context.stores.businessDate.getState());
+  if (isFirstPage) await resetHistoryCoverage(transaction, businessDate.getState());
 
   for (const { visit } of page.historyEntries) {
     if (visit.reviewState === 'pending') continue;
@@ -34,40 +40,39 @@ async function storePage(
 }
 
 async function requestPage(
-  context: SessionContext,
+  api: SyncApi,
   cursor: string | null,
 ): Promise<{ page: OrderChanges; isFirstPage: boolean }> {
   try {
     const query = cursor === null ? { limit: FIRST_PAGE_SIZE } : { cursor, limit: MAX_PAGE_SIZE };
-    return { page: await context.api.listOrderChanges(query), isFirstPage: cursor === null };
+    return { page: await api.listOrderChanges(query), isFirstPage: cursor === null };
   } catch (error) {
     // A cursor that the server cannot read would otherwise block every later download.
     const isCursorRefused = cursor !== null && error instanceof ApiError && error.status === 400;
-    if (isCursorRefused && error.kind === 'refused') return requestPage(context, null);
+    if (isCursorRefused && error.kind === 'refused') return requestPage(api, null);
     throw error;
   }
 }
 
 /** Stores each page with its cursor in one transaction, so an interrupted download resumes. */
 export async function downloadOrderChanges(
-  context: SessionContext,
+  dependencies: DownloadDependencies,
   onEpochChange: () => void,
 ): Promise<void> {
-  const { database, stores } = context;
+  const { api, database, orders, outbox, status } = dependencies;
   // A new phone has no cursor to read, so its request leaves before the first screen renders.
-  const isEmpty =
-    !stores.syncStatus.getState().lastSyncAt && !stores.orders.getState().orders.length;
+  const isEmpty = !status.getState().lastSyncAt && !orders.store.getState().orders.length;
   const cursor = isEmpty ? null : await database.read((db) => readSyncState(db, 'changesCursor'));
-  let response: Awaited<ReturnType<typeof requestPage>> | null = await requestPage(context, cursor);
+  let response: Awaited<ReturnType<typeof requestPage>> | null = await requestPage(api, cursor);
   while (response) {
     const page: OrderChanges = response.page;
     const isFirstPage: boolean = response.isFirstPage;
     // The next page downloads while this one is stored.
     [response] = await Promise.all([
-      page.hasMore ? requestPage(context, page.nextCursor) : null,
+      page.hasMore ? requestPage(api, page.nextCursor) : null,
       database.write(async (transaction) => {
-        const isNewEpoch = await adoptDatabaseEpoch(context, transaction, page.databaseEpoch);
-        await storePage(context, transaction, page, isFirstPage || isNewEpoch);
+        const isNewEpoch = await adoptDatabaseEpoch(outbox, transaction, page.databaseEpoch);
+        await storePage(dependencies, transaction, page, isFirstPage || isNewEpoch);
         if (isNewEpoch) transaction.afterCommit(onEpochChange);
       }),
     ]);

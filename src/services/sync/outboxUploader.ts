@@ -1,10 +1,10 @@
-import { refreshQueries } from './queryCache';
-import type { SessionContext } from '../session/sessionContext';
-import { reportUnexpectedError, runInBackground } from '../tasks/backgroundTasks';
 import { isUnsent, type OutboxItem } from '../outbox/outboxItem';
-import { getGroupKey, REQUEUED_PROGRESS } from '../outbox/outboxRepository';
-import { sendItem, type SendResult } from './sendItem';
-import { BACKOFF_SCHEDULE_MS, storeUploadResult } from './storeUploadResult';
+import { getGroupKey, OutboxRepository, REQUEUED_PROGRESS } from '../outbox/outboxRepository';
+import type { LocalDatabase } from '../storage/localDatabase';
+import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
+import type { Reachability } from './reachability';
+import { sendItem, type SendResult, type Transport } from './sendItem';
+import { BACKOFF_SCHEDULE_MS } from './storeUploadResult';
 
 const MAX_CONCURRENT_UPLOADS = 5;
 // Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
@@ -19,10 +19,20 @@ interface CompletedUpload {
   result: Exclude<SendResult, { type: 'interrupted' }>;
 }
 
+export interface UploaderDependencies extends Transport {
+  database: LocalDatabase;
+  outbox: OutboxRepository;
+  reachability: Pick<Reachability, 'isDisconnected'>;
+  signal: AbortSignal;
+}
+
 export interface UploaderHandlers {
+  storeResult(upload: CompletedUpload): Promise<void>;
+  /** When given, the answered writes of a flush are stored after one shared call. */
+  beforeStoringResults?: () => Promise<void>;
   onActivityChange(): void;
   /** The server has answered one or more records, and no other record is in flight. */
-  onRecordsSettled(): void;
+  onRecordsAnswered(): void;
 }
 
 function isDue({ state, nextAttemptAtMs }: OutboxItem, nowMs: number): boolean {
@@ -49,23 +59,23 @@ function findDueFile(group: readonly OutboxItem[], nowMs: number): OutboxItem | 
   );
 }
 
-/** Schedules the outbox's requests. It stops when `context.signal` aborts. */
+/** Schedules the outbox's requests. It stops when `dependencies.signal` aborts. */
 export class OutboxUploader {
   private readonly recordUploads: ActiveUploads = new Map();
   private readonly fileUploads: ActiveUploads = new Map();
-  /** A supervisor's answered writes by group key, until `settleDeferredUploads` stores them. */
+  /** Answered writes by group key, until `storeDeferredResults` stores them. */
   private readonly deferredUploads = new Map<string, CompletedUpload>();
   private readonly idleCallbacks: (() => void)[] = [];
   private consecutiveFailureCount = 0;
-  private hasSettledRecords = false;
-  private isSettlingDeferred = false;
+  private hasAnsweredRecords = false;
+  private isStoringDeferredResults = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly context: SessionContext,
+    private readonly dependencies: UploaderDependencies,
     private readonly handlers: UploaderHandlers,
   ) {
-    context.signal.addEventListener('abort', () => {
+    dependencies.signal.addEventListener('abort', () => {
       clearTimeout(this.retryTimer);
       for (const upload of this.fileUploads.values()) upload.abort();
     });
@@ -86,7 +96,7 @@ export class OutboxUploader {
 
   /** Restarts the retry schedule of the unsent items that match, and flushes the outbox. */
   async retryItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
-    const { database, outbox } = this.context;
+    const { database, outbox } = this.dependencies;
     const listItemIds = (): string[] =>
       outbox
         .listItems()
@@ -107,7 +117,7 @@ export class OutboxUploader {
 
   private dispatchUploads(): void {
     const nowMs = Date.now();
-    const isActive = !this.context.signal.aborted;
+    const isActive = !this.dependencies.signal.aborted;
     if (isActive && this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
       this.preemptFileUpload(nowMs);
       this.startUploads(this.recordUploads, findDueRecord, nowMs);
@@ -117,13 +127,13 @@ export class OutboxUploader {
     if (
       this.deferredUploads.size > 0 &&
       this.recordUploads.size === 0 &&
-      !this.isSettlingDeferred
+      !this.isStoringDeferredResults
     ) {
-      runInBackground(this.settleDeferredUploads());
+      runInBackground(this.storeDeferredResults());
     }
-    if (this.hasSettledRecords && this.recordUploads.size === 0) {
-      this.hasSettledRecords = false;
-      this.handlers.onRecordsSettled();
+    if (this.hasAnsweredRecords && this.recordUploads.size === 0) {
+      this.hasAnsweredRecords = false;
+      this.handlers.onRecordsAnswered();
     }
     this.handlers.onActivityChange();
     if (this.isUploading()) return;
@@ -133,7 +143,7 @@ export class OutboxUploader {
   /** Slow photos never delay a record: when they hold every slot, the newest one is cancelled. */
   private preemptFileUpload(nowMs: number): void {
     if (this.fileUploads.size < MAX_CONCURRENT_UPLOADS) return;
-    const groups = [...this.context.outbox.listGroups()];
+    const groups = [...this.dependencies.outbox.listGroups()];
     if (groups.some((group) => findDueRecord(group, nowMs))) {
       [...this.fileUploads.values()].pop()?.abort();
     }
@@ -144,7 +154,7 @@ export class OutboxUploader {
     findDueItem: typeof findDueRecord,
     nowMs: number,
   ): void {
-    for (const group of this.context.outbox.listGroups()) {
+    for (const group of this.dependencies.outbox.listGroups()) {
       if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
       const item = findDueItem(group, nowMs);
       if (!item || uploads.has(getGroupKey(item))) continue;
@@ -161,45 +171,42 @@ export class OutboxUploader {
   }
 
   private async uploadItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
-    const { context } = this;
-    const result = await sendItem(context, item, signal);
+    const { dependencies } = this;
+    const result = await sendItem(dependencies, item, signal);
     if (result.type === 'interrupted') return;
     const hasFailed = result.type === 'failed';
-    if (hasFailed && context.reachability.isDisconnected) {
+    if (hasFailed && dependencies.reachability.isDisconnected) {
       // Time without a connection consumes no attempts.
       this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
       return;
     }
-    if (!hasFailed && context.stores.profile.getState().role === 'supervisor') {
+    if (!hasFailed && this.handlers.beforeStoringResults) {
       this.consecutiveFailureCount = 0;
       this.deferredUploads.set(getGroupKey(item), { item, result });
     } else {
-      await this.settleUpload({ item, result });
+      await this.storeResult({ item, result });
     }
   }
 
-  /**
-   * Screens overlay a supervisor's queued writes, so settling one before a refetch would flash old
-   * data. The writes of a flush share one refetch. After a crash meanwhile they are replayed.
-   */
-  private async settleDeferredUploads(): Promise<void> {
-    this.isSettlingDeferred = true;
+  /** After a crash before their results are stored, the writes are replayed. */
+  private async storeDeferredResults(): Promise<void> {
+    this.isStoringDeferredResults = true;
     const uploads = [...this.deferredUploads];
-    await refreshQueries(this.context.queryClient).catch(reportUnexpectedError);
+    await this.handlers.beforeStoringResults?.().catch(reportUnexpectedError);
     for (const [groupKey, upload] of uploads) {
-      await this.settleUpload(upload);
+      await this.storeResult(upload);
       this.deferredUploads.delete(groupKey);
     }
-    this.isSettlingDeferred = false;
+    this.isStoringDeferredResults = false;
     this.dispatchUploads();
   }
 
-  private async settleUpload({ item, result }: CompletedUpload): Promise<void> {
+  private async storeResult({ item, result }: CompletedUpload): Promise<void> {
     const hasFailed = result.type === 'failed';
     try {
-      await storeUploadResult(this.context, item, result);
+      await this.handlers.storeResult({ item, result });
       this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
-      if (!hasFailed && item.kind !== 'photo') this.hasSettledRecords = true;
+      if (!hasFailed && item.kind !== 'photo') this.hasAnsweredRecords = true;
     } catch (error) {
       // The item is still due, as on a full disk, so continuing would send it in a tight loop.
       this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
@@ -210,7 +217,7 @@ export class OutboxUploader {
   private scheduleRetry(nowMs: number): void {
     clearTimeout(this.retryTimer);
     let delayMs = Infinity;
-    for (const retryAtMs of this.context.outbox.listRetryTimes()) {
+    for (const retryAtMs of this.dependencies.outbox.listRetryTimes()) {
       if (retryAtMs > nowMs) delayMs = Math.min(delayMs, retryAtMs - nowMs, MAX_RETRY_DELAY_MS);
     }
     if (delayMs === Infinity) return;

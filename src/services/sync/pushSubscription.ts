@@ -1,7 +1,10 @@
 import type { Notification } from '@constancia/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Platform } from '../../platform/platform';
 import type { PushChannelOptions } from '../../platform/push';
-import type { SessionContext } from '../session/sessionContext';
-import { runInBackground } from '../tasks/backgroundTasks';
+import { runInBackground } from '../tasks/failureLog';
+import type { Reachability } from './reachability';
+import type { SyncStatus } from './syncStatus';
 
 /** The first change refreshes at once; further ones share one refresh at the end of this time. */
 export const DATA_CHANGE_INTERVAL_MS = 2000;
@@ -25,9 +28,16 @@ export interface PushSubscription {
   reconnect(): void;
 }
 
-/** The subscription ends when `context.signal` aborts. */
+interface PushDependencies {
+  platform: Pick<Platform, 'createPushChannel'>;
+  reachability: Reachability;
+  signal: AbortSignal;
+  status: StoreApi<SyncStatus>;
+}
+
+/** The subscription ends when `signal` aborts. */
 export function subscribeToPush(
-  { platform, reachability, signal, stores }: SessionContext,
+  { platform, reachability, signal, status }: PushDependencies,
   credentials: PushCredentials,
   handlers: PushHandlers,
 ): PushSubscription {
@@ -40,7 +50,7 @@ export function subscribeToPush(
     ...credentials,
     onConnectionChange(isPushConnected) {
       if (signal.aborted) return;
-      stores.syncStatus.setState({ isPushConnected });
+      status.setState({ isPushConnected });
       if (isPushConnected) handlers.onConnected();
     },
   });

@@ -6,9 +6,9 @@ import {
   type DehydratedState,
   type Query,
 } from '@tanstack/react-query';
+import type { LocalDatabase } from '../storage/localDatabase';
 import { readSyncState, writeSyncState } from '../storage/syncState';
-import { runInBackground } from '../tasks/backgroundTasks';
-import type { SessionContext } from '../session/sessionContext';
+import { runInBackground } from '../tasks/failureLog';
 
 const CACHE_MAX_AGE_MS = DAY_MS;
 const SAVE_DELAY_MS = 2000;
@@ -43,9 +43,11 @@ export function refreshQueries(queryClient: QueryClient): Promise<void> {
  * Restores the last results and saves later ones, until the returned function is called. They are
  * kept in SQLite because AsyncStorage cannot read a value over 2 MB on Android.
  */
-export async function persistQueryCache(context: SessionContext): Promise<() => void> {
-  const { database, queryClient } = context;
-  const { appVersion } = context.platform;
+export async function persistQueryCache(
+  queryClient: QueryClient,
+  database: LocalDatabase,
+  appVersion: string,
+): Promise<() => void> {
   queryClient.setQueryDefaults([], { gcTime: CACHE_MAX_AGE_MS });
 
   const json = await database.read((db) => readSyncState(db, 'queryCache'));

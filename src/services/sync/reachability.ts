@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiError } from '../api/apiError';
-import type { SyncStatus } from '../session/sessionStores';
+import type { SyncStatus } from './syncStatus';
 
 /** Combines the device's connectivity report, which can be wrong, with the results of requests. */
 export class Reachability {

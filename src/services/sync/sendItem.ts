@@ -1,9 +1,13 @@
 import type { Order, Visit } from '@constancia/domain';
+import type { EvidenceFiles } from '../../platform/storage';
 import { ApiError } from '../api/apiError';
-import type { SessionContext } from '../session/sessionContext';
+import type { SyncApi } from '../api/syncApi';
 import type { OutboxItem } from '../outbox/outboxItem';
 
-type Transport = Pick<SessionContext, 'api' | 'evidenceFiles'>;
+export interface Transport {
+  api: SyncApi;
+  evidenceFiles: EvidenceFiles;
+}
 
 export type SendResult =
   /** `orderVersion` is present when the write itself produced that version. */
@@ -16,11 +20,11 @@ export type SendResult =
   | { type: 'interrupted' };
 
 async function sendFile(
-  context: Transport,
+  transport: Transport,
   path: string,
   signal?: AbortSignal,
 ): Promise<SendResult> {
-  const { api, evidenceFiles } = context;
+  const { api, evidenceFiles } = transport;
   // Android reports a missing file as a network error, which would be retried indefinitely.
   if (!(await evidenceFiles.hasFile(path))) return { type: 'refused', errorCode: 'file_missing' };
   const formData = new FormData();
@@ -31,11 +35,11 @@ async function sendFile(
 }
 
 async function sendRequest(
-  context: Transport,
+  transport: Transport,
   item: OutboxItem,
   signal?: AbortSignal,
 ): Promise<SendResult> {
-  const { api } = context;
+  const { api } = transport;
   const acceptOrder = (order: Order): SendResult => ({
     type: 'accepted',
     orderVersion: order.version,
@@ -59,7 +63,7 @@ async function sendRequest(
       if (item.completedAt && (await api.hasEvidence(item.payload.path, signal))) {
         return { type: 'accepted' };
       }
-      return sendFile(context, item.payload.path, signal);
+      return sendFile(transport, item.payload.path, signal);
     case 'priority':
       await api.changePriority(item.orderId, item.payload);
       return { type: 'accepted' };
@@ -74,12 +78,12 @@ async function sendRequest(
 
 /** Makes one attempt, and never rejects. `signal` cancels a file's upload. */
 export async function sendItem(
-  context: Transport,
+  transport: Transport,
   item: OutboxItem,
   signal?: AbortSignal,
 ): Promise<SendResult> {
   try {
-    return await sendRequest(context, item, signal);
+    return await sendRequest(transport, item, signal);
   } catch (error) {
     // Only reading an evidence file throws anything else.
     if (!(error instanceof ApiError)) return { type: 'failed', errorCode: 'file_missing' };

@@ -1,16 +1,16 @@
+import { applyStatusChange, isStatusChange } from '../orders/localOrder';
+import type { OutboxItem, OutboxProgress } from '../outbox/outboxItem';
 import type { Transaction } from '../storage/localDatabase';
 import { recordEvidenceCopy } from '../visits/evidenceAccess';
-import type { SessionContext } from '../session/sessionContext';
-import { applyStatusChange, isStatusChange } from '../orders/localOrder';
-import { storeAcknowledgedVisit } from '../visits/visitStorage';
-import type { OutboxItem, OutboxProgress } from '../outbox/outboxItem';
+import type { LocalData } from './localData';
 import type { SendResult } from './sendItem';
+import type { SyncEvents } from './syncEvents';
 
 export const BACKOFF_SCHEDULE_MS = [30_000, 2 * 60_000, 10 * 60_000];
 
 type ResultOf<Type> = Extract<SendResult, { type: Type }>;
 
-interface Settlement {
+interface ItemUpdate {
   progress: Partial<OutboxProgress>;
   eventType?: 'order_reassigned' | 'write_superseded' | 'review_already_decided';
 }
@@ -24,43 +24,43 @@ function buildFinalProgress(
 
 /** Moves the item's effect from the in-memory overlay into the stored order. */
 async function storeStatusChange(
-  { orders, stores }: SessionContext,
+  { orders, profile }: LocalData,
   transaction: Transaction,
   item: OutboxItem,
   orderVersion: number,
 ): Promise<void> {
   if (!isStatusChange(item)) return;
   await orders.storeAcknowledgedOrder(transaction, item.orderId, orderVersion, (order) =>
-    applyStatusChange(order, item, stores.profile.getState()),
+    applyStatusChange(order, item, profile.getState()),
   );
 }
 
-async function settleAccepted(
-  context: SessionContext,
+async function storeAcceptance(
+  data: LocalData,
   transaction: Transaction,
   item: OutboxItem,
   { orderVersion, visit }: ResultOf<'accepted'>,
-): Promise<Settlement> {
+): Promise<ItemUpdate> {
   if (item.kind === 'photo') await recordEvidenceCopy(transaction, item.payload.path);
-  if (visit) await storeAcknowledgedVisit(context, transaction, visit);
+  if (visit) await data.visits.storeAcknowledgedVisit(transaction, visit);
   if (orderVersion !== undefined) {
-    await context.outbox.propagateVersion(transaction, item, orderVersion);
-    await storeStatusChange(context, transaction, item, orderVersion);
+    await data.outbox.propagateVersion(transaction, item, orderVersion);
+    await storeStatusChange(data, transaction, item, orderVersion);
   }
   return { progress: buildFinalProgress('sent', null) };
 }
 
 // The visit's orderVersion is another user's work, so no successor may be sent with it.
-async function settleHeld(
-  context: SessionContext,
+async function storeHeldVisit(
+  data: LocalData,
   transaction: Transaction,
   item: OutboxItem,
   { visit }: ResultOf<'held'>,
-): Promise<Settlement> {
-  const storedVisit = await storeAcknowledgedVisit(context, transaction, visit);
+): Promise<ItemUpdate> {
+  const storedVisit = await data.visits.storeAcknowledgedVisit(transaction, visit);
   // A replay can find that a supervisor has accepted the visit meanwhile.
   if (visit.outcomeState === 'applied') {
-    await storeStatusChange(context, transaction, item, visit.orderVersion);
+    await storeStatusChange(data, transaction, item, visit.orderVersion);
   }
   if (visit.reviewState === 'pending' && storedVisit.reviewState === 'pending') {
     return {
@@ -68,16 +68,16 @@ async function settleHeld(
       eventType: 'order_reassigned',
     };
   }
-  await context.outbox.dismissSupersededPredecessors(transaction, item);
+  await data.outbox.dismissSupersededPredecessors(transaction, item);
   return { progress: buildFinalProgress('sent', null) };
 }
 
-async function settleRefused(
-  { orders, outbox, stores }: SessionContext,
+async function storeRefusal(
+  { orders, outbox, profile }: LocalData,
   transaction: Transaction,
   item: OutboxItem,
   { errorCode, currentOrder }: ResultOf<'refused'>,
-): Promise<Settlement> {
+): Promise<ItemUpdate> {
   if (item.kind === 'delivery' || item.kind === 'incident' || item.kind === 'photo') {
     const attempts = item.attempts + 1;
     return {
@@ -100,12 +100,11 @@ async function settleRefused(
     if (next?.kind === 'status') await outbox.updateItems(transaction, [next.id], progress);
   }
   if (errorCode === 'review_already_decided') return { progress, eventType: errorCode };
-  const isReassigned =
-    errorCode === 'order_conflict' && stores.profile.getState().role === 'courier';
+  const isReassigned = errorCode === 'order_conflict' && profile.getState().role === 'courier';
   return { progress, eventType: isReassigned ? 'order_reassigned' : 'write_superseded' };
 }
 
-function settleFailed(item: OutboxItem, { errorCode }: ResultOf<'failed'>): Settlement {
+function planRetry(item: OutboxItem, { errorCode }: ResultOf<'failed'>): ItemUpdate {
   const delayMs = BACKOFF_SCHEDULE_MS[item.attempts];
   return {
     progress: {
@@ -119,29 +118,30 @@ function settleFailed(item: OutboxItem, { errorCode }: ResultOf<'failed'>): Sett
 
 /** Stores an attempt's result, and everything that follows from it, in one transaction. */
 export function storeUploadResult(
-  context: SessionContext,
+  data: LocalData,
+  events: SyncEvents,
   item: OutboxItem,
   result: Exclude<SendResult, { type: 'interrupted' }>,
 ): Promise<void> {
-  function applyResult(transaction: Transaction): Settlement | Promise<Settlement> {
+  function applyResult(transaction: Transaction): ItemUpdate | Promise<ItemUpdate> {
     switch (result.type) {
       case 'accepted':
-        return settleAccepted(context, transaction, item, result);
+        return storeAcceptance(data, transaction, item, result);
       case 'held':
-        return settleHeld(context, transaction, item, result);
+        return storeHeldVisit(data, transaction, item, result);
       case 'refused':
-        return settleRefused(context, transaction, item, result);
+        return storeRefusal(data, transaction, item, result);
       case 'failed':
-        return settleFailed(item, result);
+        return planRetry(item, result);
     }
   }
 
-  return context.database.write(async (transaction) => {
+  return data.database.write(async (transaction) => {
     const { progress, eventType } = await applyResult(transaction);
-    await context.outbox.updateItems(transaction, [item.id], progress);
+    await data.outbox.updateItems(transaction, [item.id], progress);
     if (!eventType) return;
     transaction.afterCommit(() =>
-      context.events.emitEvent({ type: eventType, item: { ...item, ...progress } }),
+      events.emitEvent({ type: eventType, item: { ...item, ...progress } }),
     );
   });
 }

@@ -1,16 +1,28 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Platform } from '../../platform/platform';
+import type { SyncApi } from '../api/syncApi';
 import { uploadAuditEntries } from '../outbox/deviceAudit';
-import { writeSyncState } from '../storage/syncState';
-import { downloadNotifications, storeNotifications, uploadReadReceipts } from './notificationInbox';
 import { getGroupKey } from '../outbox/outboxRepository';
+import type { SettingsService } from '../settings/settingsService';
+import { writeSyncState } from '../storage/syncState';
+import { coalesceRuns } from '../tasks/coalesceRuns';
+import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
+import type { LocalData } from './localData';
+import {
+  downloadNotifications,
+  storeNotifications,
+  uploadReadReceipts,
+  type Inbox,
+} from './notificationInbox';
+import { downloadOrderChanges } from './orderDownload';
 import { OutboxUploader } from './outboxUploader';
 import { subscribeToPush, type PushCredentials } from './pushSubscription';
 import { refreshQueries } from './queryCache';
-import type { SessionContext } from '../session/sessionContext';
-import type { SettingsService } from '../settings/settingsService';
-import { coalesceRuns, reportUnexpectedError, runInBackground } from '../tasks/backgroundTasks';
-import { downloadOrderChanges } from './orderDownload';
+import type { Reachability } from './reachability';
 import { deleteExpiredData } from './retention';
-import { loadZones } from '../orders/zoneRepository';
+import { storeUploadResult } from './storeUploadResult';
+import type { SyncStatus } from './syncStatus';
 
 export const SYNC_INTERVAL_MS = 5 * 60_000;
 
@@ -23,64 +35,90 @@ export interface SyncScheduler {
   syncNow(): Promise<void>;
 }
 
-/** Decides when to upload and download. It runs until `context.signal` aborts. */
+export interface SchedulerDependencies {
+  platform: Pick<Platform, 'appLifecycle' | 'connectivity' | 'createPushChannel'>;
+  api: SyncApi;
+  data: LocalData;
+  inbox: Inbox;
+  settings: SettingsService;
+  queryClient: QueryClient;
+  reachability: Reachability;
+  businessDate: StoreApi<string>;
+  status: StoreApi<SyncStatus>;
+  signal: AbortSignal;
+}
+
+/** Decides when to upload and download. It runs until `signal` aborts. */
 export function startSyncScheduler(
-  context: SessionContext,
-  settings: SettingsService,
+  dependencies: SchedulerDependencies,
   pushCredentials: PushCredentials,
 ): SyncScheduler {
-  const { database, platform, reachability, stores } = context;
-  const isCourier = stores.profile.getState().role === 'courier';
+  const { api, businessDate, data, inbox, platform, queryClient } = dependencies;
+  const { reachability, settings, signal, status } = dependencies;
+  const { database, profile } = data;
+  const isCourier = profile.getState().role === 'courier';
   let activeSyncCount = 0;
   let cleanupDate: string | null = null;
 
   function publishActivity(): void {
     const isSyncing = activeSyncCount > 0 || uploader.isUploading();
-    if (isSyncing !== stores.syncStatus.getState().isSyncing) {
-      stores.syncStatus.setState({ isSyncing });
+    if (isSyncing !== status.getState().isSyncing) {
+      status.setState({ isSyncing });
     }
   }
 
   async function recordDownload(download: Promise<void>): Promise<void> {
-    const isFirstDownload = stores.syncStatus.getState().firstDownload !== 'done';
-    if (isFirstDownload) stores.syncStatus.setState({ firstDownload: 'loading' });
+    const isFirstDownload = status.getState().firstDownload !== 'done';
+    if (isFirstDownload) status.setState({ firstDownload: 'loading' });
     try {
       await download;
     } catch (error) {
-      if (isFirstDownload) stores.syncStatus.setState({ firstDownload: 'failed' });
+      if (isFirstDownload) status.setState({ firstDownload: 'failed' });
       reachability.recordOutage();
       throw error;
     }
     const lastSyncAt = new Date().toISOString();
-    stores.syncStatus.setState({ lastSyncAt, firstDownload: 'done' });
+    status.setState({ lastSyncAt, firstDownload: 'done' });
     await database.write((db) => writeSyncState(db, 'lastSyncAt', lastSyncAt));
     // Only after a download has confirmed that the server was not restored from a backup.
-    if (cleanupDate === stores.businessDate.getState()) return;
-    cleanupDate = stores.businessDate.getState();
-    await deleteExpiredData(context);
+    if (cleanupDate === businessDate.getState()) return;
+    cleanupDate = businessDate.getState();
+    await deleteExpiredData(data);
   }
 
   const refreshData = coalesceRuns(async () => {
-    if (isCourier) await recordDownload(downloadOrderChanges(context, requestUpload));
-    await refreshQueries(context.queryClient);
+    if (isCourier)
+      await recordDownload(
+        downloadOrderChanges({ ...data, api, businessDate, status }, requestUpload),
+      );
+    await refreshQueries(queryClient);
   });
-  const refreshNotifications = coalesceRuns(() => downloadNotifications(context));
+  // On a new phone, the backlog fills the inbox without a toast for each entry.
+  const refreshNotifications = coalesceRuns(() =>
+    downloadNotifications(inbox, api, { shouldAnnounce: status.getState().lastSyncAt !== null }),
+  );
   const syncProfile = coalesceRuns(async () => {
-    const previousProfile = stores.profile.getState();
+    const previousProfile = profile.getState();
     // A supervisor has no order download, so the profile request marks the last sync.
     await (isCourier ? settings.syncProfile() : recordDownload(settings.syncProfile()));
-    if (stores.profile.getState() === previousProfile) return;
-    await database.write((transaction) => loadZones(context, transaction));
+    if (profile.getState() === previousProfile) return;
+    await database.write((transaction) => data.zones.loadZones(transaction));
   });
-  const syncReadReceipts = coalesceRuns(() => uploadReadReceipts(context));
-  const syncAuditEntries = coalesceRuns(() => uploadAuditEntries(context));
+  const syncReadReceipts = coalesceRuns(() => uploadReadReceipts(inbox, api));
+  const syncAuditEntries = coalesceRuns(() => uploadAuditEntries(database, api));
 
-  const uploader = new OutboxUploader(context, {
-    onActivityChange: publishActivity,
-    onRecordsSettled: () => {
-      if (isCourier) runInBackground(refreshData());
+  const uploader = new OutboxUploader(
+    { ...data, api, reachability, signal },
+    {
+      storeResult: ({ item, result }) => storeUploadResult(data, inbox.events, item, result),
+      // Screens overlay a supervisor's queued writes, which must stay queued until the refetch ends.
+      beforeStoringResults: isCourier ? undefined : () => refreshQueries(queryClient),
+      onActivityChange: publishActivity,
+      onRecordsAnswered: () => {
+        if (isCourier) runInBackground(refreshData());
+      },
     },
-  });
+  );
 
   async function syncAll(upload: Promise<void>): Promise<void> {
     activeSyncCount += 1;
@@ -108,10 +146,10 @@ export function startSyncScheduler(
   // These attempts are made whatever the connectivity report says, because it can be wrong.
   const syncOnSchedule = (): void => runInBackground(syncAll(uploader.flushOutbox()));
 
-  const push = subscribeToPush(context, pushCredentials, {
+  const push = subscribeToPush(dependencies, pushCredentials, {
     onDataChanged: () => runInBackground(refreshData()),
     onNotification: (notification) =>
-      runInBackground(storeNotifications(context, [notification], { shouldAnnounce: true })),
+      runInBackground(storeNotifications(inbox, [notification], { shouldAnnounce: true })),
     onConnected: () =>
       runInBackground(
         Promise.all([retryTransientFailures(), refreshData(), refreshNotifications()]),
@@ -127,13 +165,13 @@ export function startSyncScheduler(
   });
   const removeConnectionHandler = platform.connectivity.onConnectionChange((isConnected) => {
     if (isConnected === null) return;
-    const isReconnection = isConnected && !stores.syncStatus.getState().isOnline;
+    const isReconnection = isConnected && !status.getState().isOnline;
     reachability.recordConnectivity(isConnected);
     if (!isReconnection) return;
     push.reconnect();
     runInBackground(syncAll(retryTransientFailures()));
   });
-  context.signal.addEventListener('abort', () => {
+  signal.addEventListener('abort', () => {
     clearInterval(interval);
     removeForegroundHandler();
     removeConnectionHandler();
@@ -149,7 +187,7 @@ export function startSyncScheduler(
       runInBackground(Promise.all([syncReadReceipts(), syncAuditEntries()]));
     },
     async retryItem(itemId) {
-      const item = context.outbox.listItems().find(({ id }) => id === itemId);
+      const item = data.outbox.listItems().find(({ id }) => id === itemId);
       if (item) await uploader.retryItems((other) => getGroupKey(other) === getGroupKey(item));
     },
     syncNow: () => syncAll(retryAllItems()),

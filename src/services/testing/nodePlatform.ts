@@ -4,7 +4,7 @@ import { getEvidenceMimeType } from '@constancia/domain';
 import initSqlJs, { type Database } from 'sql.js';
 import { createStreamPushChannel } from '../../platform/push-stream/streamPushChannel';
 import type { EvidenceFiles, KeyValueStorage, SqliteConnection } from '../../platform/storage';
-import type { SessionPlatform } from '../session/sessionContext';
+import type { SessionPlatform } from '../session/createUserSession';
 
 // Each request in flight listens to its session's AbortSignal, and Node warns above 10.
 setMaxListeners(30);

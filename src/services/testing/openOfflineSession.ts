@@ -4,7 +4,7 @@ import { openLocalDatabase } from '../storage/localDatabase';
 import * as tables from '../storage/schema';
 import { writeSyncState } from '../storage/syncState';
 import { createUserSession } from '../session/createUserSession';
-import type { SessionPlatform } from '../session/sessionContext';
+import type { SessionPlatform } from '../session/createUserSession';
 import { getStorageName } from '../storage/storageName';
 import { createProfileFixture } from './fixtures';
 import { createNodePlatform } from './nodePlatform';

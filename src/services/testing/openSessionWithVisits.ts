@@ -47,6 +47,7 @@ export function createHistoryEntry(
 export async function openSessionWithVisits(entries: HistoryEntry[]) {
   const session = await openOfflineSession();
   onTestFinished(session.dispose);
-  await session.storeHistoryEntries(entries);
+  const { database, visits } = session.data;
+  await database.write((transaction) => visits.storeMissingVisits(transaction, entries));
   return session;
 }

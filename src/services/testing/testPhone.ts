@@ -3,7 +3,7 @@ import type { Profile } from '@constancia/domain';
 import type { SqliteConnection } from '../../platform/storage';
 import { DatabaseClosedError } from '../storage/localDatabase';
 import { createUserSession } from '../session/createUserSession';
-import type { SessionPlatform } from '../session/sessionContext';
+import type { SessionPlatform } from '../session/createUserSession';
 import type { SyncEvent } from '../sync/syncEvents';
 import type { UserSession } from '../session/userSession';
 import { startFaultProxy } from './faultProxy';
@@ -54,7 +54,7 @@ export async function createTestPhone(
     getStatus: () => phone.session.stores.syncStatus.getState(),
     getOrder: (orderId: string) => phone.session.stores.orders.getState().orderById.get(orderId),
     listOrders: () => phone.session.stores.orders.getState().orders,
-    listItems: () => phone.session.listOutboxItems(),
+    listItems: () => phone.session.sync.listOutboxItems(),
 
     /** Ends the current session, if any. Without an argument, this is a restart. */
     async openSession(newCredentials = credentials) {
@@ -65,7 +65,7 @@ export async function createTestPhone(
         deviceId: 'test-device',
         onUnauthorized: () => void (phone.unauthorizedCount += 1),
       });
-      phone.session.onEvent((event) => phone.events.push(event));
+      phone.session.sync.onEvent((event) => phone.events.push(event));
     },
 
     /** The process dies at a later SQLite statement, which can be inside a transaction. */
@@ -85,9 +85,10 @@ export async function createTestPhone(
       const photoPaths = [...files.keys()];
       const signaturePath = isSigned ? `${id}.json` : null;
       if (signaturePath) files.set(signaturePath, Buffer.from(JSON.stringify(SIGNATURE_FIXTURE)));
-      for (const [path, content] of files) await session.evidenceFiles.writeFile(path, content);
-      const order = (await session.findOrder(orderId))!;
-      await session.confirmDelivery([
+      for (const [path, content] of files)
+        await session.data.evidenceFiles.writeFile(path, content);
+      const order = (await session.orders.findOrder(orderId))!;
+      await session.commands.confirmDelivery([
         createDeliveryInput(order, { id, photoPaths, signaturePath }),
       ]);
       return { id, orderId, photoPaths, signaturePath, files };

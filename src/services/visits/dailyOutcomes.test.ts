@@ -1,11 +1,12 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createHistoryExport } from './historyExport';
+
 import { createDeliveryInput, createOrderFixture } from '../testing/fixtures';
 import { openOfflineSession } from '../testing/openOfflineSession';
 import { createHistoryEntry, openSessionWithVisits } from '../testing/openSessionWithVisits';
 import { listDailyOutcomes } from './dailyOutcomes';
 
-const readDays = (session, today) => session.database.read((db) => listDailyOutcomes(db, today));
+const readDays = (session, today) =>
+  session.data.database.read((db) => listDailyOutcomes(db, today));
 
 describe('listDailyOutcomes', () => {
   it('returns seven days, oldest first, with zeros for a day without visits', async () => {
@@ -51,14 +52,14 @@ describe('listDailyOutcomes', () => {
       const order = createOrderFixture();
       const session = await openOfflineSession({ orders: [order] });
       onTestFinished(session.dispose);
-      await session.confirmDelivery([createDeliveryInput(order, { capturedAt })]);
+      await session.commands.confirmDelivery([createDeliveryInput(order, { capturedAt })]);
 
       expect((await readDays(session, '2027-01-08')).slice(-2)).toMatchObject([
         { date: '2027-01-07', delivered: 1 },
         { date: '2027-01-08', delivered: 0 },
       ]);
       const filter = { range: { from: '2027-01-07', to: '2027-01-07' }, search: '' };
-      expect((await createHistoryExport(session, filter, 'en')).content).toContain(
+      expect((await session.history.createExport(filter, 'en')).content).toContain(
         '2027-01-07,19:30:00',
       );
     },

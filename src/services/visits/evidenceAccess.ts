@@ -1,8 +1,10 @@
 import { evidencePathSchema, signatureSchema, type Signature } from '@constancia/domain';
-import type { Queryable } from '../storage/localDatabase';
+import type { EvidenceFiles } from '../../platform/storage';
+import type { OrdersApi } from '../api/ordersApi';
+import type { LocalDatabase, Queryable } from '../storage/localDatabase';
 import { evidenceCopies } from '../storage/schema';
-import type { SessionContext } from '../session/sessionContext';
-import { runInBackground } from '../tasks/backgroundTasks';
+import { runInBackground } from '../tasks/failureLog';
+import type { EvidenceJournal } from './evidenceJournal';
 
 /** Reads the local file, downloading it first when the phone lacks it. */
 export interface EvidenceAccess {
@@ -20,8 +22,15 @@ export async function recordEvidenceCopy(db: Queryable, path: string): Promise<v
     .onConflictDoUpdate({ target: evidenceCopies.path, set: { acknowledgedAt } });
 }
 
-export function createEvidenceAccess(context: SessionContext): EvidenceAccess {
-  const { api, database, evidenceFiles, evidenceJournal } = context;
+interface EvidenceAccessDependencies {
+  api: OrdersApi;
+  database: LocalDatabase;
+  evidenceFiles: EvidenceFiles;
+  evidenceJournal: EvidenceJournal;
+}
+
+export function createEvidenceAccess(dependencies: EvidenceAccessDependencies): EvidenceAccess {
+  const { api, database, evidenceFiles, evidenceJournal } = dependencies;
   const downloadByPath = new Map<string, Promise<void>>();
 
   async function downloadIfAbsent(path: string): Promise<void> {

@@ -33,11 +33,11 @@ async function deliverTwoReceipts() {
 }
 
 const truncateFiles = (phone, paths) =>
-  Promise.all(paths.map((path) => phone.session.evidenceFiles.writeFile(path, '')));
+  Promise.all(paths.map((path) => phone.session.data.evidenceFiles.writeFile(path, '')));
 const readFiles = (phone, paths) =>
-  Promise.all(paths.map((path) => phone.session.evidenceFiles.readText(path)));
+  Promise.all(paths.map((path) => phone.session.data.evidenceFiles.readText(path)));
 const listJournalRows = (phone) =>
-  phone.session.database.read((db) => db.select().from(evidenceJournal));
+  phone.session.data.database.read((db) => db.select().from(evidenceJournal));
 const takeAnotherPhoto = async (phone) =>
   addPhoto(phone.capture, await phone.startProof(phone.orders[2]));
 
@@ -49,7 +49,7 @@ describe('after a power loss', () => {
     ['zeroed', (files, path, content) => files.writeFile(path, new Uint8Array(content.length))],
   ])('restores the %s files of every receipt, a day later too', async (_name, damageFile) => {
     const { phone, paths } = await deliverTwoReceipts();
-    const files = phone.session.evidenceFiles;
+    const files = phone.session.data.evidenceFiles;
     for (const path of paths) await damageFile(files, path, await files.readText(path));
     vi.setSystemTime(Date.now() + 24 * 60 * MINUTE_MS);
     await phone.restart();
@@ -83,7 +83,7 @@ describe('after a power loss', () => {
     const { phone, paths } = await deliverTwoReceipts();
     const [, photoPath, , copyPath] = paths;
     await truncateFiles(phone, [photoPath]);
-    const files = phone.session.evidenceFiles;
+    const files = phone.session.data.evidenceFiles;
     vi.spyOn(files, 'writeBase64').mockRejectedValueOnce(new Error('ENOSPC'));
     vi.spyOn(phone.capture.platform, 'openEvidenceFiles').mockReturnValueOnce(files);
     await phone.restart();
@@ -99,7 +99,7 @@ describe('after a power loss', () => {
 describe('the journal', () => {
   it('adds no transaction to a confirmation, and no content but one signature', async () => {
     const { phone, draftId } = await startProofWithPhoto();
-    const write = vi.spyOn(phone.session.database, 'write');
+    const write = vi.spyOn(phone.session.data.database, 'write');
     await phone.confirmProof(draftId);
     expect(write).toHaveBeenCalledOnce();
     const contents = (await listJournalRows(phone)).flatMap((row) => row.contentBase64 ?? []);
@@ -110,7 +110,7 @@ describe('the journal', () => {
     const { phone, draftId, photoPath } = await startProofWithPhoto();
     await deletePhoto(phone.capture, draftId, photoPath);
     await phone.restart();
-    expect(await phone.session.evidenceFiles.hasFile(photoPath)).toBe(false);
+    expect(await phone.session.data.evidenceFiles.hasFile(photoPath)).toBe(false);
   });
 
   it.each([

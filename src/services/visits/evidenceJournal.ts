@@ -3,7 +3,7 @@ import type { EvidenceFiles } from '../../platform/storage';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { LocalDatabase, Queryable } from '../storage/localDatabase';
 import { evidenceJournal } from '../storage/schema';
-import { logFailure, runBestEffort } from '../capture/failureLog';
+import { logFailure, runBestEffort } from '../tasks/failureLog';
 
 /** A wide margin over the minute or so within which the operating system writes a file to disk. */
 const ENTRY_RETENTION_MS = 10 * 60_000;

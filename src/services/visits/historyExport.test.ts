@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 import { auditEntries } from '../storage/schema';
 import { createHistoryEntry, openSessionWithVisits } from '../testing/openSessionWithVisits';
 import { resetHistoryCoverage } from './historyCoverage';
-import { createHistoryExport, planHistoryExport } from './historyExport';
 
 const VISIT_TIME = '2027-01-07T15:04:05Z';
 const filter = { range: { from: '2027-01-01', to: '2027-01-07' }, search: '' };
@@ -11,7 +10,7 @@ const parseCsv = ({ content }) => parse(Buffer.from(content), { bom: true, colum
 
 async function exportRecords(entries, language = 'en') {
   return parseCsv(
-    await createHistoryExport(await openSessionWithVisits(entries), filter, language),
+    await (await openSessionWithVisits(entries)).history.createExport(filter, language),
   );
 }
 
@@ -68,12 +67,12 @@ describe('createHistoryExport', () => {
       createHistoryEntry('delivered', '2026-12-31T15:00:00Z', { address: 'Jr. Risso 320' }),
       createHistoryEntry('delivered', VISIT_TIME),
     ]);
-    const file = await createHistoryExport(session, { ...filter, search: 'risso' }, 'en');
+    const file = await session.history.createExport({ ...filter, search: 'risso' }, 'en');
 
     expect(file.fileName).toBe('constancia-history_2027-01-01_2027-01-07.csv');
     expect(Buffer.from(file.content).subarray(0, 3).toString('hex')).toBe('efbbbf');
     expect(parseCsv(file)).toMatchObject([{ Address: 'Jr. Risso 318' }]);
-    expect(await session.database.read((db) => db.select().from(auditEntries))).toMatchObject([
+    expect(await session.data.database.read((db) => db.select().from(auditEntries))).toMatchObject([
       { action: 'history.exported' },
     ]);
   });
@@ -92,22 +91,22 @@ describe('planHistoryExport', () => {
         ),
       ),
     );
-    expect(await planHistoryExport(session, filter)).toMatchObject({
+    expect(await session.history.planExport(filter)).toMatchObject({
       matchCount: 5001,
       rowCount: 5000,
     });
 
-    const records = parseCsv(await createHistoryExport(session, filter, 'en'));
+    const records = parseCsv(await session.history.createExport(filter, 'en'));
     expect(records).toHaveLength(5000);
     expect(records.at(-1)['Receipt number']).toBe('R1');
   });
 
   it('reports, offline, a range that starts before the days that the phone holds', async () => {
     const session = await openSessionWithVisits([]);
-    await session.database.write((db) => resetHistoryCoverage(db, '2027-01-07'));
+    await session.data.database.write((db) => resetHistoryCoverage(db, '2027-01-07'));
     const widerFilter = { ...filter, range: { from: '2026-12-31', to: '2027-01-07' } };
 
-    expect((await planHistoryExport(session, filter)).hasMissingDays).toBe(false);
-    expect((await planHistoryExport(session, widerFilter)).hasMissingDays).toBe(true);
+    expect((await session.history.planExport(filter)).hasMissingDays).toBe(false);
+    expect((await session.history.planExport(widerFilter)).hasMissingDays).toBe(true);
   });
 });

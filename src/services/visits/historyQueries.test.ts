@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { createHistoryEntry, openSessionWithVisits } from '../testing/openSessionWithVisits';
-import { readHistoryListing } from './historyQueries';
 
 const entries = [
   createHistoryEntry('delivered', '2027-01-07T09:00:00-05:00', { receiptNumber: 'R3' }),
@@ -13,9 +12,9 @@ const entries = [
 ];
 
 async function readListing({ search = '', limit = 10 }) {
-  const { database } = await openSessionWithVisits(entries);
+  const { history } = await openSessionWithVisits(entries);
   const filter = { range: { from: '2027-01-06', to: '2027-01-07' }, search };
-  const { items, visitCount } = await database.read((db) => readHistoryListing(db, filter, limit));
+  const { items, visitCount } = await history.readListing(filter, limit);
   return { visitCount, items: items.map((item) => item.entry?.receiptNumber ?? item) };
 }
 

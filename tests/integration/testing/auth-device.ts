@@ -79,10 +79,10 @@ async function startDevice(environment: SignInEnvironment) {
     async queueDelivery(values = {}) {
       const { id } = await team.createOrder();
       const session = device.getSession();
-      await session.syncNow();
+      await session.sync.syncNow();
       device.setOnline(false);
-      const delivery = createDeliveryInput(await session.findOrder(id), values);
-      await session.confirmDelivery([delivery]);
+      const delivery = createDeliveryInput(await session.orders.findOrder(id), values);
+      await session.commands.confirmDelivery([delivery]);
       return delivery;
     },
     waitForUploads: () =>

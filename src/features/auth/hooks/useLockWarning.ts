@@ -1,12 +1,12 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { hideToast, displayToast } from '../../../store/toast';
 import type { AuthController } from '../../../services/auth/authController';
 import { LOCK_WARNING_LEAD_MS } from '../../../services/auth/inactivityMonitor';
 import type { UserSession } from '../../../services/session/userSession';
-import { runInBackground } from '../../../services/tasks/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/failureLog';
 import { usePlatform } from '../../../store/PlatformContext';
+import { displayToast, hideToast } from '../../../store/toast';
 
 const NOTIFICATION_ID = 'lock-warning';
 

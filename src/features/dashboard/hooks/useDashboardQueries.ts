@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@constancia/domain';
 import type { DateRange, HeatMap, MapBounds, Report, ReportQuery } from '@constancia/domain';
+import { addCalendarDays } from '@constancia/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLiveQuery, type LiveResult } from '../../../hooks/useLiveQuery';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -19,14 +19,14 @@ function buildReportQuery({ dateRange, zoneId }: DashboardScope): ReportQuery {
 }
 
 export function useReport(scope: DashboardScope): LiveResult<Report> {
-  const { api } = useUserSession();
+  const { supervision } = useUserSession();
   const query = buildReportQuery(scope);
-  return useLiveQuery({ queryKey: ['report', query], queryFn: () => api.getReport(query) });
+  return useLiveQuery({ queryKey: ['report', query], queryFn: () => supervision.getReport(query) });
 }
 
 /** A period of one day is shown after the days that precede it, for comparison. */
 export function useDailySeries(report: Report, scope: DashboardScope): Report['deliveriesByDay'] {
-  const { api } = useUserSession();
+  const { supervision } = useUserSession();
   const isSingleDay = report.from === report.to;
   const query = {
     ...buildReportQuery(scope),
@@ -35,7 +35,7 @@ export function useDailySeries(report: Report, scope: DashboardScope): Report['d
   };
   const { data: earlierReport } = useLiveQuery<Report>({
     queryKey: ['report', query],
-    queryFn: () => api.getReport(query),
+    queryFn: () => supervision.getReport(query),
     enabled: ({ state }) =>
       isSingleDay && Date.now() - state.dataUpdatedAt > COMPARISON_REFRESH_INTERVAL_MS,
   });
@@ -51,16 +51,16 @@ export function useHeatMap(
   scope: DashboardScope,
   visibleBounds: MapBounds | null,
 ): LiveResult<HeatMap> {
-  const { api } = useUserSession();
+  const { supervision } = useUserSession();
   const query = buildReportQuery(scope);
   const overview = useLiveQuery({
     queryKey: ['heat-map', query],
-    queryFn: () => api.getHeatMap(query),
+    queryFn: () => supervision.getHeatMap(query),
     enabled: visibleBounds === null,
   });
   const region = useLiveQuery<HeatMap>({
     queryKey: ['heat-map', query, visibleBounds],
-    queryFn: () => api.getHeatMap({ ...query, ...visibleBounds }),
+    queryFn: () => supervision.getHeatMap({ ...query, ...visibleBounds }),
     enabled: visibleBounds !== null,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -34,7 +34,7 @@ export function DashboardScreen(): ReactElement {
           icon="map-outline"
           title={t('noZones.title')}
           message={t('noZones.message')}
-          action={{ label: t('noZones.checkAgain'), onPress: () => void session.syncNow() }}
+          action={{ label: t('noZones.checkAgain'), onPress: () => void session.sync.syncNow() }}
         />
       </TabScreenLayout>
     );

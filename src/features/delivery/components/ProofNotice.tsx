@@ -36,7 +36,7 @@ export function ProofNotice({
   const zones = useZones();
   const { blockedAccess, openSettings } = useLocationSettings();
   const { id: draftId, scans } = draft;
-  const conflictTitleKey = useStore(capture.stores.orders, ({ orderById }) => {
+  const conflictTitleKey = useStore(capture.orders.store, ({ orderById }) => {
     const orders = scans.flatMap(({ order }) => orderById.get(order.id) ?? []);
     if (orders.length < scans.length) return 'result.reassigned';
     // This proof's own commit also changes the status.

@@ -4,9 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Typography } from '../../../components/Typography';
 import { isDeliverable, type UnattendedMethod } from '../../../services/capture/continuousScanning';
 import { findProofDraftById } from '../../../services/capture/draft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
@@ -39,7 +39,7 @@ export const ScanPanel = memo(function ScanPanel({
   const receiptCount = useDrafts(
     ({ drafts }) => findProofDraftById(drafts, draftId)?.scans.length ?? 0,
   );
-  const hasUnattendedOrders = useStore(useCapture().stores.orders, ({ orders }) =>
+  const hasUnattendedOrders = useStore(useCapture().orders.store, ({ orders }) =>
     orders.some((candidate) => isHandoverAllowed(candidate, 'mailbox') && isDeliverable(candidate)),
   );
   const isAddingReceipts = draftId !== undefined && orderId === undefined;

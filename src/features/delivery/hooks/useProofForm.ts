@@ -20,7 +20,7 @@ export function useProofForm(draft: ProofDraft): {
     resolver: zodResolver(proofFormSchema),
     defaultValues: { handoverMethod, receiverName, receiverRelation },
   });
-  const allowsUnattended = useStore(capture.stores.orders, () =>
+  const allowsUnattended = useStore(capture.orders.store, () =>
     draft.scans.every((scan) => isHandoverAllowed(getCurrentOrder(capture, scan), 'mailbox')),
   );
 

@@ -3,16 +3,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { runBestEffort } from '../../../services/capture/failureLog';
-import { deliverUnattended } from '../../../services/capture/continuousScanning';
 import type {
   AutomaticResult,
   UnattendedMethod,
 } from '../../../services/capture/continuousScanning';
+import { deliverUnattended } from '../../../services/capture/continuousScanning';
 import { addReceipt, recordScan, type MatchedScan } from '../../../services/capture/proofScans';
 import { classifyScan } from '../../../services/capture/scanning/classifyScan';
+import { runBestEffort } from '../../../services/tasks/failureLog';
 import { useRecordActivity } from '../../../store/ActivityContext';
-import { useCapture } from '../../../store/captureHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 import type { StackScreenProps } from '../../../types/navigation';
 import {
   buildSavedNotice,
@@ -39,7 +39,7 @@ export function useScanHandler(
 ): ScanHandler {
   const { orderId: expectedOrderId, draftId } = route.params ?? {};
   const getNoticeText = useScanNoticeText();
-  const capture = useCapture();
+  const { capture, stores } = useUserSession();
   const playFeedback = useFeedback();
   const recordActivity = useRecordActivity();
   const [notice, setNotice] = useState<ScanNotice | null>(null);
@@ -73,7 +73,7 @@ export function useScanHandler(
       return announceNotice({ type: result.type, order: result.scan.order });
     setDeliveredCount((count) => count + 1);
     // The scan has already beeped, and the result of a later one must stay on screen.
-    const savedNotice = buildSavedNotice(result.scan, capture.stores.zones.getState());
+    const savedNotice = buildSavedNotice(result.scan, capture.zones.store.getState());
     setNotice((current) => (current === matchNotice ? savedNotice : current));
   }
 
@@ -113,9 +113,9 @@ export function useScanHandler(
     // Recording activity locks a session whose time has run out.
     if (capture.signal.aborted) return;
     if (navigationTimerRef.current !== undefined && !unattendedMethod) return;
-    const result = classifyScan(code, capture.stores.orders.getState(), expectedOrderId);
+    const result = classifyScan(code, capture.orders.store.getState(), expectedOrderId);
     if (result.type === 'matched') return handleMatchedScan({ order: result.order, scanMethod });
-    const hasAllOrders = capture.stores.syncStatus.getState().firstDownload === 'done';
+    const hasAllOrders = stores.syncStatus.getState().firstDownload === 'done';
     announceNotice(
       result.type === 'unknown' && !hasAllOrders ? { type: 'not_downloaded' } : result,
     );

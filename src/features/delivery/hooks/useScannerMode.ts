@@ -1,5 +1,5 @@
 import type { ScanMethod } from '@constancia/domain';
-import { runBestEffort } from '../../../services/capture/failureLog';
+import { runBestEffort } from '../../../services/tasks/failureLog';
 import { useSettings } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
@@ -8,6 +8,7 @@ export function useScannerMode(): [ScanMethod, (scannerMode: ScanMethod) => void
   return [
     useSettings((settings) => settings.scannerMode),
     // The mode applies at once, whether or not it can be stored.
-    (scannerMode) => void runBestEffort('updateSettings', session.updateSettings({ scannerMode })),
+    (scannerMode) =>
+      void runBestEffort('updateSettings', session.settings.updateSettings({ scannerMode })),
   ];
 }

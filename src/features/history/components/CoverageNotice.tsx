@@ -6,8 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { readHistoryCoverage } from '../../../services/visits/historyCoverage';
-import { downloadMissingHistory } from '../../../services/visits/historyDownload';
 import { useSyncStatus } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
@@ -21,13 +19,13 @@ export const CoverageNotice = memo(function CoverageNotice(range: DateRange) {
   const isFirstDownloadRunning = firstDownload === 'loading';
   const download = useQuery({
     queryKey: ['local', 'historyDownload', range, firstDownload],
-    queryFn: ({ signal }) => downloadMissingHistory(session, range, signal).then(() => null),
+    queryFn: ({ signal }) => session.history.downloadMissingDays(range, signal).then(() => null),
     enabled: useIsFocused() && isOnline && !isFirstDownloadRunning,
     gcTime: 0,
   });
   const { data: coverage, isPlaceholderData } = useVisitQuery(
     ['historyCoverage', range, firstDownload, download.fetchStatus],
-    (db) => readHistoryCoverage(db, range),
+    (history) => history.readCoverage(range),
   );
   if (!coverage) return null;
 

@@ -1,16 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { displayToast } from '../../../store/toast';
 import { useSensitiveOperationGuard } from '../../../hooks/useSensitiveOperationGuard';
 import { useLanguage } from '../../../i18n/i18n';
-import {
-  createHistoryExport,
-  planHistoryExport,
-  type ExportPlan,
-} from '../../../services/visits/historyExport';
+import { type ExportPlan } from '../../../services/visits/historyExport';
 import type { HistoryFilter } from '../../../services/visits/historyQueries';
 import { usePlatform } from '../../../store/PlatformContext';
+import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
 interface HistoryExport {
@@ -34,13 +30,13 @@ export function useHistoryExport(): HistoryExport {
   // No success message follows, because a cancelled share sheet resolves too.
   async function shareExport({ filter }: ExportPlan): Promise<void> {
     if (!(await confirmIdentity())) return;
-    const file = await createHistoryExport(session, filter, language);
+    const file = await session.history.createExport(filter, language);
     await fileSharing.shareFile({ ...file, mimeType: 'text/csv', dialogTitle: t('export.action') });
   }
 
   const start = useMutation({
     async mutationFn(filter: HistoryFilter) {
-      const plan = await planHistoryExport(session, filter);
+      const plan = await session.history.planExport(filter);
       if (plan.hasMissingDays || plan.rowCount < plan.matchCount) setPartialPlan(plan);
       else await shareExport(plan);
     },

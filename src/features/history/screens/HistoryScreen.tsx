@@ -4,7 +4,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { PillButton } from '../../../components/PillButton';
 import {
   DateRangeSheet,
   getPresetRange,
@@ -12,6 +11,7 @@ import {
 } from '../../../components/DateRangeSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { MIN_STRIPED_ROW_HEIGHT } from '../../../components/orders/StripedRow';
+import { PillButton } from '../../../components/PillButton';
 import { ResultList, type ResultListItem } from '../../../components/ResultList';
 import { SearchBox } from '../../../components/SearchBox';
 import { SkeletonList } from '../../../components/Skeleton';
@@ -19,7 +19,7 @@ import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { readHistoryListing, type HistoryListing } from '../../../services/visits/historyQueries';
+import { type HistoryListing } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CoverageNotice } from '../components/CoverageNotice';
@@ -65,8 +65,8 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
     data: listing,
     isError,
     refetch,
-  } = useVisitQuery(['history', filter, rowLimit], (db) =>
-    readHistoryListing(db, filter, rowLimit),
+  } = useVisitQuery(['history', filter, rowLimit], (history) =>
+    history.readListing(filter, rowLimit),
   );
   const visitCount = listing?.visitCount ?? 0;
 

@@ -2,17 +2,16 @@ import { getVisitOutcome } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
-import { OrderStatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
 import { IconText } from '../../../components/IconText';
+import { OrderStatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
 import { SkeletonList } from '../../../components/Skeleton';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { Typography } from '../../../components/Typography';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
-import { findHistoryEntry } from '../../../services/visits/visitQueries';
 import { useOrder } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import type { StackScreenProps } from '../../../types/navigation';
@@ -30,7 +29,7 @@ export function VisitDetailScreen({
     data: entry,
     isPending,
     refetch,
-  } = useVisitQuery(['visit', visitId], (db) => findHistoryEntry(db, visitId));
+  } = useVisitQuery(['visit', visitId], (history) => history.findEntry(visitId));
   const order = useOrder(entry?.visit.orderId);
 
   return (

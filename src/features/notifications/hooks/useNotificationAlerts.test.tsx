@@ -44,7 +44,7 @@ it("shows a toast in the app's language, which opens the order and marks it read
 
   toast.onPress();
   expect(mockNavigation.navigate).toHaveBeenCalledWith('OrderDetail', { orderId: 'order-1' });
-  expect(session.markNotificationsRead).toHaveBeenCalledWith(['notification-1']);
+  expect(session.sync.markNotificationsRead).toHaveBeenCalledWith(['notification-1']);
 });
 
 it('shows a system notification in the background, which opens the order', () => {

@@ -2,13 +2,13 @@ import { formatNotification } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { displayToast } from '../../../store/toast';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLanguage } from '../../../i18n/i18n';
-import { runInBackground } from '../../../services/tasks/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/failureLog';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useSyncEvent } from '../../../store/sessionHooks';
+import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { canOpenOrder } from '../notificationTarget';
 
@@ -34,7 +34,9 @@ export function useNotificationAlerts(): void {
       const orderNotifications = notifications
         .getState()
         .filter((notification) => notification.orderId === orderId);
-      session.markNotificationsRead(orderNotifications.map(({ id }) => id)).catch(showErrorToast);
+      session.sync
+        .markNotificationsRead(orderNotifications.map(({ id }) => id))
+        .catch(showErrorToast);
       navigation.navigate('OrderDetail', { orderId });
     },
     [navigation, session, showErrorToast],

@@ -27,7 +27,7 @@ export function NotificationsScreen({
   const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
 
   function markAsRead(notificationIds: string[]): void {
-    session.markNotificationsRead(notificationIds).catch(showErrorToast);
+    session.sync.markNotificationsRead(notificationIds).catch(showErrorToast);
   }
 
   function renderNotification({ item }: { item: Notification }): ReactElement {

@@ -1,14 +1,14 @@
-import { getCoordinates, planVisitTransitions, validateStatusTransition } from '@constancia/domain';
 import type { Order } from '@constancia/domain';
+import { getCoordinates, planVisitTransitions, validateStatusTransition } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { displayToast } from '../../../store/toast';
 import { useHasProofDraft } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
+import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 
@@ -23,7 +23,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const point = getCoordinates(customer);
   const canVisit = planVisitTransitions(status, 'delivered') !== null;
   const routeStart = useMutation({
-    mutationFn: () => session.startRoute(orderId),
+    mutationFn: () => session.commands.startRoute(orderId),
     onError: () => displayToast({ tone: 'danger', title: t('detail.startRouteFailed') }),
   });
 

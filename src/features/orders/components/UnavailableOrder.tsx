@@ -22,7 +22,7 @@ export function UnavailableOrder({
   const isSyncing = useSyncStatus((status) => status.isSyncing);
   const { data: hiddenOrder, isPending } = useQuery({
     queryKey: ['local', 'hiddenOrder', orderId],
-    queryFn: () => session.findOrder(orderId),
+    queryFn: () => session.orders.findOrder(orderId),
     gcTime: 0,
   });
   const action = {

@@ -8,7 +8,6 @@ import { StatusTimeline } from '../../../components/orders/StatusTimeline';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { listOrderVisits } from '../../../services/visits/visitQueries';
 import { useOrder, useProfile } from '../../../store/sessionHooks';
 import type { StackScreenProps } from '../../../types/navigation';
 import { OrderActions } from '../components/OrderActions';
@@ -20,8 +19,8 @@ export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): R
   const { formatDate } = useFormatter();
   const profile = useProfile();
   const order = useOrder(orderId);
-  const { data: visits = [] } = useVisitQuery(['orderVisits', orderId], (db) =>
-    listOrderVisits(db, orderId),
+  const { data: visits = [] } = useVisitQuery(['orderVisits', orderId], (history) =>
+    history.listOrderVisits(orderId),
   );
   // A notification can replace `orderId` while the previous order's visits are still loaded.
   const evidenceCards = visits

@@ -18,7 +18,7 @@ import {
   type OrderFilter,
   type OrderSort,
 } from '../../../services/orders/orderFilter';
-import { runInBackground } from '../../../services/tasks/backgroundTasks';
+import { runInBackground } from '../../../services/tasks/failureLog';
 import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
@@ -54,11 +54,11 @@ function CourierOrderList({
   const hasOrders = allOrders.length > 0;
 
   const changeFilter = useCallback(
-    (orderFilter: OrderFilter) => runInBackground(session.updateSettings({ orderFilter })),
+    (orderFilter: OrderFilter) => runInBackground(session.settings.updateSettings({ orderFilter })),
     [session],
   );
   const changeSort = useCallback(
-    (orderSort: OrderSort) => runInBackground(session.updateSettings({ orderSort })),
+    (orderSort: OrderSort) => runInBackground(session.settings.updateSettings({ orderSort })),
     [session],
   );
 

@@ -7,7 +7,6 @@ import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { listDailyOutcomes } from '../../../services/visits/dailyOutcomes';
 import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
 import { GoalCard } from '../components/GoalCard';
 import { TodayMetrics } from '../components/TodayMetrics';
@@ -22,7 +21,7 @@ export function ProductivityScreen(): ReactElement {
     data: days,
     isError,
     refetch,
-  } = useVisitQuery(['dailyOutcomes', today], (db) => listDailyOutcomes(db, today));
+  } = useVisitQuery(['dailyOutcomes', today], (history) => history.listDailyOutcomes(today));
 
   function renderContent(): ReactElement {
     if (isError) {

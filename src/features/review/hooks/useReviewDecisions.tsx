@@ -44,15 +44,19 @@ export function useReviewDecisions(onDecided: () => void): ReviewDecisions {
     if (!kind) return;
     setIsAcceptBlocked(true);
     void submitDecision(t(`accepted.${kind}`, { count: items.length }), () =>
-      session.acceptReviews(items),
+      session.supervision.acceptReviews(items),
     );
   }
 
   function rejectItem({ order, visit }: ReviewItem, { comment, shouldReopen }: Rejection): void {
     setIsDialogOpen(false);
     void submitDecision(t(`rejected.${visit.kind}`), async () => {
-      await session.decideReview(order, { visitId: visit.id, decision: 'rejected', comment });
-      if (shouldReopen) await session.reopenOrder(order);
+      await session.supervision.decideReview(order, {
+        visitId: visit.id,
+        decision: 'rejected',
+        comment,
+      });
+      if (shouldReopen) await session.supervision.reopenOrder(order);
     });
   }
 

@@ -1,8 +1,8 @@
 import type { ReviewItem, ReviewListQuery, ReviewPage } from '@constancia/domain';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import type { LiveResult, PagedLiveResult } from '../../../hooks/useLiveQuery';
+import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useUnsentItems } from '../../../hooks/useUnsentItems';
 import { findCachedListItem } from '../../../services/supervision/cachedListItem';
 import {
@@ -18,7 +18,7 @@ const LIST_QUERY_KEY = ['reviews'];
 export type ReviewFilter = Omit<ReviewListQuery, 'cursor' | 'limit'>;
 
 export function useReviewList(filter: ReviewFilter): PagedLiveResult<ReviewList> {
-  const { api, queryClient } = useUserSession();
+  const { supervision, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
   // One kind starts from the cached list of both kinds, so that it opens at once, and offline.
   const allKinds = queryClient.getQueryState<InfiniteData<ReviewPage, string | null>>([
@@ -27,7 +27,7 @@ export function useReviewList(filter: ReviewFilter): PagedLiveResult<ReviewList>
   ]);
   const { data: pages, ...result } = useLivePages({
     queryKey: [...LIST_QUERY_KEY, filter],
-    fetchPage: (cursor) => api.listReviews({ ...filter, cursor }),
+    fetchPage: (cursor) => supervision.listReviews({ ...filter, cursor }),
     initialData: filter.kind &&
       allKinds?.data && {
         ...allKinds.data,
@@ -43,7 +43,7 @@ export function useReviewList(filter: ReviewFilter): PagedLiveResult<ReviewList>
 }
 
 export function useReviewItem(visitId: string): LiveResult<ReviewItem> {
-  const { api, queryClient } = useUserSession();
+  const { supervision, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
   const cached = useMemo(
     () =>
@@ -56,7 +56,7 @@ export function useReviewItem(visitId: string): LiveResult<ReviewItem> {
   );
   const { data: item, ...result } = useLiveQuery({
     queryKey: ['review', visitId],
-    queryFn: () => api.getReview(visitId),
+    queryFn: () => supervision.getReview(visitId),
     initialData: cached?.item,
     initialDataUpdatedAt: cached?.updatedAtMs,
   });

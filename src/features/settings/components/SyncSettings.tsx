@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSyncSummary } from '../../../hooks/useSyncSummary';
+import { useSyncSummary } from '../../../components/useSyncSummary';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useSyncStatus } from '../../../store/sessionHooks';
 import { SettingsGroup } from './SettingsGroup';

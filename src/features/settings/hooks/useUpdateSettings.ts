@@ -5,5 +5,5 @@ import { useUserSession } from '../../../store/UserSessionProvider';
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const session = useUserSession();
   const showErrorToast = useErrorToast();
-  return (changes) => void session.updateSettings(changes).catch(showErrorToast);
+  return (changes) => void session.settings.updateSettings(changes).catch(showErrorToast);
 }

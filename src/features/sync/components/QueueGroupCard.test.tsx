@@ -66,7 +66,7 @@ it("shows a failing photo's reason, attempts and next retry, and retries it", ()
     expect(screen.getByText(expectedText)).toBeVisible();
   }
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  expect(session.retryOutboxItem).toHaveBeenCalledWith('b.jpg');
+  expect(session.sync.retryOutboxItem).toHaveBeenCalledWith('b.jpg');
 });
 
 it('never shows an unknown error code', () => {
@@ -83,5 +83,5 @@ it('allows dismissing a superseded route start, but not beside a held delivery',
 
   const session = renderGroup([routeStart]);
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
-  expect(session.dismissOutboxItem).toHaveBeenCalledWith('item-1');
+  expect(session.sync.dismissOutboxItem).toHaveBeenCalledWith('item-1');
 });

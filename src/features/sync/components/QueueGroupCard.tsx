@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { Typography } from '../../../components/Typography';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useErrorText } from '../../../i18n/errorText';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -13,8 +13,8 @@ import { useUserSession } from '../../../store/UserSessionProvider';
 import type { ToneName } from '../../../theme/colors';
 import { useToneStyles } from '../../../theme/colorStyles';
 import { createThemedStyles } from '../../../theme/theme';
-import { countItemsByLabel, getQueueState } from '../queueGroups';
 import type { QueueGroup, QueueState } from '../queueGroups';
+import { countItemsByLabel, getQueueState } from '../queueGroups';
 
 const STATE_TONES: Record<QueueState, ToneName> = {
   refused: 'danger',
@@ -115,7 +115,7 @@ export function QueueGroupCard({
             icon="refresh-outline"
             label={t('actions.retry', { ns: 'common' })}
             disabled={!session.hasToken}
-            onPress={() => void session.retryOutboxItem(id).catch(showErrorToast)}
+            onPress={() => void session.sync.retryOutboxItem(id).catch(showErrorToast)}
             style={styles.retryButton}
           />
         </View>
@@ -126,7 +126,7 @@ export function QueueGroupCard({
           variant="outlined"
           label={t('dismiss')}
           onPress={() =>
-            void Promise.all(items.map((item) => session.dismissOutboxItem(item.id))).catch(
+            void Promise.all(items.map((item) => session.sync.dismissOutboxItem(item.id))).catch(
               showErrorToast,
             )
           }

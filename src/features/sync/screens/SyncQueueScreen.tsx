@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CardList } from '../../../components/CardList';
@@ -10,7 +9,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconCircle } from '../../../components/IconCircle';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
-import { useSyncSummary } from '../../../hooks/useSyncSummary';
+import { Typography } from '../../../components/Typography';
+import { useSyncSummary } from '../../../components/useSyncSummary';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAuthActions } from '../../../store/AuthContext';
 import { useOutboxItems, useSyncStatus } from '../../../store/sessionHooks';
@@ -63,7 +63,7 @@ function SyncButton(): ReactElement {
       icon="sync-outline"
       label={t('syncNow')}
       loading={isSyncing}
-      onPress={() => void session.syncNow()}
+      onPress={() => void session.sync.syncNow()}
     />
   );
 }

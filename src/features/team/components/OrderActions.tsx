@@ -1,5 +1,5 @@
-import { getEffectiveStatus, isOpenStatus, validateStatusTransition } from '@constancia/domain';
 import type { OrderDetail, Priority } from '@constancia/domain';
+import { getEffectiveStatus, isOpenStatus, validateStatusTransition } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
   function changePriority(priority: Priority): void {
     if (priority === order.priority) return;
     void submitWrite({
-      enqueue: () => session.changePriority(order, priority),
+      enqueue: () => session.supervision.changePriority(order, priority),
       successTitle: t('priority.done'),
       isSensitive: false,
     });
@@ -45,7 +45,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
   function reopenOrder(): void {
     setIsReopenDialogOpen(false);
     void submitWrite({
-      enqueue: () => session.reopenOrder(order),
+      enqueue: () => session.supervision.reopenOrder(order),
       successTitle: t('reopen.done'),
       isSensitive: true,
     });

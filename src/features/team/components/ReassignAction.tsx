@@ -1,9 +1,9 @@
 import type { Order, TeamMember } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
 import { CourierPicker } from '../../../components/supervision/CourierPicker';
+import { Typography } from '../../../components/Typography';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
 import { useTeam } from '../../../hooks/useTeam';
 import { listEligibleCouriers } from '../../../services/supervision/teamMembers';
@@ -27,7 +27,7 @@ export function ReassignAction({ order }: { order: Order }): ReactElement {
   function confirmReassignment({ id, name }: TeamMember): void {
     closePicker();
     void submitWrite({
-      enqueue: () => session.reassignOrder(order, id),
+      enqueue: () => session.supervision.reassignOrder(order, id),
       successTitle: t('reassign.done', { name }),
       isSensitive: true,
     });

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { displayToast } from '../../../store/toast';
 import { useErrorText } from '../../../i18n/errorText';
 import { useLanguage } from '../../../i18n/i18n';
 import { usePlatform } from '../../../store/PlatformContext';
+import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
 export function useCertificateSharing(
@@ -17,9 +17,9 @@ export function useCertificateSharing(
   const { fileSharing } = usePlatform();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const content = await session.api.downloadCertificate(deliveryId, language);
+      const content = await session.supervision.downloadCertificate(deliveryId, language);
       // Recorded first, because the session can lock while another app is in front.
-      await session.recordAudit('certificate.shared', deliveryId);
+      await session.sync.recordAudit('certificate.shared', deliveryId);
       await fileSharing.shareFile({
         content,
         // A receipt number can contain a path separator.

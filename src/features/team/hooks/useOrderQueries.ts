@@ -1,8 +1,8 @@
-import { getVisitTime } from '@constancia/domain';
 import type { Order, OrderCounts, OrderDetail, OrderListQuery } from '@constancia/domain';
+import { getVisitTime } from '@constancia/domain';
 import { useMemo } from 'react';
-import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import type { LiveResult, PagedLiveResult } from '../../../hooks/useLiveQuery';
+import { useLivePages, useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useTeam } from '../../../hooks/useTeam';
 import { useUnsentItems } from '../../../hooks/useUnsentItems';
 import { findCachedListItem } from '../../../services/supervision/cachedListItem';
@@ -20,12 +20,17 @@ export function useTeamOrders(
   query: Partial<OrderListQuery>,
   isEnabled = true,
 ): PagedLiveResult<{ orders: Order[]; counts?: OrderCounts }> {
-  const { api } = useUserSession();
+  const { supervision } = useUserSession();
   const unsentItems = useUnsentItems();
   const { data: pages, ...result } = useLivePages({
     queryKey: [...LIST_QUERY_KEY, query],
     fetchPage: (cursor) =>
-      api.listOrders({ ...query, cursor, limit: PAGE_SIZE, includeCounts: cursor === undefined }),
+      supervision.listOrders({
+        ...query,
+        cursor,
+        limit: PAGE_SIZE,
+        includeCounts: cursor === undefined,
+      }),
     enabled: isEnabled,
     // Search results would otherwise accumulate in the offline cache, one for each typed prefix.
     ...(query.search ? { gcTime: 0 } : {}),
@@ -42,7 +47,7 @@ export function useTeamOrders(
  * response, an order opened from a list has an empty `statusHistory` and no visits.
  */
 export function useOrderDetail(orderId: string): LiveResult<OrderDetail> {
-  const { api, queryClient } = useUserSession();
+  const { supervision, queryClient } = useUserSession();
   const unsentItems = useUnsentItems();
   const team = useTeam();
   const cached = useMemo(
@@ -51,7 +56,7 @@ export function useOrderDetail(orderId: string): LiveResult<OrderDetail> {
   );
   const result = useLiveQuery<OrderDetail>({
     queryKey: ['order', orderId],
-    queryFn: () => api.getOrder(orderId),
+    queryFn: () => supervision.getOrder(orderId),
     initialData: cached && { ...cached.item, courierName: '', statusHistory: [], visits: [] },
     initialDataUpdatedAt: cached?.updatedAtMs,
   });

@@ -6,9 +6,9 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
-import { PillButton } from '../../../components/PillButton';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { PillButton } from '../../../components/PillButton';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { SyncBanner } from '../../../components/SyncBanner';
@@ -55,7 +55,10 @@ export function SendAlertScreen({
   const submitAlert = handleSubmit(async ({ recipient: { kind, id }, message }) => {
     const wasQueued = await submitWrite({
       enqueue: () =>
-        session.sendAlert({ message, ...(kind === 'zone' ? { zoneId: id } : { courierId: id }) }),
+        session.supervision.sendAlert({
+          message,
+          ...(kind === 'zone' ? { zoneId: id } : { courierId: id }),
+        }),
       successTitle: t(isOnline ? 'alert.done' : 'alert.queued'),
       isSensitive: false,
     });

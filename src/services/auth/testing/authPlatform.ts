@@ -1,6 +1,6 @@
 import type { AuthorizationResult, BiometricResult } from '../../../platform/device';
 import { createNodePlatform } from '../../testing/nodePlatform';
-import type { SessionPlatform } from '../../session/sessionContext';
+import type { SessionPlatform } from '../../session/createUserSession';
 
 export const MINUTE_MS = 60_000;
 

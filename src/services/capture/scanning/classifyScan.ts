@@ -1,5 +1,5 @@
 import type { Order } from '@constancia/domain';
-import type { OrderLookup } from '../../session/sessionStores';
+import type { OrderLookup } from '../../orders/orderRepository';
 import { listUsLayoutCodes } from './keyboardLayouts';
 
 export type ScanRefusal =

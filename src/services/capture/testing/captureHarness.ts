@@ -91,11 +91,11 @@ export async function openCaptureHarness(...orderOverrides: Partial<SyncedOrder>
       confirmProof(session.capture, draftId, { promptMessage: 'Confirm', cancelLabel: 'Cancel' }),
     listDrafts: () => session.capture.drafts.listDrafts(),
     listPayloads: (kind: string) =>
-      session.listOutboxItems().flatMap((item) => (item.kind === kind ? item.payload : [])),
+      session.sync.listOutboxItems().flatMap((item) => (item.kind === kind ? item.payload : [])),
     async listDraftRows() {
       await session.capture.drafts.flushChanges();
-      return session.database.read((db) => db.select().from(drafts));
+      return session.data.database.read((db) => db.select().from(drafts));
     },
-    listAuditEntries: () => session.database.read((db) => db.select().from(auditEntries)),
+    listAuditEntries: () => session.data.database.read((db) => db.select().from(auditEntries)),
   };
 }

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Profile, SyncedOrder } from '@constancia/domain';
 import { onTestFinished, vi } from 'vitest';
 import { startInMemoryServer } from '../../../dev/in-memory-server/start-in-memory-server';
-import { createApiClient } from '../api/apiClient';
-import type { SessionPlatform } from '../session/sessionContext';
-import { interceptRoute, type ProxyResponse } from './faultProxy';
-import { createOrderFixture, createProfileFixture } from './fixtures';
-import { createTestPhone, type Credentials } from './testPhone';
-import { waitUntil } from './waitUntil';
+import { createApiClient } from '../../../src/services/api/apiClient';
+import { createHttpClient } from '../../../src/services/api/httpClient';
+import type { SessionPlatform } from '../../../src/services/session/createUserSession';
+import { interceptRoute, type ProxyResponse } from '../../../src/services/testing/faultProxy';
+import { createOrderFixture, createProfileFixture } from '../../../src/services/testing/fixtures';
+import { createTestPhone, type Credentials } from '../../../src/services/testing/testPhone';
+import { waitUntil } from '../../../src/services/testing/waitUntil';
 
 const createCredentials = (values: Partial<Profile>): Credentials => {
   const profile = createProfileFixture(values);
@@ -55,11 +56,13 @@ export async function startScenario({
   });
   await phone.openSession(credentials);
   await phone.waitUntilIdle();
-  const supervisorApi = createApiClient({
-    baseUrl: server.url,
-    deviceId: 'supervisor-device',
-    token: SUPERVISOR.token,
-  });
+  const supervisorApi = createApiClient(
+    createHttpClient({
+      baseUrl: server.url,
+      deviceId: 'supervisor-device',
+      token: SUPERVISOR.token,
+    }),
+  );
 
   return {
     phone,

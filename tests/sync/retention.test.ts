@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
-import { outbox, visits } from '../storage/schema';
-import { interceptRoute, respondWithProblem } from '../testing/faultProxy';
-import { SIGNATURE_FIXTURE } from '../testing/fixtures';
-import { startScenario } from '../testing/inMemoryScenario';
+import { outbox, visits } from '../../src/services/storage/schema';
+import { interceptRoute, respondWithProblem } from '../../src/services/testing/faultProxy';
+import { SIGNATURE_FIXTURE } from '../../src/services/testing/fixtures';
+import { startScenario } from './testing/in-memory-scenario';
 
 async function syncAfterDays(phone, dayCount) {
   await phone.waitUntilIdle();
@@ -23,7 +23,8 @@ describe('deleteExpiredData', () => {
 
   it('evicts an acknowledged file after 30 days, and never an unsent file or a visit', async () => {
     const { phone, network } = await startScenario();
-    const { database, evidence, evidenceFiles } = phone.session;
+    const { evidence } = phone.session;
+    const { database, evidenceFiles } = phone.session.data;
     const acknowledged = await phone.deliverOrder('o1', { isSigned: true });
     await phone.waitUntilUploaded();
     network.interceptor = interceptRoute('POST /photos', respondWithProblem('invalid_evidence'));
@@ -46,7 +47,7 @@ describe('deleteExpiredData', () => {
   it('stops listing a superseded write after a week, but not a held visit', async () => {
     const { phone, server } = await startScenario();
     server.failureMode = 'conflict';
-    await phone.session.startRoute('o1');
+    await phone.session.commands.startRoute('o1');
     await phone.deliverOrder('o1');
     await syncAfterDays(phone, 7);
     expect(phone.listItems()).toHaveLength(2);

@@ -1,10 +1,10 @@
 import { entityIdSchema } from '@constancia/domain';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import { forwardUnchanged, respondWithProblem } from '../testing/faultProxy';
-import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
-import { getStorageName } from '../storage/storageName';
-import { readUnsentCount } from '../sync/unsentCount';
+import { forwardUnchanged, respondWithProblem } from '../../src/services/testing/faultProxy';
+import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from './testing/in-memory-scenario';
+import { getStorageName } from '../../src/services/storage/storageName';
+import { readUnsentCount } from '../../src/services/sync/unsentCount';
 
 describe('createUserSession', () => {
   it('signs out once and keeps the outbox when several requests return 401 together', async () => {
@@ -39,7 +39,7 @@ describe('createUserSession', () => {
 
   it('lets no request, row, file or setting cross over when a user locks mid-upload', async () => {
     const { phone, network, server, holdResponses } = await startScenario();
-    await phone.session.updateSettings({ theme: 'dark' });
+    await phone.session.settings.updateSettings({ theme: 'dark' });
     const { waitUntilHeld, releaseResponses } = holdResponses('POST /deliveries');
     const { signaturePath } = await phone.deliverOrder('o1', { isSigned: true });
     await waitUntilHeld();
@@ -47,9 +47,9 @@ describe('createUserSession', () => {
     network.interceptor = forwardUnchanged;
     await phone.openSession(OTHER_COURIER);
     releaseResponses();
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect([phone.listOrders(), phone.listItems()]).toEqual([[], []]);
-    expect(await phone.session.evidenceFiles.hasFile(signaturePath)).toBe(false);
+    expect(await phone.session.data.evidenceFiles.hasFile(signaturePath)).toBe(false);
     expect(phone.session.stores.settings.getState().theme).toBe('system');
     expect(network.countRequests('POST /photos')).toBe(0);
 
@@ -63,8 +63,8 @@ describe('createUserSession', () => {
     await phone.openSession({ ...COURIER, token: null });
     network.requestedRoutes.length = 0;
     await phone.deliverOrder('o1');
-    await phone.session.recordAudit('session.unlocked_offline', 'courier-1');
-    await phone.session.syncNow();
+    await phone.session.sync.recordAudit('session.unlocked_offline', 'courier-1');
+    await phone.session.sync.syncNow();
     await advanceTime(10 * 60_000);
     await expect(phone.session.api.getProfile()).rejects.toMatchObject({ kind: 'network' });
     expect(network.requestedRoutes).toEqual([]);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../components/Icon';
 import { useSyncStatus } from '../store/sessionHooks';
 import { useUserSession } from '../store/UserSessionProvider';
 import type { ToneName } from '../theme/colors';
+import type { IconName } from './Icon';
 
 export interface SyncSummary {
   state: 'upToDate' | 'uploading' | 'offline' | 'signInRequired' | 'failed' | 'held';

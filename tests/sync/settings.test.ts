@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { forwardUnchanged } from '../testing/faultProxy';
-import { COURIER, startScenario } from '../testing/inMemoryScenario';
+import { forwardUnchanged } from '../../src/services/testing/faultProxy';
+import { COURIER, startScenario } from './testing/in-memory-scenario';
 
 const getSettings = (phone) => phone.session.stores.settings.getState();
 
@@ -8,7 +8,7 @@ describe('settings', () => {
   it('keeps a language chosen offline across a restart, and sends it when online', async () => {
     const { phone, server } = await startScenario();
     phone.setOnline(false);
-    await phone.session.updateSettings({ language: 'es', scannerMode: 'ring' });
+    await phone.session.settings.updateSettings({ language: 'es', scannerMode: 'ring' });
     await phone.openSession();
     expect(getSettings(phone)).toMatchObject({ language: 'es', scannerMode: 'ring' });
 
@@ -19,31 +19,31 @@ describe('settings', () => {
 
   it('follows a profile that was changed on another phone', async () => {
     const { phone, server } = await startScenario();
-    await phone.session.updateSettings({ language: 'es' });
-    await phone.session.syncNow();
+    await phone.session.settings.updateSettings({ language: 'es' });
+    await phone.session.sync.syncNow();
     server.users.set('courier-1', { ...COURIER.profile, language: 'en', biometricEnabled: true });
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(getSettings(phone)).toMatchObject({ language: 'en', biometricEnabled: true });
   });
 
   it('keeps a change that is made while the previous one is in flight', async () => {
     const { phone, network, server, holdResponses } = await startScenario();
     const { waitUntilHeld, releaseResponses } = holdResponses('PATCH /me');
-    await phone.session.updateSettings({ language: 'es' });
+    await phone.session.settings.updateSettings({ language: 'es' });
     await waitUntilHeld();
-    await phone.session.updateSettings({ language: 'en' });
+    await phone.session.settings.updateSettings({ language: 'en' });
     network.interceptor = forwardUnchanged;
     releaseResponses();
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(getSettings(phone).language).toBe('en');
     expect(server.users.get('courier-1').language).toBe('en');
   });
 
   it("audits a setting, but not the list's sort", async () => {
     const { phone, server } = await startScenario();
-    await phone.session.updateSettings({ orderSort: 'priority' });
-    await phone.session.updateSettings({ soundEnabled: false });
-    await phone.session.syncNow();
+    await phone.session.settings.updateSettings({ orderSort: 'priority' });
+    await phone.session.settings.updateSettings({ soundEnabled: false });
+    await phone.session.sync.syncNow();
     expect([...server.auditEntries.values()]).toMatchObject([{ action: 'settings.changed' }]);
   });
 

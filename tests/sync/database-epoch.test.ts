@@ -1,21 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { saveOrder } from '../../../dev/in-memory-server/server-state';
-import { createOrderFixture } from '../testing/fixtures';
-import { COURIER, startScenario } from '../testing/inMemoryScenario';
+import { saveOrder } from '../../dev/in-memory-server/server-state';
+import { createOrderFixture } from '../../src/services/testing/fixtures';
+import { COURIER, startScenario } from './testing/in-memory-scenario';
 
 /** `o1` is delivered before the backup; `o2` is delivered, and `o3` started, after it. */
 async function startWithBackup() {
   const { phone, server } = await startScenario({ orderCount: 3 });
   await phone.deliverOrder('o1', { isSigned: true });
-  await phone.session.syncNow();
+  await phone.session.sync.syncNow();
   const backup = structuredClone(server);
   saveOrder(server, createOrderFixture({ id: 'o4' }));
-  await phone.session.startRoute('o2');
+  await phone.session.commands.startRoute('o2');
   await phone.deliverOrder('o2', { isSigned: true, photos: [Buffer.from('photo')] });
-  await phone.session.startRoute('o3');
-  await phone.session.recordAudit('scan.mismatched', 'o3');
+  await phone.session.commands.startRoute('o3');
+  await phone.session.sync.recordAudit('scan.mismatched', 'o3');
   await phone.waitUntilUploaded();
-  await phone.session.syncNow();
+  await phone.session.sync.syncNow();
   const restoreBackup = () => Object.assign(server, backup, { databaseEpoch: 'epoch-2' });
   return { phone, server, restoreBackup };
 }
@@ -33,7 +33,7 @@ describe('a new databaseEpoch', () => {
     const profile = { ...COURIER.profile, databaseEpoch: 'epoch-2' };
     await phone.openSession({ ...COURIER, profile });
     await phone.waitUntilUploaded();
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
 
     const expectedOrders = ['o1:delivered:2', 'o2:delivered:3', 'o3:delivered:3'];
     expect(summarizeOrders(server.orders.values())).toEqual(expectedOrders);
@@ -46,7 +46,7 @@ describe('a new databaseEpoch', () => {
     const { phone, server, restoreBackup } = await startWithBackup();
     restoreBackup();
     phone.network.requestedRoutes.length = 0;
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     await phone.waitUntilUploaded();
 
     expect([server.visits.size, server.files.size]).toEqual([2, 3]);

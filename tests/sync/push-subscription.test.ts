@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import { FakePushChannel } from '../../../dev/fakes/FakePushChannel';
-import { SYNC_INTERVAL_MS } from './syncScheduler';
-import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
-import { waitUntil } from '../testing/waitUntil';
-import { DATA_CHANGE_INTERVAL_MS, REGISTRATION_RETRY_DELAY_MS } from './pushSubscription';
+import { FakePushChannel } from '../../dev/fakes/FakePushChannel';
+import { SYNC_INTERVAL_MS } from '../../src/services/sync/syncScheduler';
+import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from './testing/in-memory-scenario';
+import { waitUntil } from '../../src/services/testing/waitUntil';
+import {
+  DATA_CHANGE_INTERVAL_MS,
+  REGISTRATION_RETRY_DELAY_MS,
+} from '../../src/services/sync/pushSubscription';
 
 const listNotifications = (phone) => phone.session.stores.notifications.getState();
 
@@ -23,7 +26,7 @@ describe('push', () => {
     await reassignOrder('o1', OTHER_COURIER);
     channel.emitMessage({ type: 'notification', notification: server.notifications[0] });
     await waitUntil(() => phone.getOrder('o1'));
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
 
     expect(phone.events).toMatchObject([{ notification: { type: 'assignment', orderId: 'o1' } }]);
     expect(listNotifications(phone)).toHaveLength(1);
@@ -86,7 +89,7 @@ describe('the inbox', () => {
     for (const { id } of phone.listOrders()) {
       await supervisorApi.changePriority(id, { id: randomUUID(), priority: 'high' });
     }
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(listNotifications(phone)).toHaveLength(6);
     expect(phone.events.map((event) => event.notification.orderId)).toEqual(['o4', 'o5', 'o6']);
   });
@@ -94,10 +97,10 @@ describe('the inbox', () => {
   it('keeps a notification read offline as read, and tells the server later', async () => {
     const { phone, server, reassignOrder } = await startScenario();
     await reassignOrder('o1', OTHER_COURIER);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     const [{ id }] = listNotifications(phone);
     phone.setOnline(false);
-    await phone.session.markNotificationsRead([id]);
+    await phone.session.sync.markNotificationsRead([id]);
 
     phone.setOnline(true);
     await phone.waitUntilIdle();

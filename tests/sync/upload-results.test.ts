@@ -6,19 +6,19 @@ import {
   dropResponse,
   interceptRoute,
   respondWithProblem,
-} from '../testing/faultProxy';
-import { createIncidentInput, createOrderFixture } from '../testing/fixtures';
-import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
-import { waitUntil } from '../testing/waitUntil';
-import { findHistoryEntry } from '../visits/visitQueries';
+} from '../../src/services/testing/faultProxy';
+import { createIncidentInput, createOrderFixture } from '../../src/services/testing/fixtures';
+import { COURIER, OTHER_COURIER, startScenario, SUPERVISOR } from './testing/in-memory-scenario';
+import { waitUntil } from '../../src/services/testing/waitUntil';
+import { findHistoryEntry } from '../../src/services/visits/visitQueries';
 
 const listStates = (phone) => phone.listItems().map(({ kind, state }) => `${kind}:${state}`);
 const readVisit = async (phone, visitId) =>
-  (await phone.session.database.read((db) => findHistoryEntry(db, visitId))).visit;
+  (await phone.session.data.database.read((db) => findHistoryEntry(db, visitId))).visit;
 
 async function rescheduleAndWaitOneDay(phone) {
   const rescheduledTo = addCalendarDays(phone.session.stores.businessDate.getState(), 1);
-  await phone.session.reportIncident(
+  await phone.session.commands.reportIncident(
     createIncidentInput(phone.getOrder('o1'), { outcome: 'rescheduled', rescheduledTo }),
   );
   await phone.waitUntilIdle();
@@ -31,9 +31,9 @@ describe('versions', () => {
   it("sends each item with its predecessor's version", async () => {
     const { phone, server } = await startScenario();
     phone.setOnline(false);
-    await phone.session.startRoute('o1');
+    await phone.session.commands.startRoute('o1');
     await rescheduleAndWaitOneDay(phone);
-    await phone.session.startRoute('o1');
+    await phone.session.commands.startRoute('o1');
     await phone.deliverOrder('o1');
     expect(phone.listItems().map(({ payload }) => payload.version)).toEqual([1, 1, 1, 1]);
 
@@ -46,7 +46,7 @@ describe('versions', () => {
   it("never uses a conflicting predecessor's version to make the delivery look fresh", async () => {
     const { phone, server, reassignOrder } = await startScenario();
     phone.setOnline(false);
-    await phone.session.startRoute('o1');
+    await phone.session.commands.startRoute('o1');
     await rescheduleAndWaitOneDay(phone);
     await phone.deliverOrder('o1');
     await reassignOrder('o1', OTHER_COURIER);
@@ -82,7 +82,7 @@ describe('a visit that is held for review', () => {
     expect(server.files.size).toBe(1);
 
     await decideReview(id, 'rejected');
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.listItems()).toEqual([]);
     expect(await readVisit(phone, id)).toMatchObject({ reviewComment: 'Checked' });
   });
@@ -90,7 +90,7 @@ describe('a visit that is held for review', () => {
   it('can be confirmed after the order has left the courier', async () => {
     const { phone, server, reassignOrder } = await startScenario();
     await reassignOrder('o1', OTHER_COURIER);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
 
     const { id } = await phone.deliverOrder('o1');
     await phone.waitUntilUploaded();
@@ -107,7 +107,7 @@ describe('a visit that is held for review', () => {
     await decideReview(id, 'accepted');
 
     network.interceptor = interceptRoute('GET /orders/changes', dropRequest);
-    await phone.session.retryOutboxItem(id);
+    await phone.session.sync.retryOutboxItem(id);
     expect(phone.listItems()).toEqual([]);
     expect(phone.getOrder('o1').status).toBe('delivered');
     expect(phone.events).toEqual([]);
@@ -134,23 +134,23 @@ describe("a supervisor's writes", () => {
   it('supersedes a refused write, tells the user, and sends the next one', async () => {
     const order = createOrderFixture({ id: 'o1', status: 'delivered' });
     const { phone, server } = await startScenario({ orders: [order], credentials: SUPERVISOR });
-    await phone.session.reassignOrder(order, 'courier-2');
-    await phone.session.changePriority(order, 'high');
+    await phone.session.supervision.reassignOrder(order, 'courier-2');
+    await phone.session.supervision.changePriority(order, 'high');
     await phone.waitUntilUploaded();
 
     expect(server.orders.get('o1')).toMatchObject({ courierId: 'courier-1', priority: 'high' });
     expect(phone.events).toMatchObject([
       { type: 'write_superseded', item: { kind: 'assignment', lastError: 'invalid_transition' } },
     ]);
-    await phone.session.dismissOutboxItem(phone.listItems()[0].id);
+    await phone.session.sync.dismissOutboxItem(phone.listItems()[0].id);
     expect(phone.listItems()).toEqual([]);
   });
 
   it("does not give a stale reopening the version in a priority change's response", async () => {
     const order = createOrderFixture({ id: 'o1', status: 'delivered', version: 4 });
     const { phone, server } = await startScenario({ orders: [order], credentials: SUPERVISOR });
-    await phone.session.changePriority(order, 'high');
-    await phone.session.reopenOrder({ ...order, status: 'rejected', version: 2 });
+    await phone.session.supervision.changePriority(order, 'high');
+    await phone.session.supervision.reopenOrder({ ...order, status: 'rejected', version: 2 });
     await phone.waitUntilUploaded();
     expect(server.orders.get('o1').status).toBe('delivered');
     expect(listStates(phone)).toEqual(['status:superseded']);
@@ -159,14 +159,14 @@ describe("a supervisor's writes", () => {
   it('drops a rejection and its reopening when another supervisor decided first', async () => {
     const { phone, server, decideReview } = await startScenario();
     const incident = createIncidentInput(phone.getOrder('o1'));
-    await phone.session.reportIncident(incident);
+    await phone.session.commands.reportIncident(incident);
     await phone.waitUntilUploaded();
     await decideReview(incident.id, 'accepted');
 
     await phone.openSession(SUPERVISOR);
     const review = { visitId: incident.id, decision: 'rejected', comment: 'Go again' } as const;
-    await phone.session.decideReview(server.orders.get('o1'), review);
-    await phone.session.reopenOrder(server.orders.get('o1'));
+    await phone.session.supervision.decideReview(server.orders.get('o1'), review);
+    await phone.session.supervision.reopenOrder(server.orders.get('o1'));
     await phone.waitUntilUploaded();
     expect(server.orders.get('o1').status).toBe('rejected');
     expect(phone.events).toMatchObject([{ type: 'review_already_decided' }]);
@@ -174,19 +174,19 @@ describe("a supervisor's writes", () => {
 
   it('keeps a write listed until the active queries show its effect', async () => {
     const { phone, server } = await startScenario({ credentials: SUPERVISOR });
-    const { api, queryClient, stores } = phone.session;
+    const { api, queryClient, sync } = phone.session;
     const queryFn = async () => (await api.listOrders()).items[0].priority;
     const observer = new QueryObserver(queryClient, { queryKey: ['priority'], queryFn });
     onTestFinished(observer.subscribe(() => {}));
     await waitUntil(() => observer.getCurrentResult().data);
     const displayedValues = [];
-    stores.outboxRevision.subscribe(() =>
+    sync.onOutboxChange(() =>
       displayedValues.push(
         phone.listItems()[0]?.payload.priority ?? queryClient.getQueryData(['priority']),
       ),
     );
 
-    await phone.session.changePriority(server.orders.get('o1'), 'high');
+    await phone.session.supervision.changePriority(server.orders.get('o1'), 'high');
     await phone.waitUntilUploaded();
     expect(displayedValues).toEqual(['high', 'high']);
   });

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { saveOrder } from '../../../dev/in-memory-server/server-state';
-import { writeSyncState } from '../storage/syncState';
+import { saveOrder } from '../../dev/in-memory-server/server-state';
+import { writeSyncState } from '../../src/services/storage/syncState';
 import {
   dropRequest,
   dropResponse,
   forwardUnchanged,
   interceptRoute,
   respondWithProblem,
-} from '../testing/faultProxy';
-import { createOrderFixture } from '../testing/fixtures';
-import { COURIER, OTHER_COURIER, startScenario } from '../testing/inMemoryScenario';
+} from '../../src/services/testing/faultProxy';
+import { createOrderFixture } from '../../src/services/testing/fixtures';
+import { COURIER, OTHER_COURIER, startScenario } from './testing/in-memory-scenario';
 
 const CHANGES_ROUTE = 'GET /orders/changes';
 
@@ -44,7 +44,7 @@ describe('downloadOrderChanges', () => {
     const customer = { ...order.customer, name: 'José Núñez' };
     saveOrder(server, { ...order, qrValue: 'REPRINTED', customer });
     server.changeLog.push('o2');
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
 
     const { orderByQrValue } = phone.session.stores.orders.getState();
     expect(orderByQrValue.get('REPRINTED').searchText).toContain('jose nunez');
@@ -56,7 +56,7 @@ describe('downloadOrderChanges', () => {
     const { phone, reassignOrder } = await startScenario();
     const previousState = phone.session.stores.orders.getState();
     await reassignOrder('o1', OTHER_COURIER);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
 
     const state = phone.session.stores.orders.getState();
     expect(state.orderById.has('o1')).toBe(false);
@@ -67,13 +67,13 @@ describe('downloadOrderChanges', () => {
   it('hides an order that left, and shows it when it returns', async () => {
     const { phone, reassignOrder } = await startScenario();
     await reassignOrder('o1', OTHER_COURIER);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     await phone.openSession();
     expect(phone.getOrder('o1')).toBeUndefined();
-    expect(await phone.session.findOrder('o1')).toMatchObject({ version: 1 });
+    expect(await phone.session.orders.findOrder('o1')).toMatchObject({ version: 1 });
 
     await reassignOrder('o1', COURIER);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.getOrder('o1')).toMatchObject({ version: 3 });
   });
 
@@ -82,7 +82,7 @@ describe('downloadOrderChanges', () => {
     network.interceptor = interceptRoute('POST /deliveries', respondWithProblem('internal_error'));
     await phone.deliverOrder('o1');
     await supervisorApi.changePriority('o1', { id: randomUUID(), priority: 'high' });
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', priority: 'high' });
   });
 
@@ -101,7 +101,7 @@ describe('downloadOrderChanges', () => {
 
     network.interceptor = forwardUnchanged;
     releaseResponses();
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', priority: 'high' });
   });
 
@@ -111,7 +111,7 @@ describe('downloadOrderChanges', () => {
     await phone.deliverOrder('o1');
     await phone.waitUntilIdle();
     network.interceptor = interceptRoute('POST /deliveries', dropRequest);
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.getOrder('o1')).toMatchObject({
       version: 2,
       isUnsent: true,
@@ -121,10 +121,12 @@ describe('downloadOrderChanges', () => {
 
   it('starts again when the server cannot read the cursor', async () => {
     const { phone, server } = await startScenario();
-    await phone.session.database.write((db) => writeSyncState(db, 'changesCursor', 'unreadable'));
+    await phone.session.data.database.write((db) =>
+      writeSyncState(db, 'changesCursor', 'unreadable'),
+    );
     server.orders.delete('o2');
     saveOrder(server, createOrderFixture({ id: 'o3' }));
-    await phone.session.syncNow();
+    await phone.session.sync.syncNow();
     expect(phone.listOrders().map(({ id }) => id)).toEqual(['o1', 'o3']);
   });
 });

@@ -1,15 +1,15 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { describe, expect, it, vi } from 'vitest';
-import { SYNC_INTERVAL_MS } from './syncScheduler';
+import { SYNC_INTERVAL_MS } from '../../src/services/sync/syncScheduler';
 import {
   dropRequest,
   forwardUnchanged,
   interceptRoute,
   respondWithProblem,
-} from '../testing/faultProxy';
-import { createIncidentInput, createOrderFixture } from '../testing/fixtures';
-import { startScenario, SUPERVISOR } from '../testing/inMemoryScenario';
-import { waitUntil } from '../testing/waitUntil';
+} from '../../src/services/testing/faultProxy';
+import { createIncidentInput, createOrderFixture } from '../../src/services/testing/fixtures';
+import { startScenario, SUPERVISOR } from './testing/in-memory-scenario';
+import { waitUntil } from '../../src/services/testing/waitUntil';
 
 const PHOTOS = ['first', 'second', 'third'].map((text) => Buffer.from(text));
 const failDeliveries = (code) => interceptRoute('POST /deliveries', respondWithProblem(code));
@@ -49,8 +49,8 @@ describe('retries', () => {
   });
 
   it.each([
-    ['Retry', ({ phone }) => phone.session.retryOutboxItem(phone.listItems()[0].id)],
-    ['Sync now', ({ phone }) => phone.session.syncNow()],
+    ['Retry', ({ phone }) => phone.session.sync.retryOutboxItem(phone.listItems()[0].id)],
+    ['Sync now', ({ phone }) => phone.session.sync.syncNow()],
     ['a new sign-in', ({ phone }) => phone.openSession()],
     ['a reconnection', ({ phone }) => [false, true].forEach(phone.setOnline)],
     [
@@ -96,7 +96,7 @@ describe('retries', () => {
     const { waitUntilHeld, releaseResponses } = holdResponses('POST /deliveries');
     await phone.deliverOrder('o1');
     await waitUntilHeld();
-    vi.spyOn(phone.session.database, 'write').mockRejectedValue(new Error('disk is full'));
+    vi.spyOn(phone.session.data.database, 'write').mockRejectedValue(new Error('disk is full'));
     releaseResponses();
     await phone.waitUntilIdle();
 
@@ -189,7 +189,7 @@ describe('field failures', () => {
     network.interceptor = failDeliveries(code);
     const { id } = await phone.deliverOrder('o1', { photos: PHOTOS, isSigned: true });
     await phone.waitUntilIdle();
-    await phone.session.dismissOutboxItem(id);
+    await phone.session.sync.dismissOutboxItem(id);
     expect(phone.listItems()[0]).toMatchObject({ id, ...expectedItem });
     expect(phone.getOrder('o1').status).toBe('delivered');
     expect(network.countRequests('POST /photos')).toBe(0);
@@ -205,7 +205,7 @@ describe('field failures', () => {
     const { phone, server } = await startScenario();
     phone.setOnline(false);
     const { photoPaths } = await phone.deliverOrder('o1', { photos: PHOTOS });
-    await phone.session.evidenceFiles.deleteFile(photoPaths[0]);
+    await phone.session.data.evidenceFiles.deleteFile(photoPaths[0]);
     phone.setOnline(true);
     await phone.waitUntilIdle();
     expect(phone.listItems()).toMatchObject([{ state: 'refused', lastError: 'file_missing' }]);
@@ -251,7 +251,7 @@ describe("a supervisor's writes", () => {
     );
     const { phone, server } = await startScenario({ orders });
     for (const order of phone.listOrders())
-      await phone.session.reportIncident(createIncidentInput(order));
+      await phone.session.commands.reportIncident(createIncidentInput(order));
     await phone.waitUntilUploaded();
     await phone.openSession(SUPERVISOR);
     await phone.waitUntilIdle();
@@ -261,7 +261,7 @@ describe("a supervisor's writes", () => {
     const options = { queryKey: ['reviews'], queryFn, initialData: 'old', staleTime: Infinity };
     new QueryObserver(phone.session.queryClient, options).subscribe(() => {});
 
-    await phone.session.acceptReviews(
+    await phone.session.supervision.acceptReviews(
       listVisits().map((visit) => ({
         visit,
         order: orders.find(({ id }) => id === visit.orderId),

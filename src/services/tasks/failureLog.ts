@@ -3,7 +3,7 @@ import { ApiError } from '../api/apiError';
 import { DatabaseClosedError } from '../storage/localDatabase';
 
 /** Drizzle's own message lists the query's parameters, which would put customers in the log. */
-export function getLoggableError(error: unknown): unknown {
+function getLoggableError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
@@ -11,28 +11,21 @@ export function getLoggableError(error: unknown): unknown {
 export function reportUnexpectedError(error: unknown): void {
   const cause = getLoggableError(error);
   if (cause instanceof ApiError || cause instanceof DatabaseClosedError) return;
-  console.error('Background sync task failed', cause);
+  console.error('Background task failed', cause);
 }
 
 export function runInBackground(task: Promise<unknown>): void {
   task.catch(reportUnexpectedError);
 }
 
-/**
- * Returns a function that runs `task` without overlap. The calls made during a run share one
- * further run, so each caller's promise covers a run that started after its call. It never rejects.
- */
-export function coalesceRuns(task: () => Promise<void>): () => Promise<void> {
-  let latestRun = Promise.resolve();
-  let isRunScheduled = false;
-  return () => {
-    if (!isRunScheduled) {
-      isRunScheduled = true;
-      latestRun = latestRun.then(() => {
-        isRunScheduled = false;
-        return task().catch(reportUnexpectedError);
-      });
-    }
-    return latestRun;
-  };
+export function logFailure(operationName: string, error: unknown): void {
+  console.warn(`${operationName} failed`, getLoggableError(error));
+}
+
+/** Awaits `operation` and logs its failure instead of rejecting. */
+export async function runBestEffort(
+  operationName: string,
+  operation: Promise<unknown>,
+): Promise<void> {
+  await operation.catch((error: unknown) => logFailure(operationName, error));
 }

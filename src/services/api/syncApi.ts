@@ -1,0 +1,69 @@
+import * as domain from '@constancia/domain';
+import { TRANSFER_TIMEOUT_MS, type HttpClient } from './httpClient';
+import { buildOrderUrl } from './ordersApi';
+
+interface PagingQuery {
+  cursor?: string;
+  limit?: number;
+}
+
+/** The outbox's writes, and the downloads that keep the phone's copy current. */
+export interface SyncApi {
+  listOrderChanges(query?: PagingQuery): Promise<domain.OrderChanges>;
+  listNotifications(query?: PagingQuery): Promise<domain.Page<domain.Notification>>;
+  changeStatus(orderId: string, request: domain.StatusRequest): Promise<domain.Order>;
+  assignOrder(orderId: string, request: domain.AssignmentRequest): Promise<domain.Order>;
+  changePriority(orderId: string, request: domain.PriorityRequest): Promise<domain.Order>;
+  createDelivery(request: domain.DeliveryRequest): Promise<domain.Delivery>;
+  createIncident(request: domain.IncidentRequest): Promise<domain.Incident>;
+  /** `formData` has the text field `path` and the part `file`. */
+  uploadEvidence(formData: FormData, signal?: AbortSignal): Promise<domain.EvidenceFile>;
+  /** False also when the request fails. */
+  hasEvidence(path: string, signal?: AbortSignal): Promise<boolean>;
+  markNotificationsRead(ids: string[]): Promise<{ updatedCount: number }>;
+  uploadAuditEntries(items: domain.DeviceAuditEntry[]): Promise<{ storedCount: number }>;
+  sendAlert(request: domain.AlertRequest): Promise<{ recipientCount: number }>;
+  decideReview(request: domain.ReviewRequest): Promise<domain.Visit>;
+}
+
+export function createSyncApi({
+  requestJson,
+  getJson,
+  postJson,
+  probeResource,
+}: HttpClient): SyncApi {
+  return {
+    listOrderChanges: (params) =>
+      requestJson(domain.orderChangesSchema, {
+        url: '/orders/changes',
+        params,
+        timeout: TRANSFER_TIMEOUT_MS,
+      }),
+    listNotifications: (query) => getJson(domain.notificationPageSchema, '/notifications', query),
+    changeStatus: (orderId, request) =>
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/status'), request),
+    assignOrder: (orderId, request) =>
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/assignment'), request),
+    changePriority: (orderId, request) =>
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
+    createDelivery: (request) => postJson(domain.deliverySchema, '/deliveries', request),
+    createIncident: (request) => postJson(domain.incidentSchema, '/incidents', request),
+    uploadEvidence: (data, signal) =>
+      requestJson(domain.evidenceFileSchema, {
+        method: 'POST',
+        url: '/photos',
+        data,
+        signal,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: TRANSFER_TIMEOUT_MS,
+      }),
+    hasEvidence: (path, signal) =>
+      probeResource(domain.getEvidenceMimeType(path), { url: `/photos/${path}`, signal }),
+    markNotificationsRead: (ids) =>
+      postJson(domain.notificationReadResponseSchema, '/notifications/read', { ids }),
+    uploadAuditEntries: (items) =>
+      postJson(domain.auditUploadResponseSchema, '/audit-entries', { items }),
+    sendAlert: (request) => postJson(domain.alertResponseSchema, '/alerts', request),
+    decideReview: (request) => postJson(domain.visitSchema, '/reviews', request),
+  };
+}

@@ -1,0 +1,86 @@
+import {
+  buildOrderSearchText,
+  getBusinessDate,
+  getVisitOutcome,
+  getVisitTime,
+  type HistoryEntry,
+  type Profile,
+  type Visit,
+} from '@constancia/domain';
+import { eq } from 'drizzle-orm';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { matchAnyValue, upsertRows } from '../storage/batchStatements';
+import type { Transaction } from '../storage/localDatabase';
+import { visits } from '../storage/schema';
+
+/** Writes the visits table. */
+export class VisitRepository {
+  /** Increases when the table changes. */
+  readonly revision = createStore(() => 0);
+
+  constructor(private readonly profile: StoreApi<Profile>) {}
+
+  async storeVisits(
+    transaction: Transaction,
+    entries: HistoryEntry[],
+    { isDownloaded }: { isDownloaded: boolean },
+  ): Promise<void> {
+    if (entries.length === 0) return;
+    const rows = entries.map((entry) => this.buildRow(entry, isDownloaded));
+    await upsertRows(transaction, visits, rows);
+    this.publishAfterCommit(transaction);
+  }
+
+  /** Returns false, and changes nothing, when a visit with the same id is stored. */
+  async insertProvisionalVisit(transaction: Transaction, entry: HistoryEntry): Promise<boolean> {
+    const insertedRows = await transaction
+      .insert(visits)
+      .values(this.buildRow(entry, false))
+      .onConflictDoNothing({ target: visits.id })
+      .returning({ id: visits.id });
+    if (insertedRows.length === 0) return false;
+    this.publishAfterCommit(transaction);
+    return true;
+  }
+
+  /** Skips stored visits: the delta download keeps those current, and may be more recent. */
+  async storeMissingVisits(transaction: Transaction, entries: HistoryEntry[]): Promise<void> {
+    const visitIds = entries.map(({ visit }) => visit.id);
+    const storedRows = await transaction
+      .select({ id: visits.id })
+      .from(visits)
+      .where(matchAnyValue(visits.id, visitIds));
+    const storedIds = new Set(storedRows.map(({ id }) => id));
+    const missingEntries = entries.filter(({ visit }) => !storedIds.has(visit.id));
+    await this.storeVisits(transaction, missingEntries, { isDownloaded: true });
+  }
+
+  /** Stores an upload's response unless a download has overtaken it, and returns the stored visit. */
+  async storeAcknowledgedVisit(transaction: Transaction, visit: Visit): Promise<Visit> {
+    const [row] = await transaction.select().from(visits).where(eq(visits.id, visit.id));
+    if (!row) throw new Error(`No local visit for the acknowledged visitId=${visit.id}`);
+    if (row.isDownloaded) return row.entry.visit;
+    await this.storeVisits(transaction, [{ ...row.entry, visit }], { isDownloaded: false });
+    return visit;
+  }
+
+  private buildRow(entry: HistoryEntry, isDownloaded: boolean): typeof visits.$inferInsert {
+    const { visit, receiptNumber, customerName, address } = entry;
+    const occurredAt = new Date(getVisitTime(visit));
+    return {
+      id: visit.id,
+      orderId: visit.orderId,
+      outcome: getVisitOutcome(visit),
+      outcomeState: visit.outcomeState,
+      occurredAt: occurredAt.toISOString(),
+      businessDate: getBusinessDate(occurredAt, this.profile.getState().businessTimeZone),
+      searchText: buildOrderSearchText(receiptNumber, { name: customerName, address }),
+      isDownloaded,
+      entry,
+    };
+  }
+
+  private publishAfterCommit(transaction: Transaction): void {
+    transaction.afterCommit(() => this.revision.setState((revision) => revision + 1));
+  }
+}
