@@ -13,7 +13,7 @@ import { DatePicker } from './fakes/DatePicker';
 import { openEvidenceFiles } from './fakes/evidenceFiles';
 import { externalLinks } from './fakes/externalLinks';
 import { fileSharing } from './fakes/fileSharing';
-import { idleClock } from './fakes/idleClock';
+import { idleClock, systemClock } from './fakes/idleClock';
 import { localNotifications } from './fakes/localNotifications';
 import { location } from './fakes/location';
 import { connectivity, installOfflineSwitch } from './fakes/network';
@@ -21,8 +21,8 @@ import { photoCapture } from './fakes/photoCapture';
 import { createPushChannel } from './fakes/pushChannel';
 import { installQrDecoder } from './fakes/qrDecoder';
 import { onRingCode } from './fakes/ringScanner';
-import { StreetMap } from './fakes/StreetMap';
 import { openSqliteConnection } from './fakes/sqliteConnection';
+import { StreetMap } from './fakes/StreetMap';
 import { tokenStorage } from './fakes/tokenStorage';
 import { SIGN_IN_REDIRECT_PATH } from './signInRedirect';
 
@@ -54,6 +54,7 @@ export function createDevPlatform(): Platform {
     localNotifications,
     connectivity,
     appLifecycle,
+    systemClock,
     idleClock,
     externalLinks,
     // The stand-ins are drawn in the app's own theme.

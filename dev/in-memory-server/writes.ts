@@ -1,9 +1,5 @@
-import { createHash } from 'node:crypto';
 import * as domain from '@constancia/domain';
-import {
-  buildProvisionalDelivery,
-  buildProvisionalIncident,
-} from '../../src/services/visits/provisionalVisit';
+import { createHash } from 'node:crypto';
 import {
   getOrder,
   notifyCourier,
@@ -51,7 +47,7 @@ function holdVisit(visit: domain.Visit, orderVersion: number): domain.Visit {
     orderVersion,
     outcomeState: 'not_applied',
     reviewState: 'pending',
-    reviewReasons: [...visit.reviewReasons, 'order_conflict'],
+    reviewReasons: [...new Set([...visit.reviewReasons, 'order_conflict' as const])],
   };
 }
 
@@ -129,12 +125,21 @@ export function recordVisit(
   runIdempotentWrite(state, request, () => {
     const order = getOrder(scope, request.orderId);
     const zone = user.zones.find(({ id }) => id === order.zoneId);
-    const visit =
+    const { visit } = domain.evaluateVisit(
       'scannedValue' in request
-        ? buildProvisionalDelivery(request, order, zone, user.id)
-        : buildProvisionalIncident(request, order, user.id);
-    const attempt = { ...request, courierId: user.id, outcome: domain.getVisitOutcome(visit) };
-    const isHeld = state.failureMode === 'conflict' || domain.findVisitConflict(order, attempt);
+        ? { kind: 'delivery', ...request }
+        : { kind: 'incident', ...request },
+      {
+        order,
+        snapshot: { ...order.customer, dueDate: order.dueDate },
+        zone,
+        courierId: user.id,
+        timeZone: user.businessTimeZone,
+        deviceTime: null,
+        serverTime: new Date(),
+      },
+    );
+    const isHeld = state.failureMode === 'conflict' || visit.outcomeState !== 'applied';
     state.visits.set(visit.id, isHeld ? holdVisit(visit, order.version) : applyVisit(scope, visit));
   });
   const visit = getVisit(scope, request.id);

@@ -35,15 +35,15 @@ const BUSINESS_NAMES = [
   'Buen Día',
 ];
 
-export function drawPersonName(random: Random): string {
-  return [GIVEN_NAMES, SURNAMES, SURNAMES].map(random.drawItem).join(' ');
+export function samplePersonName(random: Random): string {
+  return [GIVEN_NAMES, SURNAMES, SURNAMES].map(random.sampleItem).join(' ');
 }
 
 /** Returns the name of someone who shares the surnames of `personName`. */
-export function drawRelativeName(random: Random, personName: string): string {
-  return `${random.drawItem(GIVEN_NAMES)} ${personName.split(' ').slice(1).join(' ')}`;
+export function sampleRelativeName(random: Random, personName: string): string {
+  return `${random.sampleItem(GIVEN_NAMES)} ${personName.split(' ').slice(1).join(' ')}`;
 }
 
-export function drawBusinessName(random: Random): string {
-  return [BUSINESS_TYPES, BUSINESS_NAMES].map(random.drawItem).join(' ');
+export function sampleBusinessName(random: Random): string {
+  return [BUSINESS_TYPES, BUSINESS_NAMES].map(random.sampleItem).join(' ');
 }

@@ -2,21 +2,21 @@ import {
   buildOrderSearchText,
   getEffectiveStatus,
   planVisitTransitions,
-  type Customer,
   type OrderStatus,
   type StatusHistoryEvent,
 } from '@constancia/domain';
 import type { auditEntries } from '../../server/src/database/schema/audit';
 import type { orders, statusHistory } from '../../server/src/database/schema/orders';
+import type { customers } from '../../server/src/database/schema/organization';
 import type { VisitRow } from '../../server/src/visits/serialize-visit';
 import { formatTimestamp, getBusinessTimeMs } from './business-time';
-import { SUPERVISORS } from './organization';
+import { COURIERS, SUPERVISORS } from './organization';
 import { getOrderId, type PlannedOrder, type PlannedReview, type PlannedVisit } from './plan';
 import type { PlanContext } from './plan-routes';
-import { evaluateVisit } from './visit-uploads';
+import { simulateUpload } from './visit-uploads';
 
 export interface OrderRows {
-  customer: Customer;
+  customer: typeof customers.$inferInsert;
   order: Omit<typeof orders.$inferSelect, 'scheduledDate' | 'changeXid'>;
   statusHistory: (typeof statusHistory.$inferInsert)[];
   visits: VisitRow[];
@@ -44,6 +44,12 @@ function createAssignedOrder(plan: PlannedOrder): OrderRows {
       customerId,
       zoneId: zone.id,
       formerCourierIds: [],
+      requiredProof: [],
+      cycle: null,
+      proofIssue: null,
+      frozenCustomer: null,
+      createdAt: assignedAt,
+      revisedAt: null,
       status: 'pending',
       rescheduledTo: null,
       searchText: buildOrderSearchText(plan.receiptNumber, customer),
@@ -124,8 +130,26 @@ export function buildOrderRows({ random, today }: PlanContext, plan: PlannedOrde
 
   function recordVisit(visit: PlannedVisit): void {
     const { review, timeMs } = visit;
-    const visitedOrder = { ...plan.customer, ...order, polygon: plan.zone.polygon };
-    const { row, conflict } = evaluateVisit(random, plan, visit, visitedOrder);
+    const { customer, zone } = plan;
+    const snapshot = {
+      receiptNumber: order.receiptNumber,
+      customerId: order.customerId,
+      customerName: customer.name,
+      accountNumber: null,
+      address: customer.address,
+      lat: customer.lat,
+      lng: customer.lng,
+      dueDate: order.dueDate,
+      highValue: order.highValue,
+      zoneId: zone.id,
+      zoneName: zone.name,
+      contractorId: zone.contractorId,
+      courierName:
+        Object.values(COURIERS).find(({ id }) => id === plan.courierId)?.name ?? plan.courierId,
+      isReconstructed: false,
+    };
+    const visitedOrder = { ...order, snapshot, polygon: zone.polygon };
+    const { row, conflict } = simulateUpload(random, plan, visit, visitedOrder);
     rows.visits.push(row);
     recordAudit(`${row.kind}.recorded`, row.id, timeMs, row.courierId);
     if (!conflict || review?.decision === 'accepted') applyOutcome(row, timeMs);

@@ -4,7 +4,7 @@ import { getCyclicItem } from './cyclic-item';
 import { COURIERS, SUPERVISORS, type SeedCourier } from './organization';
 import type { PlannedOrder, PlannedVisit } from './plan';
 import { addGpsNoise, planIncident, REVIEW_HOUR, type PlanContext } from './plan-routes';
-import { drawRouteAddresses } from './route-addresses';
+import { sampleRouteAddresses } from './route-addresses';
 import { convertToCoordinates, convertToGridPoint } from './street-grid';
 
 /** One block east of the zones of Ana and Luis. */
@@ -86,12 +86,12 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
   // The last scan is at the far end of the zone, seconds after the one before it.
   const distant = getStop(carla, -1);
   const distantArea = { firstColumn: 20, lastColumn: 21, firstRow: 0, rowCount: 1 };
-  distant.order.customer = getCyclicItem(drawRouteAddresses(random, distantArea, 1), 0);
+  distant.order.customer = getCyclicItem(sampleRouteAddresses(random, distantArea, 1), 0);
   distant.visit.position = addGpsNoise(random, distant.order.customer);
   distant.visit.timeMs = getStop(carla, -2).visit.timeMs + 8000;
 
   // The last scans cover a whole street and are all made at one spot.
-  const street = drawRouteAddresses(random, { ...diego.area, firstRow: 14, rowCount: 1 }, 40);
+  const street = sampleRouteAddresses(random, { ...diego.area, firstRow: 14, rowCount: 1 }, 40);
   const lastScanTimeMs = getStop(diego, -1).visit.timeMs;
   for (let index = 0; index < 8; index++) {
     const { order, visit } = getStop(diego, -1 - index);

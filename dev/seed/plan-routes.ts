@@ -10,7 +10,7 @@ import { BUSINESS_TIME_ZONE, getBusinessTimeMs, HOUR_MS, MINUTE_MS } from './bus
 import { MAX_ROW_SHIFT, type SeedCourier } from './organization';
 import type { PlannedIncident, PlannedOrder } from './plan';
 import type { Random } from './random';
-import { drawReceiptCodes, drawRouteAddresses, type RouteArea } from './route-addresses';
+import { sampleReceiptCodes, sampleRouteAddresses, type RouteArea } from './route-addresses';
 
 const HISTORY_DAY_COUNT = 14;
 const FIRST_SERIAL_NUMBER = 43_000;
@@ -50,8 +50,8 @@ export function getAssignmentTimeMs(routeDate: string): number {
 }
 
 export function addGpsNoise(random: Random, { lat, lng }: Coordinates): Coordinates {
-  const drawOffset = (): number => random.drawNumber(-9, 9) / METERS_PER_DEGREE_LATITUDE;
-  return { lat: lat + drawOffset(), lng: lng + drawOffset() };
+  const sampleOffset = (): number => random.sampleNumber(-9, 9) / METERS_PER_DEGREE_LATITUDE;
+  return { lat: lat + sampleOffset(), lng: lng + sampleOffset() };
 }
 
 export function planIncident(reason: IncidentReason, nextDate: string): PlannedIncident {
@@ -72,18 +72,18 @@ export function planOrders(
   { date, area, orderCount }: { date: string; area: RouteArea; orderCount: number },
 ): PlannedOrder[] {
   const { unattendedAllowed = false } = courier;
-  return drawRouteAddresses(random, area, orderCount).map((customer, index) => {
+  return sampleRouteAddresses(random, area, orderCount).map((customer, index) => {
     const highValue =
-      !unattendedAllowed && customer.premises === 'business' && random.drawBoolean(0.5);
+      !unattendedAllowed && customer.premises === 'business' && random.sampleBoolean(0.5);
     const order: PlannedOrder = {
-      ...drawReceiptCodes(random, FIRST_SERIAL_NUMBER + orders.length),
+      ...sampleReceiptCodes(random, FIRST_SERIAL_NUMBER + orders.length),
       customer,
       zone: courier.zone,
       courierId: courier.id,
       assignedAtMs: getAssignmentTimeMs(date),
       dueDate: date,
       routeSequence: index + 1,
-      priority: random.drawBoolean(0.75) ? 'normal' : random.drawItem(['low', 'high']),
+      priority: random.sampleBoolean(0.75) ? 'normal' : random.sampleItem(['low', 'high']),
       highValue,
       unattendedAllowed,
       visits: [],
@@ -94,15 +94,15 @@ export function planOrders(
 }
 
 /** Today's shift starts early enough to show progress at any hour, but never before midnight. */
-function drawShift(
+function sampleShift(
   { random, nowMs }: PlanContext,
   date: string,
 ): { startMs: number; endMs: number } {
-  const usualStartMs = getBusinessTimeMs(date, random.drawNumber(8, 9));
-  const usualEndMs = getBusinessTimeMs(date, random.drawNumber(15, 17));
+  const usualStartMs = getBusinessTimeMs(date, random.sampleNumber(8, 9));
+  const usualEndMs = getBusinessTimeMs(date, random.sampleNumber(15, 17));
   return {
     startMs: Math.max(getBusinessTimeMs(date, 0), Math.min(usualStartMs, nowMs - 3 * HOUR_MS)),
-    endMs: Math.min(usualEndMs, nowMs - random.drawNumber(2, 12) * MINUTE_MS),
+    endMs: Math.min(usualEndMs, nowMs - random.sampleNumber(2, 12) * MINUTE_MS),
   };
 }
 
@@ -112,11 +112,12 @@ function scheduleVisits(
   date: string,
   route: PlannedOrder[],
 ): { order: PlannedOrder; timeMs: number | null }[] {
-  const { startMs, endMs } = drawShift(context, date);
+  const { startMs, endMs } = sampleShift(context, date);
   let totalMs = 0;
   const offsets = route.map((order, index) => {
     const distanceM = computeDistanceM((route[index - 1] ?? order).customer, order.customer);
-    const handoverMs = context.random.drawNumber(1, 3) * (order.unattendedAllowed ? 6000 : 30_000);
+    const handoverMs =
+      context.random.sampleNumber(1, 3) * (order.unattendedAllowed ? 6000 : 30_000);
     totalMs += distanceM * WALKING_MS_PER_METER + handoverMs;
     return { order, offsetMs: totalMs };
   });
@@ -135,10 +136,10 @@ export function planRoutes(context: PlanContext, courier: SeedCourier): void {
   workingDates.forEach((date, dateIndex) => {
     const isToday = date === today;
     const nextDate = workingDates[dateIndex + 1] ?? addCalendarDays(date, 1);
-    const firstRow = courier.area.firstRow + (isToday ? 0 : random.drawInteger(0, MAX_ROW_SHIFT));
+    const firstRow = courier.area.firstRow + (isToday ? 0 : random.sampleInteger(0, MAX_ROW_SHIFT));
     const stopCount = isToday
       ? courier.todayStopCount
-      : Math.round(courier.dailyGoal * random.drawNumber(0.8, 1.25));
+      : Math.round(courier.dailyGoal * random.sampleNumber(0.8, 1.25));
     const orderCount = stopCount - rescheduledOrders.length;
     const route = [
       ...rescheduledOrders,
@@ -149,9 +150,9 @@ export function planRoutes(context: PlanContext, courier: SeedCourier): void {
 
     const visitCount = Math.round(route.length * (isToday ? courier.todayProgress : 1));
     for (const { order, timeMs } of scheduleVisits(context, date, route.slice(0, visitCount))) {
-      const hasIncident = !order.unattendedAllowed && random.drawBoolean(INCIDENT_PROBABILITY);
+      const hasIncident = !order.unattendedAllowed && random.sampleBoolean(INCIDENT_PROBABILITY);
       const incident = hasIncident
-        ? planIncident(random.drawItem(COMMON_REASONS), nextDate)
+        ? planIncident(random.sampleItem(COMMON_REASONS), nextDate)
         : undefined;
       const review = {
         decision: 'accepted',

@@ -3,23 +3,23 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { getCyclicItem } from './cyclic-item';
 
 export interface Random {
-  drawNumber(minimum: number, maximum: number): number;
+  sampleNumber(minimum: number, maximum: number): number;
   /** Both ends are inclusive. */
-  drawInteger(minimum: number, maximum: number): number;
-  drawBoolean(probability: number): boolean;
-  drawItem<Item>(items: readonly Item[]): Item;
+  sampleInteger(minimum: number, maximum: number): number;
+  sampleBoolean(probability: number): boolean;
+  sampleItem<Item>(items: readonly Item[]): Item;
 }
 
 export function createRandom(seed: number): Random {
   const generator = mersenne(seed);
-  const drawNumber = (minimum: number, maximum: number): number =>
+  const sampleNumber = (minimum: number, maximum: number): number =>
     minimum + uniformFloat64(generator) * (maximum - minimum);
-  const drawInteger = (minimum: number, maximum: number): number =>
-    Math.floor(drawNumber(minimum, maximum + 1));
+  const sampleInteger = (minimum: number, maximum: number): number =>
+    Math.floor(sampleNumber(minimum, maximum + 1));
   return {
-    drawNumber,
-    drawInteger,
-    drawBoolean: (probability) => drawNumber(0, 1) < probability,
-    drawItem: (items) => getCyclicItem(items, drawInteger(0, items.length - 1)),
+    sampleNumber,
+    sampleInteger,
+    sampleBoolean: (probability) => sampleNumber(0, 1) < probability,
+    sampleItem: (items) => getCyclicItem(items, sampleInteger(0, items.length - 1)),
   };
 }

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@constancia/domain';
-import { drawBusinessName, drawPersonName } from './names';
+import { sampleBusinessName, samplePersonName } from './names';
 import type { Random } from './random';
 import { convertToCoordinates, getStreet, isParkBlock } from './street-grid';
 
@@ -22,7 +22,7 @@ export interface RouteAddress extends Coordinates {
 }
 
 /** `progress` is the share of the route that lies behind, from 0 up to but excluding 1. */
-function drawBuilding(
+function sampleBuilding(
   random: Random,
   area: RouteArea,
   progress: number,
@@ -35,7 +35,7 @@ function drawBuilding(
   const [row, column] = [area.firstRow + rowOffset, Math.floor(position)];
   const isNorthSide =
     !isParkBlock({ column, row }) &&
-    (isParkBlock({ column, row: row - 1 }) || random.drawBoolean(0.5));
+    (isParkBlock({ column, row: row - 1 }) || random.sampleBoolean(0.5));
   const streetNumber = 100 + 2 * Math.floor(position * 50) + (isNorthSide ? 0 : 1);
   return {
     address: `${getStreet('row', row).name} ${streetNumber}`,
@@ -48,44 +48,44 @@ function drawBuilding(
 }
 
 /** Returns `addressCount` invented customers in walking order. */
-export function drawRouteAddresses(
+export function sampleRouteAddresses(
   random: Random,
   area: RouteArea,
   addressCount: number,
 ): RouteAddress[] {
   const addresses: RouteAddress[] = [];
   while (addresses.length < addressCount) {
-    const building = drawBuilding(
+    const building = sampleBuilding(
       random,
       area,
-      (addresses.length + random.drawNumber(0.1, 0.9)) / addressCount,
+      (addresses.length + random.sampleNumber(0.1, 0.9)) / addressCount,
     );
-    if (random.drawBoolean(APARTMENT_PROBABILITY)) {
-      const floorCount = random.drawInteger(2, 5);
+    if (random.sampleBoolean(APARTMENT_PROBABILITY)) {
+      const floorCount = random.sampleInteger(2, 5);
       for (let floor = 1; floor <= floorCount; floor++) {
-        const address = `${building.address}, Dpto. ${floor}0${random.drawInteger(1, 4)}`;
+        const address = `${building.address}, Dpto. ${floor}0${random.sampleInteger(1, 4)}`;
         addresses.push({
           ...building,
           address,
-          name: drawPersonName(random),
+          name: samplePersonName(random),
           premises: 'apartment',
         });
       }
-    } else if (random.drawBoolean(BUSINESS_PROBABILITY)) {
-      addresses.push({ ...building, name: drawBusinessName(random), premises: 'business' });
+    } else if (random.sampleBoolean(BUSINESS_PROBABILITY)) {
+      addresses.push({ ...building, name: sampleBusinessName(random), premises: 'business' });
     } else {
-      addresses.push({ ...building, name: drawPersonName(random), premises: 'house' });
+      addresses.push({ ...building, name: samplePersonName(random), premises: 'house' });
     }
   }
   return addresses.slice(0, addressCount);
 }
 
 /** The QR value is alphanumeric, so a ring scanner types it alike on every keyboard layout. */
-export function drawReceiptCodes(
+export function sampleReceiptCodes(
   random: Random,
   serialNumber: number,
 ): { receiptNumber: string; qrValue: string } {
   const digits = String(serialNumber).padStart(7, '0');
-  const suffix = Array.from({ length: 4 }, () => random.drawItem([...'ACDEFHJKMNPQRTVW234679']));
+  const suffix = Array.from({ length: 4 }, () => random.sampleItem([...'ACDEFHJKMNPQRTVW234679']));
   return { receiptNumber: `S001-${digits}`, qrValue: `GN${digits}${suffix.join('')}` };
 }

@@ -16,7 +16,7 @@ import { drawDoorSvg } from './door-drawing';
 import { COURIERS, SUPERVISORS, ZONES } from './organization';
 import { createRandom } from './random';
 import { buildSeedRows, RANDOM_SEED } from './seed-rows';
-import { drawSignature } from './signature-drawing';
+import { sampleSignature } from './signature-drawing';
 
 const DOOR_VARIANT_COUNT = 12;
 const CONCURRENT_WRITE_COUNT = 64;
@@ -56,8 +56,8 @@ async function storeEvidence(
       uploadedAt: visit.receivedAt,
       content:
         path === visit.signaturePath
-          ? Buffer.from(JSON.stringify(drawSignature(random)))
-          : random.drawItem(photos),
+          ? Buffer.from(JSON.stringify(sampleSignature(random)))
+          : random.sampleItem(photos),
     })),
   );
   for (let index = 0; index < files.length; index += CONCURRENT_WRITE_COUNT) {

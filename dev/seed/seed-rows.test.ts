@@ -22,7 +22,7 @@ import { BUSINESS_TIME_ZONE } from './business-time';
 import { ZONES } from './organization';
 import { createRandom } from './random';
 import { buildSeedRows } from './seed-rows';
-import { drawSignature } from './signature-drawing';
+import { sampleSignature } from './signature-drawing';
 
 const collectValues = (rows, key) => new Set(rows.flatMap((row) => row[key]));
 
@@ -118,6 +118,6 @@ it('builds the same rows for the same time', () => {
 it('draws valid signatures', () => {
   const random = createRandom(1);
   for (let index = 0; index < 200; index++) {
-    expect(hasSignatureInk(signatureSchema.parse(drawSignature(random)).strokes)).toBe(true);
+    expect(hasSignatureInk(signatureSchema.parse(sampleSignature(random)).strokes)).toBe(true);
   }
 });

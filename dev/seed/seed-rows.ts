@@ -18,11 +18,15 @@ export interface SeedRows {
 /** Adds what the server's integrity job would find in each courier's deliveries of each date. */
 function addRouteSignals(orders: OrderRows[]): void {
   const routes: Record<string, (RouteDelivery & { row: VisitRow })[]> = {};
-  for (const { visits, customer } of orders) {
+  for (const { visits } of orders) {
     for (const row of visits) {
       const visit = serializeVisit(row);
       if (visit.kind !== 'delivery') continue;
-      (routes[`${row.courierId}/${row.businessDate}`] ??= []).push({ ...visit, customer, row });
+      (routes[`${row.courierId}/${row.businessDate}`] ??= []).push({
+        ...visit,
+        customer: row.snapshot,
+        row,
+      });
     }
   }
   for (const deliveries of Object.values(routes)) {

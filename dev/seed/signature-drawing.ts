@@ -7,13 +7,16 @@ const POINTS_PER_LETTER = 10;
 const SLANT = 0.3;
 
 /** Draws a word as a chain of loops of different heights, the first of them a capital. */
-function drawWord(random: Random, startX: number, width: number): SignatureStroke {
-  const letterCount = random.drawInteger(4, 6);
+function sampleWord(random: Random, startX: number, width: number): SignatureStroke {
+  const letterCount = random.sampleInteger(4, 6);
   const letterWidth = width / letterCount;
   return Array.from({ length: letterCount }, (_, letterIndex) => {
     const height =
-      letterIndex === 0 ? random.drawNumber(58, 74) : random.drawItem([16, 20, 24, 28, 50, -26]);
-    const loopWidth = random.drawNumber(-0.1, 0.3) * Math.abs(height) + (letterIndex === 0 ? 8 : 0);
+      letterIndex === 0
+        ? random.sampleNumber(58, 74)
+        : random.sampleItem([16, 20, 24, 28, 50, -26]);
+    const loopWidth =
+      random.sampleNumber(-0.1, 0.3) * Math.abs(height) + (letterIndex === 0 ? 8 : 0);
     return Array.from({ length: POINTS_PER_LETTER }, (_, pointIndex): [number, number] => {
       const progress = pointIndex / POINTS_PER_LETTER;
       const rise = (height * (1 - Math.cos(2 * Math.PI * progress))) / 2;
@@ -27,16 +30,16 @@ function drawWord(random: Random, startX: number, width: number): SignatureStrok
   }).flat();
 }
 
-export function drawSignature(random: Random): Signature {
-  const firstWidth = random.drawNumber(80, 115);
+export function sampleSignature(random: Random): Signature {
+  const firstWidth = random.sampleNumber(80, 115);
   const underline: SignatureStroke = [
-    [random.drawInteger(40, 90), 120],
-    [180, random.drawInteger(102, 114)],
-    [random.drawInteger(270, 315), 106],
+    [random.sampleInteger(40, 90), 120],
+    [180, random.sampleInteger(102, 114)],
+    [random.sampleInteger(270, 315), 106],
   ];
   const words = [
-    drawWord(random, 45, firstWidth),
-    drawWord(random, 62 + firstWidth, random.drawNumber(85, 125)),
+    sampleWord(random, 45, firstWidth),
+    sampleWord(random, 62 + firstWidth, random.sampleNumber(85, 125)),
   ];
-  return { ...SIZE, strokes: random.drawBoolean(0.6) ? [...words, underline] : words };
+  return { ...SIZE, strokes: random.sampleBoolean(0.6) ? [...words, underline] : words };
 }

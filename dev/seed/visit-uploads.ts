@@ -1,8 +1,8 @@
-import type { Handover, IncidentReason, ReceiverRelation } from '@constancia/domain';
-import { planVisit, type VisitPlan, type VisitRequest } from '../../server/src/visits/plan-visit';
+import type { Handover, IncidentReason, ReceiverRelation, VisitRequest } from '@constancia/domain';
+import { planVisit, type VisitPlan } from '../../server/src/visits/plan-visit';
 import type { VisitedOrder } from '../../server/src/visits/visit-statements';
 import { BUSINESS_TIME_ZONE, formatTimestamp } from './business-time';
-import { drawPersonName, drawRelativeName } from './names';
+import { samplePersonName, sampleRelativeName } from './names';
 import { getOrderId, type PlannedOrder, type PlannedVisit } from './plan';
 import type { Random } from './random';
 import type { RouteAddress } from './route-addresses';
@@ -31,21 +31,21 @@ const RELATIONS: Record<RouteAddress['premises'], ReceiverRelation[]> = {
   business: ['other'],
 };
 
-function drawHandover(random: Random, { customer, unattendedAllowed }: PlannedOrder): Handover {
+function sampleHandover(random: Random, { customer, unattendedAllowed }: PlannedOrder): Handover {
   if (unattendedAllowed) {
-    const handoverMethod = random.drawBoolean(0.7) ? 'mailbox' : 'under_door';
+    const handoverMethod = random.sampleBoolean(0.7) ? 'mailbox' : 'under_door';
     return { handoverMethod, receiverName: null, receiverRelation: null };
   }
-  const receiverRelation = random.drawItem(RELATIONS[customer.premises]);
+  const receiverRelation = random.sampleItem(RELATIONS[customer.premises]);
   const namesByRelation: Partial<Record<ReceiverRelation, string>> = {
     holder: customer.name,
-    family: drawRelativeName(random, customer.name),
+    family: sampleRelativeName(random, customer.name),
   };
-  const receiverName = namesByRelation[receiverRelation] ?? drawPersonName(random);
+  const receiverName = namesByRelation[receiverRelation] ?? samplePersonName(random);
   return { handoverMethod: 'in_person', receiverName, receiverRelation };
 }
 
-function drawRequest(
+function sampleRequest(
   random: Random,
   order: PlannedOrder,
   visit: PlannedVisit,
@@ -53,13 +53,13 @@ function drawRequest(
 ): VisitRequest {
   const { timeMs, position, incident } = visit;
   const id = `v_${order.receiptNumber}_${order.visits.indexOf(visit) + 1}`;
-  const photoCount = visit.photoCount ?? Number(random.drawBoolean(incident ? 0.6 : 0.08));
+  const photoCount = visit.photoCount ?? Number(random.sampleBoolean(incident ? 0.6 : 0.08));
   const sharedFields = {
     id,
     orderId: getOrderId(order),
     version,
     ...position,
-    accuracyM: random.drawInteger(5, 18),
+    accuracyM: random.sampleInteger(5, 18),
     photoPaths: Array.from({ length: photoCount }, (_, index) => `${id}_${index + 1}.jpg`),
   };
   if (incident) {
@@ -69,16 +69,16 @@ function drawRequest(
       kind: 'incident',
       createdAt: formatTimestamp(timeMs),
       outcome: incident.rescheduledTo ? 'rescheduled' : 'rejected',
-      note: random.drawItem(INCIDENT_NOTES[incident.reason]),
+      note: random.sampleItem(INCIDENT_NOTES[incident.reason]),
     };
   }
-  const isSigned = !order.unattendedAllowed && (photoCount > 0 || random.drawBoolean(0.4));
+  const isSigned = !order.unattendedAllowed && (photoCount > 0 || random.sampleBoolean(0.4));
   return {
     ...sharedFields,
-    ...drawHandover(random, order),
+    ...sampleHandover(random, order),
     kind: 'delivery',
     scannedValue: order.qrValue,
-    scanMethod: order.unattendedAllowed || random.drawBoolean(0.6) ? 'ring' : 'camera',
+    scanMethod: order.unattendedAllowed || random.sampleBoolean(0.6) ? 'ring' : 'camera',
     capturedAt: formatTimestamp(timeMs),
     locationCapturedAt: formatTimestamp(timeMs + (visit.fixDelayMs ?? -500)),
     locationMocked: visit.isLocationMocked ?? false,
@@ -88,13 +88,13 @@ function drawRequest(
 }
 
 /** Passes a phone's upload of `visit` through the server's own rules. */
-export function evaluateVisit(
+export function simulateUpload(
   random: Random,
   plan: PlannedOrder,
   visit: PlannedVisit,
   order: VisitedOrder,
 ): VisitPlan {
-  const request = drawRequest(random, plan, visit, order.version);
+  const request = sampleRequest(random, plan, visit, order.version);
   const uploadTimeMs = visit.timeMs + UPLOAD_DELAY_MS;
   const upload = {
     request,

@@ -1,4 +1,4 @@
-import { addPhotos, drawSignature, openProof, pressOrderAction } from '../testing/delivery-steps';
+import { addPhotos, sampleSignature, openProof, pressOrderAction } from '../testing/delivery-steps';
 import { captureScreen, expect, test } from './fixtures';
 
 test('scan', async ({ team, openPhone }) => {
@@ -50,7 +50,7 @@ test('proof', async ({ team, openPhone }) => {
   await openProof(phone, orders[0]);
   await captureScreen(page, 'proof-empty');
   await page.getByRole('radio', { name: 'Holder' }).click();
-  await drawSignature(phone);
+  await sampleSignature(phone);
   await addPhotos(phone, 1);
   await captureScreen(page, 'proof');
 

@@ -1,7 +1,7 @@
 import { buildOrderSearchText } from '@constancia/domain';
 import { insertRows } from '../../server/src/database/bulk-write';
 import { createRandom, type Random } from '../../dev/seed/random';
-import { drawReceiptCodes, drawRouteAddresses } from '../../dev/seed/route-addresses';
+import { sampleReceiptCodes, sampleRouteAddresses } from '../../dev/seed/route-addresses';
 import { orders, statusHistory } from '../../server/src/database/schema/orders';
 import { customers } from '../../server/src/database/schema/organization';
 import { getToday } from '../../server/src/dependencies';
@@ -32,7 +32,7 @@ export async function createRouteTeamFixture(server: FixtureServer, seed = 1) {
     const now = server.clock.now().toISOString();
     const dueDate = getToday(server);
     const rowCount = Math.min(MAX_ROW_COUNT, Math.ceil(orderCount / ADDRESSES_PER_ROW));
-    const addresses = drawRouteAddresses(random, { ...ROUTE_AREA, rowCount }, orderCount);
+    const addresses = sampleRouteAddresses(random, { ...ROUTE_AREA, rowCount }, orderCount);
     const rows = addresses.map(({ premises, ...address }, index) => {
       const {
         customer: customerValues,
@@ -42,7 +42,7 @@ export async function createRouteTeamFixture(server: FixtureServer, seed = 1) {
       const customer = { id: generateTestId('c'), ...address, zoneId, ...customerValues };
       const order = {
         id: generateTestId('o'),
-        ...drawReceiptCodes(random, serialNumber++),
+        ...sampleReceiptCodes(random, serialNumber++),
         customerId: customer.id,
         courierId: team.courier.id,
         zoneId,

@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@constancia/domain';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
@@ -30,7 +31,7 @@ const CONTENT_SECURITY_POLICY = {
 };
 
 export function createApp(dependencies: AppDependencies): App {
-  const { config, logger } = dependencies;
+  const { config, clock, logger } = dependencies;
   const authenticate = createAuthenticator(dependencies);
   const app = new OpenAPIHono<AppEnvironment>({
     defaultHook: (result) => {
@@ -42,6 +43,7 @@ export function createApp(dependencies: AppDependencies): App {
     const startTime = performance.now();
     context.set('authenticate', authenticate);
     context.header('Cache-Control', 'no-store');
+    context.header(SERVER_TIME_HEADER, clock.now().toISOString());
     await next();
     // The query string is left out: it can hold a sign-in code or a customer's name.
     const { method, path } = context.req;
@@ -56,7 +58,10 @@ export function createApp(dependencies: AppDependencies): App {
       crossOriginOpenerPolicy: false,
     }),
   );
-  if (config.CORS_ORIGINS.length > 0) app.use(cors({ origin: config.CORS_ORIGINS, maxAge: 7200 }));
+  if (config.CORS_ORIGINS.length > 0)
+    app.use(
+      cors({ origin: config.CORS_ORIGINS, maxAge: 7200, exposeHeaders: [SERVER_TIME_HEADER] }),
+    );
   app.get('*', compress({ encoding: 'gzip' }));
   app.onError(createErrorHandler(logger));
   app.notFound((context) => {

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
 import { parseCronItem } from 'graphile-worker';
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { isStorageUrl } from './storage/create-storage';
 
@@ -45,6 +45,11 @@ export const configSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(6000),
   BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA name such as America/Lima'),
+  COMPANY_NAME: z.string().max(200).optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 2.0.0')
+    .optional(),
   OFFLINE_UNLOCK_HOURS: z.coerce.number().min(0).max(72).default(0),
   EVIDENCE_URL: z.string(STORAGE_URL_MESSAGE).refine(isStorageUrl, STORAGE_URL_MESSAGE),
   BACKUP_URL: z

@@ -64,8 +64,7 @@ export interface AppLifecycle {
   onForegroundChange(handler: (isForeground: boolean) => void): () => void;
 }
 
-/** The two clocks from which the inactivity lock computes idle time. */
-export interface IdleClock {
+export interface DeviceClock {
   getWallTimeMs(): number;
   /** The time since boot. It counts sleep, outlives the process, and cannot be set by the user. */
   getMonotonicTimeMs(): number;

@@ -3,10 +3,10 @@ import type {
   AppLifecycle,
   Biometrics,
   Connectivity,
+  DeviceClock,
   ExternalLinks,
   Feedback,
   FileSharing,
-  IdleClock,
   LocalNotifications,
   PhotoCapture,
   SignInBrowser,
@@ -35,7 +35,9 @@ export interface Platform {
   localNotifications: LocalNotifications;
   connectivity: Connectivity;
   appLifecycle: AppLifecycle;
-  idleClock: IdleClock;
+  systemClock: DeviceClock;
+  /** The clock of the inactivity lock. On a phone it is `systemClock`. */
+  idleClock: DeviceClock;
   feedback: Feedback;
   externalLinks: ExternalLinks;
   /** Themes what the system draws for the app, such as its date picker and share sheet. */

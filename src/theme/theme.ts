@@ -1,8 +1,8 @@
 import type { OrderStatus, Priority, ReviewState, Role } from '@constancia/domain';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { ACCENT_COLORS, FIXED_COLORS, MAP_COLORS, SURFACE_COLORS, TONES } from './colors';
 import type { AccentColors, ColorScheme, Tone, ToneName } from './colors';
+import { ACCENT_COLORS, FIXED_COLORS, MAP_COLORS, SURFACE_COLORS, TONES } from './colors';
 import { FONT_FAMILIES, TYPOGRAPHY } from './typography';
 
 const SHARED_TOKENS = {
@@ -90,6 +90,7 @@ export const STATUS_TONES: Record<OrderStatus, ToneName> = {
   delivered: 'success',
   rejected: 'danger',
   rescheduled: 'violet',
+  cancelled: 'neutral',
 };
 
 export const PRIORITY_TONES: Record<Priority, ToneName> = {

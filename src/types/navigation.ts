@@ -1,53 +1,8 @@
-import type { DateRange, IncidentReason, OrderStatus, ReviewListQuery } from '@constancia/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-export type CourierTabParamList = {
-  Orders: undefined;
-  History: undefined;
-  Productivity: undefined;
-  Settings: undefined;
-};
-
-export type SupervisorTabParamList = {
-  Dashboard: undefined;
-  Team: undefined;
-  Review: Partial<Omit<ReviewListQuery, 'cursor' | 'limit'>> | undefined;
-  Settings: undefined;
-};
-
-export type SharedStackParamList = {
-  OrderDetail: { orderId: string };
-  Notifications: undefined;
-  SyncQueue: undefined;
-  PhotoViewer: { paths: string[]; initialIndex: number };
-};
-
-export type CourierStackParamList = SharedStackParamList & {
-  CourierTabs: NavigatorScreenParams<CourierTabParamList> | undefined;
-  /** `orderId` accepts that order's code only. `draftId` adds receipts to an open Proof. */
-  Scan: { orderId?: string; draftId?: string } | undefined;
-  /** `returnsToScan` resumes continuous scanning afterwards, instead of showing Orders. */
-  Proof: { orderId: string; returnsToScan?: boolean };
-  Incident: { orderId: string; reason?: IncidentReason; note?: string };
-  VisitDetail: { visitId: string };
-  ScannerTest: undefined;
-};
-
-export type SupervisorStackParamList = SharedStackParamList & {
-  SupervisorTabs: NavigatorScreenParams<SupervisorTabParamList> | undefined;
-  TeamOrders: {
-    title: string;
-    courierId?: string;
-    zoneId?: string;
-    statuses?: OrderStatus[];
-    dateRange?: DateRange;
-    overdue?: boolean;
-  };
-  ReviewDetail: { visitId: string };
-  SendAlert: { courierId?: string; zoneId?: string } | undefined;
-};
+import type { CourierStackParamList, CourierTabParamList } from './courierRoutes';
+import type { SupervisorStackParamList, SupervisorTabParamList } from './supervisorRoutes';
 
 export type RootStackParamList = CourierStackParamList & SupervisorStackParamList;
 

@@ -41,7 +41,7 @@ export async function injectServerFaults(
       await sustainFault('fullStorageErrors', 20, () => cluster.setStorageFull(true));
       await cluster.setStorageFull(false);
     },
-    () => cluster.restartProcess(random.drawInteger(0, API_PROCESS_COUNT - 1)),
+    () => cluster.restartProcess(random.sampleInteger(0, API_PROCESS_COUNT - 1)),
     () => cluster.terminateConnections({ includeIdle: true }),
   ];
   for (let index = 0; index < faults.length || isRunning(); index += 1) {
@@ -89,7 +89,7 @@ export async function reassignOrders(
   }
 
   while (isRunning()) {
-    const indexes = [...couriers.keys()].filter(() => random.drawBoolean(SWAP_PROBABILITY));
+    const indexes = [...couriers.keys()].filter(() => random.sampleBoolean(SWAP_PROBABILITY));
     await Promise.all(indexes.map(swapOrders));
     await sleep(REASSIGNMENT_INTERVAL_MS);
   }

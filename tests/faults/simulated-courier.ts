@@ -59,7 +59,7 @@ export async function startCourier(simulation: Simulation, courierId: string, ra
   await phone.waitUntilIdle();
 
   phone.network.interceptor = (request, forwardRequest) => {
-    const fault = NETWORK_FAULTS.find(() => random.drawBoolean(NETWORK_FAULT_PROBABILITY));
+    const fault = NETWORK_FAULTS.find(() => random.sampleBoolean(NETWORK_FAULT_PROBABILITY));
     if (!fault || request.route === 'GET /notifications/stream') return forwardRequest();
     faultCounts[fault[0]] += 1;
     return fault[1](request, forwardRequest);
@@ -69,10 +69,10 @@ export async function startCourier(simulation: Simulation, courierId: string, ra
   async function deliverNextOrder(): Promise<boolean> {
     const order = phone.listOrders().find(({ status }) => status !== 'delivered');
     if (!order) return false;
-    if (random.drawBoolean(0.2)) await phone.session.commands.startRoute(order.id);
+    if (random.sampleBoolean(0.2)) await phone.session.commands.startRoute(order.id);
     // Decoders ignore bytes after a JPEG's end marker, and they make every checksum distinct.
     const photo = Buffer.concat([simulation.photo, Buffer.from(`${courierId}/${order.id}`)]);
-    const evidence = { photos: [photo], isSigned: random.drawBoolean(0.3) };
+    const evidence = { photos: [photo], isSigned: random.sampleBoolean(0.3) };
     const { id, files } = await phone.deliverOrder(order.id, evidence);
     const sha256ByPath = new Map([...files].map(([path, bytes]) => [path, computeSha256(bytes)]));
     simulation.confirmedDeliveries.push({ id, orderId: order.id, courierId, sha256ByPath });
@@ -106,12 +106,12 @@ export async function startCourier(simulation: Simulation, courierId: string, ra
         await waitForBacklog();
         await restartAfterCrash();
         const { isOffline } = phone.network;
-        if (random.drawBoolean(isOffline ? 0.15 : 0.03)) {
+        if (random.sampleBoolean(isOffline ? 0.15 : 0.03)) {
           phone.setOnline(isOffline);
           if (!isOffline) phone.network.dropConnections();
           if (!isOffline) faultCounts.offlinePeriods += 1;
         }
-        if (random.drawBoolean(0.03)) phone.scheduleCrash(random.drawInteger(0, 20));
+        if (random.sampleBoolean(0.03)) phone.scheduleCrash(random.sampleInteger(0, 20));
         try {
           if (await deliverNextOrder()) confirmedCount += 1;
         } catch (error) {

@@ -15,7 +15,7 @@ const uploadRoute = createRoute({
   path: '/audit-entries',
   tags: ['Audit'],
   summary: 'Upload audit entries of actions that happened on the phone',
-  ...allowCallers(['courier', 'supervisor']),
+  ...allowCallers(['courier', 'supervisor'], { allowsReadOnly: true }),
   request: { body: describeJsonBody(auditUploadRequestSchema) },
   responses: {
     200: describeJsonResponse(auditUploadResponseSchema, 'How many were new'),

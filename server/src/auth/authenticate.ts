@@ -14,11 +14,13 @@ import { API_KEY_PREFIX, buildActiveSessionCondition } from './sessions';
 export type Authenticator = (request: HonoRequest) => Promise<Caller>;
 
 // Every request reads this, and one JSON column is cheaper to decode than seven.
-const SESSION_CALLER_JSON = buildJsonObject<Caller>({
+const SESSION_CALLER_JSON = buildJsonObject<Omit<Caller, 'uploadGrant'>>({
   role: users.role,
   id: users.id,
   name: users.name,
   zoneIds: users.zoneIds,
+  contractorId: users.contractorId,
+  readOnly: sql`${users.readOnly} and ${users.role} = 'supervisor'`,
   language: sql`coalesce(${users.language}, 'en')`,
   tokenHash: sessions.tokenHash,
   deviceId: sessions.deviceId,
@@ -51,11 +53,19 @@ export function createAuthenticator({ database, clock, config }: AppDependencies
 
   async function findApiKey(tokenHash: string): Promise<Caller | undefined> {
     const [apiKey] = await database
-      .select({ id: apiKeys.name, name: apiKeys.name })
+      .select({ id: apiKeys.name, name: apiKeys.name, readOnly: apiKeys.readOnly })
       .from(apiKeys)
       .where(and(eq(apiKeys.keyHash, tokenHash), isNull(apiKeys.revokedAt)));
     if (!apiKey) return undefined;
-    return { ...apiKey, role: 'api_key', zoneIds: null, language: 'en', tokenHash, deviceId: null };
+    return {
+      ...apiKey,
+      role: 'api_key',
+      zoneIds: null,
+      contractorId: null,
+      language: 'en',
+      tokenHash,
+      deviceId: null,
+    };
   }
 
   return async (request) => {

@@ -10,6 +10,11 @@ export interface Caller {
   name: string;
   /** Null for an API key, which reaches every zone. */
   zoneIds: string[] | null;
+  /** The contractor that a supervisor leads. Null for an analyst and an API key. */
+  contractorId: string | null;
+  readOnly: boolean;
+  /** Set only for an upload token. */
+  uploadGrant?: { isActiveCourier: boolean; captureDeadline: string };
   language: Language;
   tokenHash: string;
   deviceId: string | null;

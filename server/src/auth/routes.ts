@@ -109,7 +109,7 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies): voi
       path: '/auth/session',
       tags,
       summary: 'Revoke the session token and close its push streams',
-      ...allowCallers([...ROLES]),
+      ...allowCallers([...ROLES], { allowsReadOnly: true }),
       request: { query: sessionEndQuerySchema },
       responses: { 204: { description: 'The token is revoked' }, ...PROBLEM_RESPONSES },
     }),

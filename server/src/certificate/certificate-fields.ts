@@ -42,7 +42,12 @@ export function listDeliveryFields(data: CertificateData, text: CertificateText)
     ],
     [
       [text.courier, data.courierName, 2],
-      [text.scanner, text.scanMethod[delivery.scanMethod]],
+      [
+        text.scanner,
+        delivery.scanMethod
+          ? text.scanMethod[delivery.scanMethod]
+          : text.reviewReason.code_unreadable,
+      ],
     ],
     [
       [text.capturedAt, formatTimestamp(delivery.capturedAt, data, text)],

@@ -26,7 +26,7 @@ const uploadRoute = createRoute({
   path: '/photos',
   tags,
   summary: 'Upload a photo or a signature that a stored delivery or incident lists',
-  ...allowCallers(['courier'], MAX_EVIDENCE_BYTES + MULTIPART_OVERHEAD_BYTES),
+  ...allowCallers(['courier'], { maxBodyBytes: MAX_EVIDENCE_BYTES + MULTIPART_OVERHEAD_BYTES }),
   request: {
     body: { required: true, content: { 'multipart/form-data': { schema: uploadSchema } } },
   },

@@ -10,14 +10,14 @@ export interface IdentifiedRequest {
   [field: string]: unknown;
 }
 
-/**
- * Excludes `version`, which can change between attempts. Key order and null fields are ignored, so
- * that a later release can add an optional field without changing stored hashes.
- */
+/** These can change between attempts. */
+const UNHASHED_FIELDS = ['version', 'isResent'];
+
+/** Ignores key order and null fields, so that a new optional field leaves stored hashes valid. */
 export function computeRequestHash(request: IdentifiedRequest): string {
   const content: Record<string, unknown> = {};
   for (const name of Object.keys(request).sort()) {
-    if (name !== 'version' && request[name] !== null) content[name] = request[name];
+    if (!UNHASHED_FIELDS.includes(name) && request[name] !== null) content[name] = request[name];
   }
   return computeSha256(JSON.stringify(content));
 }

@@ -17,10 +17,16 @@ interface RouteAccess {
   middleware: MiddlewareHandler<AppEnvironment>;
 }
 
+interface AccessOptions {
+  maxBodyBytes?: number;
+  /** For a method other than GET that changes nothing beyond the caller's own account. */
+  allowsReadOnly?: boolean;
+}
+
 /** Declares who may call a route, for both the OpenAPI document and the request itself. */
 export function allowCallers(
   roles: CallerRole[],
-  maxBodyBytes: number = DEFAULT_MAX_BODY_BYTES,
+  { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, allowsReadOnly = false }: AccessOptions = {},
 ): RouteAccess {
   const enforceBodyLimit = limitBodySize(maxBodyBytes);
   return {
@@ -29,6 +35,10 @@ export function allowCallers(
       const caller = await context.get('authenticate')(context.req);
       if (!roles.includes(caller.role)) {
         throw new ProblemError('forbidden', `role=${caller.role} is not in [${roles.join(', ')}]`);
+      }
+      const { method } = context.req;
+      if (caller.readOnly && !allowsReadOnly && method !== 'GET' && method !== 'HEAD') {
+        throw new ProblemError('forbidden', `method=${method} is not allowed with readOnly=true`);
       }
       context.set('caller', caller);
       return enforceBodyLimit(context, next);

@@ -37,6 +37,7 @@ function buildNewRow(item: CheckedOrderItem, now: string): typeof orders.$inferI
     zoneId: item.zoneId ?? customer.zoneId,
     searchText: buildOrderSearchText(item.receiptNumber, customer),
     statusChangedAt: now,
+    createdAt: now,
     updatedAt: now,
   });
 }

@@ -73,7 +73,9 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
     importBatch: (batch: Batch<Item>) => Promise<Result>,
   ): void {
     const path = `/integration/${resourceName}`;
-    const { security, middleware } = allowCallers(['api_key'], MAX_BATCH_BODY_BYTES);
+    const { security, middleware } = allowCallers(['api_key'], {
+      maxBodyBytes: MAX_BATCH_BODY_BYTES,
+    });
     app.openAPIRegistry.registerPath({
       method: 'put',
       path,

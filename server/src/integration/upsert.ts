@@ -1,8 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { BatchResult } from '@constancia/domain';
+import { isDeepStrictEqual } from 'node:util';
 import { insertRows, updateRows, type TableWithId } from '../database/bulk-write';
 import { buildAnyCondition } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
+import { storeRevisions, type EntityName } from '../orders/record-revisions';
 import type { Batch, BatchContext } from './batch';
 
 interface Identified {
@@ -56,7 +57,7 @@ export function listUpdates<Row extends Identified, Item extends Identified>(
 }
 
 interface Upserts<Table extends TableWithId> {
-  entityName: 'zone' | 'user' | 'customer' | 'order';
+  entityName: EntityName;
   newRows: (Table['$inferInsert'] & Identified)[];
   updates: RowUpdate<Table['$inferSelect'] & Identified>[];
 }
@@ -71,6 +72,8 @@ export async function writeUpserts<Table extends TableWithId>(
   const updatedRows = updates.map(({ stored, changes }) => ({ ...stored, ...changes }));
   await insertRows(transaction, table, newRows);
   await updateRows(transaction, table, [...changedFields], updatedRows);
+
+  await storeRevisions(transaction, entityName, updates, now);
 
   const at = now.toISOString();
   const apiKeyName = caller.id;

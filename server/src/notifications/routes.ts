@@ -55,7 +55,7 @@ const readRoute = createRoute({
   path: '/notifications/read',
   tags,
   summary: 'Mark notifications as read',
-  ...allowCallers(['courier', 'supervisor']),
+  ...allowCallers(['courier', 'supervisor'], { allowsReadOnly: true }),
   request: { body: describeJsonBody(notificationReadRequestSchema) },
   responses: {
     200: describeJsonResponse(notificationReadResponseSchema, 'How many were unread'),

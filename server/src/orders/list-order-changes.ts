@@ -90,9 +90,9 @@ export async function listOrderChanges(
 
   const changedOrders = orderRows.map(({ order, statusHistory }) => ({ ...order, statusHistory }));
   const items = changedOrders.filter((order) => order.courierId === caller.id);
-  const { id, name, polygon, contractorId } = zones;
+  const { id, name, polygon, geometry, contractorId } = zones;
   const changedZones = await database
-    .select({ id, name, polygon, contractorId })
+    .select({ id, name, polygon, geometry, contractorId })
     .from(zones)
     .where(
       or(

@@ -4,14 +4,14 @@ import {
   type OrderStatus,
   type StatusHistoryEntry,
 } from '@constancia/domain';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, Column, eq, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { buildIsoString, buildJsonObject } from '../database/expressions';
 import { orders, statusHistory } from '../database/schema/orders';
 import { customers, users, zones } from '../database/schema/organization';
 
 // Literal values, so that the planner can match the partial index on open orders.
-export const IS_OPEN_ORDER = sql`${orders.status} not in ('delivered', 'rejected')`;
+export const IS_OPEN_ORDER = sql`${orders.status} in ('pending', 'en_route', 'rescheduled')`;
 
 /** The SQL form of `getEffectiveStatus`. */
 export function buildEffectiveStatus(today: string): SQL<OrderStatus> {
@@ -42,12 +42,28 @@ export function buildOrderAccessCondition(caller: Caller): SQL | undefined {
     : buildZoneCondition(orders.zoneId, caller);
 }
 
+export const CUSTOMER_LAT = sql<
+  number | null
+>`coalesce(${customers.verifiedLat}, ${customers.lat})`;
+export const CUSTOMER_LNG = sql<
+  number | null
+>`coalesce(${customers.verifiedLng}, ${customers.lng})`;
+
+export const CUSTOMER_JSON = buildJsonObject<Order['customer']>({
+  name: customers.name,
+  address: customers.address,
+  lat: CUSTOMER_LAT,
+  lng: CUSTOMER_LNG,
+  isPositionVerified: sql`${customers.verifiedLat} is not null`,
+  accountNumber: customers.accountNumber,
+  accessNote: customers.accessNote,
+});
+
 /**
  * The API form of an order, for a query that joins `customers` and `zones`. PostgreSQL builds it
  * because decoding 22 columns per row would occupy the event loop on long lists.
  */
 export function buildOrderJson(today: string): SQL<Order> {
-  const { name, address, lat, lng } = customers;
   return buildJsonObject<Order>({
     id: orders.id,
     receiptNumber: orders.receiptNumber,
@@ -66,16 +82,24 @@ export function buildOrderJson(today: string): SQL<Order> {
     statusChangedAt: buildIsoString(orders.statusChangedAt),
     updatedAt: buildIsoString(orders.updatedAt),
     version: orders.version,
-    customer: buildJsonObject<Order['customer']>({ name, address, lat, lng }),
+    requiredProof: orders.requiredProof,
+    cycle: orders.cycle,
+    proofIssue: orders.proofIssue,
+    customer: sql`coalesce(${orders.frozenCustomer}::json, ${CUSTOMER_JSON})`,
   });
 }
+
+const selectUserName = (userId: Column): SQL =>
+  sql`(select ${users.name} from ${users} where ${users.id} = ${userId})`;
 
 const STATUS_HISTORY_ENTRY_JSON = buildJsonObject<StatusHistoryEntry>({
   event: statusHistory.event,
   status: statusHistory.status,
   occurredAt: buildIsoString(statusHistory.occurredAt),
   userId: statusHistory.userId,
-  userName: sql`(select ${users.name} from ${users} where ${users.id} = ${statusHistory.userId})`,
+  userName: selectUserName(statusHistory.userId),
+  fromCourierName: selectUserName(statusHistory.fromCourierId),
+  toCourierName: selectUserName(statusHistory.toCourierId),
 });
 
 export const STATUS_HISTORY_JSON = sql<StatusHistoryEntry[]>`(

@@ -10,23 +10,34 @@ export async function readProfile(
   config: Config,
   userId: string,
 ): Promise<Profile> {
-  const { id, name, role, zoneIds, language, dailyGoal, biometricEnabled } = users;
+  const { id, name, role, zoneIds, language, dailyGoal, biometricEnabled, readOnly } = users;
   const user = getFirstRow(
     await executor
-      .select({ id, name, role, zoneIds, language, dailyGoal, biometricEnabled })
+      .select({
+        id,
+        name,
+        role,
+        zoneIds,
+        language,
+        dailyGoal,
+        biometricEnabled,
+        readOnly,
+        contractorId: users.contractorId,
+      })
       .from(users)
       .where(eq(users.id, userId)),
   );
-  const { polygon, contractorId } = zones;
+  const { polygon, geometry, contractorId } = zones;
   return {
     ...user,
     zones: await executor
-      .select({ id: zones.id, name: zones.name, polygon, contractorId })
+      .select({ id: zones.id, name: zones.name, polygon, geometry, contractorId })
       .from(zones)
       .where(inArray(zones.id, user.zoneIds))
       .orderBy(zones.name, zones.id),
     businessTimeZone: config.BUSINESS_TIME_ZONE,
     databaseEpoch: (await readDatabasePosition(executor)).epoch,
+    minAppVersion: config.MIN_APP_VERSION ?? null,
     offlineUnlockHours: config.OFFLINE_UNLOCK_HOURS,
   };
 }

@@ -43,7 +43,7 @@ export function registerProfileRoutes(
       path: '/me',
       tags,
       summary: "Change the caller's language or biometric setting",
-      ...allowCallers([...ROLES]),
+      ...allowCallers([...ROLES], { allowsReadOnly: true }),
       request: { body: describeJsonBody(profileUpdateSchema) },
       responses,
     }),

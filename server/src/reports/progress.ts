@@ -14,6 +14,7 @@ export const EMPTY_PROGRESS: Progress = {
 };
 
 function addOrders(progress: Progress, status: OrderStatus, orderCount: number): Progress {
+  if (status === 'cancelled') return progress;
   const field = status === 'en_route' ? 'enRoute' : status;
   return { ...progress, total: progress.total + orderCount, [field]: progress[field] + orderCount };
 }

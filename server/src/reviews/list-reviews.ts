@@ -63,7 +63,11 @@ async function selectReviewItems(
     .leftJoin(reviewers, eq(reviewers.id, visits.reviewedBy))
     .where(where)
     .orderBy(...orderBy);
-  return rows.map((row) => ({ ...row, visit: serializeVisit(row.visit) }));
+  return rows.map((row) => ({
+    ...row,
+    visit: serializeVisit(row.visit),
+    snapshot: row.visit.snapshot,
+  }));
 }
 
 export async function readReviewItem(

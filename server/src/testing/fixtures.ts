@@ -104,6 +104,8 @@ export async function createOrderFixture(
     dueDate: getToday(server),
     searchText: buildOrderSearchText(receiptNumber, customer),
     statusChangedAt: now,
+    // Tests record visits of earlier days, which must not predate the order.
+    createdAt: '2020-01-01T00:00:00.000Z',
     updatedAt: now,
   };
   const order = getFirstRow(

@@ -4,6 +4,7 @@ import {
   getRescheduleRange,
   type IncidentRequest,
   type Visit,
+  type VisitRequest,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
@@ -14,7 +15,7 @@ import { ProblemError } from '../http/problem';
 import { wasEverAssigned } from '../orders/order-updates';
 import { createOrderNotFoundError } from '../orders/read-order';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
-import { planVisit, type VisitRequest, type VisitUpload } from './plan-visit';
+import { planVisit, type VisitUpload } from './plan-visit';
 import { serializeVisit, type VisitRow } from './serialize-visit';
 import { prepareVisitStatements } from './visit-statements';
 
@@ -64,7 +65,7 @@ export function createVisitRecorder(dependencies: AppDependencies): VisitRecorde
   /** Returns null when the order changed after it was read. */
   async function attemptWrite(upload: VisitUpload, deviceId: string | null): Promise<Visit | null> {
     const { request } = upload;
-    const order = await statements.findOrder(request.orderId, request.id);
+    const order = await statements.findOrder(request.orderId, request.id, upload.courierId);
     if (!order || order.isVisitStored) return replayVisit(upload);
     if (!wasEverAssigned(order, upload.courierId)) throw createOrderNotFoundError(order.id);
     if (request.kind === 'incident') validateRescheduleDate(request, upload.timeZone);

@@ -15,6 +15,8 @@ export function serializeVisit(row: VisitRow): Visit {
     accuracyM: row.accuracyM,
     distanceM: row.distanceM,
     photoPaths: row.photoPaths,
+    onTime: row.onTime,
+    integritySignals: row.integritySignals,
     outcomeState: row.outcomeState,
     reviewState: row.reviewState,
     reviewReasons: row.reviewReasons,
@@ -43,6 +45,6 @@ export function serializeVisit(row: VisitRow): Visit {
     receiverRelation: row.receiverRelation,
     signaturePath: row.signaturePath,
     biometricPassed: row.biometricPassed,
-    integritySignals: row.integritySignals,
+    receiverDocument: row.receiverDocument,
   }) satisfies Record<keyof Delivery, unknown> as Delivery;
 }

@@ -1,16 +1,16 @@
-import type { OptionalCoordinates, OrderStatus, Polygon } from '@constancia/domain';
+import type { OrderStatus, VisitSnapshot, ZoneArea } from '@constancia/domain';
 import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import pg from 'pg';
-import { CURRENT_TRANSACTION_ID } from '../database/column-types';
 import type { Database } from '../database/client';
+import { CURRENT_TRANSACTION_ID } from '../database/column-types';
 import { buildJsonObject } from '../database/expressions';
 import { unwrapQueryError } from '../database/query-error';
 import { auditEntries } from '../database/schema/audit';
 import { orders, statusHistory } from '../database/schema/orders';
-import { customers, zones } from '../database/schema/organization';
+import { customers, users, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { EVENT_CHANNEL, type ServerEvent } from '../notifications/events';
-import { buildNextUpdatedAt } from '../orders/order-expressions';
+import { buildNextUpdatedAt, CUSTOMER_LAT, CUSTOMER_LNG } from '../orders/order-expressions';
 import type { OrderRecord } from '../orders/order-updates';
 import type { VisitRow } from './serialize-visit';
 
@@ -26,17 +26,21 @@ const ORDER_COLUMNS = {
   dueDate: orders.dueDate,
   rescheduledTo: orders.rescheduledTo,
   version: orders.version,
+  requiredProof: orders.requiredProof,
 };
 
-/** An order with its customer's coordinates and its zone's polygon. */
 export type VisitedOrder = Pick<OrderRecord, keyof typeof ORDER_COLUMNS> &
-  OptionalCoordinates & { polygon: Polygon };
+  ZoneArea & { snapshot: VisitSnapshot };
 
-type OrderSnapshot = VisitedOrder & { isVisitStored: boolean };
+type OrderLookupResult = VisitedOrder & { isVisitStored: boolean };
 
 export interface VisitStatements {
   /** Reads both in one snapshot, so that a concurrent repeat is never mistaken for a conflict. */
-  findOrder(orderId: string, visitId: string): Promise<OrderSnapshot | undefined>;
+  findOrder(
+    orderId: string,
+    visitId: string,
+    courierId: string,
+  ): Promise<OrderLookupResult | undefined>;
   /** Returns false, and writes nothing, when the order changed or the id was stored meanwhile. */
   insertVisit(row: VisitRow, transitions: OrderStatus[], deviceId: string | null): Promise<boolean>;
 }
@@ -58,10 +62,25 @@ export function prepareVisitStatements(database: Database): VisitStatements {
   // One JSON column is cheaper for the driver and Drizzle to decode than fifteen columns.
   const orderQuery = database
     .select({
-      order: buildJsonObject<OrderSnapshot>({
+      order: buildJsonObject<OrderLookupResult>({
         ...ORDER_COLUMNS,
-        lat: customers.lat,
-        lng: customers.lng,
+        snapshot: buildJsonObject<VisitSnapshot>({
+          receiptNumber: orders.receiptNumber,
+          customerId: orders.customerId,
+          customerName: customers.name,
+          accountNumber: customers.accountNumber,
+          address: customers.address,
+          lat: CUSTOMER_LAT,
+          lng: CUSTOMER_LNG,
+          dueDate: orders.dueDate,
+          highValue: orders.highValue,
+          zoneId: orders.zoneId,
+          zoneName: zones.name,
+          contractorId: zones.contractorId,
+          courierName: sql`(select ${users.name} from ${users} where ${users.id} = ${sql.placeholder('courierId')})`,
+          isReconstructed: sql`false`,
+        }),
+        geometry: zones.geometry,
         polygon: zones.polygon,
         isVisitStored: sql<boolean>`exists (select from ${visits} where ${visits.id} = ${sql.placeholder('visitId')})`,
       }),
@@ -121,8 +140,8 @@ export function prepareVisitStatements(database: Database): VisitStatements {
     .prepare('insert_visit');
 
   return {
-    findOrder: async (orderId, visitId) =>
-      (await orderQuery.execute({ orderId, visitId }))[0]?.order,
+    findOrder: async (orderId, visitId, courierId) =>
+      (await orderQuery.execute({ orderId, visitId, courierId }))[0]?.order,
     async insertVisit(row, transitions, deviceId) {
       const event = JSON.stringify({
         type: 'zone_changed',

@@ -1,10 +1,10 @@
+import type { Visit } from '@constancia/domain';
 import {
   getBusinessDate,
   getCoordinates,
   getVisitTime,
   TARGET_ACCURACY_M,
 } from '@constancia/domain';
-import type { Visit } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -35,7 +35,10 @@ export function VisitFacts({ visit }: { visit: Visit }): ReactElement {
                 label: t('evidence.handover'),
                 value: t(`common:handoverMethod.${visit.handoverMethod}`),
               },
-          { label: t('evidence.scanMethod'), value: t(`common:scanMethod.${visit.scanMethod}`) },
+          {
+            label: t('evidence.scanMethod'),
+            value: t(`common:scanMethod.${visit.scanMethod ?? 'none'}`),
+          },
         ]
       : [
           { label: t('evidence.reason'), value: t(`common:incidentReason.${visit.reason}`) },

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createThemedStyles, STATUS_TONES, useTheme } from '../../theme/theme';
-import { Typography } from '../Typography';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
+import { Typography } from '../Typography';
 
 const ICONS: Record<OrderStatus | Exclude<StatusHistoryEvent, 'status_changed'>, IconName> = {
   assigned: 'person',
   reassigned: 'swap-horizontal',
   reopened: 'refresh',
+  cancelled: 'ban',
+  restored: 'refresh',
   returned_to_pending: 'time',
   pending: 'time',
   en_route: 'navigate',

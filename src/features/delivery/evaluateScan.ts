@@ -12,7 +12,7 @@ interface ScanEvaluation {
 export function evaluateScan({ fix, isLocating, order }: DraftScan, zones: Zone[]): ScanEvaluation {
   const zone = zones.find(({ id }) => id === order.zoneId);
   return {
-    location: fix && zone ? evaluateDeliveryLocation(fix, zone.polygon, order.customer) : null,
+    location: fix && zone ? evaluateDeliveryLocation(fix, zone, order.customer) : null,
     isWeakFix: fix !== null && !isLocating && !isAccurateFix(fix),
   };
 }

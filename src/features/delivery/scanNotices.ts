@@ -24,6 +24,7 @@ export const FEEDBACK_BY_NOTICE_TYPE = {
   unknown: 'error',
   not_downloaded: 'error',
   rejected: 'error',
+  cancelled: 'error',
   rescheduled: 'error',
   reassigned: 'error',
   in_other_proof: 'error',

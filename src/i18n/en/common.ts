@@ -52,12 +52,13 @@ export const common = {
     delivered: 'Delivered',
     rejected: 'Rejected',
     rescheduled: 'Rescheduled',
+    cancelled: 'Cancelled',
   },
   priority: { low: 'Low', normal: 'Normal', high: 'High' },
   visitKind: { delivery: 'Delivery', incident: 'Incident' },
   relation: VISIT_LABELS.en.relation,
   handoverMethod: { in_person: 'In person', mailbox: 'Mailbox', under_door: 'Under the door' },
-  scanMethod: { camera: 'Camera', ring: 'Ring scanner' },
+  scanMethod: { none: 'Not scanned', camera: 'Camera', ring: 'Ring scanner' },
   incidentReason: {
     customer_absent: 'Customer absent',
     wrong_address: 'Wrong address',
@@ -73,6 +74,8 @@ export const common = {
     rejected: 'Rejected in review',
   },
   reviewReason: VISIT_LABELS.en.reviewReason,
+  visitResult: VISIT_LABELS.en.result,
+  proofKind: { signature: 'Signature', photo: 'Photo', receiver_document: "Receiver's ID number" },
   crash: {
     title: 'Something went wrong',
     message: 'Your deliveries and drafts are safe on this phone.',

@@ -42,6 +42,7 @@ export const delivery = {
       "The scanner and the phone use different keyboard layouts. Set the phone's physical keyboard to English (US).",
     delivered: 'Already delivered at {{time}}',
     rejected: 'This order was rejected',
+    cancelled: 'This receipt was cancelled',
     rescheduled: 'This order was rescheduled',
     reopenAdvice: 'A supervisor can reopen it.',
     reassigned: 'Order reassigned',

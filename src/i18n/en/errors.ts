@@ -10,6 +10,7 @@ export const errors = {
   invalid_grant: 'Sign-in failed, try again',
   unauthenticated: 'Your session has ended. Sign in again.',
   forbidden: 'Your account is not allowed to do this.',
+  analyst_required: 'Only a company analyst can make this decision.',
   not_found: 'This record is no longer available to you.',
   request_timeout: 'The connection was too slow.',
   order_conflict: 'The order was reassigned or changed in the meantime.',

@@ -79,6 +79,8 @@ export const orders = {
     reassigned: 'Reassigned',
     reopened: 'Reopened',
     returned_to_pending: 'Pending again',
+    cancelled: 'Cancelled by the company',
+    restored: 'Restored by the company',
   },
   evidence: {
     title: { delivery: 'Proof of delivery', incident: 'Incident report' },

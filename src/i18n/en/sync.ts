@@ -30,6 +30,10 @@ export const sync = {
     priority: 'Priority change',
     review: 'Review decision',
     alert: 'Alert',
+    mistake: 'Mistake report',
+    bulk_assignment: 'Move of orders',
+    bulk_priority: 'Priority change of orders',
+    bulk_review: 'Group decision',
   },
   state: {
     queued: 'Waiting',

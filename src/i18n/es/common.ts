@@ -54,12 +54,13 @@ export const common: Translation<typeof english> = {
     delivered: 'Entregada',
     rejected: 'Rechazada',
     rescheduled: 'Reprogramada',
+    cancelled: 'Anulada',
   },
   priority: { low: 'Baja', normal: 'Normal', high: 'Alta' },
   visitKind: { delivery: 'Entrega', incident: 'Incidencia' },
   relation: VISIT_LABELS.es.relation,
   handoverMethod: { in_person: 'En persona', mailbox: 'Buzón', under_door: 'Bajo la puerta' },
-  scanMethod: { camera: 'Cámara', ring: 'Lector de anillo' },
+  scanMethod: { none: 'Sin escanear', camera: 'Cámara', ring: 'Lector de anillo' },
   incidentReason: {
     customer_absent: 'Cliente ausente',
     wrong_address: 'Dirección incorrecta',
@@ -75,6 +76,8 @@ export const common: Translation<typeof english> = {
     rejected: 'Rechazada en revisión',
   },
   reviewReason: VISIT_LABELS.es.reviewReason,
+  visitResult: VISIT_LABELS.es.result,
+  proofKind: { signature: 'Firma', photo: 'Foto', receiver_document: 'Documento de quien recibe' },
   crash: {
     title: 'Algo salió mal',
     message: 'Tus entregas y borradores están a salvo en este teléfono.',

@@ -45,6 +45,7 @@ export const delivery: Translation<typeof english> = {
       'El lector y el teléfono usan distribuciones de teclado distintas. Cambia el teclado físico del teléfono a inglés (EE. UU.).',
     delivered: 'Ya se entregó a las {{time}}',
     rejected: 'Esta orden fue rechazada',
+    cancelled: 'Este recibo fue anulado',
     rescheduled: 'Esta orden fue reprogramada',
     reopenAdvice: 'Un supervisor puede reabrirla.',
     reassigned: 'Orden reasignada',

@@ -12,6 +12,7 @@ export const errors: Translation<typeof english> = {
   invalid_grant: 'No se pudo iniciar sesión, inténtalo de nuevo',
   unauthenticated: 'Tu sesión terminó. Vuelve a iniciar sesión.',
   forbidden: 'Tu cuenta no tiene permiso para hacer esto.',
+  analyst_required: 'Solo un analista de la empresa puede tomar esta decisión.',
   not_found: 'Este registro ya no está disponible para ti.',
   request_timeout: 'La conexión estaba demasiado lenta.',
   order_conflict: 'La orden se reasignó o cambió mientras tanto.',

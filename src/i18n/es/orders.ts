@@ -83,6 +83,8 @@ export const orders: Translation<typeof english> = {
     reassigned: 'Reasignada',
     reopened: 'Reabierta',
     returned_to_pending: 'Pendiente otra vez',
+    cancelled: 'Anulada por la empresa',
+    restored: 'Restablecida por la empresa',
   },
   evidence: {
     title: { delivery: 'Constancia de entrega', incident: 'Reporte de incidencia' },

@@ -33,6 +33,10 @@ export const sync: Translation<typeof english> = {
     priority: 'Cambio de prioridad',
     review: 'Decisión de revisión',
     alert: 'Alerta',
+    mistake: 'Reporte de error',
+    bulk_assignment: 'Traslado de órdenes',
+    bulk_priority: 'Cambio de prioridad de órdenes',
+    bulk_review: 'Decisión en grupo',
   },
   state: {
     queued: 'En espera',

@@ -9,7 +9,6 @@ import { deleteFileIfPresent, openEvidenceFiles } from './evidenceFiles';
 import { externalLinks } from './externalLinks';
 import { createFeedback } from './feedback';
 import { createFileSharing } from './fileSharing';
-import { createIdleClock } from './idleClock';
 import { generateId } from './ids';
 import { keyValueStorage } from './keyValueStorage';
 import { createLocalNotifications } from './localNotifications';
@@ -20,6 +19,7 @@ import { createPhotoCapture } from './photoCapture';
 import { createNativePushChannel } from './pushChannel';
 import { createSignInBrowser } from './signInBrowser';
 import { openSqliteConnection } from './sqliteConnection';
+import { createSystemClock } from './systemClock';
 import { createTokenStorage } from './tokenStorage';
 
 interface NativePlatformOptions {
@@ -32,11 +32,13 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
   const hasNativeMap =
     ReactNativePlatform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
 
+  const systemClock = createSystemClock();
   return {
     apiBaseUrl,
     appVersion: Constants.expoConfig?.version ?? '',
     generateId,
-    idleClock: createIdleClock(),
+    systemClock,
+    idleClock: systemClock,
     tokenStorage: createTokenStorage(),
     keyValueStorage,
     openSqliteConnection,

@@ -1,4 +1,9 @@
-import { DEVICE_ID_HEADER, DEVICE_TIME_HEADER } from '@constancia/domain';
+import {
+  APP_VERSION_HEADER,
+  DEVICE_ID_HEADER,
+  DEVICE_TIME_HEADER,
+  SERVER_TIME_HEADER,
+} from '@constancia/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { ApiError, classifyErrorResponse } from './apiError';
@@ -10,6 +15,9 @@ export const TRANSFER_TIMEOUT_MS = 90_000;
 export interface HttpClientOptions {
   baseUrl: string;
   deviceId: string;
+  appVersion?: string;
+  /** Called before each request. Its result receives the response's `X-Server-Time`. */
+  startContact?: () => (serverTime: string) => void;
   /** Omitted before sign-in. With null, after an offline unlock, no request is sent. */
   token?: string | null;
   signal?: AbortSignal;
@@ -64,6 +72,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     paramsSerializer: { indexes: null },
     headers: {
       [DEVICE_ID_HEADER]: options.deviceId,
+      [APP_VERSION_HEADER]: options.appVersion,
       ...(token ? { Authorization: `Bearer ${token}` } : {}),
     },
   });
@@ -73,12 +82,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     parseResponse: (response: AxiosResponse) => Result | undefined,
   ): Promise<Result> {
     if (token === null) throw new ApiError('network', 'network_error');
+    const recordServerTime = options.startContact?.();
     let outcome: Result | ApiError;
     try {
       const response = await instance.request({
         ...config,
         headers: { ...config.headers, [DEVICE_TIME_HEADER]: new Date().toISOString() },
       });
+      recordServerTime?.(String(response.headers[SERVER_TIME_HEADER.toLowerCase()]));
       outcome =
         parseResponse(response) ?? new ApiError('network', 'invalid_response', response.status);
     } catch (error) {

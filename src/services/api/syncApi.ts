@@ -24,6 +24,10 @@ export interface SyncApi {
   uploadAuditEntries(items: domain.DeviceAuditEntry[]): Promise<{ storedCount: number }>;
   sendAlert(request: domain.AlertRequest): Promise<{ recipientCount: number }>;
   decideReview(request: domain.ReviewRequest): Promise<domain.Visit>;
+  reportMistake(request: domain.MistakeRequest): Promise<domain.Delivery>;
+  assignOrders(request: domain.BulkAssignmentRequest): Promise<domain.BulkWriteResult>;
+  changePriorities(request: domain.BulkPriorityRequest): Promise<domain.BulkWriteResult>;
+  decideReviews(request: domain.BulkReviewRequest): Promise<domain.BulkWriteResult>;
 }
 
 export function createSyncApi({
@@ -65,5 +69,11 @@ export function createSyncApi({
       postJson(domain.auditUploadResponseSchema, '/audit-entries', { items }),
     sendAlert: (request) => postJson(domain.alertResponseSchema, '/alerts', request),
     decideReview: (request) => postJson(domain.visitSchema, '/reviews', request),
+    reportMistake: (request) => postJson(domain.deliverySchema, '/mistakes', request),
+    assignOrders: (request) =>
+      postJson(domain.bulkWriteResultSchema, '/orders/bulk-assignment', request),
+    changePriorities: (request) =>
+      postJson(domain.bulkWriteResultSchema, '/orders/bulk-priority', request),
+    decideReviews: (request) => postJson(domain.bulkWriteResultSchema, '/reviews/bulk', request),
   };
 }

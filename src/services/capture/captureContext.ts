@@ -2,6 +2,7 @@ import type { Profile } from '@constancia/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../../platform/platform';
 import type { EvidenceFiles } from '../../platform/storage';
+import type { ServerClock } from '../clock/serverClock';
 import type { OrderRepository } from '../orders/orderRepository';
 import type { ZoneRepository } from '../orders/zoneRepository';
 import type { RecordAudit } from '../outbox/deviceAudit';
@@ -22,6 +23,7 @@ export interface CaptureDependencies {
   orders: OrderRepository;
   zones: ZoneRepository;
   profile: StoreApi<Profile>;
+  clock: ServerClock;
   signal: AbortSignal;
   commands: CourierCommands;
   recordAudit: RecordAudit;

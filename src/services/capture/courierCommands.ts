@@ -1,19 +1,21 @@
 import {
   deliveryRequestSchema,
+  evaluateVisit,
   incidentRequestSchema,
   listEvidencePaths,
   validateStatusTransition,
   type Order,
   type Visit,
+  type VisitRequest,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
+import type { ServerClock } from '../clock/serverClock';
 import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from '../outbox/outboxItem';
 import type { LocalDatabase, Transaction } from '../storage/localDatabase';
 import { drafts } from '../storage/schema';
 import type { LocalData } from '../sync/localData';
 import type { JournalEntry } from '../visits/evidenceJournal';
-import { buildProvisionalDelivery, buildProvisionalIncident } from '../visits/provisionalVisit';
 
 export type DeliveryInput = Omit<z.input<typeof deliveryRequestSchema>, 'version'>;
 export type IncidentInput = Omit<z.input<typeof incidentRequestSchema>, 'version'>;
@@ -33,17 +35,31 @@ export interface CourierCommands {
 
 interface CourierCommandDependencies extends Omit<LocalData, 'database' | 'evidenceFiles'> {
   commitWrite: LocalDatabase['write'];
+  clock: ServerClock;
   generateId(): string;
 }
 
 export function createCourierCommands(dependencies: CourierCommandDependencies): CourierCommands {
-  const { commitWrite, evidenceJournal, generateId, orders, outbox, visits, zones } = dependencies;
+  const { clock, commitWrite, evidenceJournal, generateId, orders, outbox, visits, zones } =
+    dependencies;
   const courierId = dependencies.profile.getState().id;
 
   async function getOrder(transaction: Transaction, orderId: string): Promise<Order> {
     const order = await orders.findOrder(transaction, orderId);
     if (!order) throw new Error(`No local order with orderId=${orderId}`);
     return order;
+  }
+
+  function buildVisit(request: VisitRequest, order: Order): Visit {
+    return evaluateVisit(request, {
+      order,
+      snapshot: { ...order.customer, dueDate: order.dueDate },
+      zone: zones.store.getState().find(({ id }) => id === order.zoneId),
+      courierId,
+      timeZone: dependencies.profile.getState().businessTimeZone,
+      deviceTime: null,
+      serverTime: new Date(clock.getTimeMs()),
+    }).visit;
   }
 
   async function saveVisit(
@@ -75,7 +91,7 @@ export function createCourierCommands(dependencies: CourierCommandDependencies):
           id: generateId(),
           status: 'en_route' as const,
           version: order.version,
-          occurredAt: new Date().toISOString(),
+          occurredAt: clock.readVisitTime().time,
         };
         const subject = buildOutboxSubject(order);
         await outbox.enqueueItems(transaction, [{ kind: 'status', orderId, subject, payload }]);
@@ -89,10 +105,10 @@ export function createCourierCommands(dependencies: CourierCommandDependencies):
         for (const delivery of deliveries) {
           await saveVisit(transaction, delivery, (order) => {
             const payload = deliveryRequestSchema.parse({ ...delivery, version: order.version });
-            const zone = zones.store.getState().find(({ id }) => id === order.zoneId);
+
             return {
               write: { kind: 'delivery', orderId: order.id, payload },
-              visit: buildProvisionalDelivery(payload, order, zone, courierId),
+              visit: buildVisit({ kind: 'delivery', ...payload }, order),
             };
           });
         }
@@ -104,7 +120,7 @@ export function createCourierCommands(dependencies: CourierCommandDependencies):
           const payload = incidentRequestSchema.parse({ ...incident, version: order.version });
           return {
             write: { kind: 'incident', orderId: order.id, payload },
-            visit: buildProvisionalIncident(payload, order, courierId),
+            visit: buildVisit({ kind: 'incident', ...payload }, order),
           };
         }),
       ),

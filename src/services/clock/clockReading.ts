@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { IdleClock } from '../../platform/device';
+import type { DeviceClock } from '../../platform/device';
 
 /** Network time corrections are smaller than this, and a manual change is at least a minute. */
 const CLOCK_REWIND_TOLERANCE_MS = 30_000;
@@ -7,7 +7,7 @@ const CLOCK_REWIND_TOLERANCE_MS = 30_000;
 export const clockReadingSchema = z.object({ wallTimeMs: z.number(), monotonicTimeMs: z.number() });
 export type ClockReading = z.infer<typeof clockReadingSchema>;
 
-export function readClocks(idleClock: IdleClock): ClockReading {
+export function readClocks(idleClock: DeviceClock): ClockReading {
   return { wallTimeMs: idleClock.getWallTimeMs(), monotonicTimeMs: idleClock.getMonotonicTimeMs() };
 }
 

@@ -1,5 +1,5 @@
-import { getBusinessDate, getScheduledDate, isOverdue } from '@constancia/domain';
 import type { OutcomeCounts } from '@constancia/domain';
+import { getBusinessDate, getScheduledDate, isOverdue } from '@constancia/domain';
 import type { LocalOrder } from './localOrder';
 
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
@@ -36,6 +36,7 @@ export function computeDayProgress(
   };
   for (const order of orders) {
     const { status } = order;
+    if (status === 'cancelled') continue;
     const group = status === 'pending' || status === 'en_route' ? 'remaining' : status;
     const isPastDue = isOverdue(order, today);
     const hasOutcomeToday =

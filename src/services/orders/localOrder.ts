@@ -1,7 +1,8 @@
 import {
   getEffectiveStatus,
-  type OrderStatus,
-  type StatusHistoryEntry,
+  listApprovalReasons,
+  planStatusChange,
+  type StatusChange,
   type SyncedOrder,
   type User,
 } from '@constancia/domain';
@@ -21,14 +22,18 @@ export function isStatusChange(item: OutboxItem): item is StatusChangingItem {
   return item.kind === 'status' || item.kind === 'delivery' || item.kind === 'incident';
 }
 
-function getStatusChange(item: StatusChangingItem): { status: OrderStatus; occurredAt: string } {
+function getStatusChange(item: StatusChangingItem): StatusChange {
   switch (item.kind) {
     case 'status':
       return item.payload;
     case 'delivery':
       return { status: 'delivered', occurredAt: item.payload.capturedAt };
     case 'incident':
-      return { status: item.payload.outcome, occurredAt: item.payload.createdAt };
+      return {
+        status: item.payload.outcome,
+        occurredAt: item.payload.createdAt,
+        rescheduledTo: item.payload.rescheduledTo,
+      };
   }
 }
 
@@ -38,28 +43,17 @@ export function applyStatusChange(
   item: StatusChangingItem,
   user: User,
 ): SyncedOrder {
-  const { status, occurredAt } = getStatusChange(item);
-  const isRouteStartImplied = status === 'delivered' && order.status !== 'en_route';
-  const statuses: OrderStatus[] = isRouteStartImplied ? ['en_route', status] : [status];
+  const change = getStatusChange(item);
   // After a lost response, a download can bring the entry while the item is still queued.
   const isRecorded = order.statusHistory.some(
-    (entry) => entry.status === status && Date.parse(entry.occurredAt) === Date.parse(occurredAt),
+    ({ status, occurredAt }) =>
+      status === change.status && Date.parse(occurredAt) === Date.parse(change.occurredAt),
   );
-  const newEntries = (isRecorded ? [] : statuses).map((entryStatus): StatusHistoryEntry => ({
-    event: 'status_changed',
-    status: entryStatus,
-    occurredAt,
-    userId: user.id,
-    userName: user.name,
-  }));
-  const newDate = item.kind === 'incident' ? item.payload.rescheduledTo : null;
-  return {
-    ...order,
-    status,
-    statusChangedAt: occurredAt,
-    rescheduledTo: newDate ?? order.rescheduledTo,
-    statusHistory: [...order.statusHistory, ...newEntries],
-  };
+  const { changes, history } = planStatusChange(order, change);
+  const newEntries = isRecorded
+    ? []
+    : history.map((entry) => ({ ...entry, userId: user.id, userName: user.name }));
+  return { ...order, ...changes, statusHistory: [...order.statusHistory, ...newEntries] };
 }
 
 export function buildLocalOrder(
@@ -73,8 +67,15 @@ export function buildLocalOrder(
   for (const item of unsentItems.filter(isStatusChange)) {
     // A refused record can stay indefinitely, and must not mask what happened to the order since.
     if (item.state === 'refused' && item.payload.version < order.version) continue;
-    order = applyStatusChange(order, item, user);
+    const status = getEffectiveStatus(order, businessDate);
+    const needsApproval =
+      item.kind === 'delivery' && listApprovalReasons(status, item.payload).length > 0;
+    order = needsApproval
+      ? { ...order, proofIssue: 'in_review' }
+      : applyStatusChange({ ...order, status }, item, user);
   }
+  if (unsentItems.some(({ kind }) => kind === 'mistake'))
+    order = { ...order, proofIssue: 'in_review' };
   return {
     ...order,
     status: getEffectiveStatus(order, businessDate),

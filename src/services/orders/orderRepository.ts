@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   buildOrderSearchText,
+  canonicalizeCode,
   getBusinessDate,
   isOpenStatus,
   SYNC_WINDOW_DAYS,
@@ -21,6 +22,7 @@ export type OrderLookup<Item = LocalOrder> = Pick<ReadonlyMap<string, Item>, 'ge
 export interface OrdersState {
   orders: readonly LocalOrder[];
   orderById: OrderLookup;
+  /** Keys are the result of `canonicalizeCode`. */
   orderByQrValue: OrderLookup;
 }
 
@@ -145,13 +147,13 @@ export class OrderRepository {
     for (const orderId of orderIds) {
       const previous = orderById.get(orderId);
       const row = this.visibleRowById.get(orderId);
-      if (previous && orderByQrValue.get(previous.qrValue) === previous) {
-        orderByQrValue.delete(previous.qrValue);
+      if (previous && orderByQrValue.get(canonicalizeCode(previous.qrValue)) === previous) {
+        orderByQrValue.delete(canonicalizeCode(previous.qrValue));
       }
       if (row) {
         const order = this.buildOrder(row);
         orderById.set(orderId, order);
-        orderByQrValue.set(order.qrValue, order);
+        orderByQrValue.set(canonicalizeCode(order.qrValue), order);
       } else {
         orderById.delete(orderId);
       }

@@ -1,8 +1,13 @@
 import type {
   AlertRequest,
   AssignmentRequest,
+  BulkAssignmentRequest,
+  BulkPriorityRequest,
+  BulkReviewRequest,
+  BulkWriteResult,
   DeliveryRequest,
   IncidentRequest,
+  MistakeRequest,
   Order,
   PriorityRequest,
   ReviewRequest,
@@ -18,6 +23,10 @@ export type OutboxWrite =
   | { kind: 'assignment'; orderId: string; payload: AssignmentRequest }
   | { kind: 'priority'; orderId: string; payload: PriorityRequest }
   | { kind: 'review'; orderId: string; payload: ReviewRequest }
+  | { kind: 'mistake'; orderId: string; payload: MistakeRequest }
+  | { kind: 'bulk_assignment'; orderId: null; payload: BulkAssignmentRequest }
+  | { kind: 'bulk_priority'; orderId: null; payload: BulkPriorityRequest }
+  | { kind: 'bulk_review'; orderId: null; payload: BulkReviewRequest }
   | { kind: 'alert'; orderId: null; payload: AlertRequest };
 
 export type OutboxItemState =
@@ -60,9 +69,15 @@ export interface OutboxProgress {
   lastError: string | null;
   /** When the server gave its final answer. It remains when a restore queues the item again. */
   completedAt: string | null;
+  /** The records that a bulk write left unchanged. */
+  skippedRecords: BulkWriteResult['skipped'] | null;
 }
 
-export type NewOutboxItem = OutboxWrite & { subject: OutboxSubject | null };
+export type NewOutboxItem = OutboxWrite & {
+  subject: OutboxSubject | null;
+  /** Delays the first attempt, in `Date.now()` time. Until then, the item can be withdrawn. */
+  nextAttemptAtMs?: number | null;
+};
 
 export type OutboxItem = NewOutboxItem &
   OutboxProgress & { id: string; sequence: number; createdAt: string };

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { Transaction } from '../storage/localDatabase';
@@ -101,6 +101,21 @@ export class OutboxRepository {
       createdAt,
     }));
     this.indexAfterCommit(transaction, await transaction.insert(outbox).values(values).returning());
+  }
+
+  /** Deletes an item whose first attempt is still delayed. Returns false once it may have been sent. */
+  async withdrawItem(transaction: Transaction, itemId: string): Promise<boolean> {
+    const rows = await transaction
+      .delete(outbox)
+      .where(
+        and(eq(outbox.id, itemId), eq(outbox.attempts, 0), gt(outbox.nextAttemptAtMs, Date.now())),
+      )
+      .returning();
+    this.indexAfterCommit(
+      transaction,
+      rows.map((row) => ({ ...row, state: 'dismissed', nextAttemptAtMs: null })),
+    );
+    return rows.length > 0;
   }
 
   async updateItems(

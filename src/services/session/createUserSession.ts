@@ -6,6 +6,7 @@ import { createHttpClient } from '../api/httpClient';
 import { createCourierCommands } from '../capture/courierCommands';
 import { closeCapture, openCapture } from '../capture/openCapture';
 import { startBusinessDateTimer } from '../clock/businessDateTimer';
+import { openServerClock } from '../clock/serverClock';
 import { createOrderService } from '../orders/orderService';
 import { openSettingsService } from '../settings/settingsService';
 import { createSupervisionService } from '../supervision/supervisionService';
@@ -23,6 +24,7 @@ export type SessionPlatform = Pick<
   | 'apiBaseUrl'
   | 'appVersion'
   | 'generateId'
+  | 'systemClock'
   | 'keyValueStorage'
   | 'openSqliteConnection'
   | 'openEvidenceFiles'
@@ -67,7 +69,8 @@ export async function createUserSession(
 
   try {
     const profile = createStore(() => initialProfile);
-    const businessDate = startBusinessDateTimer({ profile, appLifecycle, signal });
+    const clock = await openServerClock(platform);
+    const businessDate = startBusinessDateTimer({ profile, clock, appLifecycle, signal });
     const data = await openLocalData(platform, profile, businessDate);
     cleanups.push(data.database.close);
 
@@ -75,6 +78,8 @@ export async function createUserSession(
     const reachability = new Reachability(status);
     const http = createHttpClient({
       baseUrl: platform.apiBaseUrl,
+      appVersion: platform.appVersion,
+      startContact: clock.startContact,
       deviceId,
       token,
       signal,
@@ -100,8 +105,8 @@ export async function createUserSession(
     });
     const { commitWrite, recordAudit } = sync;
     const settings = await openSettingsService({ api, keyValueStorage, profile, recordAudit });
-    const commands = createCourierCommands({ ...data, commitWrite, generateId });
-    const capture = await openCapture({ ...data, platform, commands, recordAudit, signal });
+    const commands = createCourierCommands({ ...data, clock, commitWrite, generateId });
+    const capture = await openCapture({ ...data, platform, clock, commands, recordAudit, signal });
     cleanups.push(() => closeCapture(capture));
     if (token !== null) {
       await sync.startSync(settings, { token, deviceId, onUnauthorized: handleUnauthorized });
@@ -121,6 +126,7 @@ export async function createUserSession(
       },
       api,
       data,
+      clock,
       queryClient,
       settings,
       sync,
@@ -129,7 +135,7 @@ export async function createUserSession(
       orders: createOrderService({ ...data, api }),
       history: createHistoryService({ ...data, api, recordAudit }),
       evidence: createEvidenceAccess({ ...data, api }),
-      supervision: createSupervisionService({ ...data, http, commitWrite, generateId }),
+      supervision: createSupervisionService({ ...data, http, clock, commitWrite, generateId }),
       dispose: () => (disposal ??= runCleanups()),
     };
   } catch (error) {

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CaptureContext } from '../capture/captureContext';
 import type { CourierCommands } from '../capture/courierCommands';
+import type { ServerClock } from '../clock/serverClock';
 import type { OrdersState } from '../orders/orderRepository';
 import type { OrderService } from '../orders/orderService';
 import type { Settings } from '../settings/settingsSchema';
@@ -27,6 +28,7 @@ export interface UserSession {
     syncStatus: StoreApi<SyncStatus>;
     notifications: StoreApi<Notification[]>;
   };
+  clock: ServerClock;
   queryClient: QueryClient;
   settings: SettingsService;
   sync: SyncService;

@@ -1,4 +1,5 @@
 import type {
+  BulkWriteResult,
   DeviceAuditAction,
   HistoryEntry,
   Notification,
@@ -8,7 +9,6 @@ import type {
   Zone,
 } from '@constancia/domain';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { OutboxItemState, OutboxSubject, OutboxWrite } from '../outbox/outboxItem';
 
 /** The server's last known state. Queued changes are overlaid in memory, never written here. */
 export const orders = sqliteTable('orders', {
@@ -64,16 +64,17 @@ export const outbox = sqliteTable(
   {
     sequence: integer('sequence').primaryKey({ autoIncrement: true }),
     id: text('id').notNull().unique(),
-    kind: text('kind').$type<OutboxWrite['kind']>().notNull(),
+    kind: text('kind').notNull(),
     orderId: text('order_id'),
-    state: text('state').$type<OutboxItemState>().notNull(),
+    state: text('state').notNull(),
     attempts: integer('attempts').notNull().default(0),
     nextAttemptAtMs: integer('next_attempt_at_ms'),
     lastError: text('last_error'),
     createdAt: text('created_at').notNull(),
     completedAt: text('completed_at'),
-    subject: text('subject', { mode: 'json' }).$type<OutboxSubject>(),
-    payload: text('payload', { mode: 'json' }).$type<OutboxWrite['payload']>().notNull(),
+    skippedRecords: text('skipped_records', { mode: 'json' }).$type<BulkWriteResult['skipped']>(),
+    subject: text('subject', { mode: 'json' }),
+    payload: text('payload', { mode: 'json' }).notNull(),
   },
   (table) => [index('outbox_state_index').on(table.state, table.completedAt)],
 );

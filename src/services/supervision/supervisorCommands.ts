@@ -6,6 +6,7 @@ import {
   type ReviewItem,
 } from '@constancia/domain';
 import type { z } from 'zod';
+import type { ServerClock } from '../clock/serverClock';
 import { buildOutboxSubject, type NewOutboxItem, type OutboxWrite } from '../outbox/outboxItem';
 import type { OutboxRepository } from '../outbox/outboxRepository';
 import type { LocalDatabase } from '../storage/localDatabase';
@@ -27,12 +28,14 @@ export interface SupervisorCommands {
 export interface SupervisorCommandDependencies {
   outbox: OutboxRepository;
   commitWrite: LocalDatabase['write'];
+  clock: ServerClock;
   generateId(): string;
 }
 
 export function createSupervisorCommands({
   outbox,
   commitWrite,
+  clock,
   generateId,
 }: SupervisorCommandDependencies): SupervisorCommands {
   const enqueueItems = (items: NewOutboxItem[]): Promise<void> =>
@@ -76,7 +79,7 @@ export function createSupervisorCommands({
           id,
           status: 'pending',
           version: order.version,
-          occurredAt: new Date().toISOString(),
+          occurredAt: clock.readVisitTime().time,
         },
       })),
     decideReview: async (order, review) => enqueueItems([buildDecisionItem(order, review)]),

@@ -1,4 +1,4 @@
-import type { Order, Visit } from '@constancia/domain';
+import type { BulkWriteResult, Order, Visit } from '@constancia/domain';
 import type { EvidenceFiles } from '../../platform/storage';
 import { ApiError } from '../api/apiError';
 import type { SyncApi } from '../api/syncApi';
@@ -14,7 +14,12 @@ export type SendResult =
   | { type: 'accepted'; orderVersion?: number; visit?: Visit }
   /** The server stored the visit for review, and left the order unchanged. */
   | { type: 'held'; visit: Visit }
-  | { type: 'refused'; errorCode: string; currentOrder?: Order }
+  | {
+      type: 'refused';
+      errorCode: string;
+      currentOrder?: Order;
+      skippedRecords?: BulkWriteResult['skipped'];
+    }
   | { type: 'failed'; errorCode: string }
   /** The session ended, or a record took the file's slot. The item is unchanged. */
   | { type: 'interrupted' };
@@ -44,11 +49,14 @@ async function sendRequest(
     type: 'accepted',
     orderVersion: order.version,
   });
-  const acceptVisit = (visit: Visit): SendResult => ({
-    type: 'accepted',
-    orderVersion: visit.orderVersion,
-    visit,
-  });
+  const acceptVisit = (visit: Visit): SendResult =>
+    visit.outcomeState === 'not_applied'
+      ? { type: 'held', visit }
+      : { type: 'accepted', orderVersion: visit.orderVersion, visit };
+  const acceptBulkWrite = ({ skipped }: BulkWriteResult): SendResult =>
+    skipped[0]
+      ? { type: 'refused', errorCode: skipped[0].cause, skippedRecords: skipped }
+      : { type: 'accepted' };
   switch (item.kind) {
     case 'delivery':
       return acceptVisit(await api.createDelivery(item.payload));
@@ -70,6 +78,14 @@ async function sendRequest(
     case 'review':
       await api.decideReview(item.payload);
       return { type: 'accepted' };
+    case 'mistake':
+      return { type: 'accepted', visit: await api.reportMistake(item.payload) };
+    case 'bulk_assignment':
+      return acceptBulkWrite(await api.assignOrders(item.payload));
+    case 'bulk_priority':
+      return acceptBulkWrite(await api.changePriorities(item.payload));
+    case 'bulk_review':
+      return acceptBulkWrite(await api.decideReviews(item.payload));
     case 'alert':
       await api.sendAlert(item.payload);
       return { type: 'accepted' };

@@ -76,7 +76,7 @@ async function storeRefusal(
   { orders, outbox, profile }: LocalData,
   transaction: Transaction,
   item: OutboxItem,
-  { errorCode, currentOrder }: ResultOf<'refused'>,
+  { errorCode, currentOrder, skippedRecords }: ResultOf<'refused'>,
 ): Promise<ItemUpdate> {
   if (item.kind === 'delivery' || item.kind === 'incident' || item.kind === 'photo') {
     const attempts = item.attempts + 1;
@@ -91,7 +91,10 @@ async function storeRefusal(
       ...currentOrder,
     }));
   }
-  const progress = buildFinalProgress('superseded', errorCode);
+  const progress = {
+    ...buildFinalProgress('superseded', errorCode),
+    skippedRecords: skippedRecords ?? null,
+  };
   if (item.kind === 'review' && item.payload.decision === 'rejected') {
     // The reopening that accompanies a rejection must not undo a visit that someone else accepted.
     const next = outbox

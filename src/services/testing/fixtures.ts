@@ -47,6 +47,9 @@ export function createProfileFixture(overrides: Partial<Profile> = {}): Profile 
     businessTimeZone: BUSINESS_TIME_ZONE,
     databaseEpoch: 'epoch-1',
     offlineUnlockHours: 0,
+    contractorId: null,
+    readOnly: false,
+    minAppVersion: null,
     ...overrides,
   };
 }
@@ -69,10 +72,21 @@ export function createOrderFixture(overrides: Partial<SyncedOrder> = {}): Synced
     rescheduledTo: null,
     routeSequence: null,
     unattendedAllowed: false,
+    requiredProof: [],
+    cycle: null,
+    proofIssue: null,
     statusChangedAt: now,
     updatedAt: now,
     version: 1,
-    customer: { name: 'Ana Muñoz', address: 'Av. Larco 345', lat: -12.12, lng: -77.03 },
+    customer: {
+      name: 'Ana Muñoz',
+      address: 'Av. Larco 345',
+      lat: -12.12,
+      lng: -77.03,
+      accountNumber: null,
+      accessNote: null,
+      isPositionVerified: false,
+    },
     statusHistory: [],
     ...overrides,
   };

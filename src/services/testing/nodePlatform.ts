@@ -75,6 +75,7 @@ export function createNodePlatform(overrides: Partial<SessionPlatform> = {}) {
     // With no address, a request fails before it opens a socket.
     apiBaseUrl: '',
     appVersion: '1.0.0',
+    systemClock: { getWallTimeMs: () => Date.now(), getMonotonicTimeMs: () => Date.now() },
     generateId: () => randomUUID(),
     keyValueStorage: createMemoryKeyValueStorage(),
     async openSqliteConnection(storageName) {

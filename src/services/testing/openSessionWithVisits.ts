@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { deliveryRequestSchema, incidentRequestSchema } from '@constancia/domain';
+import { deliveryRequestSchema, evaluateVisit, incidentRequestSchema } from '@constancia/domain';
 import type { HistoryEntry, Visit, VisitOutcome } from '@constancia/domain';
 import { onTestFinished } from 'vitest';
-import { buildProvisionalDelivery, buildProvisionalIncident } from '../visits/provisionalVisit';
+
 import {
   createDeliveryInput,
   createIncidentInput,
@@ -12,17 +12,24 @@ import {
 import { openOfflineSession } from './openOfflineSession';
 
 const order = createOrderFixture();
-const delivery = buildProvisionalDelivery(
-  deliveryRequestSchema.parse({ ...createDeliveryInput(order), version: 1 }),
-  order,
-  ZONE_FIXTURE,
-  order.courierId,
-);
-const incident = buildProvisionalIncident(
-  incidentRequestSchema.parse({ ...createIncidentInput(order), version: 1 }),
-  order,
-  order.courierId,
-);
+const buildVisit = (request) =>
+  evaluateVisit(request, {
+    order,
+    snapshot: { ...order.customer, dueDate: order.dueDate },
+    zone: ZONE_FIXTURE,
+    courierId: order.courierId,
+    timeZone: 'America/Lima',
+    deviceTime: null,
+    serverTime: new Date(),
+  }).visit;
+const delivery = buildVisit({
+  kind: 'delivery',
+  ...deliveryRequestSchema.parse({ ...createDeliveryInput(order), version: 1 }),
+});
+const incident = buildVisit({
+  kind: 'incident',
+  ...incidentRequestSchema.parse({ ...createIncidentInput(order), version: 1 }),
+});
 
 export function createHistoryEntry(
   outcome: VisitOutcome,

@@ -1,5 +1,5 @@
-import { formatCsv, getVisitOutcome, getVisitTime, getZonedTime } from '@constancia/domain';
 import type { CsvValue, HistoryEntry, Language, Visit } from '@constancia/domain';
+import { formatCsv, getVisitOutcome, getVisitTime, getZonedTime } from '@constancia/domain';
 import { RESOURCES } from '../../i18n/resources';
 
 type Column = keyof typeof RESOURCES.en.history.csv.columns;
@@ -19,7 +19,7 @@ function buildKindCells(visit: Visit, language: Language): Cells {
     handoverMethod: common.handoverMethod[visit.handoverMethod],
     receiverName: visit.receiverName,
     receiverRelation: visit.receiverRelation && common.relation[visit.receiverRelation],
-    scanMethod: common.scanMethod[visit.scanMethod],
+    scanMethod: common.scanMethod[visit.scanMethod ?? 'none'],
     outOfZone: visit.outOfZone ? history.csv.yes : history.csv.no,
     signature: visit.signaturePath ? history.csv.yes : history.csv.no,
   };

@@ -43,6 +43,11 @@ export class VisitRepository {
     return true;
   }
 
+  async deleteProvisionalVisit(transaction: Transaction, visitId: string): Promise<void> {
+    await transaction.delete(visits).where(eq(visits.id, visitId));
+    this.publishAfterCommit(transaction);
+  }
+
   /** Skips stored visits: the delta download keeps those current, and may be more recent. */
   async storeMissingVisits(transaction: Transaction, entries: HistoryEntry[]): Promise<void> {
     const visitIds = entries.map(({ visit }) => visit.id);

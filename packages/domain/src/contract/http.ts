@@ -6,6 +6,10 @@ export const DEVICE_ID_HEADER = 'X-Device-Id';
 /** The device's clock, as an ISO timestamp, at the moment of this attempt. */
 export const DEVICE_TIME_HEADER = 'X-Device-Time';
 
+export const APP_VERSION_HEADER = 'X-App-Version';
+/** On every response: the server's clock, as an ISO timestamp. */
+export const SERVER_TIME_HEADER = 'X-Server-Time';
+
 /** The error catalogue: each stable `code` and its HTTP status. */
 export const PROBLEM_STATUSES = {
   validation_failed: 400,
@@ -14,6 +18,7 @@ export const PROBLEM_STATUSES = {
   invalid_grant: 400,
   unauthenticated: 401,
   forbidden: 403,
+  analyst_required: 403,
   not_found: 404,
   request_timeout: 408,
   order_conflict: 409,
@@ -48,6 +53,16 @@ export const problemSchema = z.object({
   order: orderSchema.optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;
+
+/** The response of a write to many records. The others are applied when some are skipped. */
+export const bulkWriteResultSchema = z.object({
+  appliedCount: z.int(),
+  /** `cause` is a `ProblemCode`. `receiptNumber` is null for a record that the caller may not read. */
+  skipped: z.array(
+    z.object({ id: z.string(), receiptNumber: z.string().nullable(), cause: z.string() }),
+  ),
+});
+export type BulkWriteResult = z.infer<typeof bulkWriteResultSchema>;
 
 export interface Page<Item> {
   items: Item[];

@@ -13,7 +13,7 @@ export const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
 // An omitted optional field keeps its stored value, or takes its default in a new record.
 
 /** An item of `PUT /integration/zones`. */
-export const zoneItemSchema = zoneSchema.extend({
+export const zoneItemSchema = zoneSchema.omit({ geometry: true }).extend({
   polygon: zoneSchema.shape.polygon.superRefine((polygon, context) => {
     const message = context.issues.length === 0 && findPolygonDefect(polygon);
     if (message) context.addIssue({ code: 'custom', message });
@@ -22,17 +22,27 @@ export const zoneItemSchema = zoneSchema.extend({
 export type ZoneItem = z.infer<typeof zoneItemSchema>;
 
 /** An item of `PUT /integration/users`. `language` and `biometricEnabled` are initial values. */
-export const userItemSchema = userSchema.extend({ active: z.boolean() }).partial({
-  zoneIds: true,
-  language: true,
-  dailyGoal: true,
-  biometricEnabled: true,
-  active: true,
-});
+export const userItemSchema = userSchema
+  .extend({
+    active: z.boolean(),
+    contractorId: userSchema.shape.contractorId.unwrap().optional(),
+    readOnly: z.boolean().optional(),
+  })
+  .partial({
+    zoneIds: true,
+    language: true,
+    dailyGoal: true,
+    biometricEnabled: true,
+    active: true,
+  });
 export type UserItem = z.infer<typeof userItemSchema>;
 
 /** An item of `PUT /integration/customers`. */
 export const customerItemSchema = customerSchema
+  .extend({
+    accountNumber: customerSchema.shape.accountNumber.unwrap().optional(),
+    accessNote: customerSchema.shape.accessNote.unwrap().optional(),
+  })
   .partial({ lat: true, lng: true })
   .refine(({ lat, lng }) => typeof lat === typeof lng, {
     path: ['lng'],
@@ -56,6 +66,8 @@ export const orderItemSchema = z.object({
   highValue: order.highValue.optional(),
   routeSequence: order.routeSequence.optional(),
   unattendedAllowed: order.unattendedAllowed.optional(),
+  requiredProof: order.requiredProof.unwrap().optional(),
+  cycle: order.cycle.unwrap().optional(),
   /** An existing order's courier or priority changes only when this is its current value. */
   updatedAt: order.updatedAt.nullish(),
 });

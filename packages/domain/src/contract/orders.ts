@@ -1,14 +1,7 @@
 import { z } from 'zod';
 import { ORDER_STATUSES, orderSchema, PRIORITIES, statusHistoryEntrySchema } from '../model/order';
 import { zoneSchema } from '../model/organization';
-import {
-  clientIdSchema,
-  countSchema,
-  createTextSchema,
-  dateSchema,
-  entityIdSchema,
-  timestampSchema,
-} from '../model/primitives';
+import { countSchema, createTextSchema, dateSchema, entityIdSchema } from '../model/primitives';
 import { visitSchema } from '../model/visit';
 import {
   booleanParameterSchema,
@@ -114,18 +107,3 @@ export const orderChangesSchema = z.object({
   databaseEpoch: z.string(),
 });
 export type OrderChanges = z.infer<typeof orderChangesSchema>;
-
-/** A courier starts the route (`en_route`); a supervisor reopens the order (`pending`). */
-export const statusRequestSchema = z.object({
-  id: clientIdSchema,
-  status: z.enum(ORDER_STATUSES),
-  version: countSchema,
-  occurredAt: timestampSchema,
-});
-export type StatusRequest = z.infer<typeof statusRequestSchema>;
-
-export const assignmentRequestSchema = z.object({ id: clientIdSchema, courierId: entityIdSchema });
-export type AssignmentRequest = z.infer<typeof assignmentRequestSchema>;
-
-export const priorityRequestSchema = z.object({ id: clientIdSchema, priority: z.enum(PRIORITIES) });
-export type PriorityRequest = z.infer<typeof priorityRequestSchema>;

@@ -23,6 +23,8 @@ export const profileSchema = userSchema.extend({
   /** Changes when the database is restored from a backup. */
   databaseEpoch: z.string(),
   offlineUnlockHours: z.number(),
+  /** An older app asks for an update, and still uploads. */
+  minAppVersion: z.string().nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

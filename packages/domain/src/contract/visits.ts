@@ -25,24 +25,45 @@ export const handoverSchema = z
   });
 export type Handover = z.infer<typeof handoverSchema>;
 
-/** `POST /deliveries`. */
-export const deliveryRequestSchema = handoverSchema.safeExtend({
-  id: delivery.id,
-  orderId: delivery.orderId,
+// A field added to a request is optional or defaults to null, so that stored hashes still match.
+const uploadFields = {
   version: countSchema,
-  scannedValue: delivery.scannedValue,
-  scanMethod: delivery.scanMethod,
-  capturedAt: delivery.capturedAt,
-  /** Defaults to `capturedAt`. */
-  locationCapturedAt: timestampSchema.optional(),
-  lat: delivery.lat,
-  lng: delivery.lng,
-  accuracyM: delivery.accuracyM,
-  locationMocked: z.boolean().default(false),
-  signaturePath: delivery.signaturePath.default(null),
-  photoPaths: delivery.photoPaths,
-  biometricPassed: delivery.biometricPassed.default(null),
-});
+  /** The phone's own clock at the visit, when it differed from the time that is reported. */
+  deviceCapturedAt: timestampSchema.optional(),
+  /** True when the server acknowledged this visit before, and then lost it. */
+  isResent: z.boolean().optional(),
+};
+
+/** `POST /deliveries`. */
+export const deliveryRequestSchema = handoverSchema
+  .safeExtend({
+    id: delivery.id,
+    orderId: delivery.orderId,
+    ...uploadFields,
+    scannedValue: delivery.scannedValue,
+    scanMethod: delivery.scanMethod,
+    capturedAt: delivery.capturedAt,
+    /** Defaults to `capturedAt`. */
+    locationCapturedAt: timestampSchema.optional(),
+    lat: delivery.lat,
+    lng: delivery.lng,
+    accuracyM: delivery.accuracyM,
+    locationMocked: z.boolean().default(false),
+    signaturePath: delivery.signaturePath.default(null),
+    photoPaths: delivery.photoPaths,
+    biometricPassed: delivery.biometricPassed.default(null),
+    receiverDocument: delivery.receiverDocument.optional(),
+    /** When the courier confirmed the proof. Defaults to `capturedAt`. */
+    confirmedAt: timestampSchema.optional(),
+  })
+  .refine(({ scannedValue, scanMethod }) => (scannedValue === null) === (scanMethod === null), {
+    path: ['scanMethod'],
+    message: 'Expected both scannedValue and scanMethod, or neither',
+  })
+  .refine(({ scannedValue, photoPaths }) => scannedValue !== null || photoPaths.length > 0, {
+    path: ['photoPaths'],
+    message: 'Expected a photo of the bill with scannedValue=null',
+  });
 export type DeliveryRequest = z.infer<typeof deliveryRequestSchema>;
 
 /** The Incident form's fields, which the server validates with the same rules. */
@@ -71,11 +92,12 @@ export const incidentRequestSchema = incidentReportSchema
   .safeExtend({
     id: incident.id,
     orderId: incident.orderId,
-    version: countSchema,
+    ...uploadFields,
     createdAt: incident.createdAt,
     lat: incident.lat.default(null),
     lng: incident.lng.default(null),
     accuracyM: incident.accuracyM.default(null),
+    locationMocked: z.boolean().optional(),
     photoPaths: incident.photoPaths.default([]),
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
@@ -83,6 +105,17 @@ export const incidentRequestSchema = incidentReportSchema
     message: 'Expected both lat and lng, or neither',
   });
 export type IncidentRequest = z.infer<typeof incidentRequestSchema>;
+
+export type VisitRequest =
+  ({ kind: 'delivery' } & DeliveryRequest) | ({ kind: 'incident' } & IncidentRequest);
+
+/** `POST /mistakes`: the courier withdraws a delivery of their own. The response is that delivery. */
+export const mistakeRequestSchema = z.object({
+  id: delivery.id,
+  visitId: delivery.id,
+  reportedAt: timestampSchema,
+});
+export type MistakeRequest = z.infer<typeof mistakeRequestSchema>;
 
 export const MAX_EVIDENCE_BYTES = 5 * 1024 * 1024;
 

@@ -4,6 +4,7 @@ import { timestampSchema } from './primitives';
 /** Actions that happen only on the phone, which uploads them in batches. */
 export const DEVICE_AUDIT_ACTIONS = [
   'scan.mismatched',
+  'scan.undone',
   'draft.discarded',
   'history.exported',
   'certificate.shared',

@@ -15,6 +15,8 @@ export const notificationContentSchema = z.discriminatedUnion('event', [
   z.object({ event: z.literal('orders_unassigned'), orderCount: countSchema }),
   z.object({ event: z.literal('priority_changed'), receiptNumber, priority: z.enum(PRIORITIES) }),
   z.object({ event: z.literal('priorities_changed'), orderCount: countSchema }),
+  z.object({ event: z.literal('order_cancelled'), receiptNumber }),
+  z.object({ event: z.literal('orders_cancelled'), orderCount: countSchema }),
   z.object({ event: z.literal('order_reopened'), receiptNumber }),
   z.object({ event: z.literal('order_resolved_by_review'), receiptNumber }),
   z.object({ event: z.literal('visit_rejected'), receiptNumber, comment: z.string() }),

@@ -23,8 +23,19 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES).nullable(),
   dailyGoal: countSchema,
   biometricEnabled: z.boolean(),
+  /** The contractor that a supervisor leads. Null for the company's analyst. */
+  contractorId: entityIdSchema.nullable().default(null),
+  /** True for a supervisor who may read and share, and change nothing. */
+  readOnly: z.boolean().default(false),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** A GeoJSON MultiPolygon: parts, each with an outer ring and its holes, of `[lng, lat]` points. */
+export const zoneGeometrySchema = z.object({
+  type: z.literal('MultiPolygon'),
+  coordinates: z.array(z.array(z.array(z.tuple([longitudeSchema, latitudeSchema])))),
+});
+export type ZoneGeometry = z.infer<typeof zoneGeometrySchema>;
 
 export const zoneSchema = z.object({
   id: entityIdSchema,
@@ -34,6 +45,8 @@ export const zoneSchema = z.object({
     .array(z.tuple([latitudeSchema, longitudeSchema]))
     .min(3)
     .max(MAX_POLYGON_POINTS),
+  /** The exact area, when the company sent one. `polygon` is then only an outline. */
+  geometry: zoneGeometrySchema.nullish(),
   contractorId: entityIdSchema,
 });
 export type Zone = z.infer<typeof zoneSchema>;
@@ -45,6 +58,8 @@ export const customerSchema = z.object({
   address: createTextSchema(1, 300),
   lat: latitudeSchema.nullable(),
   lng: longitudeSchema.nullable(),
+  accountNumber: createTextSchema(1, 64).nullable().default(null),
+  accessNote: createTextSchema(1, 200).nullable().default(null),
   zoneId: entityIdSchema,
 });
 export type Customer = z.infer<typeof customerSchema>;

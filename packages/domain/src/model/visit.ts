@@ -37,8 +37,19 @@ export const REVIEW_REASONS = [
   'clock_skew',
   'speed_threshold_exceeded',
   'repeated_scan_location',
+  'low_accuracy',
+  'evidence_missing',
+  'predates_order',
+  'courier_inactive',
+  'outside_session',
+  'assignment_unknown',
+  'follows_incident',
+  'code_unreadable',
+  'required_proof_missing',
+  'late_confirmation',
+  'mistake_reported',
 ] as const;
-/** Whether the visit set the order's status, conflicted with it, or was undone by a reopening. */
+/** Whether the visit's outcome stands, is held or rejected, or was undone by a reopening. */
 export const OUTCOME_STATES = ['applied', 'not_applied', 'reopened'] as const;
 
 export const MAX_PHOTO_COUNT = 3;
@@ -59,6 +70,7 @@ export const receiverNameSchema = createTextSchema(
   MIN_RECEIVER_NAME_LENGTH,
   MAX_RECEIVER_NAME_LENGTH,
 );
+export const receiverDocumentSchema = createTextSchema(4, 20);
 export const noteSchema = createTextSchema(0, MAX_NOTE_LENGTH);
 
 /** The figures behind a review reason of the same name. */
@@ -89,6 +101,9 @@ const visitFields = {
   photoPaths: z.array(photoPathSchema).max(MAX_PHOTO_COUNT),
   /** Distance to the customer; null when either point is unknown. */
   distanceM: z.number().nullable(),
+  /** Whether the visit's date was on or before the due date. */
+  onTime: z.boolean(),
+  integritySignals: z.array(integritySignalSchema),
   outcomeState: z.enum(OUTCOME_STATES),
   reviewState: z.enum(REVIEW_STATES),
   reviewReasons: z.array(z.enum(REVIEW_REASONS)),
@@ -101,8 +116,9 @@ const visitFields = {
 export const deliverySchema = z.object({
   kind: z.literal('delivery'),
   ...visitFields,
-  scannedValue: createTextSchema(1, MAX_QR_VALUE_LENGTH),
-  scanMethod: z.enum(SCAN_METHODS),
+  /** Null, as is `scanMethod`, when the code could not be read. */
+  scannedValue: createTextSchema(1, MAX_QR_VALUE_LENGTH).nullable(),
+  scanMethod: z.enum(SCAN_METHODS).nullable(),
   /** The time of the matching scan. */
   capturedAt: timestampSchema,
   locationCapturedAt: timestampSchema,
@@ -112,9 +128,9 @@ export const deliverySchema = z.object({
   handoverMethod: z.enum(HANDOVER_METHODS),
   receiverName: receiverNameSchema.nullable(),
   receiverRelation: z.enum(RECEIVER_RELATIONS).nullable(),
+  receiverDocument: receiverDocumentSchema.nullable(),
   signaturePath: signaturePathSchema.nullable(),
   biometricPassed: z.boolean().nullable(),
-  integritySignals: z.array(integritySignalSchema),
 });
 export type Delivery = z.infer<typeof deliverySchema>;
 
@@ -134,6 +150,26 @@ export type Incident = z.infer<typeof incidentSchema>;
 /** What a courier recorded at an address. */
 export const visitSchema = z.discriminatedUnion('kind', [deliverySchema, incidentSchema]);
 export type Visit = z.infer<typeof visitSchema>;
+
+/** The order's facts as the server held them at the time of the visit. It never changes. */
+export const visitSnapshotSchema = z.object({
+  receiptNumber: z.string(),
+  customerId: entityIdSchema,
+  customerName: z.string(),
+  accountNumber: z.string().nullable(),
+  address: z.string(),
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  dueDate: dateSchema,
+  highValue: z.boolean(),
+  zoneId: entityIdSchema,
+  zoneName: z.string(),
+  contractorId: entityIdSchema,
+  courierName: z.string(),
+  /** True when a migration built it for a visit that was stored without one. */
+  isReconstructed: z.boolean(),
+});
+export type VisitSnapshot = z.infer<typeof visitSnapshotSchema>;
 
 export function getVisitTime(visit: Visit): string {
   return visit.kind === 'delivery' ? visit.capturedAt : visit.createdAt;

@@ -38,35 +38,35 @@ describe('delivery location', () => {
   });
 
   it('counts exactly 150 m as inside', () => {
-    expect(evaluateDeliveryLocation(moveNorth(150), POLYGON, CUSTOMER)).toMatchObject({
+    expect(evaluateDeliveryLocation(moveNorth(150), { polygon: POLYGON }, CUSTOMER)).toMatchObject({
       distanceM: 150,
       outOfZone: false,
     });
-    expect(evaluateDeliveryLocation(moveNorth(150.1), POLYGON, CUSTOMER).outOfZone).toBe(true);
+    expect(
+      evaluateDeliveryLocation(moveNorth(150.1), { polygon: POLYGON }, CUSTOMER).outOfZone,
+    ).toBe(true);
   });
 
   it('checks only the polygon for a customer without coordinates', () => {
     const customer = { lat: null, lng: null };
 
-    expect(evaluateDeliveryLocation(CUSTOMER, POLYGON, customer)).toMatchObject({
+    expect(evaluateDeliveryLocation(CUSTOMER, { polygon: POLYGON }, customer)).toMatchObject({
       distanceM: null,
       outOfZone: false,
     });
-    expect(evaluateDeliveryLocation({ lat: -11.5, lng: -76.5 }, POLYGON, customer).outOfZone).toBe(
-      true,
-    );
+    expect(
+      evaluateDeliveryLocation({ lat: -11.5, lng: -76.5 }, { polygon: POLYGON }, customer)
+        .outOfZone,
+    ).toBe(true);
   });
 
   it('accepts a fix taken at 15 s and reviews a later one', () => {
     const computeReasons = (locationCapturedAt) =>
-      computeReviewReasons({
-        location: evaluateDeliveryLocation(CUSTOMER, POLYGON, CUSTOMER),
-        capturedAt: '2027-01-07T15:00:00Z',
-        locationCapturedAt,
-        highValue: false,
-        biometricPassed: null,
-        hasConflict: false,
-      });
+      computeReviewReasons(
+        { capturedAt: '2027-01-07T15:00:00Z', locationCapturedAt, accuracyM: 8, photoPaths: [] },
+        { highValue: false, requiredProof: [] },
+        evaluateDeliveryLocation(CUSTOMER, { polygon: POLYGON }, CUSTOMER),
+      );
 
     expect(computeReasons('2027-01-07T15:00:15Z')).toEqual([]);
     expect(computeReasons('2027-01-07T15:00:15.001Z')).toEqual(['late_location_fix']);

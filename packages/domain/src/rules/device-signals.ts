@@ -3,8 +3,9 @@ import type { IntegritySignal } from '../model/visit';
 export const MAX_CLOCK_SKEW_SECONDS = 300;
 
 export interface DeviceSignalInput {
-  locationMocked: boolean;
+  locationMocked?: boolean;
   capturedAt: string;
+  deviceCapturedAt?: string;
   /** The device's clock when it sent this attempt, if it reported it. */
   deviceTime: string | null;
   serverTime: Date;
@@ -16,6 +17,8 @@ export function computeDeviceSignals(input: DeviceSignalInput): IntegritySignal[
     Math.round((Date.parse(time) - input.serverTime.getTime()) / 1000);
   // A capturedAt in the past is an ordinary late upload; only one in the future shows skew.
   const skewSeconds = [
+    computeLeadSeconds(input.deviceCapturedAt ?? input.capturedAt) -
+      computeLeadSeconds(input.capturedAt),
     input.deviceTime === null ? 0 : computeLeadSeconds(input.deviceTime),
     Math.max(0, computeLeadSeconds(input.capturedAt)),
   ].find((seconds) => Math.abs(seconds) > MAX_CLOCK_SKEW_SECONDS);

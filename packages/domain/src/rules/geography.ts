@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 import type { MapBounds } from '../contract/reports';
-import type { Polygon } from '../model/organization';
+import type { Polygon, Zone } from '../model/organization';
 import type { Coordinates } from '../model/primitives';
 
 export const METERS_PER_DEGREE_LATITUDE = 111_195;
@@ -26,6 +26,23 @@ export function isPointInPolygon(point: Coordinates, polygon: Polygon): boolean 
   return booleanPointInPolygon([point.lng, point.lat], { type: 'Polygon', coordinates: [ring] });
 }
 
+export type ZoneArea = Pick<Zone, 'polygon' | 'geometry'>;
+
+/** A point on the boundary is inside. */
+export function isPointInZone(point: Coordinates, { polygon, geometry }: ZoneArea): boolean {
+  return geometry
+    ? booleanPointInPolygon([point.lng, point.lat], geometry)
+    : isPointInPolygon(point, polygon);
+}
+
+/** Returns each part of the zone as its outer ring followed by its holes. */
+export function listZoneParts({ polygon, geometry }: ZoneArea): Coordinates[][][] {
+  if (!geometry) return [[polygon.map(([lat, lng]) => ({ lat, lng }))]];
+  return geometry.coordinates.map((part) =>
+    part.map((ring) => ring.map(([lng, lat]) => ({ lat, lng }))),
+  );
+}
+
 /** Returns the box around one or more points, widened by `marginM` on each side. */
 export function computeBounds(points: Coordinates[], marginM: number): MapBounds {
   let [south, west, north, east] = [90, 180, -90, -180];
@@ -43,6 +60,6 @@ export function computeBounds(points: Coordinates[], marginM: number): MapBounds
   };
 }
 
-export function listPolygonPoints(zones: { polygon: Polygon }[]): Coordinates[] {
-  return zones.flatMap(({ polygon }) => polygon.map(([lat, lng]) => ({ lat, lng })));
+export function listPolygonPoints(zones: ZoneArea[]): Coordinates[] {
+  return zones.flatMap(listZoneParts).flat(2);
 }

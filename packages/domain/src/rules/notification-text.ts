@@ -9,6 +9,8 @@ const TYPE_BY_EVENT: Record<NotificationContent['event'], NotificationType> = {
   orders_assigned: 'assignment',
   orders_unassigned: 'assignment',
   order_reopened: 'assignment',
+  order_cancelled: 'assignment',
+  orders_cancelled: 'assignment',
   priority_changed: 'priority_change',
   priorities_changed: 'priority_change',
   order_resolved_by_review: 'alert',
@@ -30,6 +32,10 @@ function formatEnglishText(content: NotificationContent): TitleAndBody {
       return ['Priority changed', `${content.receiptNumber} is now ${content.priority} priority.`];
     case 'priorities_changed':
       return ['Priorities changed', `${content.orderCount} orders have a new priority.`];
+    case 'order_cancelled':
+      return ['Receipt cancelled', `Do not deliver ${content.receiptNumber}.`];
+    case 'orders_cancelled':
+      return ['Receipts cancelled', `${content.orderCount} receipts were taken off your route.`];
     case 'order_reopened':
       return ['Order reopened', `${content.receiptNumber} is pending again.`];
     case 'order_resolved_by_review':
@@ -60,6 +66,10 @@ function formatSpanishText(content: NotificationContent): TitleAndBody {
       ];
     case 'priorities_changed':
       return ['Cambio de prioridades', `${content.orderCount} órdenes cambiaron de prioridad.`];
+    case 'order_cancelled':
+      return ['Recibo anulado', `No entregues ${content.receiptNumber}.`];
+    case 'orders_cancelled':
+      return ['Recibos anulados', `Se quitaron ${content.orderCount} recibos de tu ruta.`];
     case 'order_reopened':
       return ['Orden reabierta', `${content.receiptNumber} está pendiente otra vez.`];
     case 'order_resolved_by_review':

@@ -1,6 +1,7 @@
 import type { Order } from '../model/order';
 import type { HandoverMethod, VisitOutcome } from '../model/visit';
 import { isHandoverAllowed, planVisitTransitions } from './order-status';
+import { canonicalizeCode } from './receipt-code';
 
 /** Returns why a write conflicts with the order, or null. A supervisor's has no `courierId`. */
 export function findWriteConflict(
@@ -20,7 +21,7 @@ export interface VisitAttempt {
   courierId: string;
   version: number;
   outcome: VisitOutcome;
-  scannedValue?: string;
+  scannedValue?: string | null;
   handoverMethod?: HandoverMethod;
 }
 
@@ -37,7 +38,10 @@ export function findVisitConflict(
   if (!planVisitTransitions(order.status, attempt.outcome)) {
     return `orderId=${order.id} cannot move from status=${order.status} to status=${attempt.outcome}`;
   }
-  if (attempt.scannedValue !== undefined && attempt.scannedValue !== order.qrValue) {
+  if (
+    attempt.scannedValue &&
+    canonicalizeCode(attempt.scannedValue) !== canonicalizeCode(order.qrValue)
+  ) {
     return `scannedValue differs from the qrValue of orderId=${order.id}`;
   }
   if (attempt.handoverMethod && !isHandoverAllowed(order, attempt.handoverMethod)) {

@@ -38,7 +38,7 @@ export function getEffectiveStatus(
 }
 
 export function isOpenStatus(status: OrderStatus): boolean {
-  return status !== 'delivered' && status !== 'rejected';
+  return status === 'pending' || status === 'en_route' || status === 'rescheduled';
 }
 
 export function isOverdue(order: Pick<Order, 'status' | 'dueDate'>, businessDate: string): boolean {
@@ -56,6 +56,7 @@ export const STATUS_SORT_RANKS: Record<OrderStatus, number> = {
   rescheduled: 1,
   delivered: 2,
   rejected: 2,
+  cancelled: 3,
 };
 
 export function getRescheduleRange(incidentDate: string): DateRange {

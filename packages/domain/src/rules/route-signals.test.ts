@@ -80,15 +80,15 @@ const FRAUD_PATTERNS: Record<string, (route: RouteSimulation) => SimulatedDelive
   },
   clock_skew(route) {
     route.device.clockOffsetSeconds =
-      route.drawNumber(600, 86_400) * (route.drawBoolean(0.8) ? -1 : 1);
+      route.sampleNumber(600, 86_400) * (route.sampleBoolean(0.8) ? -1 : 1);
     return route.walkStreet(20, 60);
   },
   speed_threshold_exceeded: (route) =>
     Array.from({ length: 10 }).flatMap(() => {
-      route.travelDistance(route.drawNumber(1000, 8000), route.drawNumber(3, 45));
+      route.travelDistance(route.sampleNumber(1000, 8000), route.sampleNumber(3, 45));
       return route.visitBuilding(1, 0, 3);
     }),
-  repeated_scan_location: (route) => route.scanStreetWithoutWalking(route.drawNumber(20, 100)),
+  repeated_scan_location: (route) => route.scanStreetWithoutWalking(route.sampleNumber(20, 100)),
 };
 
 /** Returns the share of the selected deliveries that have `signalType`, or else any signal. */

@@ -1,4 +1,4 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../column-types';
 import { roleEnum, users } from './organization';
 
@@ -47,6 +47,25 @@ export const sessions = pgTable(
 export const apiKeys = pgTable('api_keys', {
   keyHash: text().primaryKey(),
   name: text().notNull(),
+  readOnly: boolean().notNull().default(false),
   createdAt: isoTimestamp().notNull(),
   revokedAt: isoTimestamp(),
 });
+
+/** Lets a phone send one courier's stored work after their session has ended. */
+export const uploadTokens = pgTable(
+  'upload_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    deviceId: text(),
+    createdAt: isoTimestamp().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+    revokedAt: isoTimestamp(),
+    /** The end of the session and of any offline unlock time. A later visit waits for review. */
+    captureDeadline: isoTimestamp().notNull(),
+  },
+  (table) => [index('upload_tokens_user_index').on(table.userId)],
+);

@@ -1,4 +1,11 @@
-import { ORDER_STATUSES, PRIORITIES, STATUS_HISTORY_EVENTS } from '@constancia/domain';
+import {
+  ORDER_STATUSES,
+  PRIORITIES,
+  PROOF_ISSUES,
+  PROOF_KINDS,
+  STATUS_HISTORY_EVENTS,
+  type Order,
+} from '@constancia/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -7,6 +14,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -37,7 +45,12 @@ export const orders = pgTable(
     priority: priorityEnum().notNull().default('normal'),
     highValue: boolean().notNull().default(false),
     unattendedAllowed: boolean().notNull().default(false),
+    requiredProof: text({ enum: PROOF_KINDS }).array().notNull().default([]),
+    cycle: text(),
     status: orderStatusEnum().notNull().default('pending'),
+    proofIssue: text({ enum: PROOF_ISSUES }),
+    /** Set when the customer changes while the order is closed, and cleared when it reopens. */
+    frozenCustomer: jsonb().$type<Order['customer']>(),
     dueDate: date().notNull(),
     rescheduledTo: date(),
     scheduledDate: date()
@@ -47,7 +60,9 @@ export const orders = pgTable(
     /** The result of `buildOrderSearchText`. */
     searchText: text().notNull(),
     statusChangedAt: isoTimestamp().notNull(),
+    createdAt: isoTimestamp().notNull(),
     updatedAt: isoTimestamp().notNull(),
+    revisedAt: isoTimestamp(),
     version: integer().notNull().default(1),
     changeXid: transactionId()
       .notNull()
@@ -57,6 +72,10 @@ export const orders = pgTable(
   (table) => [
     index('orders_courier_change_index').on(table.courierId, table.changeXid),
     index('orders_courier_schedule_index').on(table.courierId, table.scheduledDate),
+    index('orders_receipt_index').on(table.receiptNumber),
+    index('orders_cycle_index')
+      .on(table.cycle)
+      .where(sql`cycle is not null`),
     index('orders_customer_index').on(table.customerId),
     index('orders_progress_index').on(
       table.zoneId,
@@ -66,7 +85,7 @@ export const orders = pgTable(
     ),
     index('orders_open_index')
       .on(table.zoneId, table.courierId, table.dueDate)
-      .where(sql`status not in ('delivered', 'rejected')`),
+      .where(sql`status in ('pending', 'en_route', 'rescheduled')`),
     index('orders_former_courier_index')
       .using('gin', table.formerCourierIds)
       .with({ fastupdate: false })
@@ -89,6 +108,8 @@ export const statusHistory = pgTable(
     status: orderStatusEnum().notNull(),
     occurredAt: isoTimestamp().notNull(),
     userId: text(),
+    fromCourierId: text(),
+    toCourierId: text(),
     createdXid: transactionId().notNull().default(CURRENT_TRANSACTION_ID),
   },
   (table) => [

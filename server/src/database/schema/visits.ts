@@ -9,6 +9,7 @@ import {
   SCAN_METHODS,
   VISIT_KINDS,
   type IntegritySignal,
+  type VisitSnapshot,
 } from '@constancia/domain';
 import { sql } from 'drizzle-orm';
 import {
@@ -49,6 +50,7 @@ export const visits = pgTable(
       .references(() => users.id),
     /** The order's zone at the time of the visit. */
     zoneId: text().notNull(),
+    snapshot: jsonb().$type<VisitSnapshot>().notNull(),
     /** A delivery's `capturedAt`, or an incident's `createdAt`. */
     occurredAt: isoTimestamp().notNull(),
     businessDate: date().notNull(),
@@ -70,6 +72,7 @@ export const visits = pgTable(
     handoverMethod: text({ enum: HANDOVER_METHODS }).notNull().default('in_person'),
     receiverName: text(),
     receiverRelation: text({ enum: RECEIVER_RELATIONS }),
+    receiverDocument: text(),
     signaturePath: text(),
     biometricPassed: boolean(),
     integritySignals: jsonb().$type<IntegritySignal[]>().notNull().default([]),
@@ -128,7 +131,7 @@ export const visits = pgTable(
     index('visits_evidence_path_index').using('gin', EVIDENCE_PATHS).with({ fastupdate: false }),
     check(
       'visits_delivery_check',
-      sql`kind <> 'delivery' or (outcome = 'delivered' and (lat, lng, scanned_value, scan_method, location_captured_at) is not null)`,
+      sql`kind <> 'delivery' or (outcome = 'delivered' and (lat, lng, location_captured_at) is not null)`,
     ),
     check(
       'visits_incident_check',

@@ -18,6 +18,17 @@ export const REASON_APPEARANCES: Record<ReviewReason, { icon: IconName; tone: To
   clock_skew: { icon: 'time', tone: 'danger' },
   speed_threshold_exceeded: { icon: 'speedometer', tone: 'danger' },
   repeated_scan_location: { icon: 'copy', tone: 'danger' },
+  low_accuracy: { icon: 'locate', tone: 'warning' },
+  evidence_missing: { icon: 'images', tone: 'warning' },
+  predates_order: { icon: 'time', tone: 'danger' },
+  courier_inactive: { icon: 'person-remove', tone: 'danger' },
+  outside_session: { icon: 'lock-closed', tone: 'danger' },
+  assignment_unknown: { icon: 'help-circle', tone: 'info' },
+  follows_incident: { icon: 'repeat', tone: 'info' },
+  code_unreadable: { icon: 'qr-code', tone: 'violet' },
+  required_proof_missing: { icon: 'document-text', tone: 'violet' },
+  late_confirmation: { icon: 'hourglass', tone: 'warning' },
+  mistake_reported: { icon: 'arrow-undo', tone: 'info' },
 };
 
 /** Omits the two reasons that the out-of-zone badge and the map already show. */

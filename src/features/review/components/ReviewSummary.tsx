@@ -2,10 +2,10 @@ import { getBusinessDate, getVisitTime, type ReviewItem } from '@constancia/doma
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
 import { PhotoThumbnail } from '../../../components/evidence/PhotoTile';
 import { ReviewResult } from '../../../components/evidence/ReviewResult';
 import { Icon } from '../../../components/Icon';
+import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
@@ -35,7 +35,7 @@ export const ReviewSummary = memo(function ReviewSummary({
   const facts =
     visit.kind === 'delivery'
       ? [
-          translateCommon(`scanMethod.${visit.scanMethod}`),
+          translateCommon(`scanMethod.${visit.scanMethod ?? 'none'}`),
           visit.accuracyM !== null &&
             `±${formatter.formatDistance(visit.accuracyM).replace(' ', NO_BREAK_SPACE)}`,
         ]

@@ -36,6 +36,10 @@ const ITEM_ICONS = {
   priority: 'flag-outline',
   review: 'shield-checkmark-outline',
   alert: 'megaphone-outline',
+  mistake: 'arrow-undo-outline',
+  bulk_assignment: 'swap-horizontal-outline',
+  bulk_priority: 'flag-outline',
+  bulk_review: 'checkmark-done-outline',
 } as const;
 
 export function QueueGroupCard({

@@ -3,7 +3,7 @@ import type { OrderLookup } from '../../orders/orderRepository';
 import { listUsLayoutCodes } from './keyboardLayouts';
 
 export type ScanRefusal =
-  | { type: 'delivered' | 'rejected' | 'rescheduled'; order: Order }
+  | { type: 'delivered' | 'rejected' | 'rescheduled' | 'cancelled'; order: Order }
   | { type: 'mismatched' | 'unknown'; isLayoutSuspected: boolean }
   | { type: 'reassigned' };
 

@@ -1,0 +1,29 @@
+import type { Order } from '../model/order';
+import type { Visit } from '../model/visit';
+
+export const VISIT_RESULTS = [
+  'counted',
+  'in_review',
+  'proof_rejected',
+  'reopened',
+  'not_applied',
+] as const;
+export type VisitResult = (typeof VISIT_RESULTS)[number];
+
+type VisitStates = Pick<Visit, 'kind' | 'outcomeState' | 'reviewState'>;
+
+/** Returns `counted` when the visit is credited to its `courierId`, and otherwise why it is not. */
+export function getVisitResult({ kind, outcomeState, reviewState }: VisitStates): VisitResult {
+  if (kind === 'delivery' && reviewState === 'rejected') return 'proof_rejected';
+  if (outcomeState === 'applied') return 'counted';
+  return outcomeState === 'not_applied' && reviewState === 'pending' ? 'in_review' : outcomeState;
+}
+
+export function isVisitCounted(visit: VisitStates): boolean {
+  return getVisitResult(visit) === 'counted';
+}
+
+/** True when one of the order's deliveries is counted. */
+export function hasCountedDelivery(order: Pick<Order, 'status' | 'proofIssue'>): boolean {
+  return order.status === 'delivered' && order.proofIssue === null;
+}
