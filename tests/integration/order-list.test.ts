@@ -9,10 +9,9 @@ import { expect, it, onTestFinished } from 'vitest';
 import { getToday } from '../../server/src/dependencies';
 import { createZoneFixture } from '../../server/src/testing/fixtures';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
-import { countOptions, filterOrders } from '../../src/services/orders/filterOrders';
+import { countOptions, filterOrders, searchOrders } from '../../src/services/orders/filterOrders';
 import { buildOrderListQuery } from '../../src/services/orders/orderFilter';
-import { buildOrderIndex } from '../../src/services/orders/orderIndex';
-import { createOrderSearch } from '../../src/services/orders/orderSearch';
+import { sortOrders } from '../../src/services/orders/sortOrders';
 import { startSyncedPhone } from './testing/server-phone';
 
 const SEED = 20_270_107;
@@ -92,9 +91,9 @@ it('lists the same ids, in the same order and with the same counts, as GET /orde
         while (pages.at(-1).nextCursor)
           pages.push(await api.listOrders({ ...query, cursor: pages.at(-1).nextCursor }));
 
-        const matches = createOrderSearch(buildOrderIndex(orders, sort)).findMatches(search);
+        const matches = searchOrders(sortOrders(orders, sort), search);
         const entries = filterOrders(matches, filter, today);
-        expect(entries.map(({ order }) => order.id)).toEqual(
+        expect(entries.map(({ id }) => id)).toEqual(
           pages.flatMap(({ items }) => items.map(({ id }) => id)),
         );
         expect({

@@ -1,13 +1,13 @@
 import type { OrderStatus, Priority } from '@constancia/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
-import { useFormatter } from '../../i18n/useFormatter';
 import { PRIORITY_TONES, STATUS_TONES } from '../../theme/theme';
 import { Badge } from '../Badge';
 
 export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactElement {
-  const { formatLabel } = useFormatter();
-  return <Badge label={formatLabel(`status.${status}`)} tone={STATUS_TONES[status]} />;
+  const { t } = useTranslation();
+  return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
 export function PriorityBadge({
@@ -17,10 +17,10 @@ export function PriorityBadge({
   priority: Priority;
   style?: TextStyle;
 }): ReactElement {
-  const { formatLabel } = useFormatter();
+  const { t } = useTranslation();
   return (
     <Badge
-      label={formatLabel(`priority.${priority}`)}
+      label={t(`priority.${priority}`)}
       tone={PRIORITY_TONES[priority]}
       icon={priority === 'high' ? 'arrow-up' : undefined}
       style={style}
@@ -29,13 +29,11 @@ export function PriorityBadge({
 }
 
 export function HighValueBadge(): ReactElement {
-  const { formatLabel } = useFormatter();
-  return <Badge label={formatLabel('highValue')} tone="violet" icon="finger-print" />;
+  const { t } = useTranslation();
+  return <Badge label={t('highValue')} tone="violet" icon="finger-print" />;
 }
 
 export function UnsentBadge(): ReactElement {
-  const { formatLabel } = useFormatter();
-  return (
-    <Badge label={formatLabel('orders:row.notSent')} tone="warning" icon="cloud-upload-outline" />
-  );
+  const { t } = useTranslation('orders');
+  return <Badge label={t('row.notSent')} tone="warning" icon="cloud-upload-outline" />;
 }

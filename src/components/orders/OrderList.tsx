@@ -1,42 +1,54 @@
 import { computeCustomerDistanceM, type Coordinates, type Order } from '@constancia/domain';
-import type { ReactElement } from 'react';
-import { ResultList, type ResultListItem, type ResultListProps } from '../ResultList';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardList, type CardListProps } from '../CardList';
 import { OrderRow } from './OrderRow';
-import { MIN_STRIPED_ROW_HEIGHT } from './StripedRow';
 
-interface OrderListEntry {
+export interface OrderListItem {
   order: Order;
   isUnsent: boolean;
 }
-export type OrderListItem = ResultListItem<OrderListEntry>;
 
-interface OrderListProps extends Omit<
-  ResultListProps<OrderListEntry>,
-  'renderResult' | 'getResultKey' | 'getResultType' | 'getMinRowHeight' | 'testID'
+interface OrderListProps extends Pick<
+  CardListProps<OrderListItem>,
+  'ref' | 'refreshing' | 'onRefresh' | 'onEndReached'
 > {
+  /** The search and filter controls, which scroll with `results`. */
+  header: ReactNode;
+  results: readonly OrderListItem[];
+  /** Follows `results`, or replaces them when there are none. */
+  footer: ReactElement | null;
   onOrderPress: (orderId: string) => void;
   /** When set, each row shows its distance from this point. */
   origin?: Coordinates | null;
 }
 
-const getOrderId = ({ order }: OrderListEntry): string => order.id;
-
-export function OrderList({ onOrderPress, origin, ...listProps }: OrderListProps): ReactElement {
-  const renderOrder = ({ order, isUnsent }: OrderListEntry): ReactElement => (
-    <OrderRow
-      order={order}
-      isUnsent={isUnsent}
-      distanceM={origin && computeCustomerDistanceM(origin, order.customer)}
-      onPress={onOrderPress}
-    />
-  );
+export function OrderList({
+  header,
+  results,
+  footer,
+  onOrderPress,
+  origin,
+  ...listProps
+}: OrderListProps): ReactElement {
   return (
-    <ResultList
+    <CardList
       {...listProps}
       testID="order-list"
-      renderResult={renderOrder}
-      getResultKey={getOrderId}
-      getMinRowHeight={() => MIN_STRIPED_ROW_HEIGHT}
+      data={results}
+      keyExtractor={({ order }) => order.id}
+      renderItem={({ item: { order, isUnsent } }) => (
+        <OrderRow
+          order={order}
+          isUnsent={isUnsent}
+          distanceM={origin && computeCustomerDistanceM(origin, order.customer)}
+          onPress={onOrderPress}
+        />
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer}
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: 10 } });

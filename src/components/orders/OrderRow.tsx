@@ -1,5 +1,6 @@
 import { getEffectiveStatus, isOpenStatus, isOverdue, type Order } from '@constancia/domain';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { HighValueBadge, PriorityBadge, UnsentBadge } from './OrderBadges';
@@ -13,34 +14,35 @@ interface OrderRowProps {
   onPress: (orderId: string) => void;
 }
 
-export const OrderRow = memo(function OrderRow({
+export function OrderRow({
   order,
   isUnsent = false,
   distanceM = null,
   onPress,
-}: OrderRowProps) {
-  const { today, formatDate, formatDay, formatDistance, formatLabel } = useFormatter();
+}: OrderRowProps): ReactElement {
+  const { t } = useTranslation(['common', 'orders']);
+  const { today, formatDate, formatDay, formatDistance } = useFormatter();
   const status = getEffectiveStatus(order, today);
   const isPastDue = isOverdue(order, today);
   const dueText = isPastDue
-    ? `${formatLabel('overdue')} · ${formatDate(order.dueDate)}`
+    ? `${t('overdue')} · ${formatDate(order.dueDate)}`
     : formatDay(order.dueDate);
   const rescheduledText =
     order.rescheduledTo !== null &&
     isOpenStatus(status) &&
-    `${formatLabel('orders:row.rescheduledTo')} ${formatDate(order.rescheduledTo)}`;
+    `${t('orders:row.rescheduledTo')} ${formatDate(order.rescheduledTo)}`;
   const distanceText = distanceM !== null && formatDistance(distanceM);
   const labelParts = [
     order.customer.name,
     order.customer.address,
-    formatLabel(`status.${status}`),
+    t(`status.${status}`),
     distanceText,
     order.zoneName,
     dueText,
     rescheduledText,
-    formatLabel(`orders:row.priority.${order.priority}`),
-    order.highValue && formatLabel('highValue'),
-    isUnsent && formatLabel('orders:row.notSent'),
+    t(`orders:row.priority.${order.priority}`),
+    order.highValue && t('highValue'),
+    isUnsent && t('orders:row.notSent'),
   ];
 
   return (
@@ -63,6 +65,6 @@ export const OrderRow = memo(function OrderRow({
       <PriorityBadge priority={order.priority} style={styles.priority} />
     </StripedRow>
   );
-});
+}
 
 const styles = StyleSheet.create({ priority: { marginLeft: 'auto' } });

@@ -6,10 +6,6 @@ import { Typography } from '../Typography';
 import { Card } from '../Card';
 import { OrderStatusBadge } from './OrderBadges';
 
-const MIN_CARD_HEIGHT = 98;
-const CARD_MARGIN = 10;
-export const MIN_STRIPED_ROW_HEIGHT = MIN_CARD_HEIGHT + CARD_MARGIN;
-
 interface StripedRowProps {
   status: OrderStatus;
   customerName: string;
@@ -56,8 +52,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     columnGap: 10,
     rowGap: spacing.xxs,
-    minHeight: MIN_CARD_HEIGHT,
-    marginBottom: CARD_MARGIN,
+    minHeight: 98,
+    marginBottom: 10,
     paddingVertical: spacing.sm,
   },
   // A badge wider than half the row moves to a line of its own.

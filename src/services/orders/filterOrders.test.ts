@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { countOptions, filterOrders } from './filterOrders';
+import { countOptions, filterOrders, searchOrders } from './filterOrders';
 import { EMPTY_ORDER_FILTER } from './orderFilter';
-import { buildOrderIndex } from './orderIndex';
 import { createLocalOrder, TODAY } from './testing/localOrderFixture';
 
 const orders = [
@@ -28,11 +27,23 @@ const orders = [
   }),
 ];
 
-const orderIndex = buildOrderIndex(orders, 'route');
 const listIds = (filter, today = TODAY) =>
-  filterOrders(orderIndex, { ...EMPTY_ORDER_FILTER, ...filter }, today)
-    .map(({ order }) => order.id)
+  filterOrders(orders, { ...EMPTY_ORDER_FILTER, ...filter }, today)
+    .map(({ id }) => id)
     .sort();
+
+it.each([
+  ['munoz', ['a']],
+  ['HUAMÁN', ['c']],
+  [' 318  risso ', ['a']],
+  ['s001-7', ['c']],
+  ['soto soto', ['b']],
+  ['elena soto', []],
+  ['.*', []],
+  [' ', ['a', 'b', 'c', 'd']],
+])('searches name, address and receipt number for %j', (search, expectedIds) => {
+  expect(searchOrders(orders, search).map(({ id }) => id)).toEqual(expectedIds);
+});
 
 describe('filterOrders', () => {
   it('combines the values of one chip with OR, and chips with AND', () => {
@@ -60,6 +71,6 @@ describe('filterOrders', () => {
       statuses: ['pending', 'en_route'],
       priorities: ['normal'],
     };
-    expect(countOptions(orderIndex, filter, TODAY, field)).toEqual(expectedCounts);
+    expect(countOptions(orders, filter, TODAY, field)).toEqual(expectedCounts);
   });
 });

@@ -1,29 +1,37 @@
-import type { OrderCounts } from '@constancia/domain';
+import { getScheduledDate, splitSearchTerms, type OrderCounts } from '@constancia/domain';
+import type { LocalOrder } from './localOrder';
 import { isFilterActive, OPTION_FILTER_KEYS, resolveDateRange } from './orderFilter';
 import type { OptionField, OrderFilter } from './orderFilter';
-import type { OrderIndex } from './orderIndex';
+
+const ORDER_KEYS = { status: 'status', zone: 'zoneId', priority: 'priority' } as const;
+
+/** Returns the orders that contain every term of `search`, still sorted. */
+export function searchOrders(orders: readonly LocalOrder[], search: string): readonly LocalOrder[] {
+  const terms = splitSearchTerms(search);
+  return orders.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+}
 
 /** Returns the matches, still sorted. */
 export function filterOrders(
-  orderIndex: OrderIndex,
+  orders: readonly LocalOrder[],
   filter: OrderFilter,
   today: string,
-): OrderIndex {
-  if (!isFilterActive(filter)) return orderIndex;
+): readonly LocalOrder[] {
+  if (!isFilterActive(filter)) return orders;
   const { statuses, zoneIds, priorities } = filter;
   const range = resolveDateRange(filter, today);
-  return orderIndex.filter(
-    ({ status, zone, priority, scheduledDate }) =>
-      (statuses.length === 0 || statuses.includes(status)) &&
-      (zoneIds.length === 0 || zoneIds.includes(zone)) &&
-      (priorities.length === 0 || priorities.includes(priority)) &&
-      (!range || (range.from <= scheduledDate && scheduledDate <= range.to)),
+  return orders.filter(
+    (order) =>
+      (statuses.length === 0 || statuses.includes(order.status)) &&
+      (zoneIds.length === 0 || zoneIds.includes(order.zoneId)) &&
+      (priorities.length === 0 || priorities.includes(order.priority)) &&
+      (!range || (range.from <= getScheduledDate(order) && getScheduledDate(order) <= range.to)),
   );
 }
 
 /** Counts the orders of each value of `field`, under every filter except the field's own. */
 export function countOptions(
-  orderIndex: OrderIndex,
+  orders: readonly LocalOrder[],
   filter: OrderFilter,
   today: string,
   field: OptionField,
@@ -31,7 +39,7 @@ export function countOptions(
   const otherFilters = { ...filter, [OPTION_FILTER_KEYS[field]]: [] };
   // The company chooses zone ids, so one can equal a member of Object.prototype.
   const countByValue: OrderCounts[OptionField] = Object.create(null);
-  for (const { [field]: value } of filterOrders(orderIndex, otherFilters, today)) {
+  for (const { [ORDER_KEYS[field]]: value } of filterOrders(orders, otherFilters, today)) {
     countByValue[value] = (countByValue[value] ?? 0) + 1;
   }
   return countByValue;

@@ -1,7 +1,7 @@
 import type { DateRange } from '@constancia/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
@@ -10,7 +10,7 @@ import { useSyncStatus } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 
 /** Downloads the days of the range that the phone lacks and, when it cannot, says which it holds. */
-export const CoverageNotice = memo(function CoverageNotice(range: DateRange) {
+export function CoverageNotice(range: DateRange): ReactElement | null {
   const { t } = useTranslation(['history', 'common']);
   const { formatDate } = useFormatter();
   const session = useUserSession();
@@ -53,4 +53,4 @@ export const CoverageNotice = memo(function CoverageNotice(range: DateRange) {
       action={{ label: t('common:actions.retry'), onPress: download.refetch }}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
@@ -6,9 +6,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { HistoryDay } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 
-export const MIN_DAY_HEADER_HEIGHT = 32;
-
-export const DayHeader = memo(function DayHeader({ date, visitCount, deliveredCount }: HistoryDay) {
+export function DayHeader({ date, visitCount, deliveredCount }: HistoryDay): ReactElement {
   const { t } = useTranslation('history');
   const { formatDayWithDate, formatNumber } = useFormatter();
   const styles = useStyles();
@@ -27,7 +25,7 @@ export const DayHeader = memo(function DayHeader({ date, visitCount, deliveredCo
       </Typography>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: {
@@ -35,7 +33,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
-    minHeight: MIN_DAY_HEADER_HEIGHT,
+    minHeight: 32,
     paddingVertical: spacing.xs,
   },
 }));

@@ -1,5 +1,6 @@
 import { getVisitOutcome, getVisitTime, type HistoryEntry } from '@constancia/domain';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { REVIEW_STATE_ICONS } from '../../../components/evidence/ReviewResult';
 import { UnsentBadge } from '../../../components/orders/OrderBadges';
@@ -14,22 +15,23 @@ interface VisitRowProps {
   onPress: (visitId: string) => void;
 }
 
-export const VisitRow = memo(function VisitRow({ entry, isUnsent, onPress }: VisitRowProps) {
-  const { formatLabel, formatTime } = useFormatter();
+export function VisitRow({ entry, isUnsent, onPress }: VisitRowProps): ReactElement {
+  const { t } = useTranslation(['common', 'orders']);
+  const { formatTime } = useFormatter();
   const { visit, customerName, address, receiptNumber } = entry;
   const { reviewState } = visit;
   const outcome = getVisitOutcome(visit);
   const timeText = formatTime(getVisitTime(visit));
-  const reasonText = visit.kind === 'incident' && formatLabel(`incidentReason.${visit.reason}`);
+  const reasonText = visit.kind === 'incident' && t(`incidentReason.${visit.reason}`);
   const labelParts = [
     customerName,
     address,
-    formatLabel(`status.${outcome}`),
+    t(`status.${outcome}`),
     timeText,
     receiptNumber,
     reasonText,
-    reviewState !== 'none' && formatLabel(`reviewState.${reviewState}`),
-    isUnsent && formatLabel('orders:row.notSent'),
+    reviewState !== 'none' && t(`reviewState.${reviewState}`),
+    isUnsent && t('orders:row.notSent'),
   ];
 
   return (
@@ -47,11 +49,11 @@ export const VisitRow = memo(function VisitRow({ entry, isUnsent, onPress }: Vis
       {isUnsent && <UnsentBadge />}
       {!isUnsent && reviewState !== 'none' && (
         <Badge
-          label={formatLabel(`reviewState.${reviewState}`)}
+          label={t(`reviewState.${reviewState}`)}
           tone={REVIEW_STATE_TONES[reviewState]}
           icon={REVIEW_STATE_ICONS[reviewState]}
         />
       )}
     </StripedRow>
   );
-});
+}

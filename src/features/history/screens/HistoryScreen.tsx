@@ -1,18 +1,17 @@
 import type { DateRange } from '@constancia/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { CardList } from '../../../components/CardList';
 import {
   DateRangeSheet,
   getPresetRange,
   type DateRangePreset,
 } from '../../../components/DateRangeSheet';
 import { EmptyState } from '../../../components/EmptyState';
-import { MIN_STRIPED_ROW_HEIGHT } from '../../../components/orders/StripedRow';
 import { PillButton } from '../../../components/PillButton';
-import { ResultList, type ResultListItem } from '../../../components/ResultList';
 import { SearchBox } from '../../../components/SearchBox';
 import { SkeletonList } from '../../../components/Skeleton';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
@@ -23,7 +22,7 @@ import { type HistoryListing } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CoverageNotice } from '../components/CoverageNotice';
-import { DayHeader, MIN_DAY_HEADER_HEIGHT } from '../components/DayHeader';
+import { DayHeader } from '../components/DayHeader';
 import { ExportButton } from '../components/ExportButton';
 import { VisitRow } from '../components/VisitRow';
 import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
@@ -40,8 +39,6 @@ const MIN_WIDTH_WITH_ICONS = 360;
 const getItemKey = (item: HistoryItem): string =>
   'entry' in item ? item.entry.visit.id : `day:${item.date}`;
 const getItemType = (item: HistoryItem): string => ('entry' in item ? 'visit' : 'day');
-const getMinItemHeight = (item: HistoryItem): number =>
-  'entry' in item ? MIN_STRIPED_ROW_HEIGHT : MIN_DAY_HEADER_HEIGHT;
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
   const { t } = useTranslation(['history', 'common']);
@@ -54,7 +51,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const [period, setPeriod] = useState<DateRangePreset | DateRange>(DEFAULT_PERIOD);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const listRef = useRef<FlashListRef<ResultListItem<HistoryItem>>>(null);
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
   useScrollToTop(listRef);
 
   const isPreset = typeof period === 'string';
@@ -71,24 +68,18 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const visitCount = listing?.visitCount ?? 0;
 
   // Doubling keeps the total reading linear, although each query starts from the top.
-  const doubleRowLimit = useCallback(() => setRowLimit(rowLimit * 2), [rowLimit]);
-  const openVisit = useCallback(
-    (visitId: string) => navigation.navigate('VisitDetail', { visitId }),
-    [navigation],
-  );
-  const renderItem = useCallback(
-    (item: HistoryItem) =>
-      'entry' in item ? (
-        <VisitRow
-          entry={item.entry}
-          isUnsent={unsentVisitIds.has(item.entry.visit.id)}
-          onPress={openVisit}
-        />
-      ) : (
-        <DayHeader {...item} />
-      ),
-    [openVisit, unsentVisitIds],
-  );
+  const doubleRowLimit = (): void => setRowLimit(rowLimit * 2);
+  const openVisit = (visitId: string): void => navigation.navigate('VisitDetail', { visitId });
+  const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
+    'entry' in item ? (
+      <VisitRow
+        entry={item.entry}
+        isUnsent={unsentVisitIds.has(item.entry.visit.id)}
+        onPress={openVisit}
+      />
+    ) : (
+      <DayHeader {...item} />
+    );
 
   function renderPlaceholder(): ReactElement {
     if (isError) {
@@ -148,17 +139,16 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       }
       scrollable={false}
     >
-      <ResultList
+      <CardList
         {...refreshProps}
         ref={listRef}
         testID="history-list"
-        header={header}
-        results={listing?.items ?? []}
-        footer={visitCount > 0 ? null : renderPlaceholder()}
-        renderResult={renderItem}
-        getResultKey={getItemKey}
-        getResultType={getItemType}
-        getMinRowHeight={getMinItemHeight}
+        ListHeaderComponent={header}
+        data={listing?.items ?? []}
+        ListFooterComponent={visitCount > 0 ? null : renderPlaceholder()}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
         onEndReachedThreshold={2}
         onEndReached={rowLimit < visitCount ? doubleRowLimit : undefined}
       />

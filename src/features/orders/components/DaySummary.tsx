@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
@@ -6,7 +6,7 @@ import { useSyncStatus } from '../../../store/sessionHooks';
 import { DayProgressCard } from './DayProgressCard';
 
 /** The day's progress, or a warning while the list holds only the first pages of its download. */
-export const DaySummary = memo(function DaySummary() {
+export function DaySummary(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const firstDownload = useSyncStatus((status) => status.firstDownload);
   const { refreshing, onRefresh } = useSyncRefresh();
@@ -21,4 +21,4 @@ export const DaySummary = memo(function DaySummary() {
       action={{ label: t('common:actions.retry'), onPress: onRefresh }}
     />
   );
-});
+}

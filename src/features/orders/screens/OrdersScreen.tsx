@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { NoMatchingOrders } from '../../../components/orders/NoMatchingOrders';
@@ -11,13 +11,14 @@ import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useOrdersWhileFocused } from '../../../hooks/useOrdersWhileFocused';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { countOptions, filterOrders } from '../../../services/orders/filterOrders';
+import { countOptions, filterOrders, searchOrders } from '../../../services/orders/filterOrders';
 import {
   EMPTY_ORDER_FILTER,
   ORDER_SORTS,
   type OrderFilter,
   type OrderSort,
 } from '../../../services/orders/orderFilter';
+import { sortOrders } from '../../../services/orders/sortOrders';
 import { runInBackground } from '../../../services/tasks/failureLog';
 import { useSettings, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -27,7 +28,6 @@ import { DaySummary } from '../components/DaySummary';
 import { OrderListPlaceholder } from '../components/OrderListPlaceholder';
 import { SortOriginNotice } from '../components/SortOriginNotice';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { useOrderMatches } from '../hooks/useOrderMatches';
 import { useSortOrigin } from '../hooks/useSortOrigin';
 
 function CourierOrderList({
@@ -49,18 +49,19 @@ function CourierOrderList({
   const listRef = useRef<FlashListRef<OrderListItem>>(null);
   useScrollToTop(listRef);
 
-  const matches = useOrderMatches(allOrders, search, sort, origin);
-  const entries = useMemo(() => filterOrders(matches, filter, today), [matches, filter, today]);
+  // React Compiler would merge the sort into the search's cache slot.
+  const sortedOrders = useMemo(
+    () => sortOrders(allOrders, sort, origin),
+    [allOrders, sort, origin],
+  );
+  const matches = searchOrders(sortedOrders, search);
+  const entries = filterOrders(matches, filter, today);
   const hasOrders = allOrders.length > 0;
 
-  const changeFilter = useCallback(
-    (orderFilter: OrderFilter) => runInBackground(session.settings.updateSettings({ orderFilter })),
-    [session],
-  );
-  const changeSort = useCallback(
-    (orderSort: OrderSort) => runInBackground(session.settings.updateSettings({ orderSort })),
-    [session],
-  );
+  const changeFilter = (orderFilter: OrderFilter): void =>
+    runInBackground(session.settings.updateSettings({ orderFilter }));
+  const changeSort = (orderSort: OrderSort): void =>
+    runInBackground(session.settings.updateSettings({ orderSort }));
 
   function clearFilters(): void {
     setSearch('');
@@ -96,7 +97,7 @@ function CourierOrderList({
   return (
     <OrderList
       ref={listRef}
-      results={entries}
+      results={entries.map((order) => ({ order, isUnsent: order.isUnsent }))}
       origin={origin}
       onOrderPress={onOrderPress}
       refreshing={refreshing}
@@ -114,10 +115,7 @@ export function OrdersScreen({ navigation }: TabScreenProps<'Orders'>): ReactEle
   const { t } = useTranslation();
   const { today, formatLongDate } = useFormatter();
   const styles = useStyles();
-  const openOrder = useCallback(
-    (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
-    [navigation],
-  );
+  const openOrder = (orderId: string): void => navigation.navigate('OrderDetail', { orderId });
   return (
     <TabScreenLayout title={t('tabs.orders')} subtitle={formatLongDate(today)} scrollable={false}>
       <SyncBanner style={styles.banner} />

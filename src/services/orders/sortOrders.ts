@@ -1,0 +1,47 @@
+import {
+  computeCustomerDistanceM,
+  getScheduledDate,
+  PRIORITIES,
+  STATUS_SORT_RANKS,
+} from '@constancia/domain';
+import type { Coordinates } from '@constancia/domain';
+import type { LocalOrder } from './localOrder';
+import type { OrderSort } from './orderFilter';
+
+const MISSING_SORT_KEY = Number.MAX_SAFE_INTEGER;
+
+function getSortKey(order: LocalOrder, sort: OrderSort, origin: Coordinates | null): number {
+  switch (sort) {
+    case 'route':
+      return order.routeSequence ?? MISSING_SORT_KEY;
+    case 'priority':
+      return -PRIORITIES.indexOf(order.priority);
+    case 'due_date':
+      return Date.parse(getScheduledDate(order));
+    case 'nearest':
+      return (origin && computeCustomerDistanceM(origin, order.customer)) ?? MISSING_SORT_KEY;
+  }
+}
+
+/** Sorts open orders first. Ties, and `nearest` without an `origin`, follow the route order. */
+export function sortOrders(
+  orders: readonly LocalOrder[],
+  sort: OrderSort,
+  origin: Coordinates | null = null,
+): LocalOrder[] {
+  return orders
+    .map((order) => ({
+      order,
+      statusRank: STATUS_SORT_RANKS[order.status],
+      sortKey: getSortKey(order, sort, origin),
+      routeKey: getSortKey(order, 'route', origin),
+    }))
+    .sort(
+      (left, right) =>
+        left.statusRank - right.statusRank ||
+        left.sortKey - right.sortKey ||
+        left.routeKey - right.routeKey ||
+        (left.order.id < right.order.id ? -1 : 1),
+    )
+    .map(({ order }) => order);
+}
