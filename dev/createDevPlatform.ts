@@ -13,7 +13,7 @@ import { DatePicker } from './fakes/DatePicker';
 import { openEvidenceFiles } from './fakes/evidenceFiles';
 import { externalLinks } from './fakes/externalLinks';
 import { fileSharing } from './fakes/fileSharing';
-import { idleClock, systemClock } from './fakes/idleClock';
+import { idleClock, systemClock } from './fakes/clocks';
 import { localNotifications } from './fakes/localNotifications';
 import { location } from './fakes/location';
 import { connectivity, installOfflineSwitch } from './fakes/network';
@@ -21,6 +21,7 @@ import { photoCapture } from './fakes/photoCapture';
 import { createPushChannel } from './fakes/pushChannel';
 import { installQrDecoder } from './fakes/qrDecoder';
 import { onRingCode } from './fakes/ringScanner';
+import { secureStorage } from './fakes/secureStorage';
 import { openSqliteConnection } from './fakes/sqliteConnection';
 import { StreetMap } from './fakes/StreetMap';
 import { tokenStorage } from './fakes/tokenStorage';
@@ -42,9 +43,11 @@ export function createDevPlatform(): Platform {
     feedback: createFeedback(),
     signInBrowser: createSignInBrowser({
       apiBaseUrl: DEV_API_URL,
+      secureStorage,
       redirectUri: window.location.origin + SIGN_IN_REDIRECT_PATH,
     }),
     tokenStorage,
+    secureStorage,
     openEvidenceFiles,
     createPushChannel,
     location,

@@ -1,4 +1,4 @@
-import { toCanvas } from 'qrcode';
+import { create as createQrCode, toCanvas } from 'qrcode';
 import { deviceSettings } from './deviceSettings';
 import { loadDoorImage } from './doorImage';
 import { recordSystemEvent } from './systemEvents';
@@ -7,17 +7,27 @@ const WIDTH = 480;
 const HEIGHT = 854;
 const FRAME_INTERVAL_MS = 200;
 const CODE_VISIBLE_MS = 2000;
-const CODE_SIZE = 170;
+const MIN_CODE_SIZE = 170;
+const MIN_MODULE_SIZE = 4;
+const QUIET_ZONE_MODULES = 2;
+const RECEIPT_PADDING = 15;
+const RECEIPT_HEADER_HEIGHT = 34;
 const DOOR_VARIANT = 17;
 
 let latestStream: MediaStream | null = null;
-let presentedCode: { image: HTMLCanvasElement; untilMs: number } | null = null;
+let presentedReceipt: { codeImages: HTMLCanvasElement[]; untilMs: number } | null = null;
 
-/** Holds a receipt with this QR code in front of the simulated camera for a moment. */
-export async function presentCodeToCamera(code: string): Promise<void> {
+function drawCode(code: string): Promise<HTMLCanvasElement> {
+  const moduleCount = createQrCode(code).modules.size + 2 * QUIET_ZONE_MODULES;
+  const width = Math.max(MIN_CODE_SIZE, moduleCount * MIN_MODULE_SIZE);
+  return toCanvas(code, { width, margin: QUIET_ZONE_MODULES });
+}
+
+/** Holds a receipt with these QR codes in front of the simulated camera for a moment. */
+export async function presentCodeToCamera(...codes: string[]): Promise<void> {
   if (!latestStream?.active) return recordSystemEvent({ type: 'camera_inactive' });
-  const image = await toCanvas(code, { width: CODE_SIZE, margin: 2 });
-  presentedCode = { image, untilMs: performance.now() + CODE_VISIBLE_MS };
+  const codeImages = await Promise.all(codes.map(drawCode));
+  presentedReceipt = { codeImages, untilMs: performance.now() + CODE_VISIBLE_MS };
 }
 
 function createContext(): CanvasRenderingContext2D {
@@ -32,16 +42,22 @@ async function drawBackground(): Promise<HTMLCanvasElement> {
   return context.canvas;
 }
 
-function drawReceipt(context: CanvasRenderingContext2D, codeImage: HTMLCanvasElement): void {
+function drawReceipt(context: CanvasRenderingContext2D, codeImages: HTMLCanvasElement[]): void {
+  const cellSize = Math.max(...codeImages.map(({ width }) => width)) + 2 * RECEIPT_PADDING;
+  const height = RECEIPT_HEADER_HEIGHT + cellSize * codeImages.length;
   context.save();
-  context.translate(WIDTH / 2, HEIGHT * 0.41);
+  context.translate(WIDTH / 2, HEIGHT * 0.4);
   context.scale(0.8, 0.8);
   context.rotate(-0.04);
+  context.translate(-cellSize / 2, -height / 2);
   context.fillStyle = '#FFFFFF';
-  context.fillRect(-100, -130, 200, 236);
+  context.fillRect(0, 0, cellSize, height);
   context.fillStyle = '#0B1F3A';
-  context.fillRect(-100, -130, 200, 34);
-  context.drawImage(codeImage, -CODE_SIZE / 2, -CODE_SIZE / 2 + 4);
+  context.fillRect(0, 0, cellSize, RECEIPT_HEADER_HEIGHT);
+  codeImages.forEach((image, index) => {
+    const inset = (cellSize - image.width) / 2;
+    context.drawImage(image, inset, RECEIPT_HEADER_HEIGHT + index * cellSize + inset);
+  });
   context.restore();
 }
 
@@ -55,11 +71,11 @@ async function openSimulatedStream(): Promise<MediaStream> {
     track.getSettings = () => settings;
   }
   latestStream = stream;
-  presentedCode = null;
+  presentedReceipt = null;
   const drawFrame = (): void => {
     context.drawImage(background, 0, 0);
-    if (presentedCode && performance.now() < presentedCode.untilMs) {
-      drawReceipt(context, presentedCode.image);
+    if (presentedReceipt && performance.now() < presentedReceipt.untilMs) {
+      drawReceipt(context, presentedReceipt.codeImages);
     }
     if (stream.active) setTimeout(drawFrame, FRAME_INTERVAL_MS);
   };

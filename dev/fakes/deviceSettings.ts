@@ -3,6 +3,7 @@ import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import type { BiometricResult } from '../../src/platform/device';
 import type { LocationAccess } from '../../src/platform/location';
+import type { RingLayout } from './ringKeystrokes';
 
 export type LocationMode =
   'at_address' | 'outside_zone' | 'weak' | 'mocked' | 'none' | Exclude<LocationAccess, 'granted'>;
@@ -25,6 +26,13 @@ export interface DeviceSettings {
   fontScale: number;
   /** How far the inactivity lock's clock runs ahead of the real one. */
   idleOffsetMs: number;
+  /** How far the phone's date and time are set ahead. The time since boot is not affected. */
+  clockOffsetMs: number;
+  /** The phone's layout for hardware keyboards. The ring always sends US key positions. */
+  ringLayout: RingLayout;
+  isCapsLockOn: boolean;
+  /** Whether the ring starts each code with the symbology identifier of QR codes. */
+  hasSymbologyPrefix: boolean;
 }
 
 /** The state of the simulated phone. Like a phone's, it survives a restart of the app. */
@@ -39,6 +47,10 @@ export const deviceSettings = createStore<DeviceSettings>()(
       isStorageFull: false,
       fontScale: 1,
       idleOffsetMs: 0,
+      clockOffsetMs: 0,
+      ringLayout: 'us',
+      isCapsLockOn: false,
+      hasSymbologyPrefix: false,
     }),
     { name: 'dev.deviceSettings' },
   ),

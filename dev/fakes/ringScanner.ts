@@ -1,15 +1,23 @@
+import { trackScannedCode } from './courierRoute';
+import { deviceSettings } from './deviceSettings';
+import { listTypedLines } from './ringKeystrokes';
 import { recordSystemEvent } from './systemEvents';
 
-/** Types `code` and Enter into the focused field, as a keyboard-mode Bluetooth scanner does. */
-export function typeRingCode(code: string): void {
+function typeLine(line: string): void {
   const field = document.activeElement;
   if (!(field instanceof HTMLInputElement)) return recordSystemEvent({ type: 'scanner_inactive' });
   // React detects the change only when the value does not go through the `value` setter.
-  field.setRangeText(code, field.value.length, field.value.length, 'end');
-  field.dispatchEvent(new InputEvent('input', { bubbles: true, data: code }));
+  field.setRangeText(line, field.value.length, field.value.length, 'end');
+  field.dispatchEvent(new InputEvent('input', { bubbles: true, data: line }));
   field.dispatchEvent(
     new KeyboardEvent('keydown', { bubbles: true, cancelable: true, key: 'Enter' }),
   );
+}
+
+/** Types each line of `code` and Enter into the focused field, as a keyboard-mode scanner does. */
+export function typeRingCode(code: string): void {
+  trackScannedCode(code);
+  listTypedLines(code, deviceSettings.getState()).forEach(typeLine);
 }
 
 /** Reports each code that is submitted in a text field, before the app receives it. */

@@ -1,8 +1,9 @@
 import type { NotificationType } from '@constancia/domain';
+import { runBackgroundTask } from './backgroundTask';
 import { presentCodeToCamera } from './camera';
+import { advanceIdleTime } from './clocks';
 import { courierRoute, getSession, selectAdjacentOrder } from './courierRoute';
 import { deviceSettings } from './deviceSettings';
-import { advanceIdleTime } from './idleClock';
 import { emitPushMessage } from './pushChannel';
 import { createFakePushMessage } from './pushMessages';
 import { typeRingCode } from './ringScanner';
@@ -18,6 +19,7 @@ export const simulator = {
   presentCodeToCamera,
   selectAdjacentOrder,
   advanceIdleTime,
+  runBackgroundTask,
   emitPush: (type: NotificationType): void =>
     emitPushMessage(createFakePushMessage(type, courierRoute.getState().currentOrder)),
 };

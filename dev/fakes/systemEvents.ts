@@ -7,6 +7,7 @@ export type SystemEvent =
   | { type: 'biometric_prompt'; promptMessage: string; result: BiometricResult }
   | { type: 'notification'; notification: LocalNotification }
   | { type: 'maps'; destination: Coordinates; label: string }
+  | { type: 'background_task' }
   | { type: 'app_settings' | 'location_settings' }
   | { type: 'scanner_inactive' | 'camera_inactive' };
 

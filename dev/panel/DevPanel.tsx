@@ -5,6 +5,7 @@ import { ControlGroup, SettingGroup } from './ControlGroup';
 import { ReceiptSection } from './ReceiptSection';
 import './panel.css';
 
+const HOUR_MS = 3_600_000;
 const PUSH_OPTIONS: [NotificationType, string][] = [
   ['assignment', 'Assignment'],
   ['priority_change', 'Priority change'],
@@ -82,6 +83,16 @@ export function DevPanel({ simulator, onAction }: DevPanelProps): ReactElement {
             [true, 'Full'],
           ]}
         />
+        <SettingGroup
+          simulator={simulator}
+          label="Clock"
+          setting="clockOffsetMs"
+          options={[
+            [0, 'Correct'],
+            [2 * HOUR_MS, '2 h ahead'],
+            [-72 * HOUR_MS, '3 days behind'],
+          ]}
+        />
       </section>
       <section className="dev-card" onClick={onAction}>
         <h2>Events</h2>
@@ -103,6 +114,42 @@ export function DevPanel({ simulator, onAction }: DevPanelProps): ReactElement {
             </button>
           ))}
         </ControlGroup>
+        <ControlGroup label="Background">
+          <button className="dev-chip" onClick={() => simulator.runBackgroundTask()}>
+            Run background task
+          </button>
+        </ControlGroup>
+      </section>
+      <section className="dev-card">
+        <h2>Ring scanner</h2>
+        <SettingGroup
+          simulator={simulator}
+          label="Layout"
+          setting="ringLayout"
+          options={[
+            ['us', 'US'],
+            ['latinAmerica', 'Latin American'],
+            ['spain', 'Spanish'],
+          ]}
+        />
+        <SettingGroup
+          simulator={simulator}
+          label="Caps Lock"
+          setting="isCapsLockOn"
+          options={[
+            [false, 'Off'],
+            [true, 'On'],
+          ]}
+        />
+        <SettingGroup
+          simulator={simulator}
+          label="Prefix"
+          setting="hasSymbologyPrefix"
+          options={[
+            [false, 'None'],
+            [true, 'Symbology'],
+          ]}
+        />
       </section>
     </div>
   );

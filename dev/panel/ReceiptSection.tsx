@@ -6,6 +6,7 @@ import { PanelIcon } from './PanelIcon';
 import { Receipt } from './Receipt';
 
 const WRONG_CODE = 'GN0000000XXXX';
+const PAYMENT_CODE = '00020101021126280012pago.example0108123456785204490053036045802PE6304A1B2';
 const BATCH_SIZE = 10;
 const BATCH_INTERVAL_MS = 400;
 
@@ -81,6 +82,12 @@ export function ReceiptSection({ simulator, onAction }: ReceiptSectionProps): Re
         </button>
         <button className="dev-button" onClick={() => typeCodes([WRONG_CODE])}>
           Wrong code
+        </button>
+        <button
+          className="dev-button"
+          onClick={() => simulator.presentCodeToCamera(PAYMENT_CODE, currentOrder.qrValue)}
+        >
+          With a payment QR
         </button>
         {batchCodes.length > 1 && (
           <button className="dev-button" onClick={() => typeCodes(batchCodes)}>

@@ -15,6 +15,8 @@ function describeEvent(event: SystemEvent): [icon: IconName, title: string, body
       const { lat, lng } = event.destination;
       return ['map', 'Maps app', `A phone opens it at ${lat.toFixed(5)}, ${lng.toFixed(5)}.`];
     }
+    case 'background_task':
+      return ['cloud-upload', 'Background task', 'A phone runs it every 15 minutes at best.'];
     case 'app_settings':
     case 'location_settings':
       return ['settings', 'Phone permissions', 'Change Location or Camera in the dev panel.'];

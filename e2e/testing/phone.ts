@@ -1,6 +1,7 @@
 import type { NotificationType } from '@constancia/domain';
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 import type { DeviceSettings } from '../../dev/fakes/deviceSettings';
+import { listTypedLines } from '../../dev/fakes/ringKeystrokes';
 import { BUSINESS_TIME_ZONE } from '../../dev/seed/business-time';
 import { monitorErrors } from './error-monitor';
 
@@ -80,22 +81,32 @@ export async function createPhone(
         settings,
       ),
 
-    /** Types `code` and Enter with real key events, once the scanner field has the focus. */
+    /** Types `code` with real key events and the ring's settings, once the field has the focus. */
     async sendRingCode(code: string) {
       await getAppFrame()
         .locator('[data-testid="ring-scanner-input"]:focus')
         .waitFor({ state: 'attached' });
-      await page.keyboard.type(`${code}\n`);
+      const settings = await getAppFrame().evaluate(() =>
+        window.simulator!.deviceSettings.getState(),
+      );
+      await page.keyboard.type(`${listTypedLines(code, settings).join('\n')}\n`);
     },
 
-    /** Shows the QR code to the simulated camera, where the real decoder reads it. */
-    async presentCodeToCamera(code: string) {
+    /** Shows the QR codes together to the simulated camera, where the real decoder reads them. */
+    async presentCodeToCamera(...codes: string[]) {
       await getAppFrame().waitForFunction(() => document.querySelector('video')?.videoWidth);
-      await getAppFrame().evaluate((value) => window.simulator!.presentCodeToCamera(value), code);
+      await getAppFrame().evaluate(
+        (values) => window.simulator!.presentCodeToCamera(...values),
+        codes,
+      );
     },
 
     advanceIdleTime: (durationMs: number) =>
       getAppFrame().evaluate((value) => window.simulator!.advanceIdleTime(value), durationMs),
+
+    /** Resolves when the task ends. Its signal aborts after `timeLimitMs`, as on iOS's expiry. */
+    runBackgroundTask: (timeLimitMs?: number) =>
+      getAppFrame().evaluate((value) => window.simulator!.runBackgroundTask(value), timeLimitMs),
 
     emitPush: (type: NotificationType) =>
       getAppFrame().evaluate((value) => window.simulator!.emitPush(value), type),

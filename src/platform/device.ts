@@ -71,10 +71,12 @@ export interface DeviceClock {
 }
 
 export type FeedbackKind = 'success' | 'duplicate' | 'error' | 'warning';
+/** `prompt` asks for a decision on screen, such as whether to add a scanned receipt. */
+export type FeedbackSound = FeedbackKind | 'prompt';
 
 export interface Feedback {
   /** Plays the haptic pattern, and the sound when `withSound` is true. Never throws. */
-  playFeedback(kind: FeedbackKind, options: { withSound: boolean }): void;
+  playFeedback(kind: FeedbackSound, options: { withSound: boolean }): void;
 }
 
 export interface ExternalLinks {
@@ -94,4 +96,12 @@ export interface SignInBrowser {
     deviceId: string;
     language: Language;
   }): Promise<AuthorizationResult>;
+  /**
+   * Returns, once, the result of a request whose redirect launched the app because Android had
+   * killed it behind the browser. Null after any other launch.
+   */
+  resumeAuthorization(): Promise<AuthorizationResult | null>;
 }
+
+/** Runs with no screen mounted, or beside a backgrounded app. It must return once `signal` aborts. */
+export type BackgroundTask = (signal: AbortSignal) => Promise<void>;

@@ -13,7 +13,13 @@ import type {
 } from './device';
 import type { LocationProvider } from './location';
 import type { PushChannel, PushChannelOptions } from './push';
-import type { EvidenceFiles, KeyValueStorage, SqliteConnection, TokenStorage } from './storage';
+import type {
+  EvidenceFiles,
+  KeyValueStorage,
+  SecureStorage,
+  SqliteConnection,
+  TokenStorage,
+} from './storage';
 import type { DatePickerProps, MapViewProps } from './views';
 
 /** Everything that differs between a phone, a browser and a test. The entry point supplies it. */
@@ -22,6 +28,7 @@ export interface Platform {
   appVersion: string;
   generateId(): string;
   tokenStorage: TokenStorage;
+  secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   /** `storageName` contains only lower-case letters, digits, `_` and `-`. */
   openSqliteConnection(storageName: string): Promise<SqliteConnection>;

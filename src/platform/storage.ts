@@ -12,6 +12,15 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** The Keychain of some iOS releases refuses a longer value. */
+export const MAX_SECURE_VALUE_BYTES = 2048;
+
+/**
+ * Holds secrets under any key. `setItem` rejects a value over `MAX_SECURE_VALUE_BYTES`, and
+ * `getItem` rejects until the first unlock after a boot. On iOS, entries outlive an uninstallation.
+ */
+export type SecureStorage = KeyValueStorage;
+
 export type SqliteValue = string | number | null;
 
 /** One SQLite connection. Callers serialise access to it. */

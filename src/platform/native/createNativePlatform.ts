@@ -17,6 +17,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
 import { createPhotoCapture } from './photoCapture';
 import { createNativePushChannel } from './pushChannel';
+import { secureStorage } from './secureStorage';
 import { createSignInBrowser } from './signInBrowser';
 import { openSqliteConnection } from './sqliteConnection';
 import { createSystemClock } from './systemClock';
@@ -40,11 +41,12 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
     systemClock,
     idleClock: systemClock,
     tokenStorage: createTokenStorage(),
+    secureStorage,
     keyValueStorage,
     openSqliteConnection,
     openEvidenceFiles,
     createPushChannel: (options) => createNativePushChannel(apiBaseUrl, options),
-    signInBrowser: createSignInBrowser({ apiBaseUrl }),
+    signInBrowser: createSignInBrowser({ apiBaseUrl, secureStorage }),
     location,
     biometrics,
     photoCapture: createPhotoCapture(deleteFileIfPresent),

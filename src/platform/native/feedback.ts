@@ -2,22 +2,24 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import duplicateSound from '../../../assets/sounds/duplicate.wav';
 import errorSound from '../../../assets/sounds/error.wav';
+import promptSound from '../../../assets/sounds/prompt.wav';
 import successSound from '../../../assets/sounds/success.wav';
 import warningSound from '../../../assets/sounds/warning.wav';
-import type { Feedback, FeedbackKind } from '../device';
+import type { Feedback, FeedbackSound } from '../device';
 
-const PATTERNS: Record<FeedbackKind, { sound: number; haptic: NotificationFeedbackType }> = {
+const PATTERNS: Record<FeedbackSound, { sound: number; haptic: NotificationFeedbackType }> = {
   success: { sound: successSound, haptic: NotificationFeedbackType.Success },
   duplicate: { sound: duplicateSound, haptic: NotificationFeedbackType.Warning },
+  prompt: { sound: promptSound, haptic: NotificationFeedbackType.Warning },
   warning: { sound: warningSound, haptic: NotificationFeedbackType.Warning },
   error: { sound: errorSound, haptic: NotificationFeedbackType.Error },
 };
 
 export function createFeedback(): Feedback {
-  const playerByKind: Partial<Record<FeedbackKind, AudioPlayer>> = {};
+  const playerByKind: Partial<Record<FeedbackSound, AudioPlayer>> = {};
   let isAudioModeSet = false;
 
-  async function playFeedbackSound(kind: FeedbackKind): Promise<void> {
+  async function playFeedbackSound(kind: FeedbackSound): Promise<void> {
     if (!isAudioModeSet) {
       // The app has its own sound switch, and a beep must not pause spoken directions.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });

@@ -2,10 +2,17 @@ import { AuthRequest, type AuthSessionResult } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import type { AuthorizationResult, SignInBrowser } from '../device';
+import type { SecureStorage } from '../storage';
 
 /** The server's `APP_REDIRECT_URIS` lists this exact value. */
 export const NATIVE_REDIRECT_URI = 'constancia://auth';
 export const LATE_REDIRECT_TIMEOUT_MS = 1000;
+const PENDING_REQUEST_KEY = 'pending-sign-in';
+
+interface PendingRequest {
+  state: string;
+  codeVerifier: string;
+}
 
 /** Android can report the return to the foreground, as `dismiss`, before it delivers the redirect. */
 async function promptForRedirect(
@@ -36,7 +43,7 @@ async function promptForRedirect(
   }
 }
 
-function toAuthorizationResult(
+function convertToAuthorizationResult(
   result: AuthSessionResult,
   codeVerifier: string | undefined,
 ): AuthorizationResult {
@@ -48,24 +55,48 @@ function toAuthorizationResult(
   return { type: 'failed', errorCode: error?.code ?? 'invalid_response' };
 }
 
+interface SignInBrowserOptions {
+  apiBaseUrl: string;
+  secureStorage: SecureStorage;
+  redirectUri?: string;
+}
+
 export function createSignInBrowser({
   apiBaseUrl,
+  secureStorage,
   redirectUri = NATIVE_REDIRECT_URI,
-}: {
-  apiBaseUrl: string;
-  redirectUri?: string;
-}): SignInBrowser {
+}: SignInBrowserOptions): SignInBrowser {
+  const createRequest = (state: string, extraParams?: Record<string, string>): AuthRequest =>
+    new AuthRequest({ clientId: 'constancia', redirectUri, state, extraParams });
+
   return {
     async requestAuthorization({ deviceId, language }) {
       // A request keeps its verifier and state, so each attempt needs its own.
-      const request = new AuthRequest({
-        clientId: 'constancia',
-        redirectUri,
-        state: randomUUID(),
-        extraParams: { device_id: deviceId, ui_locales: language },
-      });
-      const result = await promptForRedirect(request, `${apiBaseUrl}/auth/authorize`);
-      return toAuthorizationResult(result, request.codeVerifier);
+      const request = createRequest(randomUUID(), { device_id: deviceId, ui_locales: language });
+      // Generates codeVerifier.
+      await request.getAuthRequestConfigAsync();
+      const { state, codeVerifier } = request;
+      await secureStorage.setItem(PENDING_REQUEST_KEY, JSON.stringify({ state, codeVerifier }));
+      try {
+        const result = await promptForRedirect(request, `${apiBaseUrl}/auth/authorize`);
+        return convertToAuthorizationResult(result, codeVerifier);
+      } finally {
+        await secureStorage.removeItem(PENDING_REQUEST_KEY);
+      }
+    },
+
+    async resumeAuthorization() {
+      const initialUrl = await Linking.getInitialURL();
+      if (!initialUrl?.startsWith(redirectUri)) return null;
+      const pendingRequestJson = await secureStorage.getItem(PENDING_REQUEST_KEY);
+      if (pendingRequestJson === null) return null;
+      // Android repeats the initial URL at each later launch from Recents.
+      await secureStorage.removeItem(PENDING_REQUEST_KEY);
+      const { state, codeVerifier } = JSON.parse(pendingRequestJson) as PendingRequest;
+      return convertToAuthorizationResult(
+        createRequest(state).parseReturnUrl(initialUrl),
+        codeVerifier,
+      );
     },
   };
 }

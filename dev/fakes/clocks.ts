@@ -6,7 +6,7 @@ const getTimeMs = (): number => Date.now() + getOffsetMs();
 
 /** `performance.now` restarts with the page, so a reload would count as a reboot. */
 export const systemClock: DeviceClock = {
-  getWallTimeMs: () => Date.now(),
+  getWallTimeMs: () => Date.now() + deviceSettings.getState().clockOffsetMs,
   getMonotonicTimeMs: () => Date.now(),
 };
 export const idleClock: DeviceClock = { getWallTimeMs: getTimeMs, getMonotonicTimeMs: getTimeMs };
