@@ -1,11 +1,17 @@
-import { getVisitTime, type IntegrationEvent } from '@constancia/domain';
-import { and, eq, like, type SQL } from 'drizzle-orm';
+import {
+  EVENT_TYPES,
+  getVisitResult,
+  VISIT_KINDS,
+  type EventType,
+  type IntegrationEvent,
+} from '@constancia/domain';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/client';
 import { auditEntries } from '../database/schema/audit';
 import { statusHistory } from '../database/schema/orders';
 import { visits } from '../database/schema/visits';
-import { serializeVisit } from '../visits/serialize-visit';
+import { serializeVisit, type VisitRow } from '../visits/serialize-visit';
 
 export interface EventRow {
   xid: string;
@@ -17,6 +23,8 @@ interface RowSelection {
   where: SQL | undefined;
   orderBy: PgColumn[];
   limit: number;
+  /** Defaults to every type. */
+  types?: readonly EventType[];
 }
 
 /** The feed reads the tables that writes already fill, so no write can omit its event. */
@@ -25,14 +33,27 @@ interface EventSource {
   listRows(executor: QueryExecutor, selection: RowSelection): Promise<EventRow[]>;
 }
 
+// Literal patterns, so that the planner can match the partial indexes.
+const IS_REVIEW_ENTRY = sql`${auditEntries.action} like 'review.%'`;
+const IS_POSITION_ENTRY = sql`${auditEntries.action} like 'customer.position%'`;
+
+function serializeVisitData(row: VisitRow): Extract<IntegrationEvent, { type: 'review' }>['data'] {
+  const { snapshot, receivedAt } = row;
+  return Object.assign(serializeVisit(row), { snapshot, receivedAt, result: getVisitResult(row) });
+}
+
 const visitSource: EventSource = {
   table: visits,
-  async listRows(executor, { where, orderBy, limit }) {
-    const query = executor.select().from(visits).where(where);
+  async listRows(executor, { where, orderBy, limit, types = EVENT_TYPES }) {
+    const kinds = VISIT_KINDS.filter((kind) => types.includes(kind));
+    const query = executor
+      .select()
+      .from(visits)
+      .where(and(where, inArray(visits.kind, kinds)));
     return (await query.orderBy(...orderBy).limit(limit)).map((row) => {
-      const data = serializeVisit(row);
-      const { kind, id, orderId } = data;
-      const fields = { id: `${kind}:${id}`, occurredAt: getVisitTime(data), orderId };
+      const data = serializeVisitData(row);
+      const { kind, id, orderId, occurredAt } = row;
+      const fields = { id: `${kind}:${id}`, occurredAt, orderId };
       const event: IntegrationEvent =
         data.kind === 'delivery'
           ? { type: 'delivery', ...fields, data }
@@ -44,7 +65,8 @@ const visitSource: EventSource = {
 
 const statusSource: EventSource = {
   table: statusHistory,
-  async listRows(executor, { where, orderBy, limit }) {
+  async listRows(executor, { where, orderBy, limit, types = EVENT_TYPES }) {
+    if (!types.includes('status_change')) return [];
     const query = executor.select().from(statusHistory).where(where);
     return (await query.orderBy(...orderBy).limit(limit)).map((row) => {
       const { id, orderId, occurredAt, event, status, userId } = row;
@@ -58,30 +80,37 @@ const statusSource: EventSource = {
   },
 };
 
-const auditSource: EventSource = {
-  table: auditEntries,
-  async listRows(executor, { where, orderBy, limit }) {
-    const query = executor.select().from(auditEntries).where(where);
-    return (await query.orderBy(...orderBy).limit(limit)).map((row) => {
-      const { id, createdXid, clientId, ...entry } = row;
-      const data = { id: String(id), ...entry };
-      return {
-        xid: createdXid,
-        rowId: id,
-        event: { type: 'audit_entry', id: `audit_entry:${id}`, occurredAt: entry.at, data },
-      };
-    });
-  },
-};
+function createAuditSource(
+  type: 'audit_entry' | 'customer_position',
+  condition?: SQL,
+): EventSource {
+  return {
+    table: auditEntries,
+    async listRows(executor, { where, orderBy, limit, types = EVENT_TYPES }) {
+      if (!types.includes(type)) return [];
+      const query = executor.select().from(auditEntries).where(and(where, condition));
+      return (await query.orderBy(...orderBy).limit(limit)).map((row) => {
+        const { id, createdXid, clientId, ...entry } = row;
+        const data = { id: String(id), ...entry };
+        return {
+          xid: createdXid,
+          rowId: id,
+          event: { type, id: `${type}:${id}`, occurredAt: entry.at, data },
+        };
+      });
+    },
+  };
+}
 
 const reviewSource: EventSource = {
   table: auditEntries,
-  async listRows(executor, { where, orderBy, limit }) {
+  async listRows(executor, { where, orderBy, limit, types = EVENT_TYPES }) {
+    if (!types.includes('review')) return [];
     const query = executor
       .select({ entry: auditEntries, visit: visits })
       .from(auditEntries)
       .innerJoin(visits, eq(visits.id, auditEntries.entityId))
-      .where(and(where, like(auditEntries.action, 'review.%')));
+      .where(and(where, IS_REVIEW_ENTRY));
     return (await query.orderBy(...orderBy).limit(limit)).map(({ entry, visit }) => ({
       xid: entry.createdXid,
       rowId: entry.id,
@@ -90,11 +119,17 @@ const reviewSource: EventSource = {
         id: `review:${entry.id}`,
         occurredAt: entry.at,
         orderId: visit.orderId,
-        data: serializeVisit(visit),
+        data: serializeVisitData(visit),
       },
     }));
   },
 };
 
 /** A transaction's events follow this order. Cursors hold an index into it. */
-export const EVENT_SOURCES = [visitSource, statusSource, auditSource, reviewSource];
+export const EVENT_SOURCES = [
+  visitSource,
+  statusSource,
+  createAuditSource('audit_entry'),
+  reviewSource,
+  createAuditSource('customer_position', IS_POSITION_ENTRY),
+];

@@ -1,11 +1,8 @@
 import { z } from 'zod';
-import { auditEntrySchema } from '../model/audit';
-import { orderSchema, statusHistoryEntrySchema } from '../model/order';
+import { orderSchema } from '../model/order';
 import { customerSchema, userSchema, zoneSchema } from '../model/organization';
 import { countSchema, entityIdSchema, timestampSchema } from '../model/primitives';
-import { deliverySchema, incidentSchema, visitSchema } from '../model/visit';
 import { findPolygonDefect } from '../rules/polygon-validity';
-import { createPagingFields } from './http';
 
 export const MAX_BATCH_ITEM_COUNT = 5000;
 export const MAX_BATCH_BODY_BYTES = 8 * 1024 * 1024;
@@ -95,36 +92,3 @@ export const orderBatchResultSchema = batchResultSchema.extend({
   skippedChanges: z.array(skippedChangeSchema),
 });
 export type OrderBatchResult = z.infer<typeof orderBatchResultSchema>;
-
-/** `id` is unique and stable, also across a restore. */
-const eventFields = { id: z.string(), occurredAt: timestampSchema };
-const orderEventFields = { ...eventFields, orderId: entityIdSchema };
-
-export const integrationEventSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('status_change'),
-    ...orderEventFields,
-    /** Of one order's status changes, the highest `sequenceNumber` is the latest. */
-    data: statusHistoryEntrySchema
-      .pick({ event: true, status: true, userId: true })
-      .extend({ sequenceNumber: z.int() }),
-  }),
-  z.object({ type: z.literal('delivery'), ...orderEventFields, data: deliverySchema }),
-  z.object({ type: z.literal('incident'), ...orderEventFields, data: incidentSchema }),
-  /** A supervisor or the integrity job changed the visit's review state or reasons. */
-  z.object({ type: z.literal('review'), ...orderEventFields, data: visitSchema }),
-  z.object({ type: z.literal('audit_entry'), ...eventFields, data: auditEntrySchema }),
-]);
-export type IntegrationEvent = z.infer<typeof integrationEventSchema>;
-
-export const eventQuerySchema = z.object(createPagingFields(500));
-export type EventQuery = z.infer<typeof eventQuerySchema>;
-
-/** `GET /integration/events`. Store `nextCursor` after each page; ask again at once while `hasMore`. */
-export const eventPageSchema = z.object({
-  items: z.array(integrationEventSchema),
-  nextCursor: z.string(),
-  hasMore: z.boolean(),
-  databaseEpoch: z.string(),
-});
-export type EventPage = z.infer<typeof eventPageSchema>;
