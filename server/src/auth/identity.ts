@@ -19,7 +19,9 @@ export function readClaim(claims: Claims, path: string): unknown {
 }
 
 function resolveRole(roleClaim: unknown, config: Config): Role | null {
-  const roleValues: unknown[] = [roleClaim].flat();
+  // Some providers send an object whose keys are the roles.
+  const isRecord = roleClaim instanceof Object && !Array.isArray(roleClaim);
+  const roleValues: unknown[] = isRecord ? Object.keys(roleClaim) : [roleClaim].flat();
   const isGranted = (value: string): boolean => roleValues.includes(value);
   if (config.OIDC_SUPERVISOR_ROLES.some(isGranted)) return 'supervisor';
   return config.OIDC_COURIER_ROLES.some(isGranted) ? 'courier' : null;

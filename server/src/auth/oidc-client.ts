@@ -2,7 +2,10 @@ import * as openid from 'openid-client';
 import type { Config } from '../config';
 import { parseIdentity, readClaim, type Identity } from './identity';
 
-const PROVIDER_TIMEOUT_S = 10;
+/** Leaves the app time to report a provider that hangs within its 10 s. */
+const PROVIDER_TIMEOUT_S = 7;
+/** Makes a provider send `auth_time`. With 0, Entra ID issues a token that has already expired. */
+const REQUESTED_MAX_AGE_S = 60;
 const CLIENT_AUTH_METHODS = {
   client_secret_basic: openid.ClientSecretBasic,
   client_secret_post: openid.ClientSecretPost,
@@ -27,10 +30,11 @@ export interface OidcClient {
 export function createOidcClient(config: Config): OidcClient {
   const issuerUrl = new URL(config.OIDC_ISSUER);
   const callbackUrl = `${config.PUBLIC_URL.replace(/\/$/, '')}/auth/callback`;
-  const claimPaths = [config.OIDC_USER_ID_CLAIM, config.OIDC_NAME_CLAIM, config.OIDC_ROLE_CLAIM];
+  const requiredClaimPaths = [config.OIDC_USER_ID_CLAIM, config.OIDC_ROLE_CLAIM];
   let discovery: Promise<openid.Configuration> | undefined;
+  let knownProvider: openid.Configuration | undefined;
 
-  // Lazy and repeated after a failure, so that uploads continue while the provider is down.
+  // Runs before each redirect to the provider, so that one which is down is reported to the app.
   function discoverProvider(): Promise<openid.Configuration> {
     discovery ??= openid
       .discovery(
@@ -44,10 +48,15 @@ export function createOidcClient(config: Config): OidcClient {
           execute: issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : [],
         },
       )
-      .catch((error: unknown) => {
-        discovery = undefined;
-        throw error;
-      });
+      .then((provider) => {
+        // A configuration caches the provider's keys, so it is kept while the metadata is unchanged.
+        const isChanged =
+          JSON.stringify(provider.serverMetadata()) !==
+          JSON.stringify(knownProvider?.serverMetadata());
+        if (isChanged) knownProvider = provider;
+        return provider;
+      })
+      .finally(() => (discovery = undefined));
     return discovery;
   }
 
@@ -62,13 +71,13 @@ export function createOidcClient(config: Config): OidcClient {
         code_challenge_method: 'S256',
         // The browser's cookie outlives the lock, and must not sign the next person in.
         prompt: 'login',
-        max_age: '0',
+        max_age: String(REQUESTED_MAX_AGE_S),
         ...(language && { ui_locales: language }),
       });
     },
 
     async fetchIdentity({ state, nonce, codeVerifier }, { queryString, maxLoginAgeS }) {
-      const provider = await discoverProvider();
+      const provider = knownProvider ?? (await discoverProvider());
       const tokens = await openid.authorizationCodeGrant(
         provider,
         new URL(callbackUrl + queryString),
@@ -81,21 +90,29 @@ export function createOidcClient(config: Config): OidcClient {
       );
       const idToken = tokens.claims();
       if (!idToken) throw new Error('The token response has no id_token');
-      const needsUserInfo =
-        provider.serverMetadata().userinfo_endpoint &&
-        claimPaths.some((path) => readClaim(idToken, path) === undefined);
-      const userInfo = needsUserInfo
-        ? await openid.fetchUserInfo(provider, tokens.access_token, idToken.sub)
-        : {};
+      const isMissing = (path: string): boolean => readClaim(idToken, path) === undefined;
+      const isUserInfoRequired = requiredClaimPaths.some(isMissing);
+      const isUserInfoUseful = isUserInfoRequired || isMissing(config.OIDC_NAME_CLAIM);
+      if (!isUserInfoUseful || !provider.serverMetadata().userinfo_endpoint) {
+        return parseIdentity(idToken, config);
+      }
+      const userInfo = await openid
+        .fetchUserInfo(provider, tokens.access_token, idToken.sub)
+        .catch((error: unknown) => {
+          if (isUserInfoRequired) throw error;
+          return {};
+        });
       return parseIdentity({ ...userInfo, ...idToken }, config);
     },
   };
 }
 
-/** Describes a failure for the log, with the provider's error code and without its response body. */
+/** Describes a failure for the log, with the provider's error code and description. */
 export function describeProviderError(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  const providerCode = 'error' in error ? ` (error=${error.error})` : '';
+  const { error: code, error_description: description } =
+    error as Partial<openid.ResponseBodyError>;
+  const providerCode = code ? ` (error=${code}, error_description=${description ?? ''})` : '';
   const cause = error.cause instanceof Error ? `: ${error.cause.message}` : '';
   return error.message + providerCode + cause;
 }
