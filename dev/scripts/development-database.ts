@@ -18,20 +18,40 @@ async function warnIfOutdated(database: Database): Promise<void> {
   console.error('The sample data is from an earlier day. `npm run dev:reset` recreates it.');
 }
 
-/** Creates the database if it is absent, migrates it, and seeds it if it has no users. */
-export async function prepareDatabase({
+/** The comment on a database that these scripts seeded. */
+const SEED_MARKER = 'Constancia sample data';
+
+/** Throws when the database holds tables that these scripts did not seed. False when it is absent. */
+async function verifyDevelopmentDatabase({
   databaseUrl,
   databaseName,
-  evidenceDirectory,
-}: DevSettings): Promise<void> {
-  const { rowCount } = await runMaintenanceQuery(
+}: DevSettings): Promise<boolean> {
+  const { rows } = await runMaintenanceQuery(
     databaseUrl,
-    'select from pg_database where datname = $1',
+    "select shobj_description(oid, 'pg_database') as comment from pg_database where datname = $1",
     [databaseName],
   );
-  if (rowCount === 0) {
-    await runMaintenanceQuery(databaseUrl, `create database ${pg.escapeIdentifier(databaseName)}`);
+  if (rows.length === 0) return false;
+  if (rows[0].comment === SEED_MARKER) return true;
+
+  const { $client: pool } = createDatabase(databaseUrl);
+  const { rowCount } = await pool
+    .query('select from pg_stat_user_tables')
+    .finally(() => pool.end());
+  if (rowCount === 0) return true;
+  throw new Error(
+    `Refusing to use databaseName=${databaseName}: it has tableCount=${rowCount} that the development scripts did not seed. Set DATABASE_URL to a database that is empty or does not exist yet.`,
+  );
+}
+
+/** Creates the database if it is absent, migrates it, and seeds it if it has no users. */
+export async function prepareDatabase(settings: DevSettings): Promise<void> {
+  const { databaseUrl, databaseName, evidenceDirectory } = settings;
+  const identifier = pg.escapeIdentifier(databaseName);
+  if (!(await verifyDevelopmentDatabase(settings))) {
+    await runMaintenanceQuery(databaseUrl, `create database ${identifier}`);
   }
+  await runMaintenanceQuery(databaseUrl, `comment on database ${identifier} is '${SEED_MARKER}'`);
   await migrateDatabase(databaseUrl);
 
   const database = createDatabase(databaseUrl);
@@ -49,7 +69,9 @@ export async function prepareDatabase({
   }
 }
 
-export async function dropDatabase({ databaseUrl, databaseName }: DevSettings): Promise<void> {
+export async function dropDatabase(settings: DevSettings): Promise<void> {
+  const { databaseUrl, databaseName } = settings;
+  await verifyDevelopmentDatabase(settings);
   await runMaintenanceQuery(
     databaseUrl,
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,

@@ -107,3 +107,27 @@ it('creates and seeds an absent database, serves it to a printed token and stops
   child.kill('SIGINT');
   expect((await result).exitCode).toBe(0);
 }, 180_000);
+
+it.each([
+  ['reset-database', []],
+  ['print-token', ['ana']],
+  ['start-development', ['--api-only']],
+])(
+  '%s refuses a database that it did not seed, and leaves it unchanged',
+  async (scriptName, scriptArguments) => {
+    const { databaseUrl, dropDatabase } = await createTestDatabase({ migrate: false });
+    const { $client: pool } = createDatabase(databaseUrl);
+    onTestFinished(() => pool.end().then(dropDatabase));
+    await pool.query("create table users as select 'ana' as id");
+    const environment = { DATABASE_URL: databaseUrl, PORT: await findApiPort() };
+
+    expect(await startScript(scriptName, environment, scriptArguments).result).toEqual({
+      exitCode: 1,
+      stdout: '',
+      stderr: expect.stringContaining('did not seed'),
+    });
+    expect((await pool.query('select relname from pg_stat_user_tables')).rows).toEqual([
+      { relname: 'users' },
+    ]);
+  },
+);
