@@ -67,18 +67,6 @@ function countByValue<Value>(values: Value[]): Map<Value, number> {
   return counts;
 }
 
-function countProgress(orders: domain.Order[]): domain.Progress {
-  const counts = countByValue(orders.map(({ status }) => status));
-  return {
-    total: orders.length,
-    pending: counts.get('pending') ?? 0,
-    enRoute: counts.get('en_route') ?? 0,
-    delivered: counts.get('delivered') ?? 0,
-    rejected: counts.get('rejected') ?? 0,
-    rescheduled: counts.get('rescheduled') ?? 0,
-  };
-}
-
 type DatedVisit = domain.Visit & domain.ZonedTime & { dueDate: string };
 
 function listDatedVisits(scope: RequestScope, zone?: string[]): DatedVisit[] {
@@ -107,17 +95,18 @@ export function buildReport(scope: RequestScope, query: domain.ReportQuery): dom
   return {
     from,
     to,
-    progress: countProgress(listOrders(scope, { from, to, zone })),
+    progress: domain.sumProgress(listOrders(scope, { from, to, zone })),
     zones: scope.user.zones
       .filter(({ id }) => zone?.includes(id) ?? true)
       .map(({ id, name }) => ({
         id,
         name,
-        progress: countProgress(listOrders(scope, { from, to, zone: [id] })),
+        progress: domain.sumProgress(listOrders(scope, { from, to, zone: [id] })),
       })),
     overdueCount: listOrders(scope, { zone, overdue: true }).length,
     outOfZoneCount: undecided.filter((visit) => 'outOfZone' in visit && visit.outOfZone).length,
     openIncidentCount: undecided.filter(({ kind }) => kind === 'incident').length,
+    rejectedProofCount: domain.sumProgress(listOrders(scope, { zone })).proofRejected,
     deliveryCount: deliveries.length,
     onTimeCount: deliveries.filter(({ date, dueDate }) => date <= dueDate).length,
     deliveriesByHour: Array.from(hours, ([hour, count]) => ({ hour, count })),
@@ -150,10 +139,15 @@ export function listTeam(scope: RequestScope): domain.TeamMember[] {
       name,
       zoneIds,
       dailyGoal,
-      progress: countProgress(listOrders(scope, { courier: id, from: today, to: today })),
+      progress: domain.sumProgress(listOrders(scope, { courier: id, from: today, to: today })),
       openCount: orders.filter(({ status }) => domain.isOpenStatus(status)).length,
       overdueCount: orders.filter((order) => domain.isOverdue(order, today)).length,
       ...domain.computeProductivity(outcomes, dailyGoal),
+      active: true,
+      lastContactAt: null,
+      unsentCount: null,
+      remainingCount: 0,
+      estimatedFinishAt: null,
       lastActivityAt: visitTimes.sort().at(-1) ?? null,
     };
   });

@@ -7,45 +7,91 @@ import {
   type HeatMap,
   type HeatMapQuery,
   type MapBounds,
+  type OutOfZoneDelivery,
+  type OutOfZoneQuery,
+  type Page,
 } from '@constancia/domain';
-import { and, between, count, desc, sql } from 'drizzle-orm';
+import { and, between, count, desc, max, min, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
-import type { QueryExecutor } from '../database/client';
+import { getFirstRow, type QueryExecutor } from '../database/client';
+import { buildJsonObject } from '../database/expressions';
 import { zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
+import { createPage, decodeCursor } from '../http/cursor';
 import { createValidationError } from '../http/problem';
-import { IS_APPLIED_DELIVERY } from './build-report';
-import { resolveReportPeriod } from './report-period';
+import { visitPositionSchema } from '../visits/list-history';
+import { buildSnapshotText, IS_COUNTED_DELIVERY } from '../visits/visit-expressions';
+import { resolveReportScope } from './report-scope';
 
-const ZONE_MARGIN_M = 1000;
+const EXTENT_MARGIN_M = 1000;
 const MIN_CELL_SIZE_M = 20;
-// The grid is anchored to the globe, so cells keep still while panning; a region can then overlap
-// one more row and column than it spans.
-const CELLS_PER_SIDE = Math.floor(Math.sqrt(MAX_HEAT_CELL_COUNT)) - 1;
 const WORLD_BOUNDS: MapBounds = { south: -90, west: -180, north: 90, east: 180 };
 
-async function resolveBounds(
-  executor: QueryExecutor,
+const VISIT_BOUNDS_JSON = buildJsonObject<MapBounds>({
+  south: min(visits.lat),
+  west: min(visits.lng),
+  north: max(visits.lat),
+  east: max(visits.lng),
+});
+
+function buildDeliveryCondition(
   caller: Caller,
   query: HeatMapQuery,
-): Promise<MapBounds> {
-  const zoneRows = await executor
-    .select({ polygon: zones.polygon })
-    .from(zones)
-    .where(buildZoneCondition(zones.id, caller, query.zone));
-  const extent =
-    zoneRows.length > 0 ? computeBounds(listPolygonPoints(zoneRows), ZONE_MARGIN_M) : WORLD_BOUNDS;
-  const {
-    south = extent.south,
-    west = extent.west,
-    north = extent.north,
-    east = extent.east,
-  } = query;
+  today: string,
+): SQL | undefined {
+  return and(IS_COUNTED_DELIVERY, resolveReportScope(caller, query, today).periodVisitCondition);
+}
+
+function buildRegionCondition({ south, west, north, east }: MapBounds): SQL | undefined {
   if (south > north)
     throw createValidationError([{ path: ['north'], message: `Expected at least south=${south}` }]);
   if (west > east)
     throw createValidationError([{ path: ['east'], message: `Expected at least west=${west}` }]);
-  return { south, west, north, east };
+  return and(between(visits.lat, south, north), between(visits.lng, west, east));
+}
+
+/** Returns the expressions that put a visit of `region` in one of at most `maxCellCount` cells. */
+function buildGrid(
+  { south, west, north, east }: MapBounds,
+  maxCellCount: number,
+): { row: SQL; column: SQL; cellSizeM: number } {
+  // The grid is anchored to the globe, so cells keep still while panning; a region can then overlap
+  // one more row and column than it spans.
+  const cellsPerSide = Math.floor(Math.sqrt(maxCellCount)) - 1;
+  const longitudeScale = Math.cos((((south + north) / 2) * Math.PI) / 180);
+  const cellHeight = Math.max(
+    (north - south) / cellsPerSide,
+    ((east - west) * longitudeScale) / cellsPerSide,
+    MIN_CELL_SIZE_M / METERS_PER_DEGREE_LATITUDE,
+  );
+  return {
+    row: sql`floor(${visits.lat} / ${cellHeight})::int`,
+    column: sql`floor(${visits.lng} / ${cellHeight / longitudeScale})::int`,
+    cellSizeM: cellHeight * METERS_PER_DEGREE_LATITUDE,
+  };
+}
+
+async function measureExtent(
+  executor: QueryExecutor,
+  zoneCondition: SQL | undefined,
+  deliveryCondition: SQL | undefined,
+): Promise<Pick<HeatMap, 'extent' | 'totalDeliveryCount'>> {
+  const [zoneRows, deliveryRows] = await Promise.all([
+    executor.select({ polygon: zones.polygon }).from(zones).where(zoneCondition),
+    executor
+      .select({ totalDeliveryCount: count(), bounds: VISIT_BOUNDS_JSON })
+      .from(visits)
+      .where(deliveryCondition),
+  ]);
+  const { totalDeliveryCount, bounds } = getFirstRow(deliveryRows);
+  const points = listPolygonPoints(zoneRows);
+  if (totalDeliveryCount > 0) {
+    points.push({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east });
+  }
+  return {
+    totalDeliveryCount,
+    extent: points.length > 0 ? computeBounds(points, EXTENT_MARGIN_M) : WORLD_BOUNDS,
+  };
 }
 
 export async function buildHeatMap(
@@ -54,30 +100,21 @@ export async function buildHeatMap(
   query: HeatMapQuery,
   today: string,
 ): Promise<HeatMap> {
-  const period = resolveReportPeriod(query, today);
-  const { south, west, north, east } = await resolveBounds(executor, caller, query);
-  const longitudeScale = Math.cos((((south + north) / 2) * Math.PI) / 180);
-  const cellHeight = Math.max(
-    (north - south) / CELLS_PER_SIDE,
-    ((east - west) * longitudeScale) / CELLS_PER_SIDE,
-    MIN_CELL_SIZE_M / METERS_PER_DEGREE_LATITUDE,
-  );
-  const cellWidth = cellHeight / longitudeScale;
-  const condition = and(
-    IS_APPLIED_DELIVERY,
-    buildZoneCondition(visits.zoneId, caller, query.zone),
-    between(visits.businessDate, period.from, period.to),
-    between(visits.lat, south, north),
-    between(visits.lng, west, east),
-  );
+  const deliveryCondition = buildDeliveryCondition(caller, query, today);
+  const zoneCondition = buildZoneCondition(zones.id, caller, query.zone);
+  const totals = await measureExtent(executor, zoneCondition, deliveryCondition);
+  const region = { ...totals.extent, ...query };
+  const condition = and(deliveryCondition, buildRegionCondition(region));
+  const { row, column, cellSizeM } = buildGrid(region, MAX_HEAT_CELL_COUNT);
+  const pinGrid = buildGrid(region, MAX_OUT_OF_ZONE_POINT_COUNT);
 
   // OFFSET 0 keeps this a subquery. Merged, the planner expects a cell per row and sorts them all.
   const points = executor
     .select({
       lat: visits.lat,
       lng: visits.lng,
-      row: sql`floor(${visits.lat} / ${cellHeight})::int`.as('cell_row'),
-      column: sql`floor(${visits.lng} / ${cellWidth})::int`.as('cell_column'),
+      row: row.as('cell_row'),
+      column: column.as('cell_column'),
     })
     .from(visits)
     .where(sql`${condition} offset 0`)
@@ -94,19 +131,53 @@ export async function buildHeatMap(
       .groupBy(points.row, points.column),
     executor
       .select({
-        visitId: visits.id,
-        lat: sql<number>`${visits.lat}`,
-        lng: sql<number>`${visits.lng}`,
+        visitId: sql<string>`(array_agg(${visits.id} order by ${visits.occurredAt} desc))[1]`,
+        lat: sql<number>`avg(${visits.lat})`,
+        lng: sql<number>`avg(${visits.lng})`,
+        count: count(),
+        bounds: VISIT_BOUNDS_JSON,
       })
       .from(visits)
       .where(and(condition, sql`${visits.outOfZone}`))
-      .orderBy(desc(visits.occurredAt))
-      .limit(MAX_OUT_OF_ZONE_POINT_COUNT),
+      .groupBy(pinGrid.row, pinGrid.column),
   ]);
   return {
+    ...totals,
     cells,
-    cellSizeM: cellHeight * METERS_PER_DEGREE_LATITUDE,
+    cellSizeM,
     deliveryCount: cells.reduce((total, cell) => total + cell.count, 0),
     outOfZonePoints,
   };
+}
+
+export async function listOutOfZoneDeliveries(
+  executor: QueryExecutor,
+  caller: Caller,
+  query: OutOfZoneQuery,
+  today: string,
+): Promise<Page<OutOfZoneDelivery>> {
+  const position = decodeCursor(query.cursor, visitPositionSchema);
+  const deliveries = await executor
+    .select({
+      visitId: visits.id,
+      receiptNumber: buildSnapshotText('receiptNumber'),
+      address: buildSnapshotText('address'),
+      courierName: buildSnapshotText('courierName'),
+      capturedAt: visits.occurredAt,
+    })
+    .from(visits)
+    .where(
+      and(
+        buildDeliveryCondition(caller, query, today),
+        buildRegionCondition({ ...WORLD_BOUNDS, ...query }),
+        sql`${visits.outOfZone}`,
+        position && sql`(${visits.occurredAt}, ${visits.id}) < (${position[0]}, ${position[1]})`,
+      ),
+    )
+    .orderBy(desc(visits.occurredAt), desc(visits.id))
+    .limit(query.limit + 1);
+  return createPage(deliveries, query.limit, {
+    getItem: (delivery) => delivery,
+    getPosition: ({ capturedAt, visitId }) => [capturedAt, visitId],
+  });
 }

@@ -1,69 +1,138 @@
-import { computeProductivity, type OutcomeCounts, type TeamMember } from '@constancia/domain';
-import { and, count, eq, max, sql, type SQL } from 'drizzle-orm';
+import {
+  computeProductivity,
+  estimateFinishTime,
+  MAX_POSTGRES_INTEGER,
+  type TeamMember,
+} from '@constancia/domain';
+import { and, count, desc, eq, lte, max, min, or, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
-import { countWhere } from '../database/expressions';
+import { buildAnyCondition, countWhere } from '../database/expressions';
+import { deviceStatuses } from '../database/schema/devices';
 import { orders } from '../database/schema/orders';
 import { users } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
+import { getToday, type AppDependencies } from '../dependencies';
 import { buildOverdueCondition, IS_OPEN_ORDER } from '../orders/order-expressions';
-import { countProgress, EMPTY_PROGRESS } from './progress';
+import { buildCourierDayCondition, IS_COUNTED_VISIT } from '../visits/visit-expressions';
+import { countProgress } from './progress';
 
-const NO_OUTCOMES: OutcomeCounts = { delivered: 0, rejected: 0, rescheduled: 0 };
+const NO_OUTCOMES = { delivered: 0, rejected: 0, rescheduled: 0, visitCount: 0 };
+const NO_OPEN_ORDERS = { openCount: 0, overdueCount: 0, remainingCount: 0 };
+/** Bounds the search for the last activity of a courier who works mostly in other zones. */
+const MAX_SCANNED_VISIT_COUNT = 1000;
+
+const IS_ACTIVE_COURIER = sql<boolean>`(${users.role} = 'courier' and ${users.active})`;
 
 /** Selects the active couriers who share a zone with the caller. */
 export function buildTeamCondition({ zoneIds }: Caller): SQL | undefined {
   return and(
-    eq(users.role, 'courier'),
-    eq(users.active, true),
+    IS_ACTIVE_COURIER,
     zoneIds ? sql`${users.zoneIds} && ${sql.param(zoneIds)}` : undefined,
   );
 }
 
-export async function listTeam(
+type CourierRow = { firstVisitAt: string | null } & Pick<
+  TeamMember,
+  | 'id'
+  | 'name'
+  | 'active'
+  | 'zoneIds'
+  | 'dailyGoal'
+  | 'lastActivityAt'
+  | 'lastContactAt'
+  | 'unsentCount'
+>;
+
+function listCouriers(
   executor: QueryExecutor,
   caller: Caller,
   today: string,
-): Promise<TeamMember[]> {
-  const orderZoneCondition = buildZoneCondition(orders.zoneId, caller);
-  const visitZoneCondition = buildZoneCondition(visits.zoneId, caller);
-  const lastVisit = executor
-    .select({ occurredAt: max(visits.occurredAt).as('last_occurred_at') })
+  openOrderHolderIds: string[],
+): Promise<CourierRow[]> {
+  const recentVisits = executor
+    .select({ zoneId: visits.zoneId, occurredAt: visits.occurredAt })
     .from(visits)
-    .where(and(eq(visits.courierId, users.id), visitZoneCondition))
+    .where(eq(visits.courierId, users.id))
+    .orderBy(desc(visits.occurredAt))
+    .limit(MAX_SCANNED_VISIT_COUNT)
+    .as('recent_visits');
+  const lastVisit = executor
+    .select({ occurredAt: recentVisits.occurredAt })
+    .from(recentVisits)
+    .where(buildZoneCondition(recentVisits.zoneId, caller))
+    .orderBy(desc(recentVisits.occurredAt))
+    .limit(1)
     .as('last_visit');
+  const firstVisit = executor
+    .select({ occurredAt: min(visits.occurredAt).as('first_occurred_at') })
+    .from(visits)
+    .where(
+      and(buildCourierDayCondition(users.id, today), buildZoneCondition(visits.zoneId, caller)),
+    )
+    .as('first_visit');
+  const devices = executor
+    .select({
+      lastContactAt: max(deviceStatuses.lastContactAt).as('last_contact_at'),
+      unsentCount: sql<
+        number | null
+      >`int8smaller(sum(${deviceStatuses.unsentCount}), ${MAX_POSTGRES_INTEGER})::int`.as(
+        'unsent_count',
+      ),
+    })
+    .from(deviceStatuses)
+    .where(eq(deviceStatuses.userId, users.id))
+    .as('devices');
+  return executor
+    .select({
+      id: users.id,
+      name: users.name,
+      active: IS_ACTIVE_COURIER,
+      zoneIds: users.zoneIds,
+      dailyGoal: users.dailyGoal,
+      lastActivityAt: lastVisit.occurredAt,
+      firstVisitAt: firstVisit.occurredAt,
+      lastContactAt: devices.lastContactAt,
+      unsentCount: devices.unsentCount,
+    })
+    .from(users)
+    .leftJoinLateral(lastVisit, sql`true`)
+    .crossJoinLateral(firstVisit)
+    .crossJoinLateral(devices)
+    .where(or(buildTeamCondition(caller), buildAnyCondition(users.id, openOrderHolderIds)))
+    .orderBy(users.name, users.id);
+}
 
-  const [couriers, progress, openRows, outcomeRows] = await Promise.all([
-    executor
-      .select({
-        id: users.id,
-        name: users.name,
-        zoneIds: users.zoneIds,
-        dailyGoal: users.dailyGoal,
-        lastActivityAt: lastVisit.occurredAt,
-      })
-      .from(users)
-      .crossJoinLateral(lastVisit)
-      .where(buildTeamCondition(caller))
-      .orderBy(users.name, users.id),
-    countProgress(executor, {
+export async function listTeam(
+  dependencies: AppDependencies,
+  caller: Caller,
+): Promise<TeamMember[]> {
+  const { database, clock } = dependencies;
+  const today = getToday(dependencies);
+  const orderCondition = buildZoneCondition(orders.zoneId, caller);
+  const [progress, openRows, outcomeRows] = await Promise.all([
+    countProgress(database, {
       groupBy: 'courierId',
-      zoneCondition: orderZoneCondition,
+      orderCondition,
       period: { from: today, to: today },
       today,
     }),
-    executor
+    database
       .select({
         courierId: orders.courierId,
-        openCount: count(),
-        overdueCount: countWhere(buildOverdueCondition(today)),
+        counts: {
+          openCount: count(),
+          overdueCount: countWhere(buildOverdueCondition(today)),
+          remainingCount: countWhere(lte(orders.scheduledDate, today)),
+        },
       })
       .from(orders)
-      .where(and(orderZoneCondition, IS_OPEN_ORDER))
+      .where(and(orderCondition, IS_OPEN_ORDER))
       .groupBy(orders.courierId),
-    executor
+    database
       .select({
         courierId: visits.courierId,
+        visitCount: count(),
         delivered: countWhere(eq(visits.outcome, 'delivered')),
         rejected: countWhere(eq(visits.outcome, 'rejected')),
         rescheduled: countWhere(eq(visits.outcome, 'rescheduled')),
@@ -71,21 +140,27 @@ export async function listTeam(
       .from(visits)
       .where(
         and(
-          visitZoneCondition,
+          buildZoneCondition(visits.zoneId, caller),
           eq(visits.businessDate, today),
-          sql`${visits.outcomeState} = 'applied'`,
+          IS_COUNTED_VISIT,
         ),
       )
       .groupBy(visits.courierId),
   ]);
-
-  const openByCourierId = new Map(openRows.map((row) => [row.courierId, row]));
+  const openCountsByCourierId = new Map(openRows.map((row) => [row.courierId, row.counts]));
   const outcomesByCourierId = new Map(outcomeRows.map((row) => [row.courierId, row]));
-  return couriers.map((courier) => ({
-    ...courier,
-    progress: progress.byGroupId.get(courier.id) ?? EMPTY_PROGRESS,
-    openCount: openByCourierId.get(courier.id)?.openCount ?? 0,
-    overdueCount: openByCourierId.get(courier.id)?.overdueCount ?? 0,
-    ...computeProductivity(outcomesByCourierId.get(courier.id) ?? NO_OUTCOMES, courier.dailyGoal),
-  }));
+  const couriers = await listCouriers(database, caller, today, [...openCountsByCourierId.keys()]);
+
+  return couriers.map(({ firstVisitAt, ...courier }) => {
+    const openCounts = openCountsByCourierId.get(courier.id) ?? NO_OPEN_ORDERS;
+    const outcomes = outcomesByCourierId.get(courier.id) ?? NO_OUTCOMES;
+    const pace = { firstVisitAt, ...outcomes, ...openCounts };
+    return {
+      ...courier,
+      ...openCounts,
+      ...computeProductivity(outcomes, courier.dailyGoal),
+      progress: progress.getGroupProgress(courier.id),
+      estimatedFinishAt: courier.active ? estimateFinishTime(pace, clock.now()) : null,
+    };
+  });
 }

@@ -1,6 +1,8 @@
 import {
   heatMapQuerySchema,
   heatMapSchema,
+  outOfZonePageSchema,
+  outOfZoneQuerySchema,
   reportQuerySchema,
   reportSchema,
   teamPageSchema,
@@ -8,7 +10,7 @@ import {
 import { createRoute } from '@hono/zod-openapi';
 import { getToday, type AppDependencies } from '../dependencies';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
-import { buildHeatMap } from './build-heat-map';
+import { buildHeatMap, listOutOfZoneDeliveries } from './build-heat-map';
 import { buildReport } from './build-report';
 import { listTeam } from './list-team';
 
@@ -32,6 +34,17 @@ const heatMapRoute = createRoute({
   summary: "Aggregate a region's delivery points into cells",
   request: { query: heatMapQuerySchema },
   responses: { 200: describeJsonResponse(heatMapSchema, 'The cells'), ...PROBLEM_RESPONSES },
+});
+
+const outOfZoneRoute = createRoute({
+  ...routeDefaults,
+  path: '/reports/out-of-zone',
+  summary: "List a region's counted out-of-zone deliveries, newest first",
+  request: { query: outOfZoneQuerySchema },
+  responses: {
+    200: describeJsonResponse(outOfZonePageSchema, 'A page of deliveries'),
+    ...PROBLEM_RESPONSES,
+  },
 });
 
 const teamRoute = createRoute({
@@ -58,8 +71,16 @@ export function registerReportRoutes(app: App, dependencies: AppDependencies): v
     ),
   );
 
+  app.openapi(outOfZoneRoute, async ({ req, json, get }) => {
+    const today = getToday(dependencies);
+    return json(
+      await listOutOfZoneDeliveries(database, get('caller'), req.valid('query'), today),
+      200,
+    );
+  });
+
   app.openapi(teamRoute, async ({ json, get }) => {
-    const items = await listTeam(database, get('caller'), getToday(dependencies));
+    const items = await listTeam(dependencies, get('caller'));
     return json({ items, nextCursor: null }, 200);
   });
 }

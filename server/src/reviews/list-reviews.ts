@@ -54,6 +54,7 @@ async function selectReviewItems(
       order: buildOrderJson(today),
       courierName: users.name,
       reviewerName: reviewers.name,
+      isVerifiedPositionSource: sql<boolean>`${customers.verifiedVisitId} is not distinct from ${visits.id}`,
     })
     .from(visits)
     .innerJoin(orders, eq(orders.id, visits.orderId))
@@ -67,6 +68,7 @@ async function selectReviewItems(
     ...row,
     visit: serializeVisit(row.visit),
     snapshot: row.visit.snapshot,
+    decisions: [],
   }));
 }
 

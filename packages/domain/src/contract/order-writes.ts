@@ -24,6 +24,10 @@ export type AssignmentRequest = z.infer<typeof assignmentRequestSchema>;
 export const priorityRequestSchema = z.object({ id: clientIdSchema, priority: z.enum(PRIORITIES) });
 export type PriorityRequest = z.infer<typeof priorityRequestSchema>;
 
+/** `POST /orders/:id/position-reset`: an analyst clears the verified position of its address. */
+export const positionResetRequestSchema = z.object({ id: clientIdSchema });
+export type PositionResetRequest = z.infer<typeof positionResetRequestSchema>;
+
 const orderIds = z.array(entityIdSchema).min(1).max(MAX_BULK_ORDER_COUNT);
 
 /** `POST /orders/bulk-assignment`. `orderIds` are in walking order. */

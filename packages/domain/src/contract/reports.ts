@@ -8,7 +8,12 @@ import {
   timestampSchema,
 } from '../model/primitives';
 import { INCIDENT_REASONS } from '../model/visit';
-import { createListParameterSchema, createPageSchema, dateRangeCheck } from './http';
+import {
+  createListParameterSchema,
+  createPageSchema,
+  createPagingFields,
+  dateRangeCheck,
+} from './http';
 
 export const MAX_REPORT_RANGE_DAYS = 92;
 export const MAX_HEAT_CELL_COUNT = 500;
@@ -19,18 +24,24 @@ const reportScopeFields = {
   from: dateSchema.optional(),
   to: dateSchema.optional(),
   zone: createListParameterSchema(entityIdSchema),
+  /** The zone's contractor at the time of the visit; for an open order, its present one. */
+  contractor: createListParameterSchema(entityIdSchema),
+  courier: createListParameterSchema(entityIdSchema),
 };
 
 /** `GET /reports`. */
 export const reportQuerySchema = z.object(reportScopeFields).check(dateRangeCheck);
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
-/** Orders whose `rescheduledTo ?? dueDate` is in the period, by effective status. */
+/** Orders whose `rescheduledTo ?? dueDate` is in the period, except cancelled ones. */
 export const progressSchema = z.object({
   total: countSchema,
   pending: countSchema,
   enRoute: countSchema,
+  /** Delivered orders whose delivery counts. The next two are those whose delivery does not. */
   delivered: countSchema,
+  proofInReview: countSchema,
+  proofRejected: countSchema,
   rejected: countSchema,
   rescheduled: countSchema,
 });
@@ -48,7 +59,9 @@ export const reportSchema = z.object({
   outOfZoneCount: countSchema,
   /** Equals `GET /reviews?kind=incident`, whatever the period. */
   openIncidentCount: countSchema,
-  /** Applied deliveries captured in the period, and those on or before their due date. */
+  /** Delivered orders with `proofIssue=rejected`, whatever the period. */
+  rejectedProofCount: countSchema,
+  /** Counted deliveries captured in the period, and those on or before their due date. */
   deliveryCount: countSchema,
   onTimeCount: countSchema,
   /** Hours, days and reasons with a count of zero are omitted. */
@@ -58,17 +71,18 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export interface MapBounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+const mapBoundsSchema = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
+export type MapBounds = z.infer<typeof mapBoundsSchema>;
 
 const latitudeParameterSchema = z.coerce.number().min(-90).max(90).optional();
 const longitudeParameterSchema = z.coerce.number().min(-180).max(180).optional();
 
-/** `GET /reports/heat-map`. An omitted edge defaults to the zones' extent with a margin. */
+/** `GET /reports/heat-map`. An omitted edge defaults to that of the response's `extent`. */
 export const heatMapQuerySchema = z
   .object({
     ...reportScopeFields,
@@ -83,29 +97,64 @@ export type HeatMapQuery = z.infer<typeof heatMapQuerySchema>;
 export const heatCellSchema = coordinatesSchema.extend({ count: countSchema });
 export type HeatCell = z.infer<typeof heatCellSchema>;
 
+/** Counted out-of-zone deliveries that are close together. `visitId` is the latest of them. */
+export const outOfZonePointSchema = heatCellSchema.extend({
+  visitId: clientIdSchema,
+  bounds: mapBoundsSchema,
+});
+export type OutOfZonePoint = z.infer<typeof outOfZonePointSchema>;
+
 export const heatMapSchema = z.object({
   cells: z.array(heatCellSchema).max(MAX_HEAT_CELL_COUNT),
   cellSizeM: z.number(),
+  /** Counted deliveries in the region. */
   deliveryCount: countSchema,
-  /** The most recent out-of-zone deliveries in the region. */
-  outOfZonePoints: z.array(coordinatesSchema.extend({ visitId: clientIdSchema })),
+  /** Counted deliveries anywhere. Equals the report's `deliveryCount`. */
+  totalDeliveryCount: countSchema,
+  /** Holds the zones and every counted delivery, with a margin. */
+  extent: mapBoundsSchema,
+  /** Together they hold every counted out-of-zone delivery in the region. */
+  outOfZonePoints: z.array(outOfZonePointSchema),
 });
 export type HeatMap = z.infer<typeof heatMapSchema>;
 
-/** An item of `GET /team`: an active courier, with today's figures in the caller's zones. */
+/** `GET /reports/out-of-zone`: the deliveries behind the `outOfZonePoints` of a region, newest first. */
+export const outOfZoneQuerySchema = heatMapQuerySchema.safeExtend(createPagingFields(50));
+export type OutOfZoneQuery = z.infer<typeof outOfZoneQuerySchema>;
+
+export const outOfZoneDeliverySchema = z.object({
+  visitId: clientIdSchema,
+  receiptNumber: z.string(),
+  address: z.string(),
+  courierName: z.string(),
+  capturedAt: timestampSchema,
+});
+export type OutOfZoneDelivery = z.infer<typeof outOfZoneDeliverySchema>;
+export const outOfZonePageSchema = createPageSchema(outOfZoneDeliverySchema);
+
+/** An item of `GET /team`: a courier of the caller's zones, or anyone who holds open orders there. */
 export const teamMemberSchema = z.object({
   id: entityIdSchema,
   name: z.string(),
+  /** False for a deactivated or promoted courier, who can be given no orders. */
+  active: z.boolean(),
   /** The courier may be assigned orders of these zones. */
   zoneIds: z.array(entityIdSchema),
   dailyGoal: countSchema,
   progress: progressSchema,
-  /** Orders that are neither delivered nor rejected, on any date. */
+  /** Open orders, on any date. */
   openCount: countSchema,
   overdueCount: countSchema,
   efficiencyPercent: z.number().nullable(),
   goalPercent: z.number().nullable(),
   lastActivityAt: timestampSchema.nullable(),
+  /** Null, as is `unsentCount`, until one of the courier's phones has reported. */
+  lastContactAt: timestampSchema.nullable(),
+  unsentCount: countSchema.nullable(),
+  /** Open orders scheduled for today or earlier. */
+  remainingCount: countSchema,
+  /** When `remainingCount` reaches 0 at today's pace. Null at 0, or with too few visits today. */
+  estimatedFinishAt: timestampSchema.nullable(),
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 export const teamPageSchema = createPageSchema(teamMemberSchema);

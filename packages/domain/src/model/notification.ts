@@ -18,8 +18,11 @@ export const notificationContentSchema = z.discriminatedUnion('event', [
   z.object({ event: z.literal('order_cancelled'), receiptNumber }),
   z.object({ event: z.literal('orders_cancelled'), orderCount: countSchema }),
   z.object({ event: z.literal('order_reopened'), receiptNumber }),
+  z.object({ event: z.literal('orders_reopened'), orderCount: countSchema }),
   z.object({ event: z.literal('order_resolved_by_review'), receiptNumber }),
+  z.object({ event: z.literal('orders_resolved_by_review'), orderCount: countSchema }),
   z.object({ event: z.literal('visit_rejected'), receiptNumber, comment: z.string() }),
+  z.object({ event: z.literal('visits_rejected'), orderCount: countSchema, comment: z.string() }),
   z.object({ event: z.literal('operational_alert'), senderName: z.string(), message: z.string() }),
 ]);
 export type NotificationContent = z.infer<typeof notificationContentSchema>;

@@ -26,7 +26,8 @@ export const INCIDENT_REASONS = [
   'other',
 ] as const;
 export const INCIDENT_OUTCOMES = ['rejected', 'rescheduled'] as const;
-export const REVIEW_STATES = ['none', 'pending', 'accepted', 'rejected'] as const;
+export const REVIEW_DECISIONS = ['accepted', 'rejected'] as const;
+export const REVIEW_STATES = ['none', 'pending', ...REVIEW_DECISIONS] as const;
 export const REVIEW_REASONS = [
   'outside_zone_polygon',
   'customer_distance_exceeded',
@@ -170,6 +171,14 @@ export const visitSnapshotSchema = z.object({
   isReconstructed: z.boolean(),
 });
 export type VisitSnapshot = z.infer<typeof visitSnapshotSchema>;
+
+export const reviewDecisionRecordSchema = z.object({
+  decision: z.enum(REVIEW_DECISIONS),
+  comment: z.string().nullable(),
+  reviewerName: z.string(),
+  decidedAt: timestampSchema,
+});
+export type ReviewDecisionRecord = z.infer<typeof reviewDecisionRecordSchema>;
 
 export function getVisitTime(visit: Visit): string {
   return visit.kind === 'delivery' ? visit.capturedAt : visit.createdAt;

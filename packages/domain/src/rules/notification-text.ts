@@ -9,12 +9,15 @@ const TYPE_BY_EVENT: Record<NotificationContent['event'], NotificationType> = {
   orders_assigned: 'assignment',
   orders_unassigned: 'assignment',
   order_reopened: 'assignment',
+  orders_reopened: 'assignment',
   order_cancelled: 'assignment',
   orders_cancelled: 'assignment',
   priority_changed: 'priority_change',
   priorities_changed: 'priority_change',
   order_resolved_by_review: 'alert',
+  orders_resolved_by_review: 'alert',
   visit_rejected: 'alert',
+  visits_rejected: 'alert',
   operational_alert: 'alert',
 };
 
@@ -38,8 +41,17 @@ function formatEnglishText(content: NotificationContent): TitleAndBody {
       return ['Receipts cancelled', `${content.orderCount} receipts were taken off your route.`];
     case 'order_reopened':
       return ['Order reopened', `${content.receiptNumber} is pending again.`];
+    case 'orders_reopened':
+      return ['Orders reopened', `${content.orderCount} orders are pending again.`];
     case 'order_resolved_by_review':
       return ['Visit already made', `An earlier visit for ${content.receiptNumber} was accepted.`];
+    case 'orders_resolved_by_review':
+      return [
+        'Visits already made',
+        `Earlier visits for ${content.orderCount} orders were accepted.`,
+      ];
+    case 'visits_rejected':
+      return ['Rejected in review', `${content.orderCount} visits: ${content.comment}`];
     case 'visit_rejected':
       return ['Rejected in review', `${content.receiptNumber}: ${content.comment}`];
     case 'operational_alert':
@@ -72,8 +84,17 @@ function formatSpanishText(content: NotificationContent): TitleAndBody {
       return ['Recibos anulados', `Se quitaron ${content.orderCount} recibos de tu ruta.`];
     case 'order_reopened':
       return ['Orden reabierta', `${content.receiptNumber} está pendiente otra vez.`];
+    case 'orders_reopened':
+      return ['Órdenes reabiertas', `${content.orderCount} órdenes están pendientes otra vez.`];
     case 'order_resolved_by_review':
       return ['Visita ya realizada', `Se aceptó una visita anterior de ${content.receiptNumber}.`];
+    case 'orders_resolved_by_review':
+      return [
+        'Visitas ya realizadas',
+        `Se aceptaron visitas anteriores de ${content.orderCount} órdenes.`,
+      ];
+    case 'visits_rejected':
+      return ['Rechazado en revisión', `${content.orderCount} visitas: ${content.comment}`];
     case 'visit_rejected':
       return ['Rechazado en revisión', `${content.receiptNumber}: ${content.comment}`];
     case 'operational_alert':

@@ -1,0 +1,14 @@
+/** `Map.groupBy`, which neither Node 20 nor Hermes has. */
+export function groupByKey<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

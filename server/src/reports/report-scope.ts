@@ -1,0 +1,57 @@
+import {
+  countDaysBetween,
+  MAX_REPORT_RANGE_DAYS,
+  type DateRange,
+  type ReportQuery,
+} from '@constancia/domain';
+import { and, between, inArray, sql, type SQL } from 'drizzle-orm';
+import { buildZoneCondition, type Caller } from '../auth/caller';
+import { orders } from '../database/schema/orders';
+import { zones } from '../database/schema/organization';
+import { visits } from '../database/schema/visits';
+import { createValidationError } from '../http/problem';
+import { buildSnapshotText } from '../visits/visit-expressions';
+
+export interface ReportScope {
+  period: DateRange;
+  orderCondition: SQL | undefined;
+  visitCondition: SQL | undefined;
+  /** `visitCondition`, within `period`. */
+  periodVisitCondition: SQL | undefined;
+}
+
+/** The contractor at the visit that closed the order, or else the zone's present one. */
+const ORDER_CONTRACTOR_ID = sql<string>`coalesce(
+  (select ${buildSnapshotText('contractorId')} from ${visits}
+    where ${visits.orderId} = ${orders.id} and ${visits.outcome}::text = ${orders.status}::text
+      and ${orders.status} in ('delivered', 'rejected')
+    order by ${visits.outcomeState} = 'applied' desc, ${visits.orderVersion} desc limit 1),
+  (select ${zones.contractorId} from ${zones} where ${zones.id} = ${orders.zoneId}))`;
+
+function resolveReportPeriod(query: Partial<DateRange>, today: string): DateRange {
+  const { to = today, from = to } = query;
+  const dayCount = countDaysBetween(from, to) + 1;
+  if (dayCount >= 1 && dayCount <= MAX_REPORT_RANGE_DAYS) return { from, to };
+  const message = `Expected a period of 1 to ${MAX_REPORT_RANGE_DAYS} days, received from=${from}, to=${to}`;
+  throw createValidationError([{ path: ['from'], message }]);
+}
+
+export function resolveReportScope(caller: Caller, query: ReportQuery, today: string): ReportScope {
+  const { zone, courier, contractor } = query;
+  const period = resolveReportPeriod(query, today);
+  const visitCondition = and(
+    buildZoneCondition(visits.zoneId, caller, zone),
+    courier && inArray(visits.courierId, courier),
+    contractor && inArray(buildSnapshotText('contractorId'), contractor),
+  );
+  return {
+    period,
+    orderCondition: and(
+      buildZoneCondition(orders.zoneId, caller, zone),
+      courier && inArray(orders.courierId, courier),
+      contractor && inArray(ORDER_CONTRACTOR_ID, contractor),
+    ),
+    visitCondition,
+    periodVisitCondition: and(visitCondition, between(visits.businessDate, period.from, period.to)),
+  };
+}
