@@ -5,6 +5,7 @@ import { recordAudit } from '../audit/record-audit';
 import { runTransaction, type QueryExecutor } from '../database/client';
 import { encodeCursor } from '../http/cursor';
 import { generateTestId } from '../testing/fixtures';
+import { openTransaction } from '../testing/open-transaction';
 import { createDeliveryRequest, createIncidentRequest } from '../testing/requests';
 import { createFeedReader } from './testing/feed-reader';
 import { setUpIntegrationSuite } from './testing/integration-suite';
@@ -73,6 +74,58 @@ describe('GET /integration/events', () => {
     const listIds = (rows) => rows.map(({ id }) => id).sort();
     expect(expectedRows.length).toBeGreaterThan(250);
     expect(listIds(reader.events)).toEqual(listIds(expectedRows));
+  });
+
+  it('lists later events while a transaction is open, and its own once it commits', async () => {
+    const reader = createFeedReader(api);
+    await reader.readAvailableEvents();
+    const pagedReader = createFeedReader(api, { cursor: reader.cursor, limit: 1 });
+    const listEntityIds = () => pagedReader.events.map(({ data }) => data.entityId);
+    const { commit } = await openTransaction(
+      server.config.DATABASE_URL,
+      "insert into audit_entries (action, entity_id, at) select 'test.marked', unnest(array['a', 'b']), now()",
+    );
+
+    const firstMarkerId = await recordMarker(server.database);
+    await pagedReader.readAvailableEvents();
+    expect(listEntityIds()).toEqual([firstMarkerId]);
+    await commit();
+    const secondMarkerId = await recordMarker(server.database);
+    await pagedReader.readAvailableEvents();
+
+    expect(listEntityIds()).toEqual([firstMarkerId, 'a', 'b', secondMarkerId]);
+  });
+
+  it('continues inside a transaction from a cursor that lists no active transactions', async () => {
+    const [firstId, secondId] = await runTransaction(server.database, async (transaction) => [
+      await recordMarker(transaction),
+      await recordMarker(transaction),
+    ]);
+    const [{ epoch, xid, rowId }] = await queryRows(
+      'select epoch, created_xid as xid, id::int as "rowId" from audit_entries, database_state where entity_id = $1',
+      [firstId],
+    );
+    const cursor = encodeCursor({ epoch, xid, lastRow: { sourceIndex: 2, rowId } });
+    const reader = createFeedReader(api, { cursor });
+
+    await reader.readAvailableEvents();
+
+    expect(reader.events.map(({ data }) => data.entityId)).toEqual([secondId]);
+  });
+
+  it('lists only the requested types, and advances past the others', async () => {
+    const reader = createFeedReader(api);
+    await reader.readAvailableEvents();
+    const delivery = createDeliveryRequest(await team.createOrder());
+    await team.courier.api.post('/deliveries', delivery);
+    await team.courier.api.post('/incidents', createIncidentRequest(await team.createOrder()));
+
+    const { body } = await api.get(
+      `/integration/events?type=delivery,review&cursor=${reader.cursor}`,
+    );
+
+    expect(body.items.map(({ id }) => id)).toEqual([`delivery:${delivery.id}`]);
+    expect((await api.get(`/integration/events?cursor=${body.nextCursor}`)).body.items).toEqual([]);
   });
 
   it('refuses a session and a malformed cursor', async () => {

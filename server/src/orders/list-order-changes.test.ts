@@ -1,6 +1,9 @@
 import { orderChangesSchema } from '@constancia/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { readDatabasePosition } from '../database/epoch';
+import { encodeCursor } from '../http/cursor';
+import { openTransaction } from '../testing/open-transaction';
 import { createDeliveryRequest, reassignOrder } from '../testing/requests';
 import { setUpServerSuite } from '../testing/suite-server';
 
@@ -111,6 +114,44 @@ describe('GET /orders/changes', () => {
     expect([...replica.orders.values()].filter((order) => order.priority === 'high')).toHaveLength(
       150,
     );
+  });
+
+  it('sends each change once while an older write transaction stays open', async () => {
+    await openTransaction(server.config.DATABASE_URL, 'select pg_current_xact_id()');
+    const [order] = await createOrders(5);
+    const readPage = async (query = '') =>
+      (await team.courier.api.get(`/orders/changes${query}`)).body;
+    const firstPage = await readPage();
+
+    await team.courier.api.post('/deliveries', createDeliveryRequest(order));
+    const secondPage = await readPage(`?cursor=${firstPage.nextCursor}`);
+
+    expect(secondPage.items.map(({ id }) => id)).toEqual([order.id]);
+    expect(await readPage(`?cursor=${secondPage.nextCursor}`)).toMatchObject({
+      items: [],
+      historyEntries: [],
+      zones: [],
+    });
+  });
+
+  it('continues from a cursor that lists no active transactions', async () => {
+    await team.createOrder({ changeXid: '3' });
+    const { epoch, oldestActiveXid } = await readDatabasePosition(server.database);
+    const order = await team.createOrder();
+
+    const cursor = encodeCursor({ epoch, sinceXid: oldestActiveXid });
+    const { body } = await team.courier.api.get(`/orders/changes?cursor=${cursor}`);
+
+    expect(body.items.map(({ id }) => id)).toEqual([order.id]);
+  });
+
+  it('refuses a cursor that is ahead of the database', async () => {
+    const { epoch } = await readDatabasePosition(server.database);
+    const cursor = encodeCursor({ epoch, sinceXid: '900000000000' });
+
+    const { body } = await team.courier.api.get(`/orders/changes?cursor=${cursor}`);
+
+    expect(body.code).toBe('invalid_cursor');
   });
 
   it('starts again when the cursor is from before a restore', async () => {

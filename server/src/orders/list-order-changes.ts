@@ -7,26 +7,33 @@ import {
 import { and, arrayContains, eq, gt, gte, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Caller } from '../auth/caller';
-import { readDatabasePosition } from '../database/epoch';
 import { orders } from '../database/schema/orders';
 import { customers, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
+import {
+  activeXidsSchema,
+  buildAfterSnapshotCondition,
+  compareXids,
+  readSnapshot,
+  xidSchema,
+} from '../database/snapshot';
 import { getToday, type AppDependencies } from '../dependencies';
 import { decodeCursor, encodeCursor } from '../http/cursor';
+import { ProblemError } from '../http/problem';
 import { selectHistoryEntries } from '../visits/list-history';
 import { buildOrderJson, IS_OPEN_ORDER, STATUS_HISTORY_JSON } from './order-expressions';
 
-const xidSchema = z.string().regex(/^\d{1,19}$/);
-
 /**
- * One pass pages by id through the rows written by transactions from `sinceXid` on. `nextXid` is
- * the oldest transaction still running when the pass began, so whatever commits during the pass,
- * on an earlier page too, belongs to the next one.
+ * One pass pages by id through the rows written after the snapshot that `sinceXid` ends. `nextXid`
+ * ends the snapshot in which the pass began, so whatever commits during the pass, on an earlier
+ * page too, belongs to the next one.
  */
 const positionSchema = z.object({
   epoch: z.string(),
   sinceXid: xidSchema.optional(),
+  sinceActiveXids: activeXidsSchema,
   nextXid: xidSchema.optional(),
+  nextActiveXids: activeXidsSchema,
   lastOrderId: entityIdSchema.optional(),
   lastVisitId: entityIdSchema.optional(),
 });
@@ -43,22 +50,28 @@ export async function listOrderChanges(
   const windowStartTime = sql`${windowStart}::timestamp at time zone ${config.BUSINESS_TIME_ZONE}`;
 
   const receivedPosition = decodeCursor(cursor, positionSchema);
-  // Read before the rows: a later reading could pass a transaction that their snapshot missed.
-  const { epoch, oldestActiveXid } = await readDatabasePosition(database);
+  const { epoch, endXid, activeXids } = await readSnapshot(database);
   const position: Position = receivedPosition?.epoch === epoch ? receivedPosition : { epoch };
-  const { sinceXid, nextXid = oldestActiveXid, lastOrderId, lastVisitId } = position;
+  const { sinceXid, sinceActiveXids = [], lastOrderId, lastVisitId } = position;
+  const { nextXid, nextActiveXids } = position.nextXid
+    ? position
+    : { nextXid: endXid, nextActiveXids: activeXids };
+  if (sinceXid && compareXids(sinceXid, endXid) > 0) {
+    throw new ProblemError('invalid_cursor', `cursor: sinceXid=${sinceXid} is in the future`);
+  }
+  const since = sinceXid ? { endXid: sinceXid, activeXids: sinceActiveXids } : undefined;
 
   const isAssigned = eq(orders.courierId, caller.id);
   const wasAssigned = and(
     sql`${orders.formerCourierIds} <> '{}'`,
     arrayContains(orders.formerCourierIds, [caller.id]),
   );
-  const orderCondition = sinceXid
-    ? and(or(isAssigned, wasAssigned), gte(orders.changeXid, sinceXid))
+  const orderCondition = since
+    ? and(or(isAssigned, wasAssigned), buildAfterSnapshotCondition(orders.changeXid, since))
     : and(isAssigned, or(IS_OPEN_ORDER, gte(orders.statusChangedAt, windowStartTime)));
   // A conflict is sent whatever its age, because the phone may be waiting for its decision.
-  const visitCondition = sinceXid
-    ? gte(visits.changeXid, sinceXid)
+  const visitCondition = since
+    ? buildAfterSnapshotCondition(visits.changeXid, since)
     : or(
         gte(visits.businessDate, windowStart),
         arrayContains(visits.reviewReasons, ['order_conflict']),
@@ -99,7 +112,7 @@ export async function listOrderChanges(
         inArray(zones.id, [...new Set(items.map((order) => order.zoneId))]),
         and(
           inArray(zones.id, caller.zoneIds ?? []),
-          sinceXid ? gte(zones.changeXid, sinceXid) : undefined,
+          since && buildAfterSnapshotCondition(zones.changeXid, since),
         ),
       ),
     );
@@ -107,13 +120,13 @@ export async function listOrderChanges(
   const hasMore = changedOrders.length === limit || historyEntries.length === limit;
   const nextPosition: Position = hasMore
     ? {
-        epoch,
-        sinceXid,
+        ...position,
         nextXid,
+        nextActiveXids,
         lastOrderId: changedOrders.at(-1)?.id ?? lastOrderId,
         lastVisitId: historyEntries.at(-1)?.visit.id ?? lastVisitId,
       }
-    : { epoch, sinceXid: nextXid };
+    : { epoch, sinceXid: nextXid, sinceActiveXids: nextActiveXids };
   return {
     items,
     removedOrderIds: changedOrders

@@ -6,8 +6,8 @@ export const MAX_POSTGRES_INTEGER = 2_147_483_647;
 export const entityIdSchema = z
   .string()
   .regex(
-    /^[A-Za-z0-9_-][A-Za-z0-9_.@:|+-]{0,127}$/,
-    'Expected 1 to 128 letters, digits or _ . @ : | + - characters',
+    /^[A-Za-z0-9_+/-][A-Za-z0-9_.@:|+/=-]{0,127}$/,
+    'Expected 1 to 128 letters, digits or _ . @ : | + / = - characters',
   );
 
 /** The client-generated id that makes a write idempotent. */

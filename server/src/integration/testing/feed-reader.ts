@@ -19,7 +19,6 @@ export function createFeedReader(
     }
   }
 
-  /** Polls, because an open transaction in any database of the cluster delays the feed. */
   function waitForEvent(isExpected: (event) => boolean) {
     return vi.waitUntil(() => readAvailableEvents().then(() => reader.events.find(isExpected)), {
       timeout: 55_000,
