@@ -49,6 +49,8 @@ export async function createRouteTeamFixture(server: FixtureServer, seed = 1) {
         dueDate,
         routeSequence: index + 1,
         statusChangedAt: now,
+        // Tests record visits of earlier days, which must not predate the order.
+        createdAt: '2020-01-01T00:00:00.000Z',
         updatedAt: now,
         version: 1,
         ...values,
