@@ -1,10 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../i18n/i18n';
-import { addPhoto } from '../services/capture/draftPhotos';
 import { DraftPhotos } from './DraftPhotos';
 
-jest.mock('../services/capture/draftPhotos', () => ({ addPhoto: jest.fn() }));
-jest.mock('../store/captureHooks', () => ({ useCapture: () => ({}) }));
+const mockAddPhoto = jest.fn();
+jest.mock('../store/captureHooks', () => ({ useCapture: () => ({ addPhoto: mockAddPhoto }) }));
 jest.mock('../store/PlatformContext', () => ({ usePlatform: () => ({}) }));
 jest.mock('./evidence/PhotoTile', () => ({ PhotoTile: () => null }));
 
@@ -19,7 +18,7 @@ const buildPhotos = (photoPaths) => (
 
 it('shows a new photo only once its draft is stored', async () => {
   let resolveAddPhoto;
-  addPhoto.mockReturnValue(new Promise((resolve) => (resolveAddPhoto = resolve)));
+  mockAddPhoto.mockReturnValue(new Promise((resolve) => (resolveAddPhoto = resolve)));
   render(buildPhotos(['a.jpg', 'b.jpg']));
   fireEvent.press(screen.getByTestId('add-photo'));
 

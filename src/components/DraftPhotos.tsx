@@ -2,7 +2,6 @@ import { MAX_PHOTO_COUNT } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { addPhoto, removePhoto } from '../services/capture/draftPhotos';
 import { logFailure } from '../services/tasks/failureLog';
 import { useCapture } from '../store/captureHooks';
 import { usePlatform } from '../store/PlatformContext';
@@ -45,7 +44,7 @@ export function DraftPhotos({
     onCapturingChange(true);
     setPathsBeforeCapture(photoPaths);
     try {
-      setFailure((await addPhoto(capture, draftId)) === 'denied' ? 'denied' : null);
+      setFailure((await capture.addPhoto(draftId)) === 'denied' ? 'denied' : null);
     } catch (error) {
       logFailure(`addPhoto with draftId=${draftId}`, error);
       setFailure('failed');
@@ -66,7 +65,7 @@ export function DraftPhotos({
             <Touchable
               testID="remove-photo"
               aria-label={t('photos.remove', { position: index + 1 })}
-              onPress={() => void removePhoto(capture, draftId, path)}
+              onPress={() => void capture.removePhoto(draftId, path)}
               style={styles.removeTarget}
             >
               <View style={styles.removeBadge}>

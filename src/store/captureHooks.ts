@@ -1,16 +1,16 @@
 import { useStore } from 'zustand';
-import type { CaptureContext } from '../services/capture/captureContext';
+import type { CaptureService } from '../services/capture/captureService';
 import { findProofDraft } from '../services/capture/draft';
 import type { DraftsState } from '../services/capture/draftRepository';
 import type { LocationState } from '../services/capture/location/locationTracker';
 import { useUserSession } from './UserSessionProvider';
 
-export function useCapture(): CaptureContext {
+export function useCapture(): CaptureService {
   return useUserSession().capture;
 }
 
 export function useDrafts<Selected>(selector: (state: DraftsState) => Selected): Selected {
-  return useStore(useCapture().drafts.store, selector);
+  return useStore(useCapture().drafts, selector);
 }
 
 /** True when the Proof screen has a draft to resume for this order. */

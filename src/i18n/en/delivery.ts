@@ -88,6 +88,9 @@ export const delivery = {
     services_disabled: 'GPS is turned off',
     services_disabledAdvice:
       "Every delivery records where it happened. Turn on the phone's location.",
+    play_services_missing: 'This phone has no Google Play services',
+    play_services_missingAdvice:
+      'Constancia needs them to read your position. Turn them on or update them, or ask your supervisor for another phone.',
     checkAgain: 'Check again',
     inZone: 'In zone',
     outOfZone: 'Out of zone',

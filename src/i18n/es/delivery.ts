@@ -91,6 +91,9 @@ export const delivery: Translation<typeof english> = {
     services_disabled: 'El GPS está apagado',
     services_disabledAdvice:
       'Cada entrega registra dónde se hizo. Activa la ubicación del teléfono.',
+    play_services_missing: 'Este teléfono no tiene los servicios de Google Play',
+    play_services_missingAdvice:
+      'Constancia los necesita para leer tu posición. Actívalos o actualízalos, o pide otro teléfono a tu supervisor.',
     checkAgain: 'Volver a comprobar',
     inZone: 'En zona',
     outOfZone: 'Fuera de zona',

@@ -3,9 +3,6 @@ import { describe, expect, it, vi } from 'vitest';
 import { orders } from '../storage/schema';
 import { SIGNATURE_FIXTURE } from '../testing/fixtures';
 import { findScanBlocker } from './confirmProof';
-import { discardDraft } from './discardDraft';
-import { addPhoto, removePhoto } from './draftPhotos';
-import { addReceipt, recordScan, retryLocation } from './proofScans';
 import {
   advanceTime,
   openCaptureHarness,
@@ -37,15 +34,15 @@ describe('time and position', () => {
 
   it('block confirmation without a fix, and record a retried fix with its own time', async () => {
     const phone = await openCaptureHarness({});
-    const { draftId } = recordScan(phone.capture, { order: phone.orders[0], scanMethod: 'camera' });
-    phone.capture.drafts.updateProof(draftId, () => RECEIVER);
+    const { draftId } = phone.capture.recordScan({ order: phone.orders[0], scanMethod: 'camera' });
+    phone.capture.updateProof(draftId, RECEIVER);
     const getBlocker = () => findScanBlocker(phone.listDrafts()[0].scans, Date.now());
     expect(getBlocker()).toBe('locating');
     await advanceTime(15_000);
     expect(getBlocker()).toBe('no_fix');
     expect(await phone.confirmProof(draftId)).toBe('not_ready');
 
-    const retry = retryLocation(phone.capture, draftId);
+    const retry = phone.capture.retryLocation(draftId);
     await advanceTime(5000);
     phone.gps.emitReading();
     await retry;
@@ -60,7 +57,7 @@ describe('time and position', () => {
     const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
     await advanceTime(30 * 60_000 + 1000);
     expect(await phone.confirmProof(draftId)).toBe('not_ready');
-    const { fixSettled } = recordScan(phone.capture, {
+    const { fixSettled } = phone.capture.recordScan({
       order: phone.orders[0],
       scanMethod: 'camera',
     });
@@ -115,7 +112,7 @@ describe('confirmation', () => {
     phone.disk.isFull = true;
     const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
     expect(await phone.confirmProof(draftId)).toBe('write_failed');
-    expect(phone.capture.drafts.store.getState()).toMatchObject({
+    expect(phone.capture.drafts.getState()).toMatchObject({
       drafts: [RECEIVER],
       hasWriteFailed: true,
     });
@@ -129,7 +126,7 @@ describe('confirmation', () => {
     const phone = await openCaptureHarness({});
     const draftId = await phone.startProof();
     vi.spyOn(console, 'error').mockImplementation(() => {});
-    for (const store of [phone.capture.drafts.store, phone.session.stores.orders]) {
+    for (const store of [phone.capture.drafts, phone.session.stores.orders]) {
       store.subscribe(() => {
         throw new Error('Render failed');
       });
@@ -141,13 +138,13 @@ describe('confirmation', () => {
   it('ignores edits, photo removal and Discard while the commit is in flight', async () => {
     const phone = await openCaptureHarness({});
     const draftId = await phone.startProof();
-    await addPhoto(phone.capture, draftId);
+    await phone.capture.addPhoto(draftId);
     const [path] = phone.listDrafts()[0].photoPaths;
     const confirmation = phone.confirmProof(draftId);
-    phone.capture.drafts.updateProof(draftId, () => ({ receiverName: 'Late edit' }));
+    phone.capture.updateProof(draftId, { receiverName: 'Late edit' });
     await Promise.all([
-      removePhoto(phone.capture, draftId, path),
-      discardDraft(phone.capture, draftId),
+      phone.capture.removePhoto(draftId, path),
+      phone.capture.discardDraft(draftId),
       confirmation,
     ]);
     expect(phone.listPayloads('delivery')).toMatchObject([{ ...RECEIVER, photoPaths: [path] }]);
@@ -206,11 +203,11 @@ describe('several receipts for one receiver', () => {
   it('gives each its own time, position and copies of the evidence', async () => {
     const phone = await openCaptureHarness({}, { highValue: true });
     const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
-    await addPhoto(phone.capture, draftId);
+    await phone.capture.addPhoto(draftId);
     await advanceTime(20_000);
     const secondScan = { order: phone.orders[1], scanMethod: 'camera' };
-    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('added');
-    expect(addReceipt(phone.capture, draftId, secondScan)).toBe('already_scanned');
+    expect(phone.capture.addReceipt(draftId, secondScan)).toBe('added');
+    expect(phone.capture.addReceipt(draftId, secondScan)).toBe('already_scanned');
     phone.gps.emitReading({ lat: -12.1201 });
     await advanceTime(0);
     await phone.confirmProof(draftId);
@@ -235,10 +232,10 @@ describe('several receipts for one receiver', () => {
     const draftId = await phone.startProof();
     await phone.startProof(blankOrder, { receiverName: '' });
     await phone.startProof(namedOrder);
-    expect(addReceipt(phone.capture, draftId, { order: blankOrder, scanMethod: 'ring' })).toBe(
+    expect(phone.capture.addReceipt(draftId, { order: blankOrder, scanMethod: 'ring' })).toBe(
       'added',
     );
-    expect(addReceipt(phone.capture, draftId, { order: namedOrder, scanMethod: 'ring' })).toBe(
+    expect(phone.capture.addReceipt(draftId, { order: namedOrder, scanMethod: 'ring' })).toBe(
       'in_other_proof',
     );
     expect(phone.listDrafts().map(({ scans }) => scans.length)).toEqual([2, 1]);

@@ -1,13 +1,24 @@
 import { handoverSchema, isHandoverAllowed, type Handover } from '@constancia/domain';
 import type { z } from 'zod';
 import type { BiometricLabels, BiometricResult, Biometrics } from '../../platform/device';
+import type { EvidenceFiles } from '../../platform/storage';
+import type { OrderRepository } from '../orders/orderRepository';
 import { logFailure } from '../tasks/failureLog';
-import type { CaptureContext } from './captureContext';
-import type { DeliveryInput } from './courierCommands';
-import { discardSupersededDrafts } from './discardDraft';
+import type { CourierCommands, DeliveryInput } from './courierCommands';
+import { discardSupersededDrafts, type DiscardDependencies } from './discardDraft';
 import type { DraftScan, OrderSnapshot, ProofDraft } from './draft';
 import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
 import { getEvidencePaths, writeEvidenceFiles } from './proofEvidence';
+
+export interface ConfirmationDependencies extends DiscardDependencies {
+  platform: { biometrics: Biometrics };
+  orders: Pick<OrderRepository, 'store'>;
+  evidenceFiles: EvidenceFiles;
+  commands: CourierCommands;
+  signal: AbortSignal;
+  /** Drafts whose confirmation has started, from the biometric prompt to the commit. */
+  confirmingDraftIds: Set<string>;
+}
 
 /** Why a proof cannot be confirmed yet, whatever its fields hold. */
 export type ScanBlocker = 'expired' | 'locating' | 'no_fix';
@@ -35,7 +46,10 @@ export function findScanBlocker(scans: DraftScan[], nowMs: number): ScanBlocker 
 }
 
 /** Returns the order as last downloaded, or its snapshot once it has left the courier. */
-export function getCurrentOrder({ orders }: CaptureContext, { order }: DraftScan): OrderSnapshot {
+function getCurrentOrder(
+  { orders }: ConfirmationDependencies,
+  { order }: DraftScan,
+): OrderSnapshot {
   return orders.store.getState().orderById.get(order.id) ?? order;
 }
 
@@ -67,7 +81,7 @@ function buildDelivery(
 
 /** Saves one delivery per scan, all in one transaction. It does not run the biometric prompt. */
 export async function commitProof(
-  capture: CaptureContext,
+  capture: ConfirmationDependencies,
   draftId: string,
   { biometricPassed }: { biometricPassed: boolean },
 ): Promise<ConfirmationResult> {
@@ -95,7 +109,7 @@ export async function commitProof(
 }
 
 export async function confirmProof(
-  capture: CaptureContext,
+  capture: ConfirmationDependencies,
   draftId: string,
   biometricLabels: BiometricLabels,
 ): Promise<ConfirmationResult> {

@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
 import { createOrderFixture } from '../testing/fixtures';
-import { deliverUnattended, findNextStop } from './continuousScanning';
+import { findNextStop } from './continuousScanning';
 import { advanceTime, openCaptureHarness, registerCaptureHooks } from './testing/captureHarness';
 
 registerCaptureHooks();
 
 const UNATTENDED = { unattendedAllowed: true };
 const scanOrder = (phone, index = 0) =>
-  deliverUnattended(phone.capture, { order: phone.orders[index], scanMethod: 'ring' }, 'mailbox');
+  phone.capture.deliverUnattended({ order: phone.orders[index], scanMethod: 'ring' }, 'mailbox');
 
 it('keeps a scan that arrives while an earlier one waits, and gives each its own time and fix', async () => {
   const phone = await openCaptureHarness(UNATTENDED, UNATTENDED);

@@ -1,9 +1,8 @@
-import { isHandoverAllowed, planVisitTransitions } from '@constancia/domain';
-import type { HandoverMethod, Order } from '@constancia/domain';
-import type { CaptureContext } from './captureContext';
-import { commitProof } from './confirmProof';
+import { isHandoverAllowed } from '@constancia/domain';
+import type { HandoverMethod } from '@constancia/domain';
+import { commitProof, type ConfirmationDependencies } from './confirmProof';
 import { findProofDraft, findProofDraftById, isBlankProof, type DraftScan } from './draft';
-import { recordScan, type MatchedScan } from './proofScans';
+import { recordScan, type MatchedScan, type ScanDependencies } from './proofScans';
 
 export type UnattendedMethod = Exclude<HandoverMethod, 'in_person'>;
 
@@ -16,33 +15,11 @@ export type UnattendedScanResult =
   | { type: 'already_scanned' }
   | { type: 'needs_proof' };
 
-export function isDeliverable({ status }: Pick<Order, 'status'>): boolean {
-  return planVisitTransitions(status, 'delivered') !== null;
-}
-
-/** Returns the first deliverable stop after `lastOrder` on the route, wrapping to skipped ones. */
-export function findNextStop<Stop extends Order>(
-  orders: readonly Stop[],
-  lastOrder: Pick<Order, 'routeSequence'> | null,
-  excludedOrderIds: ReadonlySet<string>,
-): Stop | undefined {
-  const lastSequence = lastOrder?.routeSequence ?? -1;
-  const getSequence = (order: Order): number => order.routeSequence ?? Number.MAX_SAFE_INTEGER;
-  let firstStop: Stop | undefined;
-  let nextStop: Stop | undefined;
-  for (const order of orders) {
-    if (!isDeliverable(order) || excludedOrderIds.has(order.id)) continue;
-    const sequence = getSequence(order);
-    if (!firstStop || sequence < getSequence(firstStop)) firstStop = order;
-    if (sequence >= lastSequence && (!nextStop || sequence < getSequence(nextStop)))
-      nextStop = order;
-  }
-  return nextStop ?? firstStop;
-}
+export { findNextStop, isDeliverable } from '../orders/nextStop';
 
 /** Confirms a continuous scan whose acquisition has ended, or turns it into an ordinary draft. */
 export async function settleAutomaticDraft(
-  capture: CaptureContext,
+  capture: ConfirmationDependencies & ScanDependencies,
   draftId: string,
 ): Promise<AutomaticResult> {
   const draft = findProofDraftById(capture.drafts.listDrafts(), draftId);
@@ -57,7 +34,7 @@ export async function settleAutomaticDraft(
 
 /** Stores the scan at once, and saves its delivery when its own fix is settled. */
 export function deliverUnattended(
-  capture: CaptureContext,
+  capture: ConfirmationDependencies & ScanDependencies,
   matchedScan: MatchedScan,
   handoverMethod: UnattendedMethod,
 ): UnattendedScanResult {

@@ -1,11 +1,19 @@
+import type { RecordAudit } from '../outbox/deviceAudit';
 import { runBestEffort } from '../tasks/failureLog';
-import type { CaptureContext } from './captureContext';
+import type { EvidenceJournal } from '../visits/evidenceJournal';
 import { listDraftOrderIds } from './draft';
+import type { DraftRepository } from './draftRepository';
 import { listDraftFiles } from './proofEvidence';
+
+export interface DiscardDependencies {
+  drafts: DraftRepository;
+  evidenceJournal: EvidenceJournal;
+  recordAudit: RecordAudit;
+}
 
 /** Deletes files only once no stored draft refers to them. */
 export async function deleteUnreferencedFiles(
-  capture: CaptureContext,
+  capture: DiscardDependencies,
   paths: string[],
 ): Promise<void> {
   if (!(await capture.drafts.flushChanges())) return;
@@ -14,14 +22,14 @@ export async function deleteUnreferencedFiles(
   }
 }
 
-function auditDiscard(capture: CaptureContext, orderId: string): Promise<void> {
+function auditDiscard(capture: DiscardDependencies, orderId: string): Promise<void> {
   return runBestEffort(
     `recordAudit with orderId=${orderId}`,
     capture.recordAudit('draft.discarded', orderId),
   );
 }
 
-export async function discardDraft(capture: CaptureContext, draftId: string): Promise<void> {
+export async function discardDraft(capture: DiscardDependencies, draftId: string): Promise<void> {
   const draft = capture.drafts.findEditableDraft(draftId);
   if (!draft) return;
   capture.drafts.deleteDraft(draftId);
@@ -33,7 +41,7 @@ export async function discardDraft(capture: CaptureContext, draftId: string): Pr
 
 /** Takes an order out of a draft. The draft is discarded when that was its only order. */
 export async function removeDraftOrder(
-  capture: CaptureContext,
+  capture: DiscardDependencies,
   draftId: string,
   orderId: string,
 ): Promise<void> {
@@ -47,7 +55,7 @@ export async function removeDraftOrder(
 
 /** After a visit, ends the other drafts of its order, such as the proof that led to an incident. */
 export async function discardSupersededDrafts(
-  capture: CaptureContext,
+  capture: DiscardDependencies,
   orderId: string,
 ): Promise<void> {
   const drafts = capture.drafts

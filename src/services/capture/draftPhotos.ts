@@ -1,19 +1,22 @@
 import { MAX_PHOTO_COUNT } from '@constancia/domain';
 import type { PhotoCaptureResult } from '../../platform/device';
 import { runBestEffort } from '../tasks/failureLog';
-import type { CaptureContext } from './captureContext';
-import { deleteUnreferencedFiles } from './discardDraft';
+import type { Platform } from '../../platform/platform';
+import type { EvidenceFiles } from '../../platform/storage';
+import { deleteUnreferencedFiles, type DiscardDependencies } from './discardDraft';
 import { findProofDraftById } from './draft';
 
-// The pending photo belongs to the phone, not to a user, and so does this key. Only the user whose
-// database holds the draft that it names can claim the photo.
-const PENDING_PHOTO_DRAFT_KEY = 'capture.pendingPhotoDraftId';
+export interface PhotoDependencies extends DiscardDependencies {
+  platform: Pick<Platform, 'generateId' | 'photoCapture'>;
+  evidenceFiles: EvidenceFiles;
+  signal: AbortSignal;
+}
 
-function canAddPhoto({ drafts }: CaptureContext, draftId: string): boolean {
+function canAddPhoto({ drafts }: PhotoDependencies, draftId: string): boolean {
   return (drafts.findEditableDraft(draftId)?.photoPaths.length ?? Infinity) < MAX_PHOTO_COUNT;
 }
 
-function waitUntilLocated({ drafts }: CaptureContext, draftId: string): Promise<void> {
+function waitUntilLocated({ drafts }: PhotoDependencies, draftId: string): Promise<void> {
   return new Promise((resolve) => {
     function checkScans(): void {
       const draft = findProofDraftById(drafts.listDrafts(), draftId);
@@ -27,7 +30,7 @@ function waitUntilLocated({ drafts }: CaptureContext, draftId: string): Promise<
 }
 
 async function attachPhoto(
-  capture: CaptureContext,
+  capture: PhotoDependencies,
   draftId: string,
   temporaryUri: string,
 ): Promise<void> {
@@ -42,27 +45,23 @@ async function attachPhoto(
 
 /** Opens the system camera and attaches its photo. Rejects when the photo cannot be stored. */
 export async function addPhoto(
-  capture: CaptureContext,
+  capture: PhotoDependencies,
   draftId: string,
 ): Promise<PhotoCaptureResult['type']> {
-  const { photoCapture, keyValueStorage } = capture.platform;
+  const { photoCapture } = capture.platform;
   // Behind the system camera, Android suspends the location watch and may end the process.
   await waitUntilLocated(capture, draftId);
   await capture.drafts.flushChanges();
   if (!canAddPhoto(capture, draftId)) return 'cancelled';
-  // Drops another draft's unclaimed photo, which the key would otherwise assign to this one.
-  await runBestEffort('recoverPendingPhoto', photoCapture.recoverPendingPhoto());
-  await keyValueStorage.setItem(PENDING_PHOTO_DRAFT_KEY, draftId);
 
   const result = await photoCapture.capturePhoto();
   if (capture.signal.aborted) return 'cancelled';
   if (result.type === 'captured') await attachPhoto(capture, draftId, result.temporaryUri);
-  await runBestEffort('removeItem', keyValueStorage.removeItem(PENDING_PHOTO_DRAFT_KEY));
   return result.type;
 }
 
 export async function removePhoto(
-  capture: CaptureContext,
+  capture: PhotoDependencies,
   draftId: string,
   path: string,
 ): Promise<void> {
@@ -73,14 +72,4 @@ export async function removePhoto(
     photoPaths: draft.photoPaths.filter((other) => other !== path),
   });
   await deleteUnreferencedFiles(capture, [path]);
-}
-
-/** Attaches a photo that was taken for one of this user's drafts while the process was ended. */
-export async function recoverPendingPhoto(capture: CaptureContext): Promise<void> {
-  const { photoCapture, keyValueStorage } = capture.platform;
-  const draftId = await keyValueStorage.getItem(PENDING_PHOTO_DRAFT_KEY);
-  if (draftId === null || !capture.drafts.findEditableDraft(draftId)) return;
-  const temporaryUri = await photoCapture.recoverPendingPhoto();
-  if (temporaryUri !== null) await attachPhoto(capture, draftId, temporaryUri);
-  await keyValueStorage.removeItem(PENDING_PHOTO_DRAFT_KEY);
 }

@@ -1,6 +1,7 @@
 import type { Order, ScanMethod } from '@constancia/domain';
 import { isAccurateFix } from './location/locationFix';
-import type { CaptureContext } from './captureContext';
+import type { DraftRepository } from './draftRepository';
+import type { LocationTracker } from './location/locationTracker';
 import {
   findProofDraft,
   findProofDraftById,
@@ -11,6 +12,13 @@ import {
 } from './draft';
 import type { DraftScan, ProofDraft } from './draft';
 
+export interface ScanDependencies {
+  platform: { generateId(): string };
+  drafts: DraftRepository;
+  location: LocationTracker;
+  signal: AbortSignal;
+}
+
 export interface MatchedScan {
   order: Order;
   scanMethod: ScanMethod;
@@ -18,7 +26,7 @@ export interface MatchedScan {
 
 export type AddReceiptResult = 'added' | 'already_scanned' | 'in_other_proof' | 'limit_reached';
 
-function createScan({ platform }: CaptureContext, { order, scanMethod }: MatchedScan): DraftScan {
+function createScan({ platform }: ScanDependencies, { order, scanMethod }: MatchedScan): DraftScan {
   return {
     deliveryId: platform.generateId(),
     order: orderSnapshotSchema.parse(order),
@@ -40,7 +48,7 @@ function upsertScan(scans: ProofDraft['scans'], scan: DraftScan): ProofDraft['sc
 
 /** Writes each better fix to the scan's draft, whichever screen is showing. */
 async function locateScan(
-  capture: CaptureContext,
+  capture: ScanDependencies,
   { deliveryId, order }: DraftScan,
 ): Promise<void> {
   const { drafts, location, signal } = capture;
@@ -61,7 +69,7 @@ async function locateScan(
 
 /** Starts the order's proof, or gives its existing one a new time and position and keeps the fields. */
 export function recordScan(
-  capture: CaptureContext,
+  capture: ScanDependencies,
   matchedScan: MatchedScan,
 ): { draftId: string; fixSettled: Promise<void> } {
   const scan = createScan(capture, matchedScan);
@@ -82,7 +90,7 @@ export function recordScan(
 
 /** Adds a receipt for the same receiver, or renews its scan if that one expired or has no fix. */
 export function addReceipt(
-  capture: CaptureContext,
+  capture: ScanDependencies,
   draftId: string,
   matchedScan: MatchedScan,
 ): AddReceiptResult {
@@ -107,7 +115,7 @@ export function addReceipt(
 }
 
 /** Tries again for each scan without a fix. The scan keeps its time, so the fix counts as late. */
-export async function retryLocation(capture: CaptureContext, draftId: string): Promise<void> {
+export async function retryLocation(capture: ScanDependencies, draftId: string): Promise<void> {
   if ((await capture.location.checkAccess()) !== 'granted') return;
   const scans = findProofDraftById(capture.drafts.listDrafts(), draftId)?.scans ?? [];
   const unlocatedScans = scans.filter(({ fix, isLocating }) => !fix && !isLocating);

@@ -1,6 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { addReceipt } from './proofScans';
-import { createIncidentFormSchema, submitIncident } from './submitIncident';
+import { createIncidentFormSchema } from './submitIncident';
 import {
   advanceTime,
   openCaptureHarness,
@@ -41,7 +40,7 @@ it.each([
 it('saves one incident, without a position, when Save is tapped twice', async () => {
   const phone = await openCaptureHarness({});
   const draft = createIncidentDraft(phone.orders[0]);
-  await Promise.all([1, 2].map(() => submitIncident(phone.capture, draft)));
+  await Promise.all([1, 2].map(() => phone.capture.submitIncident(draft)));
   expect(phone.listPayloads('incident')).toMatchObject([{ ...FIELDS, lat: null, lng: null }]);
 });
 
@@ -58,7 +57,7 @@ it.each([
   phone.gps.emitReading(POSITION);
   // Runs no timer, as in the background.
   vi.setSystemTime(Date.now() + ageMs);
-  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
+  await phone.capture.submitIncident(createIncidentDraft(phone.orders[0]));
   expect(phone.listPayloads('incident')).toMatchObject([expectedPosition]);
 });
 
@@ -68,7 +67,7 @@ it('prefers an accurate recent fix to a later inaccurate one', async () => {
   phone.gps.emitReading(POSITION);
   await advanceTime(3000);
   phone.gps.emitReading({ accuracyM: 400 });
-  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
+  await phone.capture.submitIncident(createIncidentDraft(phone.orders[0]));
   expect(phone.listPayloads('incident')).toMatchObject([POSITION]);
 });
 
@@ -84,7 +83,7 @@ it('stops reporting a fix to the screen once it is too old to be saved', async (
 it("restores an order's proof and incident side by side", async () => {
   const phone = await openCaptureHarness({});
   await phone.startProof();
-  phone.capture.drafts.saveDraft({
+  phone.capture.updateIncident({
     ...createIncidentDraft(phone.orders[0]),
     note: 'Dog at the gate',
   });
@@ -94,11 +93,11 @@ it("restores an order's proof and incident side by side", async () => {
 
 it("takes the order out of its proof, and keeps that proof's other receipts", async () => {
   const phone = await openCaptureHarness({}, { id: 'order-2' });
-  addReceipt(phone.capture, await phone.startProof(), {
+  phone.capture.addReceipt(await phone.startProof(), {
     order: phone.orders[1],
     scanMethod: 'ring',
   });
-  await submitIncident(phone.capture, createIncidentDraft(phone.orders[0]));
+  await phone.capture.submitIncident(createIncidentDraft(phone.orders[0]));
   await phone.restart();
   expect(phone.listDrafts()).toMatchObject([
     { ...RECEIVER, scans: [{ order: { id: 'order-2' } }] },

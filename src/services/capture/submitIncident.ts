@@ -1,9 +1,17 @@
-import type { IncidentReport } from '@constancia/domain';
+import type { IncidentReport, Profile } from '@constancia/domain';
 import { getBusinessDate, getRescheduleRange, incidentReportSchema } from '@constancia/domain';
 import type { z } from 'zod';
-import type { CaptureContext } from './captureContext';
-import { discardSupersededDrafts } from './discardDraft';
+import type { StoreApi } from 'zustand/vanilla';
+import type { CourierCommands } from './courierCommands';
+import type { LocationTracker } from './location/locationTracker';
+import { discardSupersededDrafts, type DiscardDependencies } from './discardDraft';
 import { incidentFieldsSchema, type IncidentDraft, type IncidentFields } from './draft';
+
+export interface IncidentDependencies extends DiscardDependencies {
+  profile: StoreApi<Profile>;
+  location: LocationTracker;
+  commands: CourierCommands;
+}
 
 /** Applies the domain's rules to the form. The date range is that of the day on which it is parsed. */
 export function createIncidentFormSchema(
@@ -22,7 +30,10 @@ export function createIncidentFormSchema(
 }
 
 /** Saves the incident with a recent fix, or with none: it never waits for one. Rejects on failure. */
-export async function submitIncident(capture: CaptureContext, draft: IncidentDraft): Promise<void> {
+export async function submitIncident(
+  capture: IncidentDependencies,
+  draft: IncidentDraft,
+): Promise<void> {
   const createdAt = new Date().toISOString();
   const fix = capture.location.findRecentFix();
   const report = createIncidentFormSchema(capture.profile.getState().businessTimeZone).parse(draft);

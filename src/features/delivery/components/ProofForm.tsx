@@ -12,7 +12,6 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { findScanBlocker, proofFormSchema } from '../../../services/capture/confirmProof';
-import { discardDraft, removeDraftOrder } from '../../../services/capture/discardDraft';
 import { isScanExpired, type DraftScan, type ProofDraft } from '../../../services/capture/draft';
 import { useCapture } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
@@ -49,11 +48,11 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
   const isInPerson = draft.handoverMethod === 'in_person';
 
   const saveSignature = useCallback(
-    (signature: Signature | null) => capture.drafts.updateProof(draftId, () => ({ signature })),
+    (signature: Signature | null) => capture.updateProof(draftId, { signature }),
     [capture, draftId],
   );
   const removeReceipt = useCallback(
-    (orderId: string) => void removeDraftOrder(capture, draftId, orderId),
+    (orderId: string) => void capture.removeReceipt(draftId, orderId),
     [capture, draftId],
   );
 
@@ -65,7 +64,7 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
 
   function discardProof(): void {
     setIsDiscardDialogVisible(false);
-    void discardDraft(capture, draftId);
+    void capture.discardDraft(draftId);
     navigation.goBack();
   }
 

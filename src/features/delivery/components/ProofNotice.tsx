@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { findScanBlocker } from '../../../services/capture/confirmProof';
-import { isDeliverable } from '../../../services/capture/continuousScanning';
+import { isDeliverable } from '../../../services/orders/nextStop';
 import { SCAN_EXPIRY_MINUTES, type ProofDraft } from '../../../services/capture/draft';
-import { retryLocation } from '../../../services/capture/proofScans';
 import { useCapture } from '../../../store/captureHooks';
 import { useZones } from '../../../store/sessionHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 import { evaluateScan } from '../evaluateScan';
 import { useLocationSettings } from '../hooks/useLocationSettings';
 import type { ConfirmationState } from '../hooks/useProofConfirmation';
@@ -36,11 +36,11 @@ export function ProofNotice({
   const zones = useZones();
   const { blockedAccess, openSettings } = useLocationSettings();
   const { id: draftId, scans } = draft;
-  const conflictTitleKey = useStore(capture.orders.store, ({ orderById }) => {
+  const conflictTitleKey = useStore(useUserSession().stores.orders, ({ orderById }) => {
     const orders = scans.flatMap(({ order }) => orderById.get(order.id) ?? []);
     if (orders.length < scans.length) return 'result.reassigned';
     // This proof's own commit also changes the status.
-    const isCommitting = !capture.drafts.findEditableDraft(draftId);
+    const isCommitting = !capture.isDraftEditable(draftId);
     return isCommitting || orders.every(isDeliverable) ? null : 'proof.orderChanged';
   });
 
@@ -74,7 +74,7 @@ export function ProofNotice({
             ? { label: t('common:actions.openSettings'), onPress: openSettings }
             : {
                 label: t('common:actions.retry'),
-                onPress: () => void retryLocation(capture, draftId),
+                onPress: () => void capture.retryLocation(draftId),
               },
         };
     }

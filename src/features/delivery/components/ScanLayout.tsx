@@ -41,7 +41,6 @@ export function ScanLayout({
     <ThemeContext value={isOverlay ? selectTheme('dark', 'courier') : theme}>
       {isFocused && <ThemedStatusBar />}
       <CompactTextScope>
-        {' '}
         <View
           style={[
             styles.screen,

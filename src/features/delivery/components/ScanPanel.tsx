@@ -9,8 +9,9 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Typography } from '../../../components/Typography';
 import { isDeliverable, type UnattendedMethod } from '../../../services/capture/continuousScanning';
 import { findProofDraftById } from '../../../services/capture/draft';
-import { useCapture, useDrafts } from '../../../store/captureHooks';
+import { useDrafts } from '../../../store/captureHooks';
 import { useOrder } from '../../../store/sessionHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 import { useScannerMode } from '../hooks/useScannerMode';
 import { GpsBadge } from './GpsBadge';
@@ -39,7 +40,7 @@ export const ScanPanel = memo(function ScanPanel({
   const receiptCount = useDrafts(
     ({ drafts }) => findProofDraftById(drafts, draftId)?.scans.length ?? 0,
   );
-  const hasUnattendedOrders = useStore(useCapture().orders.store, ({ orders }) =>
+  const hasUnattendedOrders = useStore(useUserSession().stores.orders, ({ orders }) =>
     orders.some((candidate) => isHandoverAllowed(candidate, 'mailbox') && isDeliverable(candidate)),
   );
   const isAddingReceipts = draftId !== undefined && orderId === undefined;

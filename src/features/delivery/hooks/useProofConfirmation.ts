@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { displayToast } from '../../../store/toast';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { confirmProof, type ConfirmationResult } from '../../../services/capture/confirmProof';
+import type { ConfirmationResult } from '../../../services/capture/confirmProof';
 import type { ProofDraft } from '../../../services/capture/draft';
 import { useCapture } from '../../../store/captureHooks';
 
@@ -28,7 +28,7 @@ export function useProofConfirmation(
     Keyboard.dismiss();
     setConfirmationState('editing');
     const spinnerTimer = setTimeout(() => setConfirmationState('saving'), SPINNER_DELAY_MS);
-    const result = await confirmProof(capture, draft.id, {
+    const result = await capture.confirmProof(draft.id, {
       promptMessage: t('proof.biometricPrompt'),
       cancelLabel: t('common:actions.cancel'),
     });

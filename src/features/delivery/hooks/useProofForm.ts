@@ -3,9 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useStore } from 'zustand';
-import { getCurrentOrder, proofFormSchema } from '../../../services/capture/confirmProof';
+import { proofFormSchema } from '../../../services/capture/confirmProof';
 import type { ProofDraft, ProofFields } from '../../../services/capture/draft';
 import { useCapture } from '../../../store/captureHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 
 export type ProofFormControls = UseFormReturn<ProofFields, unknown, Handover>;
 
@@ -20,15 +21,17 @@ export function useProofForm(draft: ProofDraft): {
     resolver: zodResolver(proofFormSchema),
     defaultValues: { handoverMethod, receiverName, receiverRelation },
   });
-  const allowsUnattended = useStore(capture.orders.store, () =>
-    draft.scans.every((scan) => isHandoverAllowed(getCurrentOrder(capture, scan), 'mailbox')),
+  const allowsUnattended = useStore(useUserSession().stores.orders, ({ orderById }) =>
+    draft.scans.every((scan) =>
+      isHandoverAllowed(orderById.get(scan.order.id) ?? scan.order, 'mailbox'),
+    ),
   );
 
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => capture.drafts.updateProof(draftId, () => values),
+        callback: ({ values }) => capture.updateProof(draftId, values),
       }),
     [capture, draftId, form],
   );

@@ -7,10 +7,8 @@ import type {
   AutomaticResult,
   UnattendedMethod,
 } from '../../../services/capture/continuousScanning';
-import { deliverUnattended } from '../../../services/capture/continuousScanning';
-import { addReceipt, recordScan, type MatchedScan } from '../../../services/capture/proofScans';
+import type { MatchedScan } from '../../../services/capture/proofScans';
 import { classifyScan } from '../../../services/capture/scanning/classifyScan';
-import { runBestEffort } from '../../../services/tasks/failureLog';
 import { useRecordActivity } from '../../../store/ActivityContext';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import type { StackScreenProps } from '../../../types/navigation';
@@ -73,19 +71,19 @@ export function useScanHandler(
       return announceNotice({ type: result.type, order: result.scan.order });
     setDeliveredCount((count) => count + 1);
     // The scan has already beeped, and the result of a later one must stay on screen.
-    const savedNotice = buildSavedNotice(result.scan, capture.zones.store.getState());
+    const savedNotice = buildSavedNotice(result.scan, stores.zones.getState());
     setNotice((current) => (current === matchNotice ? savedNotice : current));
   }
 
   function handleContinuousScan(scan: MatchedScan, method: UnattendedMethod): void {
     const { order } = scan;
-    const outcome = deliverUnattended(capture, scan, method);
+    const outcome = capture.deliverUnattended(scan, method);
     const scanNotice: ScanNotice = { type: outcome.type, order };
     announceNotice(scanNotice);
     if (outcome.type === 'matched') {
       void outcome.result.then((result) => reportAutomaticResult(result, scanNotice));
     } else if (outcome.type === 'needs_proof') {
-      recordScan(capture, scan);
+      capture.recordScan(scan);
       scheduleNavigation(() =>
         navigation.push('Proof', { orderId: order.id, returnsToScan: true }),
       );
@@ -97,9 +95,9 @@ export function useScanHandler(
     setLastOrder(order);
     if (unattendedMethod) return handleContinuousScan(scan, unattendedMethod);
     if (draftId !== undefined && expectedOrderId === undefined) {
-      return announceNotice({ type: addReceipt(capture, draftId, scan), order });
+      return announceNotice({ type: capture.addReceipt(draftId, scan), order });
     }
-    recordScan(capture, scan);
+    capture.recordScan(scan);
     announceNotice({ type: 'matched', order });
     scheduleNavigation(() =>
       draftId === undefined
@@ -113,14 +111,14 @@ export function useScanHandler(
     // Recording activity locks a session whose time has run out.
     if (capture.signal.aborted) return;
     if (navigationTimerRef.current !== undefined && !unattendedMethod) return;
-    const result = classifyScan(code, capture.orders.store.getState(), expectedOrderId);
+    const result = classifyScan(code, stores.orders.getState(), expectedOrderId);
     if (result.type === 'matched') return handleMatchedScan({ order: result.order, scanMethod });
     const hasAllOrders = stores.syncStatus.getState().firstDownload === 'done';
     announceNotice(
       result.type === 'unknown' && !hasAllOrders ? { type: 'not_downloaded' } : result,
     );
     if (result.type === 'mismatched' && expectedOrderId !== undefined) {
-      void runBestEffort('recordAudit', capture.recordAudit('scan.mismatched', expectedOrderId));
+      void capture.recordMismatch(expectedOrderId);
     }
   }
 

@@ -13,7 +13,7 @@ export function ProofScreen({ navigation, route }: StackScreenProps<'Proof'>): R
   const { t } = useTranslation('delivery');
   const capture = useCapture();
   // Resolved once, because the courier can remove this order and keep the other receipts.
-  const [draftId] = useState(() => findProofDraft(capture.drafts.listDrafts(), orderId)?.id);
+  const [draftId] = useState(() => findProofDraft(capture.drafts.getState().drafts, orderId)?.id);
   const draft = useLastDefinedValue(useDrafts(({ drafts }) => findProofDraftById(drafts, draftId)));
 
   const closeProof = useCallback(() => {

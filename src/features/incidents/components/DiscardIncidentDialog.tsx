@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { discardDraft } from '../../../services/capture/discardDraft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 
 /** Asks before any navigation, Android's back button included, abandons a stored draft. */
@@ -15,12 +14,12 @@ export function DiscardIncidentDialog({ draftId }: { draftId: string }): ReactEl
 
   usePreventRemove(hasDraft, ({ data: { action } }) => {
     // Saving navigates before `hasDraft` has re-rendered.
-    if (capture.drafts.findEditableDraft(draftId)) setBlockedAction(action);
+    if (capture.isDraftEditable(draftId)) setBlockedAction(action);
     else navigation.dispatch(action);
   });
 
   function discardIncident(): void {
-    void discardDraft(capture, draftId);
+    void capture.discardDraft(draftId);
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
   }

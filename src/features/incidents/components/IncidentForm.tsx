@@ -16,7 +16,6 @@ import { Typography } from '../../../components/Typography';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { OrderSnapshot } from '../../../services/capture/draft';
-import { submitIncident } from '../../../services/capture/submitIncident';
 import { logFailure } from '../../../services/tasks/failureLog';
 import { useCapture, useLocationState } from '../../../store/captureHooks';
 import { displayToast } from '../../../store/toast';
@@ -61,7 +60,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
   async function saveIncident(): Promise<void> {
     setSaveState('saving');
     try {
-      await submitIncident(capture, buildDraft());
+      await capture.submitIncident(buildDraft());
     } catch (error) {
       logFailure(`submitIncident with draftId=${draftId}`, error);
       return setSaveState('failed');
@@ -79,7 +78,7 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
 
   function handleCapturingChange(isCapturing: boolean): void {
     // A photo attaches to a stored draft.
-    if (isCapturing) capture.drafts.saveDraft(buildDraft());
+    if (isCapturing) capture.updateIncident(buildDraft());
     setIsCapturingPhoto(isCapturing);
   }
 

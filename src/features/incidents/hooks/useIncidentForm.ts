@@ -39,11 +39,11 @@ export function useIncidentForm(
   order: OrderSnapshot,
   prefill: IncidentPrefill,
 ): IncidentFormControls {
-  const { drafts, platform } = useCapture();
+  const capture = useCapture();
   const { businessTimeZone } = useProfile();
   const tomorrow = getRescheduleRange(useFormatter().today).from;
   const storedDraft = useDrafts((state) => findIncidentDraft(state.drafts, order.id));
-  const [draftId] = useState(() => storedDraft?.id ?? platform.generateId());
+  const [draftId] = useState(() => storedDraft?.id ?? capture.generateId());
   const [isOutcomeChosen, setIsOutcomeChosen] = useState(Boolean(storedDraft?.outcome));
   const schema = useMemo(() => createIncidentFormSchema(businessTimeZone), [businessTimeZone]);
 
@@ -66,13 +66,13 @@ export function useIncidentForm(
       kind: 'incident',
       id: draftId,
       order: orderSnapshotSchema.parse(order),
-      photoPaths: findIncidentDraft(drafts.listDrafts(), order.id)?.photoPaths ?? [],
+      photoPaths: findIncidentDraft(capture.drafts.getState().drafts, order.id)?.photoPaths ?? [],
     };
   }
 
   const saveChanges = useEffectEvent(() => {
-    if (drafts.findEditableDraft(draftId) || form.getValues('note') !== prefilledNote)
-      drafts.saveDraft(buildDraft());
+    if (capture.isDraftEditable(draftId) || form.getValues('note') !== prefilledNote)
+      capture.updateIncident(buildDraft());
   });
   useEffect(
     () =>

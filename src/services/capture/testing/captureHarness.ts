@@ -6,9 +6,7 @@ import type { UserSession } from '../../session/userSession';
 import { createOrderFixture, createProfileFixture } from '../../testing/fixtures';
 import { createNodePlatform } from '../../testing/nodePlatform';
 import { openOfflineSession } from '../../testing/openOfflineSession';
-import { confirmProof } from '../confirmProof';
 import type { ProofDraft } from '../draft';
-import { recordScan } from '../proofScans';
 
 export const RECEIVER = { receiverName: 'Ana Muñoz', receiverRelation: 'holder' } as const;
 
@@ -36,7 +34,6 @@ export async function openCaptureHarness(...orderOverrides: Partial<SyncedOrder>
   };
   const photoCapture = {
     capturePhoto: vi.fn(async () => ({ type: 'captured', temporaryUri: 'cache://door' })),
-    recoverPendingPhoto: vi.fn(async () => null),
   };
   const platform = createNodePlatform({ location: gps, biometrics, photoCapture });
   const disk = { isFull: false };
@@ -81,19 +78,19 @@ export async function openCaptureHarness(...orderOverrides: Partial<SyncedOrder>
     },
     /** Scans the order with an accurate fix, fills in a receiver, and returns the draft's id. */
     async startProof(order = orders[0], changes: Partial<ProofDraft> = {}) {
-      const { draftId, fixSettled } = recordScan(session.capture, { order, scanMethod: 'ring' });
+      const { draftId, fixSettled } = session.capture.recordScan({ order, scanMethod: 'ring' });
       gps.emitReading({ lat: -12.12, lng: -77.03 });
       await fixSettled;
-      session.capture.drafts.updateProof(draftId, () => ({ ...RECEIVER, ...changes }));
+      session.capture.updateProof(draftId, { ...RECEIVER, ...changes });
       return draftId;
     },
     confirmProof: (draftId: string) =>
-      confirmProof(session.capture, draftId, { promptMessage: 'Confirm', cancelLabel: 'Cancel' }),
-    listDrafts: () => session.capture.drafts.listDrafts(),
+      session.capture.confirmProof(draftId, { promptMessage: 'Confirm', cancelLabel: 'Cancel' }),
+    listDrafts: () => session.capture.drafts.getState().drafts,
     listPayloads: (kind: string) =>
       session.sync.listOutboxItems().flatMap((item) => (item.kind === kind ? item.payload : [])),
     async listDraftRows() {
-      await session.capture.drafts.flushChanges();
+      await advanceTime(0);
       return session.data.database.read((db) => db.select().from(drafts));
     },
     listAuditEntries: () => session.data.database.read((db) => db.select().from(auditEntries)),
