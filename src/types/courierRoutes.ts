@@ -12,7 +12,7 @@ export type CourierTabParamList = {
 export type CourierStackParamList = SharedStackParamList & {
   CourierTabs: NavigatorScreenParams<CourierTabParamList> | undefined;
   /** `orderId` accepts that order's code only. `draftId` adds receipts to an open Proof. */
-  Scan: { orderId?: string; draftId?: string } | undefined;
+  Scan: { orderId?: string; draftId?: string; stopOrderIds?: readonly string[] } | undefined;
   /** `returnsToScan` resumes continuous scanning afterwards, instead of showing Orders. */
   Proof: { orderId: string; returnsToScan?: boolean };
   Incident: { orderId: string; reason?: IncidentReason; note?: string };
