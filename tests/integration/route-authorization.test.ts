@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createApp } from '../../server/src/app';
+import { resolveAccess } from './testing/route-access';
 import { setUpRouteSuite } from './testing/route-scenario';
 import { buildValidRequest, getAllowedToken, ROUTE_TABLE, ROUTES } from './testing/route-table';
 
@@ -15,6 +16,9 @@ const BUSINESS_TABLES = [
   'evidence_files',
   'notifications',
 ];
+
+/** The fixtures' customer name, address, position, receipt number and code. */
+const CUSTOMER_DATA = /Huamán|Arequipa|-12\.08|S001-|"GN[0-9A-F]{10}/;
 
 /** `xmin` is the transaction that wrote a row, so any insert or update changes the sum. */
 const readWriteMarkers = () =>
@@ -41,7 +45,9 @@ describe('the route table', () => {
   });
 });
 
-describe.each(Object.entries(ROUTE_TABLE))('%s', (route, { access, getPrivateText }) => {
+describe.each(Object.entries(ROUTE_TABLE))('%s', (route, entry) => {
+  const { getPrivateText, isUnaudited } = entry;
+  const access = resolveAccess(route, entry.access);
   const isWrite = !route.startsWith('GET');
 
   it('answers each kind of caller as its entry says', async () => {
@@ -57,6 +63,9 @@ describe.each(Object.entries(ROUTE_TABLE))('%s', (route, { access, getPrivateTex
       if (getPrivateText) {
         expect.soft(text.includes(getPrivateText(scenario)), label).toBe(outcome === 'allowed');
       }
+      if (callerKind === 'uploadToken' && access.none === 401) {
+        expect.soft(text, label).not.toMatch(CUSTOMER_DATA);
+      }
       if (outcome !== 'allowed') expect.soft(await readWriteMarkers(), label).toEqual(markers);
       else if (isWrite) scenario = await createScenario();
     }
@@ -66,15 +75,18 @@ describe.each(Object.entries(ROUTE_TABLE))('%s', (route, { access, getPrivateTex
     it('refuses a revoked token', async () => {
       const scenario = await createScenario();
       const request = await buildValidRequest(route, scenario);
-      for (const table of ['sessions', 'api_keys']) {
+      for (const table of ['sessions', 'api_keys', 'upload_tokens']) {
         await queryRows(`update ${table} set revoked_at = now() where revoked_at is null`);
       }
       const response = await sendRouteRequest(route, request, getAllowedToken(route, scenario));
       expect(response.status).toBe(401);
+      expect((await sendRouteRequest(route, request, scenario.tokens.uploadToken)).status).toBe(
+        401,
+      );
     });
   }
 
-  if (isWrite) {
+  if (isWrite && !isUnaudited) {
     it('adds an audit entry that names the user and device, or the API key', async () => {
       const scenario = await createScenario();
       const request = await buildValidRequest(route, scenario);
@@ -83,8 +95,8 @@ describe.each(Object.entries(ROUTE_TABLE))('%s', (route, { access, getPrivateTex
 
       const entries = await queryRows('select * from audit_entries where id > $1', [lastId]);
       expect(entries).not.toEqual([]);
-      for (const entry of entries) {
-        expect(entry.details?.apiKeyName ?? (entry.user_id && entry.device_id)).toBeTruthy();
+      for (const { details, user_id, device_id } of entries) {
+        expect(details?.apiKeyName ?? (user_id && device_id)).toBeTruthy();
       }
     });
 

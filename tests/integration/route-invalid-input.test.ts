@@ -14,7 +14,7 @@ import {
   replaceField,
 } from './testing/invalid-values';
 import { buildRequestTarget, setUpRouteSuite } from './testing/route-scenario';
-import { buildValidRequest, getAllowedToken, ROUTES } from './testing/route-table';
+import { buildValidRequest, getAllowedToken, ROUTE_TABLE, ROUTES } from './testing/route-table';
 
 const SEED = Number(process.env.INVALID_INPUT_SEED ?? 2027);
 const MEBIBYTE = 1024 * 1024;
@@ -88,7 +88,10 @@ describe.each(ROUTES)('%s', (route) => {
   });
 });
 
-describe.each(ROUTES.filter((route) => /^(POST|PUT|PATCH)/.test(route)))('%s', (route) => {
+const hasBody = (route: string) =>
+  /^(POST|PUT|PATCH)/.test(route) && ROUTE_TABLE[route].buildRequest;
+
+describe.each(ROUTES.filter(hasBody))('%s', (route) => {
   it('refuses malformed, mislabelled and deeply nested bodies', async () => {
     const { validRequest, sendRequest } = await prepareRoute(route);
     const json = JSON.stringify(validRequest.body);

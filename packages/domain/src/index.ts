@@ -17,6 +17,7 @@ export * from './contract/orders';
 export * from './contract/reports';
 export * from './contract/reviews';
 export * from './contract/session';
+export * from './contract/uploads';
 export * from './contract/visits';
 export * from './rules/business-date';
 export * from './rules/certificate-reference';

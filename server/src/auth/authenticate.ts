@@ -1,15 +1,16 @@
 import { clientIdSchema, DEVICE_ID_HEADER } from '@constancia/domain';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { HonoRequest } from 'hono';
 import { computeSha256 } from '../checksum';
 import { buildJsonObject } from '../database/expressions';
-import { apiKeys, sessions } from '../database/schema/auth';
+import { apiKeys, sessions, uploadTokens } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { createRateLimiter } from '../http/rate-limit';
 import type { Caller } from './caller';
 import { API_KEY_PREFIX, buildActiveSessionCondition } from './sessions';
+import { UPLOAD_TOKEN_PREFIX } from './upload-tokens';
 
 export type Authenticator = (request: HonoRequest) => Promise<Caller>;
 
@@ -51,6 +52,38 @@ export function createAuthenticator({ database, clock, config }: AppDependencies
     return row.caller;
   }
 
+  /** The token stays a courier's after its user is deactivated or promoted. */
+  async function findUploader(tokenHash: string): Promise<Caller | undefined> {
+    const [row] = await database
+      .select({ user: users, token: uploadTokens })
+      .from(uploadTokens)
+      .innerJoin(users, eq(users.id, uploadTokens.userId))
+      .where(
+        and(
+          eq(uploadTokens.tokenHash, tokenHash),
+          isNull(uploadTokens.revokedAt),
+          gt(uploadTokens.expiresAt, clock.now().toISOString()),
+        ),
+      );
+    if (!row) return undefined;
+    const { user, token } = row;
+    return {
+      role: 'courier',
+      id: user.id,
+      name: user.name,
+      zoneIds: user.zoneIds,
+      contractorId: null,
+      readOnly: false,
+      uploadGrant: {
+        isActiveCourier: user.active && user.role === 'courier',
+        captureDeadline: token.captureDeadline,
+      },
+      language: user.language ?? 'en',
+      tokenHash,
+      deviceId: token.deviceId,
+    };
+  }
+
   async function findApiKey(tokenHash: string): Promise<Caller | undefined> {
     const [apiKey] = await database
       .select({ id: apiKeys.name, name: apiKeys.name, readOnly: apiKeys.readOnly })
@@ -68,11 +101,17 @@ export function createAuthenticator({ database, clock, config }: AppDependencies
     };
   }
 
+  function findCaller(token: string, request: HonoRequest): Promise<Caller | undefined> {
+    const tokenHash = computeSha256(token);
+    if (token.startsWith(API_KEY_PREFIX)) return findApiKey(tokenHash);
+    if (token.startsWith(UPLOAD_TOKEN_PREFIX)) return findUploader(tokenHash);
+    return findUser(tokenHash, request);
+  }
+
   return async (request) => {
     const token = /^Bearer (\S+)$/i.exec(request.header('Authorization') ?? '')?.[1];
     if (!token) throw new ProblemError('unauthenticated', 'Expected Authorization: Bearer <token>');
-    const findCaller = token.startsWith(API_KEY_PREFIX) ? findApiKey : findUser;
-    const caller = await findCaller(computeSha256(token), request);
+    const caller = await findCaller(token, request);
     if (!caller) {
       throw new ProblemError('unauthenticated', 'The bearer token is unknown, expired or revoked');
     }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@constancia/domain';
 import { lt } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/client';
-import { sessions, signInAttempts, signInCodes } from '../database/schema/auth';
+import { sessions, signInAttempts, signInCodes, uploadTokens } from '../database/schema/auth';
 
 /** Longer than an attempt or a code is valid, so that a late user returns to the app with an error. */
 const SIGN_IN_RETENTION_MS = 60 * 60_000;
@@ -18,4 +18,5 @@ export async function deleteExpiredSignInState(executor: QueryExecutor, now: Dat
   await deleteAbandonedSignIns(executor, now);
   const cutoffTime = new Date(now.getTime() - EXPIRED_SESSION_RETENTION_MS).toISOString();
   await executor.delete(sessions).where(lt(sessions.expiresAt, cutoffTime));
+  await executor.delete(uploadTokens).where(lt(uploadTokens.expiresAt, cutoffTime));
 }

@@ -27,6 +27,8 @@ import { createBrowserFlow } from './browser-flow';
 import { getClientAddress } from './client-address';
 import { exchangeSignInCode } from './code-exchange';
 import { revokeSessions } from './sessions';
+import { registerUploadTokenRoutes } from './upload-token-routes';
+import { shortenCaptureDeadlines } from './upload-tokens';
 
 const tags = ['Sign-in'];
 const MAX_SIGN_IN_BODY_BYTES = 4096;
@@ -115,14 +117,21 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies): voi
     }),
     async (context) => {
       const caller = context.get('caller');
-      const action = SESSION_END_ACTIONS[context.req.valid('query').reason];
+      const { reason } = context.req.valid('query');
+      const action = SESSION_END_ACTIONS[reason];
       const now = clock.now();
       await runTransaction(database, async (transaction) => {
         if (await revokeSessions(transaction, eq(sessions.tokenHash, caller.tokenHash), now)) {
+          await shortenCaptureDeadlines(transaction, {
+            sessionTokenHash: caller.tokenHash,
+            offlineUnlockHours: reason === 'lock' ? config.OFFLINE_UNLOCK_HOURS : 0,
+          });
           await recordAudit(transaction, caller, { action, entityId: caller.id, at: now });
         }
       });
       return context.body(null, 204);
     },
   );
+
+  registerUploadTokenRoutes(app, dependencies);
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { UPLOAD_TOKEN_ROUTES } from '../auth/upload-access';
 import type { App } from '../http/route';
 import { resolvePackageFile } from '../resource-paths';
 
@@ -28,8 +29,16 @@ const HEADERS_BY_ASSET_NAME = {
 /** Serves the OpenAPI document, and a page for it that loads nothing from another host. */
 export function registerDocsRoutes(app: App): void {
   const bearerScheme = { type: 'http', scheme: 'bearer' } as const;
-  app.openAPIRegistry.registerComponent('securitySchemes', 'session', bearerScheme);
-  app.openAPIRegistry.registerComponent('securitySchemes', 'apiKey', bearerScheme);
+  for (const name of ['session', 'uploadToken', 'apiKey']) {
+    app.openAPIRegistry.registerComponent('securitySchemes', name, bearerScheme);
+  }
+  for (const definition of app.openAPIRegistry.definitions) {
+    if (definition.type !== 'route') continue;
+    const { route } = definition;
+    if (UPLOAD_TOKEN_ROUTES[`${route.method.toUpperCase()} ${route.path}`]) {
+      route.security = [...(route.security ?? []), { uploadToken: [] }];
+    }
+  }
   let document: object | undefined;
   app.get('/openapi.json', ({ json }) => {
     // Anyone may request it, so it is generated once.

@@ -4,6 +4,7 @@ import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 import type { Authenticator } from '../auth/authenticate';
 import type { Caller, CallerRole } from '../auth/caller';
+import { restrictToUploads } from '../auth/upload-access';
 import { DEFAULT_MAX_BODY_BYTES, limitBodySize } from './body-limit';
 import { ProblemError } from './problem';
 
@@ -41,7 +42,8 @@ export function allowCallers(
         throw new ProblemError('forbidden', `method=${method} is not allowed with readOnly=true`);
       }
       context.set('caller', caller);
-      return enforceBodyLimit(context, next);
+      if (!caller.uploadGrant) return enforceBodyLimit(context, next);
+      return restrictToUploads(context, async () => void (await enforceBodyLimit(context, next)));
     },
   };
 }

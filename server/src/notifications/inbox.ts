@@ -1,4 +1,4 @@
-import type { Notification, Page } from '@constancia/domain';
+import { INBOX_SIZE, type Notification, type Page } from '@constancia/domain';
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { recordAudit } from '../audit/record-audit';
@@ -30,6 +30,19 @@ export async function listNotifications(
     getItem: (row) => serializeNotification(row, caller.language),
     getPosition: (row) => row.sequenceNumber,
   });
+}
+
+export async function countUnreadNotifications(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<number> {
+  const rows = await executor
+    .select({ read: notifications.read })
+    .from(notifications)
+    .where(eq(notifications.userId, userId))
+    .orderBy(desc(notifications.sequenceNumber))
+    .limit(INBOX_SIZE);
+  return rows.filter(({ read }) => !read).length;
 }
 
 /** Returns how many of the caller's notifications were unread. */

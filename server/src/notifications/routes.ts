@@ -6,6 +6,7 @@ import {
   notificationReadRequestSchema,
   notificationReadResponseSchema,
   pushMessageSchema,
+  unreadCountSchema,
 } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies';
@@ -16,7 +17,7 @@ import {
   PROBLEM_RESPONSES,
   type App,
 } from '../http/route';
-import { listNotifications, markNotificationsRead } from './inbox';
+import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox';
 import { openPushStream } from './push-stream';
 import { sendAlert } from './send-alert';
 
@@ -33,6 +34,15 @@ const listRoute = createRoute({
     200: describeJsonResponse(notificationPageSchema, 'A page of notifications'),
     ...PROBLEM_RESPONSES,
   },
+});
+
+const unreadCountRoute = createRoute({
+  method: 'get',
+  path: '/notifications/unread-count',
+  tags,
+  summary: "Count the unread ones among the user's newest 100 notifications",
+  ...allowCallers(['courier', 'supervisor']),
+  responses: { 200: describeJsonResponse(unreadCountSchema, 'The count'), ...PROBLEM_RESPONSES },
 });
 
 const streamRoute = createRoute({
@@ -80,6 +90,11 @@ export function registerNotificationRoutes(app: App, dependencies: AppDependenci
   app.openapi(listRoute, async ({ req, json, get }) =>
     json(await listNotifications(dependencies.database, get('caller'), req.valid('query')), 200),
   );
+
+  app.openapi(unreadCountRoute, async ({ json, get }) => {
+    const unreadCount = await countUnreadNotifications(dependencies.database, get('caller').id);
+    return json({ unreadCount }, 200);
+  });
 
   app.openapi(streamRoute, ({ body, get }) =>
     body(openPushStream(dependencies.pushHub, get('caller')), 200, {

@@ -12,6 +12,7 @@ import {
   PROBLEM_RESPONSES,
   type App,
 } from '../http/route';
+import { registerUploadRoutes } from '../uploads/routes';
 import { readProfile } from './read-profile';
 
 const tags = ['Profile'];
@@ -20,10 +21,10 @@ const responses = {
   ...PROBLEM_RESPONSES,
 };
 
-export function registerProfileRoutes(
-  app: App,
-  { config, database, clock }: AppDependencies,
-): void {
+export function registerProfileRoutes(app: App, dependencies: AppDependencies): void {
+  const { config, database, clock } = dependencies;
+  registerUploadRoutes(app, dependencies);
+
   app.openapi(
     createRoute({
       method: 'get',

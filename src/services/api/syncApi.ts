@@ -11,11 +11,14 @@ interface PagingQuery {
 export interface SyncApi {
   listOrderChanges(query?: PagingQuery): Promise<domain.OrderChanges>;
   listNotifications(query?: PagingQuery): Promise<domain.Page<domain.Notification>>;
-  changeStatus(orderId: string, request: domain.StatusRequest): Promise<domain.Order>;
+  changeStatus(
+    orderId: string,
+    request: domain.StatusRequest,
+  ): Promise<domain.OrderAcknowledgement>;
   assignOrder(orderId: string, request: domain.AssignmentRequest): Promise<domain.Order>;
   changePriority(orderId: string, request: domain.PriorityRequest): Promise<domain.Order>;
-  createDelivery(request: domain.DeliveryRequest): Promise<domain.Delivery>;
-  createIncident(request: domain.IncidentRequest): Promise<domain.Incident>;
+  createDelivery(request: domain.DeliveryRequest): Promise<domain.VisitAcknowledgement>;
+  createIncident(request: domain.IncidentRequest): Promise<domain.VisitAcknowledgement>;
   /** `formData` has the text field `path` and the part `file`. */
   uploadEvidence(formData: FormData, signal?: AbortSignal): Promise<domain.EvidenceFile>;
   /** False also when the request fails. */
@@ -24,7 +27,7 @@ export interface SyncApi {
   uploadAuditEntries(items: domain.DeviceAuditEntry[]): Promise<{ storedCount: number }>;
   sendAlert(request: domain.AlertRequest): Promise<{ recipientCount: number }>;
   decideReview(request: domain.ReviewRequest): Promise<domain.Visit>;
-  reportMistake(request: domain.MistakeRequest): Promise<domain.Delivery>;
+  reportMistake(request: domain.MistakeRequest): Promise<domain.VisitAcknowledgement>;
   assignOrders(request: domain.BulkAssignmentRequest): Promise<domain.BulkWriteResult>;
   changePriorities(request: domain.BulkPriorityRequest): Promise<domain.BulkWriteResult>;
   decideReviews(request: domain.BulkReviewRequest): Promise<domain.BulkWriteResult>;
@@ -45,13 +48,14 @@ export function createSyncApi({
       }),
     listNotifications: (query) => getJson(domain.notificationPageSchema, '/notifications', query),
     changeStatus: (orderId, request) =>
-      postJson(domain.orderSchema, buildOrderUrl(orderId, '/status'), request),
+      postJson(domain.orderAcknowledgementSchema, buildOrderUrl(orderId, '/status'), request),
     assignOrder: (orderId, request) =>
       postJson(domain.orderSchema, buildOrderUrl(orderId, '/assignment'), request),
     changePriority: (orderId, request) =>
       postJson(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
-    createDelivery: (request) => postJson(domain.deliverySchema, '/deliveries', request),
-    createIncident: (request) => postJson(domain.incidentSchema, '/incidents', request),
+    createDelivery: (request) =>
+      postJson(domain.visitAcknowledgementSchema, '/deliveries', request),
+    createIncident: (request) => postJson(domain.visitAcknowledgementSchema, '/incidents', request),
     uploadEvidence: (data, signal) =>
       requestJson(domain.evidenceFileSchema, {
         method: 'POST',
@@ -69,7 +73,7 @@ export function createSyncApi({
       postJson(domain.auditUploadResponseSchema, '/audit-entries', { items }),
     sendAlert: (request) => postJson(domain.alertResponseSchema, '/alerts', request),
     decideReview: (request) => postJson(domain.visitSchema, '/reviews', request),
-    reportMistake: (request) => postJson(domain.deliverySchema, '/mistakes', request),
+    reportMistake: (request) => postJson(domain.visitAcknowledgementSchema, '/mistakes', request),
     assignOrders: (request) =>
       postJson(domain.bulkWriteResultSchema, '/orders/bulk-assignment', request),
     changePriorities: (request) =>

@@ -135,7 +135,13 @@ export async function createUserSession(
       orders: createOrderService({ ...data, api }),
       history: createHistoryService({ ...data, api, recordAudit }),
       evidence: createEvidenceAccess({ ...data, api }),
-      supervision: createSupervisionService({ ...data, http, clock, commitWrite, generateId }),
+      supervision: createSupervisionService({
+        ...data,
+        http,
+        clock,
+        commitWrite,
+        generateId,
+      }),
       dispose: () => (disposal ??= runCleanups()),
     };
   } catch (error) {

@@ -3,7 +3,14 @@ import type { Queryable } from './localDatabase';
 import { syncState } from './schema';
 
 export type SyncStateKey =
-  'changesCursor' | 'databaseEpoch' | 'historyRanges' | 'lastSyncAt' | 'queryCache';
+  | 'changesCursor'
+  | 'databaseEpoch'
+  | 'historyRanges'
+  | 'lastSyncAt'
+  | 'queryCache'
+  | 'supervisorDrafts'
+  | 'verifiedDigests'
+  | 'cleanupDate';
 
 export async function readSyncState(db: Queryable, key: SyncStateKey): Promise<string | null> {
   const [row] = await db.select().from(syncState).where(eq(syncState.key, key));

@@ -1,4 +1,9 @@
-import type { BulkWriteResult, Order, Visit } from '@constancia/domain';
+import type {
+  BulkWriteResult,
+  Order,
+  OrderAcknowledgement,
+  VisitAcknowledgement,
+} from '@constancia/domain';
 import type { EvidenceFiles } from '../../platform/storage';
 import { ApiError } from '../api/apiError';
 import type { SyncApi } from '../api/syncApi';
@@ -11,9 +16,9 @@ export interface Transport {
 
 export type SendResult =
   /** `orderVersion` is present when the write itself produced that version. */
-  | { type: 'accepted'; orderVersion?: number; visit?: Visit }
+  | { type: 'accepted'; orderVersion?: number; visit?: VisitAcknowledgement }
   /** The server stored the visit for review, and left the order unchanged. */
-  | { type: 'held'; visit: Visit }
+  | { type: 'held'; visit: VisitAcknowledgement }
   | {
       type: 'refused';
       errorCode: string;
@@ -45,11 +50,11 @@ async function sendRequest(
   signal?: AbortSignal,
 ): Promise<SendResult> {
   const { api } = transport;
-  const acceptOrder = (order: Order): SendResult => ({
+  const acceptOrder = (order: OrderAcknowledgement): SendResult => ({
     type: 'accepted',
     orderVersion: order.version,
   });
-  const acceptVisit = (visit: Visit): SendResult =>
+  const acceptVisit = (visit: VisitAcknowledgement): SendResult =>
     visit.outcomeState === 'not_applied'
       ? { type: 'held', visit }
       : { type: 'accepted', orderVersion: visit.orderVersion, visit };

@@ -16,6 +16,7 @@ import {
   type SyncScheduler,
 } from './syncScheduler';
 import { persistUnsentCount } from './unsentCount';
+import { waitForOutcome, type WriteOutcome } from './writeOutcome';
 
 export interface SyncService {
   /** Newest first. */
@@ -25,6 +26,8 @@ export interface SyncService {
   startSync(settings: SettingsService, credentials: PushCredentials): Promise<void>;
   /** Runs a transaction that adds outbox items, and then sends them. */
   commitWrite: LocalDatabase['write'];
+  /** Resolves to the server's answer to the items, or to `queued` within 3 s. */
+  waitForOutcome(itemIds: string[]): Promise<WriteOutcome>;
   recordAudit: RecordAudit;
   markNotificationsRead(notificationIds: string[]): Promise<void>;
   listOutboxItems(): readonly OutboxItem[];
@@ -74,6 +77,12 @@ export async function openSyncService(dependencies: SyncDependencies): Promise<S
       scheduler?.requestUpload();
       return result;
     },
+    waitForOutcome: (itemIds) =>
+      waitForOutcome(
+        outbox,
+        itemIds,
+        () => !!scheduler && !dependencies.reachability.isDisconnected,
+      ),
     async recordAudit(action, entityId) {
       await database.write((db) => insertAuditEntry(db, platform.generateId(), action, entityId));
       scheduler?.requestMetadataUpload();

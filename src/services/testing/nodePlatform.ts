@@ -59,6 +59,7 @@ export function createMemoryKeyValueStorage(): KeyValueStorage {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
   };
 }
 

@@ -6,6 +6,7 @@ import {
   type HistoryEntry,
   type Profile,
   type Visit,
+  type VisitAcknowledgement,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -61,10 +62,15 @@ export class VisitRepository {
   }
 
   /** Stores an upload's response unless a download has overtaken it, and returns the stored visit. */
-  async storeAcknowledgedVisit(transaction: Transaction, visit: Visit): Promise<Visit> {
-    const [row] = await transaction.select().from(visits).where(eq(visits.id, visit.id));
-    if (!row) throw new Error(`No local visit for the acknowledged visitId=${visit.id}`);
+  async storeAcknowledgedVisit(
+    transaction: Transaction,
+    acknowledgement: VisitAcknowledgement,
+  ): Promise<Visit> {
+    const { id } = acknowledgement;
+    const [row] = await transaction.select().from(visits).where(eq(visits.id, id));
+    if (!row) throw new Error(`No local visit for the acknowledged visitId=${id}`);
     if (row.isDownloaded) return row.entry.visit;
+    const visit = { ...row.entry.visit, ...acknowledgement };
     await this.storeVisits(transaction, [{ ...row.entry, visit }], { isDownloaded: false });
     return visit;
   }

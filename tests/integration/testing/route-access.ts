@@ -4,7 +4,15 @@ import type { RouteRequest, Scenario } from './route-scenario';
 export type CallerKind = keyof Scenario['tokens'];
 /** `filtered` succeeds, and neither shows nor changes the scenario's records. */
 type Outcome = 'allowed' | 'filtered' | 401 | 403 | 404 | 422;
-type Access = Record<CallerKind, Outcome>;
+type RestrictedKind =
+  | 'uploadToken'
+  | 'otherUploadToken'
+  | 'contractorSupervisor'
+  | 'readOnlySupervisor'
+  | 'readOnlyApiKey';
+/** `resolveAccess` supplies the outcome of each `RestrictedKind` that is omitted. */
+type Access = Record<Exclude<CallerKind, RestrictedKind>, Outcome> &
+  Partial<Record<RestrictedKind, Outcome>>;
 
 export interface RouteEntry {
   access: Access;
@@ -12,6 +20,22 @@ export interface RouteEntry {
   buildRequest?(scenario: Scenario): RouteRequest | Promise<RouteRequest>;
   /** Text that only an `allowed` caller's response contains. */
   getPrivateText?(scenario: Scenario): string;
+  /** For a method other than GET that records no action of a user. */
+  isUnaudited?: boolean;
+}
+
+/** By default an upload token is refused, and so is a read-only caller's write. */
+export function resolveAccess(route: string, access: Access): Required<Access> {
+  const isPublic = access.none === 'allowed';
+  const isRead = isPublic || route.startsWith('GET');
+  return {
+    ...access,
+    uploadToken: access.uploadToken ?? (isPublic ? 'allowed' : 403),
+    otherUploadToken: access.uploadToken || isPublic ? access.otherCourier : 403,
+    contractorSupervisor: access.contractorSupervisor ?? access.supervisor,
+    readOnlySupervisor: access.readOnlySupervisor ?? (isRead ? access.supervisor : 403),
+    readOnlyApiKey: access.readOnlyApiKey ?? (isRead ? access.apiKey : 403),
+  };
 }
 
 export const ALLOW_ALL: Access = {
@@ -48,7 +72,13 @@ export const ORDER_READERS: Access = {
   otherSupervisor: 404,
 };
 export const COURIER_LIST: Access = { ...DENY_ALL, courier: 'allowed', otherCourier: 'filtered' };
-export const COURIER_WRITE: Access = { ...DENY_ALL, courier: 'allowed', otherCourier: 404 };
+export const ANY_COURIER: Access = { ...DENY_ALL, courier: 'allowed', otherCourier: 'allowed' };
+export const COURIER_WRITE: Access = {
+  ...DENY_ALL,
+  courier: 'allowed',
+  otherCourier: 404,
+  uploadToken: 'allowed',
+};
 export const SUPERVISOR_WRITE: Access = {
   ...DENY_ALL,
   supervisor: 'allowed',

@@ -1,7 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect } from 'vitest';
+import { computeSha256 } from '../../../server/src/checksum';
+import { apiKeys } from '../../../server/src/database/schema/auth';
 import {
   createApiKeyFixture,
   createTeamFixture,
+  createUserFixture,
   generateTestId,
 } from '../../../server/src/testing/fixtures';
 import { bindQueryRows } from '../../../server/src/testing/query-rows';
@@ -10,6 +14,7 @@ import {
   createEvidenceForm,
   createJpegFixture,
 } from '../../../server/src/testing/requests';
+import { createUploadTokenFixture } from '../../../server/src/testing/upload-token';
 import { startSignInEnvironment, type SignInEnvironment } from './sign-in-environment';
 
 export interface RouteRequest {
@@ -23,13 +28,26 @@ export interface RouteRequest {
 /** A courier's records of every kind, and one token for each kind of caller. */
 async function createScenario(environment: SignInEnvironment) {
   const { server } = environment;
-  const [team, otherTeam, apiKey, photo] = await Promise.all([
+  const [team, otherTeam, apiKey, readOnlyApiKey, photo] = await Promise.all([
     createTeamFixture(server),
     createTeamFixture(server),
     createApiKeyFixture(server),
+    createApiKeyFixture(server),
     createJpegFixture(),
   ]);
-  const { courier, supervisor } = team;
+  const { courier, supervisor, zone } = team;
+  const zoneIds = [zone.id];
+  const [uploadToken, otherUploadToken, contractorSupervisor, readOnlySupervisor] =
+    await Promise.all([
+      createUploadTokenFixture(server, courier),
+      createUploadTokenFixture(server, team.otherCourier),
+      createUserFixture(server, 'supervisor', { zoneIds, contractorId: zone.contractorId }),
+      createUserFixture(server, 'supervisor', { zoneIds, readOnly: true }),
+      server.database
+        .update(apiKeys)
+        .set({ readOnly: true })
+        .where(eq(apiKeys.keyHash, computeSha256(readOnlyApiKey.token))),
+    ]);
   const order = await team.createOrder();
   const storedPhotoPath = `${generateTestId('p')}.jpg`;
   const unsentPhotoPath = `${generateTestId('p')}.jpg`;
@@ -64,6 +82,11 @@ async function createScenario(environment: SignInEnvironment) {
       courier: courier.token,
       supervisor: supervisor.token,
       apiKey: apiKey.token,
+      uploadToken: uploadToken.token,
+      otherUploadToken: otherUploadToken.token,
+      contractorSupervisor: contractorSupervisor.token,
+      readOnlySupervisor: readOnlySupervisor.token,
+      readOnlyApiKey: readOnlyApiKey.token,
     },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { orderSchema } from '../model/order';
 import { visitSchema } from '../model/visit';
+import { visitAcknowledgementSchema } from './uploads';
 
 export const DEVICE_ID_HEADER = 'X-Device-Id';
 /** The device's clock, as an ISO timestamp, at the moment of this attempt. */
@@ -47,8 +48,11 @@ export const problemSchema = z.object({
   errors: z
     .array(z.object({ index: z.number().int().optional(), field: z.string(), cause: z.string() }))
     .optional(),
-  /** With `order_conflict`, the record held for review; else the one already decided. */
-  visit: visitSchema.optional(),
+  /**
+   * With `order_conflict`, the record held for review; else the one already decided. An upload
+   * token receives only its acknowledgement.
+   */
+  visit: z.union([visitSchema, visitAcknowledgementSchema]).optional(),
   /** With `order_conflict` on a status change, the current order if the caller may read it. */
   order: orderSchema.optional(),
 });

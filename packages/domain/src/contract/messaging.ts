@@ -12,10 +12,15 @@ import { createPageSchema, createPagingFields } from './http';
 
 export const MAX_ALERT_LENGTH = 300;
 export const MAX_UPLOAD_BATCH_SIZE = 500;
+/** The inbox shows this many of the newest notifications, and every unread alert. */
+export const INBOX_SIZE = 100;
 
 /** `GET /notifications`, newest first. */
 export const notificationListQuerySchema = z.object(createPagingFields(100));
 export const notificationPageSchema = createPageSchema(notificationSchema);
+
+/** `GET /notifications/unread-count`, among the newest `INBOX_SIZE` notifications. */
+export const unreadCountSchema = z.object({ unreadCount: countSchema });
 
 /** `POST /notifications/read`. */
 export const notificationReadRequestSchema = z.object({

@@ -1,6 +1,7 @@
 import { formatNotification } from '@constancia/domain';
 import type { Notification, NotificationType } from '@constancia/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
@@ -28,7 +29,8 @@ export function NotificationCard({
   onPress,
   opensOrder,
 }: NotificationCardProps): ReactElement {
-  const { language, formatDateTime, formatLabel } = useFormatter();
+  const { t } = useTranslation('notifications');
+  const { language, formatDateTime } = useFormatter();
   const styles = useStyles();
   const { type, title, body } = formatNotification(content, language);
   return (
@@ -47,7 +49,7 @@ export function NotificationCard({
           {formatDateTime(receivedAt)}
           {!read && (
             <Typography variant="caption" weight="bold" color="accent">
-              {`  ${formatLabel('notifications:unread')}`}
+              {`  ${t('unread')}`}
             </Typography>
           )}
         </Typography>

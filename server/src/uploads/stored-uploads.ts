@@ -1,0 +1,64 @@
+import {
+  addCalendarDays,
+  DAY_MS,
+  UPLOAD_RETENTION_DAYS,
+  type DailyUploadDigest,
+  type UploadList,
+} from '@constancia/domain';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import type { QueryExecutor } from '../database/client';
+import { evidenceFiles, visits } from '../database/schema/visits';
+
+function buildPeriodCondition(courierId: string, from: string, dayCount: number): SQL | undefined {
+  return and(
+    eq(visits.courierId, courierId),
+    gte(visits.occurredAt, `${from}T00:00:00Z`),
+    lt(visits.occurredAt, `${addCalendarDays(from, dayCount)}T00:00:00Z`),
+  );
+}
+
+/** Summarises the courier's stored visits and files of `UPLOAD_RETENTION_DAYS` days from `from`. */
+export function computeUploadDigest(
+  executor: QueryExecutor,
+  courierId: string,
+  from: string,
+): Promise<DailyUploadDigest[]> {
+  const { occurredAt } = visits;
+  const fileCount = executor.$count(evidenceFiles, eq(evidenceFiles.visitId, visits.id));
+  const uploads = executor
+    .select({
+      date: sql<string>`to_char(${occurredAt} at time zone 'UTC', 'YYYY-MM-DD')`.as('visit_date'),
+      timeMs: sql`floor(extract(epoch from ${occurredAt}) * 1000)::bigint % ${DAY_MS}`.as(
+        'time_ms',
+      ),
+      count: sql`1 + ${fileCount}`.as('upload_count'),
+    })
+    .from(visits)
+    .where(buildPeriodCondition(courierId, from, UPLOAD_RETENTION_DAYS))
+    .orderBy(occurredAt)
+    .as('uploads');
+  return executor
+    .select({
+      date: uploads.date,
+      count: sql`sum(${uploads.count})`.mapWith(Number),
+      checksum: sql`sum(${uploads.count} * ${uploads.timeMs})`.mapWith(Number),
+    })
+    .from(uploads)
+    .groupBy(sql`${uploads.date}`);
+}
+
+export async function listUploads(
+  executor: QueryExecutor,
+  courierId: string,
+  date: string,
+): Promise<UploadList> {
+  const rows = await executor
+    .select({ visitId: visits.id, path: evidenceFiles.path })
+    .from(visits)
+    .leftJoin(evidenceFiles, eq(evidenceFiles.visitId, visits.id))
+    .where(buildPeriodCondition(courierId, date, 1));
+  return {
+    visitIds: [...new Set(rows.map(({ visitId }) => visitId))],
+    paths: rows.flatMap(({ path }) => path ?? []),
+  };
+}
