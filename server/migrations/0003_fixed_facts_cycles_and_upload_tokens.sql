@@ -1,3 +1,4 @@
+CREATE FUNCTION offset_transaction_id(xid8) RETURNS xid8 LANGUAGE sql STABLE PARALLEL SAFE RETURN $1;--> statement-breakpoint
 ALTER TYPE "public"."order_status" ADD VALUE 'cancelled';--> statement-breakpoint
 CREATE TABLE "upload_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
@@ -7,26 +8,43 @@ CREATE TABLE "upload_tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"revoked_at" timestamp (3) with time zone,
 	"capture_deadline" timestamp (3) with time zone NOT NULL
-);
---> statement-breakpoint
+);--> statement-breakpoint
 CREATE TABLE "device_statuses" (
 	"user_id" text NOT NULL,
 	"device_id" text NOT NULL,
 	"last_contact_at" timestamp (3) with time zone NOT NULL,
 	"unsent_count" integer NOT NULL,
 	CONSTRAINT "device_statuses_user_id_device_id_pk" PRIMARY KEY("user_id","device_id")
-);
---> statement-breakpoint
+);--> statement-breakpoint
+CREATE TABLE "instance_marker" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"location" text,
+	"server_started_at" timestamp (3) with time zone
+);--> statement-breakpoint
+CREATE TABLE "past_epochs" (
+	"epoch" uuid PRIMARY KEY NOT NULL,
+	"last_write_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL
+);--> statement-breakpoint
 CREATE TABLE "record_revisions" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "record_revisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"entity_name" text NOT NULL,
 	"entity_id" text NOT NULL,
 	"replaced_at" timestamp (3) with time zone NOT NULL,
 	"previous_values" jsonb NOT NULL
-);
---> statement-breakpoint
+);--> statement-breakpoint
+ALTER TABLE "orders" DROP CONSTRAINT "orders_qr_value_unique";--> statement-breakpoint
 ALTER TABLE "visits" DROP CONSTRAINT "visits_delivery_check";--> statement-breakpoint
+DROP INDEX "orders_former_courier_index";--> statement-breakpoint
+DROP INDEX "orders_customer_index";--> statement-breakpoint
 DROP INDEX "orders_open_index";--> statement-breakpoint
+ALTER TABLE "audit_entries" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "orders" ALTER COLUMN "change_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "status_history" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "zones" ALTER COLUMN "change_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "evidence_files" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "visits" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
+ALTER TABLE "visits" ALTER COLUMN "change_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
 ALTER TABLE "api_keys" ADD COLUMN "read_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "required_proof" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "cycle" text;--> statement-breakpoint
@@ -50,12 +68,6 @@ ALTER TABLE "zones" ADD COLUMN "revised_at" timestamp (3) with time zone;--> sta
 ALTER TABLE "visits" ADD COLUMN "snapshot" jsonb;--> statement-breakpoint
 ALTER TABLE "visits" ADD COLUMN "receiver_document" text;--> statement-breakpoint
 ALTER TABLE "upload_tokens" ADD CONSTRAINT "upload_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "upload_tokens_user_index" ON "upload_tokens" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "record_revisions_entity_index" ON "record_revisions" USING btree ("entity_id","replaced_at");--> statement-breakpoint
-CREATE INDEX "orders_receipt_index" ON "orders" USING btree ("receipt_number");--> statement-breakpoint
-CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle") WHERE cycle is not null;--> statement-breakpoint
-CREATE INDEX "customers_account_index" ON "customers" USING btree ("account_number");--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date") WHERE status in ('pending', 'en_route', 'rescheduled');--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_delivery_check" CHECK (kind <> 'delivery' or (outcome = 'delivered' and (lat, lng, location_captured_at) is not null));--> statement-breakpoint
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON record_revisions EXECUTE FUNCTION refuse_statement();--> statement-breakpoint
 UPDATE visits SET snapshot = jsonb_build_object(
@@ -69,4 +81,41 @@ WHERE orders.id = visits.order_id AND customers.id = orders.customer_id
 ALTER TABLE visits ALTER COLUMN snapshot SET NOT NULL;--> statement-breakpoint
 UPDATE orders SET created_at = coalesce(
   (SELECT min(occurred_at) FROM status_history WHERE order_id = orders.id AND event = 'assigned'), 'epoch');--> statement-breakpoint
-ALTER TABLE orders ALTER COLUMN created_at SET NOT NULL;
+ALTER TABLE orders ALTER COLUMN created_at SET NOT NULL;--> statement-breakpoint
+ALTER TABLE instance_marker SET UNLOGGED;--> statement-breakpoint
+INSERT INTO instance_marker DEFAULT VALUES;--> statement-breakpoint
+ALTER TABLE orders ADD CONSTRAINT orders_qr_value_unique EXCLUDE USING hash (qr_value WITH =);--> statement-breakpoint
+-- Stored codes take the canonical form, unless that would make two of them equal.
+UPDATE orders SET qr_value = candidate.code FROM (
+  SELECT DISTINCT ON (code) id, code FROM (SELECT id, qr_value, btrim(regexp_replace(btrim(regexp_replace(qr_value, '[\x01-\x1f\x7f]', '', 'g')), '^\]Q[0-9]', '')) AS code FROM orders WHERE qr_value ~ '[\x01-\x1f\x7f]|^\]Q[0-9]') AS stored
+  WHERE code <> '' AND NOT EXISTS (SELECT FROM orders AS other WHERE other.qr_value = stored.code) ORDER BY code, id) AS candidate
+WHERE orders.id = candidate.id;--> statement-breakpoint
+-- Coordinates at 0,0 or over 20 km outside the zone are moved to a revision that no visit reads.
+WITH outline AS MATERIALIZED (
+  SELECT id, scale, (SELECT string_agg(point((vertex->>1)::float8 * scale, (vertex->>0)::float8)::text, ',' ORDER BY position) FROM jsonb_array_elements(zones.polygon) WITH ORDINALITY AS ring(vertex, position))::polygon AS area
+  FROM zones, cos(radians((zones.polygon->0->>0)::float8)) AS scale
+), implausible AS MATERIALIZED (
+  SELECT customers.id, lat, lng FROM customers JOIN outline ON outline.id = customers.zone_id
+  WHERE (lat = 0 AND lng = 0) OR (point(lng * scale, lat) <-> area) * 111195 > 20000
+), revision AS (
+  INSERT INTO record_revisions (entity_name, entity_id, replaced_at, previous_values) SELECT 'customer', id, '1900-01-01Z', jsonb_build_object('lat', lat, 'lng', lng) FROM implausible
+), audit AS (
+  INSERT INTO audit_entries (action, entity_id, at) SELECT 'customer.coordinates_discarded', id, now() FROM implausible
+), open_order AS (
+  UPDATE orders SET change_xid = DEFAULT WHERE customer_id IN (SELECT id FROM implausible) AND status IN ('pending', 'en_route', 'rescheduled')
+) UPDATE customers SET lat = NULL, lng = NULL WHERE id IN (SELECT id FROM implausible);--> statement-breakpoint
+CREATE INDEX "upload_tokens_user_index" ON "upload_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "record_revisions_entity_index" ON "record_revisions" USING btree ("entity_id","replaced_at");--> statement-breakpoint
+CREATE INDEX "audit_entries_review_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'review.%';--> statement-breakpoint
+CREATE INDEX "audit_entries_position_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'customer.position%';--> statement-breakpoint
+CREATE INDEX "audit_entries_revocation_index" ON "audit_entries" USING btree ("at") WHERE action = 'session.revoked';--> statement-breakpoint
+CREATE INDEX "orders_receipt_index" ON "orders" USING btree ("receipt_number");--> statement-breakpoint
+CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle","zone_id","receipt_number") WHERE cycle is not null;--> statement-breakpoint
+CREATE INDEX "orders_unfrozen_customer_index" ON "orders" USING btree ("customer_id") WHERE frozen_customer is null;--> statement-breakpoint
+CREATE INDEX "orders_courier_download_index" ON "orders" USING btree ("courier_id",(case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end));--> statement-breakpoint
+CREATE INDEX "orders_moved_change_index" ON "orders" USING btree ("change_xid") WHERE former_courier_ids <> '{}';--> statement-breakpoint
+CREATE INDEX "customers_account_index" ON "customers" USING btree ("account_number");--> statement-breakpoint
+CREATE INDEX "visits_reference_index" ON "visits" USING btree (substr(sha256("visits"."id"::bytea), 1, 6));--> statement-breakpoint
+CREATE INDEX "visits_courier_review_index" ON "visits" USING btree ("courier_id",coalesce(reviewed_at, 'infinity')) WHERE review_state <> 'none';--> statement-breakpoint
+CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id","due_date");--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date") WHERE status in ('pending', 'en_route', 'rescheduled');

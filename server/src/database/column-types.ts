@@ -10,4 +10,4 @@ export const isoTimestamp = customType<{ data: string; driverData: string }>({
 /** A 64-bit transaction id. Cursors use it because timestamps and sequences commit out of order. */
 export const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
 
-export const CURRENT_TRANSACTION_ID = sql<string>`pg_current_xact_id()`;
+export const CURRENT_TRANSACTION_ID = sql<string>`offset_transaction_id(pg_current_xact_id())`;

@@ -18,6 +18,15 @@ export const auditEntries = pgTable(
   },
   (table) => [
     index('audit_entries_feed_index').on(table.createdXid, table.id),
+    index('audit_entries_review_index')
+      .on(table.createdXid, table.id)
+      .where(sql`action like 'review.%'`),
+    index('audit_entries_position_index')
+      .on(table.createdXid, table.id)
+      .where(sql`action like 'customer.position%'`),
+    index('audit_entries_revocation_index')
+      .on(table.at)
+      .where(sql`action = 'session.revoked'`),
     uniqueIndex('audit_entries_client_id_index')
       .on(table.userId, table.clientId)
       .where(sql`client_id is not null`),

@@ -22,3 +22,18 @@ export const backups = pgTable('backups', {
   startedAt: isoTimestamp().notNull(),
   damagedEvidenceCount: integer().notNull(),
 });
+
+/** The epochs that this database's data went through. Writes between the two times may be lost. */
+export const pastEpochs = pgTable('past_epochs', {
+  epoch: uuid().primaryKey(),
+  lastWriteAt: isoTimestamp().notNull(),
+  endedAt: isoTimestamp().notNull(),
+});
+
+/** One row. The table is unlogged, so PostgreSQL empties it in a crash recovery or a promotion. */
+export const instanceMarker = pgTable('instance_marker', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** The cluster, database and table ids, which a dump does not preserve. */
+  location: text(),
+  serverStartedAt: isoTimestamp(),
+});

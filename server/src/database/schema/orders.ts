@@ -25,12 +25,15 @@ import { customers, users, zones } from './organization';
 export const orderStatusEnum = pgEnum('order_status', ORDER_STATUSES);
 export const priorityEnum = pgEnum('order_priority', PRIORITIES);
 
+export const ORDER_ACTIVE_UNTIL = sql`(case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end)`;
+
 export const orders = pgTable(
   'orders',
   {
     id: text().primaryKey(),
     receiptNumber: text().notNull(),
-    qrValue: text().notNull().unique('orders_qr_value_unique'),
+    /** Unique through a hash exclusion constraint, because a long code exceeds a B-tree entry. */
+    qrValue: text().notNull(),
     customerId: text()
       .notNull()
       .references(() => customers.id),
@@ -74,9 +77,13 @@ export const orders = pgTable(
     index('orders_courier_schedule_index').on(table.courierId, table.scheduledDate),
     index('orders_receipt_index').on(table.receiptNumber),
     index('orders_cycle_index')
-      .on(table.cycle)
+      .on(table.cycle, table.zoneId, table.receiptNumber)
       .where(sql`cycle is not null`),
-    index('orders_customer_index').on(table.customerId),
+    index('orders_customer_index').on(table.customerId, table.dueDate),
+    index('orders_unfrozen_customer_index')
+      .on(table.customerId)
+      .where(sql`frozen_customer is null`),
+    index('orders_courier_download_index').on(table.courierId, ORDER_ACTIVE_UNTIL),
     index('orders_progress_index').on(
       table.zoneId,
       table.scheduledDate,
@@ -86,9 +93,8 @@ export const orders = pgTable(
     index('orders_open_index')
       .on(table.zoneId, table.courierId, table.dueDate)
       .where(sql`status in ('pending', 'en_route', 'rescheduled')`),
-    index('orders_former_courier_index')
-      .using('gin', table.formerCourierIds)
-      .with({ fastupdate: false })
+    index('orders_moved_change_index')
+      .on(table.changeXid)
       .where(sql`former_courier_ids <> '{}'`),
     check(
       'orders_rescheduled_date_check',

@@ -34,6 +34,8 @@ export const visitOutcomeEnum = pgEnum('visit_outcome', ['delivered', ...INCIDEN
 export const outcomeStateEnum = pgEnum('outcome_state', OUTCOME_STATES);
 export const reviewStateEnum = pgEnum('review_state', REVIEW_STATES);
 
+export const CERTIFICATE_REFERENCE = sql`substr(sha256("visits"."id"::bytea), 1, 6)`;
+export const REVIEW_OPEN_UNTIL = sql`coalesce(reviewed_at, 'infinity')`;
 export const EVIDENCE_PATHS = sql`array_remove(array_append(photo_paths, signature_path), null)`;
 
 /** Deliveries and incidents. They share a table because history, review and sync treat them alike. */
@@ -101,6 +103,10 @@ export const visits = pgTable(
     index('visits_order_index').on(table.orderId),
     index('visits_courier_time_index').on(table.courierId, table.occurredAt),
     index('visits_courier_change_index').on(table.courierId, table.changeXid),
+    index('visits_reference_index').on(CERTIFICATE_REFERENCE),
+    index('visits_courier_review_index')
+      .on(table.courierId, REVIEW_OPEN_UNTIL)
+      .where(sql`review_state <> 'none'`),
     index('visits_feed_index').on(table.createdXid, table.id),
     // The next three hold every column that a report reads, so that it skips the table.
     index('visits_outcome_report_index')
