@@ -16,6 +16,11 @@ CREATE TABLE "device_statuses" (
 	"unsent_count" integer NOT NULL,
 	CONSTRAINT "device_statuses_user_id_device_id_pk" PRIMARY KEY("user_id","device_id")
 );--> statement-breakpoint
+CREATE TABLE "evidence_check_progress" (
+	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"checked_until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "evidence_check_progress_singleton_check" CHECK (singleton)
+);--> statement-breakpoint
 CREATE TABLE "instance_marker" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"location" text,
@@ -37,6 +42,7 @@ ALTER TABLE "orders" DROP CONSTRAINT "orders_qr_value_unique";--> statement-brea
 ALTER TABLE "visits" DROP CONSTRAINT "visits_delivery_check";--> statement-breakpoint
 DROP INDEX "orders_former_courier_index";--> statement-breakpoint
 DROP INDEX "orders_customer_index";--> statement-breakpoint
+DROP INDEX "orders_progress_index";--> statement-breakpoint
 DROP INDEX "orders_open_index";--> statement-breakpoint
 ALTER TABLE "audit_entries" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
 ALTER TABLE "orders" ALTER COLUMN "change_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
@@ -104,18 +110,43 @@ WITH outline AS MATERIALIZED (
 ), open_order AS (
   UPDATE orders SET change_xid = DEFAULT WHERE customer_id IN (SELECT id FROM implausible) AND status IN ('pending', 'en_route', 'rescheduled')
 ) UPDATE customers SET lat = NULL, lng = NULL WHERE id IN (SELECT id FROM implausible);--> statement-breakpoint
+-- A rejected delivery does not count.
+WITH changed AS (UPDATE visits SET outcome_state = 'not_applied', change_xid = DEFAULT
+  WHERE kind = 'delivery' AND review_state = 'rejected' AND outcome_state = 'applied'
+  RETURNING id, order_id)
+INSERT INTO audit_entries (action, entity_id, at, details)
+  SELECT 'review.outcome_changed', id, now(), jsonb_build_object('orderId', order_id, 'outcomeState', 'not_applied') FROM changed;--> statement-breakpoint
+-- An accepted delivery that could not be applied, on an order where none counts, waits for a new decision.
+WITH changed AS (UPDATE visits SET review_state = 'pending', reviewed_by = NULL, reviewed_at = NULL, review_comment = NULL, change_xid = DEFAULT
+  WHERE kind = 'delivery' AND review_state = 'accepted' AND outcome_state = 'not_applied'
+  AND NOT EXISTS (SELECT FROM visits counted WHERE counted.order_id = visits.order_id AND counted.kind = 'delivery' AND counted.outcome_state = 'applied')
+  RETURNING id, order_id)
+INSERT INTO audit_entries (action, entity_id, at, details)
+  SELECT 'review.reopened', id, now(), jsonb_build_object('orderId', order_id) FROM changed;--> statement-breakpoint
+-- A delivered order belongs to the courier who delivered it.
+UPDATE orders SET courier_id = visits.courier_id, former_courier_ids = array_append(array_remove(orders.former_courier_ids, visits.courier_id), orders.courier_id), change_xid = DEFAULT
+  FROM visits WHERE visits.order_id = orders.id AND visits.kind = 'delivery' AND visits.outcome_state = 'applied' AND orders.status = 'delivered' AND orders.courier_id <> visits.courier_id;--> statement-breakpoint
+UPDATE orders SET proof_issue = CASE WHEN proofs.is_waiting THEN 'in_review' ELSE 'rejected' END, change_xid = DEFAULT
+FROM (SELECT order_id, bool_or(review_state = 'pending') AS is_waiting FROM visits
+  WHERE kind = 'delivery' AND outcome_state = 'not_applied' GROUP BY order_id) proofs
+WHERE proofs.order_id = orders.id AND (proofs.is_waiting OR orders.status = 'delivered')
+  AND NOT EXISTS (SELECT FROM visits WHERE visits.order_id = orders.id AND kind = 'delivery' AND outcome_state = 'applied');--> statement-breakpoint
 CREATE INDEX "upload_tokens_user_index" ON "upload_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_revisions_entity_index" ON "record_revisions" USING btree ("entity_id","replaced_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_review_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'review.%';--> statement-breakpoint
 CREATE INDEX "audit_entries_position_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'customer.position%';--> statement-breakpoint
 CREATE INDEX "audit_entries_revocation_index" ON "audit_entries" USING btree ("at") WHERE action = 'session.revoked';--> statement-breakpoint
+CREATE INDEX "audit_entries_decision_index" ON "audit_entries" USING btree ("entity_id") WHERE action in ('review.accepted', 'review.rejected');--> statement-breakpoint
 CREATE INDEX "orders_receipt_index" ON "orders" USING btree ("receipt_number");--> statement-breakpoint
 CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle","zone_id","receipt_number") WHERE cycle is not null;--> statement-breakpoint
 CREATE INDEX "orders_unfrozen_customer_index" ON "orders" USING btree ("customer_id") WHERE frozen_customer is null;--> statement-breakpoint
 CREATE INDEX "orders_courier_download_index" ON "orders" USING btree ("courier_id",(case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end));--> statement-breakpoint
+CREATE INDEX "orders_rejected_proof_index" ON "orders" USING btree ("zone_id") WHERE proof_issue = 'rejected';--> statement-breakpoint
 CREATE INDEX "orders_moved_change_index" ON "orders" USING btree ("change_xid") WHERE former_courier_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "customers_account_index" ON "customers" USING btree ("account_number");--> statement-breakpoint
 CREATE INDEX "visits_reference_index" ON "visits" USING btree (substr(sha256("visits"."id"::bytea), 1, 6));--> statement-breakpoint
 CREATE INDEX "visits_courier_review_index" ON "visits" USING btree ("courier_id",coalesce(reviewed_at, 'infinity')) WHERE review_state <> 'none';--> statement-breakpoint
+CREATE INDEX "visits_declared_evidence_index" ON "visits" USING btree ("received_at") WHERE photo_paths <> '{}' or signature_path is not null;--> statement-breakpoint
 CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id","due_date");--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date") WHERE status in ('pending', 'en_route', 'rescheduled');
+CREATE INDEX "orders_progress_index" ON "orders" USING btree ("zone_id","scheduled_date","courier_id","status","proof_issue");--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WHERE status in ('pending', 'en_route', 'rescheduled');

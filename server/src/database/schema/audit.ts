@@ -27,6 +27,9 @@ export const auditEntries = pgTable(
     index('audit_entries_revocation_index')
       .on(table.at)
       .where(sql`action = 'session.revoked'`),
+    index('audit_entries_decision_index')
+      .on(table.entityId)
+      .where(sql`action in ('review.accepted', 'review.rejected')`),
     uniqueIndex('audit_entries_client_id_index')
       .on(table.userId, table.clientId)
       .where(sql`client_id is not null`),

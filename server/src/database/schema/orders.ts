@@ -89,9 +89,13 @@ export const orders = pgTable(
       table.scheduledDate,
       table.courierId,
       table.status,
+      table.proofIssue,
     ),
+    index('orders_rejected_proof_index')
+      .on(table.zoneId)
+      .where(sql`proof_issue = 'rejected'`),
     index('orders_open_index')
-      .on(table.zoneId, table.courierId, table.dueDate)
+      .on(table.zoneId, table.courierId, table.dueDate, table.scheduledDate)
       .where(sql`status in ('pending', 'en_route', 'rescheduled')`),
     index('orders_moved_change_index')
       .on(table.changeXid)

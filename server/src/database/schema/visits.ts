@@ -107,6 +107,9 @@ export const visits = pgTable(
     index('visits_courier_review_index')
       .on(table.courierId, REVIEW_OPEN_UNTIL)
       .where(sql`review_state <> 'none'`),
+    index('visits_declared_evidence_index')
+      .on(table.receivedAt)
+      .where(sql`photo_paths <> '{}' or signature_path is not null`),
     index('visits_feed_index').on(table.createdXid, table.id),
     // The next three hold every column that a report reads, so that it skips the table.
     index('visits_outcome_report_index')
