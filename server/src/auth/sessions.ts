@@ -52,10 +52,11 @@ export async function createApiKey(
   executor: QueryExecutor,
   name: string,
   now: Date,
+  { readOnly = false } = {},
 ): Promise<string> {
   const apiKey = `${API_KEY_PREFIX}${generateSecret()}`;
   await executor
     .insert(apiKeys)
-    .values({ keyHash: computeSha256(apiKey), name, createdAt: now.toISOString() });
+    .values({ keyHash: computeSha256(apiKey), name, readOnly, createdAt: now.toISOString() });
   return apiKey;
 }

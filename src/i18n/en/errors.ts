@@ -3,6 +3,7 @@ export const errors = {
   network_error: 'The server could not be reached. Check your connection.',
   invalid_response:
     'The network did not let the request through. If this is Wi-Fi, try mobile data.',
+  unsupported_response: 'This version of the app cannot read the answer. Update the app.',
   file_missing: 'The file is no longer on this phone. Tell your supervisor.',
   validation_failed: 'The server did not accept some of the details.',
   invalid_cursor: 'This list is out of date. Refresh it.',
@@ -11,6 +12,7 @@ export const errors = {
   unauthenticated: 'Your session has ended. Sign in again.',
   forbidden: 'Your account is not allowed to do this.',
   analyst_required: 'Only a company analyst can make this decision.',
+  separate_decision_required: 'This one has an integrity signal and needs its own decision.',
   not_found: 'This record is no longer available to you.',
   request_timeout: 'The connection was too slow.',
   order_conflict: 'The order was reassigned or changed in the meantime.',

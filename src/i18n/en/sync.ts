@@ -30,6 +30,7 @@ export const sync = {
     priority: 'Priority change',
     review: 'Review decision',
     alert: 'Alert',
+    position_reset: 'Undo verified position',
     mistake: 'Mistake report',
     bulk_assignment: 'Move of orders',
     bulk_priority: 'Priority change of orders',

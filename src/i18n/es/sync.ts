@@ -33,6 +33,7 @@ export const sync: Translation<typeof english> = {
     priority: 'Cambio de prioridad',
     review: 'Decisión de revisión',
     alert: 'Alerta',
+    position_reset: 'Deshacer ubicación verificada',
     mistake: 'Reporte de error',
     bulk_assignment: 'Traslado de órdenes',
     bulk_priority: 'Cambio de prioridad de órdenes',

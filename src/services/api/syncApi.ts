@@ -17,6 +17,7 @@ export interface SyncApi {
   ): Promise<domain.OrderAcknowledgement>;
   assignOrder(orderId: string, request: domain.AssignmentRequest): Promise<domain.Order>;
   changePriority(orderId: string, request: domain.PriorityRequest): Promise<domain.Order>;
+  resetPosition(orderId: string, request: domain.PositionResetRequest): Promise<domain.Order>;
   createDelivery(request: domain.DeliveryRequest): Promise<domain.VisitAcknowledgement>;
   createIncident(request: domain.IncidentRequest): Promise<domain.VisitAcknowledgement>;
   /** `formData` has the text field `path` and the part `file`. */
@@ -53,6 +54,8 @@ export function createSyncApi({
       postJson(domain.orderSchema, buildOrderUrl(orderId, '/assignment'), request),
     changePriority: (orderId, request) =>
       postJson(domain.orderSchema, buildOrderUrl(orderId, '/priority'), request),
+    resetPosition: (orderId, request) =>
+      postJson(domain.orderSchema, buildOrderUrl(orderId, '/position-reset'), request),
     createDelivery: (request) =>
       postJson(domain.visitAcknowledgementSchema, '/deliveries', request),
     createIncident: (request) => postJson(domain.visitAcknowledgementSchema, '/incidents', request),

@@ -9,6 +9,7 @@ import type {
   IncidentRequest,
   MistakeRequest,
   Order,
+  PositionResetRequest,
   PriorityRequest,
   ReviewRequest,
   StatusRequest,
@@ -23,6 +24,7 @@ export type OutboxWrite =
   | { kind: 'assignment'; orderId: string; payload: AssignmentRequest }
   | { kind: 'priority'; orderId: string; payload: PriorityRequest }
   | { kind: 'review'; orderId: string; payload: ReviewRequest }
+  | { kind: 'position_reset'; orderId: string; payload: PositionResetRequest }
   | { kind: 'mistake'; orderId: string; payload: MistakeRequest }
   | { kind: 'bulk_assignment'; orderId: null; payload: BulkAssignmentRequest }
   | { kind: 'bulk_priority'; orderId: null; payload: BulkPriorityRequest }
@@ -34,9 +36,9 @@ export type OutboxItemState =
   | 'queued'
   /** Its retries are exhausted. */
   | 'flagged'
-  /** A delivery, incident or file that received a 4xx. It keeps its payload and files. */
+  /** Received a 4xx, and can be tried again: a visit, a file, or a write that the server lost. */
   | 'refused'
-  /** The server stored the conflicting visit, and a supervisor has not decided yet. */
+  /** The server stored the visit without applying it, and a supervisor has not decided yet. */
   | 'held'
   /** A write without evidence that the server refused; the server's state applies. */
   | 'superseded'
@@ -64,8 +66,9 @@ export interface OutboxSubject {
 export interface OutboxProgress {
   state: OutboxItemState;
   attempts: number;
+  /** In the time since boot, which a change of the phone's clock does not affect. */
   nextAttemptAtMs: number | null;
-  /** An `ApiError.code`, or `file_missing`. Never a response's text. */
+  /** An `ApiError.code`, `file_missing` or `approval_required`. Never a response's text. */
   lastError: string | null;
   /** When the server gave its final answer. It remains when a restore queues the item again. */
   completedAt: string | null;
@@ -73,14 +76,39 @@ export interface OutboxProgress {
   skippedRecords: BulkWriteResult['skipped'] | null;
 }
 
+export const BACKOFF_SCHEDULE_MS = [30_000, 2 * 60_000, 10 * 60_000];
+export const MAX_FIRST_DELAY_MS = 30_000;
+
 export type NewOutboxItem = OutboxWrite & {
   subject: OutboxSubject | null;
-  /** Delays the first attempt, in `Date.now()` time. Until then, the item can be withdrawn. */
-  nextAttemptAtMs?: number | null;
+  /** Delays the first attempt, by at most `MAX_FIRST_DELAY_MS`. Until then, it can be withdrawn. */
+  delayMs?: number;
 };
 
-export type OutboxItem = NewOutboxItem &
-  OutboxProgress & { id: string; sequence: number; createdAt: string };
+export type OutboxItem = OutboxWrite &
+  OutboxProgress & {
+    id: string;
+    sequence: number;
+    createdAt: string;
+    subject: OutboxSubject | null;
+  };
+
+export type VisitItem = Extract<OutboxItem, { kind: 'delivery' | 'incident' }>;
+
+export function isVisit(item: OutboxItem): item is VisitItem {
+  return item.kind === 'delivery' || item.kind === 'incident';
+}
+
+/** True for the items that an upload token can send. The others are a supervisor's. */
+export function isCourierWrite(item: OutboxItem): boolean {
+  if (item.kind === 'status') return item.payload.status !== 'pending';
+  return isVisit(item) || item.kind === 'photo' || item.kind === 'mistake';
+}
+
+/** True from an enqueueing with `delayMs` until the first attempt starts. */
+export function isDelayed({ attempts, nextAttemptAtMs }: OutboxItem): boolean {
+  return attempts === 0 && nextAttemptAtMs !== null;
+}
 
 export function isUnsent({ state }: OutboxItem): boolean {
   return state === 'queued' || state === 'flagged' || state === 'refused';

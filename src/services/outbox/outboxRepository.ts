@@ -1,12 +1,16 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
+import type { DeviceClock } from '../../platform/device';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { Transaction } from '../storage/localDatabase';
 import { outbox } from '../storage/schema';
 import {
+  BACKOFF_SCHEDULE_MS,
   hasFailed,
+  isDelayed,
   isUnsent,
   LISTED_STATES,
+  MAX_FIRST_DELAY_MS,
   type NewOutboxItem,
   type OutboxItem,
   type OutboxProgress,
@@ -31,6 +35,8 @@ export interface OutboxCounts {
   failedCount: number;
   /** Orders with a visit that the server holds for review. */
   heldCount: number;
+  /** Orders, alerts and bulk writes with a superseded item that no held visit explains. */
+  notAppliedCount: number;
 }
 
 function setMembership(keys: Set<string>, key: string, isMember: boolean): void {
@@ -44,7 +50,8 @@ export class OutboxRepository {
   private readonly unsentGroupKeys = new Set<string>();
   private readonly failedGroupKeys = new Set<string>();
   private readonly heldGroupKeys = new Set<string>();
-  private readonly retryTimeByItemId = new Map<string, number>();
+  private readonly notAppliedGroupKeys = new Set<string>();
+  private readonly waitingItemById = new Map<string, OutboxItem>();
   private sortedItems: OutboxItem[] | null = null;
 
   private readonly orderChangeHandlers: ((orderIds: Set<string>) => void)[] = [];
@@ -55,7 +62,10 @@ export class OutboxRepository {
     unsentOrderIds: new Set(),
     failedCount: 0,
     heldCount: 0,
+    notAppliedCount: 0,
   }));
+
+  constructor(private readonly clock: DeviceClock) {}
 
   /** `handler` runs before `store` changes. */
   onOrdersChange(handler: (orderIds: Set<string>) => void): void {
@@ -78,9 +88,32 @@ export class OutboxRepository {
     return this.itemsByGroupKey.get(orderId) ?? [];
   }
 
-  /** The `nextAttemptAtMs` of every item that has one. */
-  listRetryTimes(): Iterable<number> {
-    return this.retryTimeByItemId.values();
+  /** The time until the item's next attempt, or 0. */
+  getRemainingDelayMs({ attempts, nextAttemptAtMs }: OutboxItem): number {
+    if (nextAttemptAtMs === null) return 0;
+    const delayMs = nextAttemptAtMs - this.clock.getMonotonicTimeMs();
+    // A longer delay than was scheduled means that the phone has rebooted since.
+    const maxDelayMs = BACKOFF_SCHEDULE_MS[attempts - 1] ?? MAX_FIRST_DELAY_MS;
+    return delayMs > 0 && delayMs <= maxDelayMs ? delayMs : 0;
+  }
+
+  /** The shortest remaining delay above 0, or Infinity. */
+  getNextDelayMs(): number {
+    let minDelayMs = Infinity;
+    for (const item of this.waitingItemById.values()) {
+      minDelayMs = Math.min(minDelayMs, this.getRemainingDelayMs(item) || Infinity);
+    }
+    return minDelayMs;
+  }
+
+  planRetry({ attempts }: OutboxItem, lastError: string): Partial<OutboxProgress> {
+    const delayMs = BACKOFF_SCHEDULE_MS[attempts];
+    return {
+      state: delayMs ? 'queued' : 'flagged',
+      attempts: attempts + 1,
+      lastError,
+      nextAttemptAtMs: this.computeAttemptTime(delayMs),
+    };
   }
 
   async loadItems(transaction: Transaction): Promise<void> {
@@ -94,8 +127,9 @@ export class OutboxRepository {
 
   async enqueueItems(transaction: Transaction, items: NewOutboxItem[]): Promise<void> {
     const createdAt = new Date().toISOString();
-    const values = items.map((item) => ({
+    const values = items.map(({ delayMs, ...item }) => ({
       ...item,
+      nextAttemptAtMs: this.computeAttemptTime(delayMs),
       id: item.kind === 'photo' ? `${item.payload.visitId}/${item.payload.path}` : item.payload.id,
       state: 'queued' as const,
       createdAt,
@@ -105,17 +139,11 @@ export class OutboxRepository {
 
   /** Deletes an item whose first attempt is still delayed. Returns false once it may have been sent. */
   async withdrawItem(transaction: Transaction, itemId: string): Promise<boolean> {
-    const rows = await transaction
-      .delete(outbox)
-      .where(
-        and(eq(outbox.id, itemId), eq(outbox.attempts, 0), gt(outbox.nextAttemptAtMs, Date.now())),
-      )
-      .returning();
-    this.indexAfterCommit(
-      transaction,
-      rows.map((row) => ({ ...row, state: 'dismissed', nextAttemptAtMs: null })),
-    );
-    return rows.length > 0;
+    const item = this.waitingItemById.get(itemId);
+    if (!item || !isDelayed(item) || this.getRemainingDelayMs(item) === 0) return false;
+    await transaction.delete(outbox).where(eq(outbox.id, itemId));
+    this.indexAfterCommit(transaction, [{ ...item, state: 'dismissed', nextAttemptAtMs: null }]);
+    return true;
   }
 
   async updateItems(
@@ -159,6 +187,10 @@ export class OutboxRepository {
     }
   }
 
+  private computeAttemptTime(delayMs: number | undefined): number | null {
+    return delayMs ? Math.floor(this.clock.getMonotonicTimeMs() + delayMs) : null;
+  }
+
   private indexAfterCommit(transaction: Transaction, rows: (typeof outbox.$inferSelect)[]): void {
     // The table's type cannot express that `kind` determines `payload`.
     transaction.afterCommit(() => this.indexItems(rows as OutboxItem[]));
@@ -175,11 +207,13 @@ export class OutboxRepository {
       else this.itemsByGroupKey.delete(key);
 
       const isHeld = group.some(({ state }) => state === 'held');
+      const isSuperseded = group.some(({ state }) => state === 'superseded');
       setMembership(this.unsentGroupKeys, key, group.some(isUnsent));
       setMembership(this.failedGroupKeys, key, group.some(hasFailed));
       setMembership(this.heldGroupKeys, key, isHeld);
-      if (item.nextAttemptAtMs === null) this.retryTimeByItemId.delete(item.id);
-      else this.retryTimeByItemId.set(item.id, item.nextAttemptAtMs);
+      setMembership(this.notAppliedGroupKeys, key, isSuperseded && !isHeld);
+      if (item.nextAttemptAtMs === null) this.waitingItemById.delete(item.id);
+      else this.waitingItemById.set(item.id, item);
       if (item.orderId !== null) orderIds.add(item.orderId);
     }
     this.sortedItems = null;
@@ -189,6 +223,7 @@ export class OutboxRepository {
       unsentOrderIds: { has: (orderId) => this.unsentGroupKeys.has(orderId) },
       failedCount: this.failedGroupKeys.size,
       heldCount: this.heldGroupKeys.size,
+      notAppliedCount: this.notAppliedGroupKeys.size,
     });
   }
 }

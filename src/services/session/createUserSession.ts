@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../../platform/platform';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import { createHttpClient } from '../api/httpClient';
+import { openCaptureService } from '../capture/captureService';
 import { createCourierCommands } from '../capture/courierCommands';
-import { closeCapture, openCapture } from '../capture/openCapture';
 import { startBusinessDateTimer } from '../clock/businessDateTimer';
 import { openServerClock } from '../clock/serverClock';
 import { createOrderService } from '../orders/orderService';
@@ -105,9 +105,22 @@ export async function createUserSession(
     });
     const { commitWrite, recordAudit } = sync;
     const settings = await openSettingsService({ api, keyValueStorage, profile, recordAudit });
-    const commands = createCourierCommands({ ...data, clock, commitWrite, generateId });
-    const capture = await openCapture({ ...data, platform, clock, commands, recordAudit, signal });
-    cleanups.push(() => closeCapture(capture));
+    const dependencies = {
+      ...data,
+      api,
+      http,
+      clock,
+      businessDate,
+      queryClient,
+      commitWrite,
+      recordAudit,
+      generateId,
+      platform,
+      signal,
+    };
+    const commands = createCourierCommands(dependencies);
+    const capture = await openCaptureService({ ...dependencies, commands });
+    cleanups.push(capture.close);
     if (token !== null) {
       await sync.startSync(settings, { token, deviceId, onUnauthorized: handleUnauthorized });
     }
@@ -132,16 +145,10 @@ export async function createUserSession(
       sync,
       commands,
       capture,
-      orders: createOrderService({ ...data, api }),
-      history: createHistoryService({ ...data, api, recordAudit }),
-      evidence: createEvidenceAccess({ ...data, api }),
-      supervision: createSupervisionService({
-        ...data,
-        http,
-        clock,
-        commitWrite,
-        generateId,
-      }),
+      orders: createOrderService(dependencies),
+      history: createHistoryService(dependencies),
+      evidence: createEvidenceAccess(dependencies),
+      supervision: createSupervisionService(dependencies),
       dispose: () => (disposal ??= runCleanups()),
     };
   } catch (error) {

@@ -1,7 +1,7 @@
 import type { Notification, Profile, Zone } from '@constancia/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
-import type { CaptureContext } from '../capture/captureContext';
+import type { CaptureService } from '../capture/captureService';
 import type { CourierCommands } from '../capture/courierCommands';
 import type { ServerClock } from '../clock/serverClock';
 import type { OrdersState } from '../orders/orderRepository';
@@ -36,7 +36,7 @@ export interface UserSession {
   history: HistoryService;
   evidence: EvidenceAccess;
   commands: CourierCommands;
-  capture: CaptureContext;
+  capture: CaptureService;
   supervision: SupervisionService;
   /** Cancels requests and timers, completes pending local writes, and closes the database. */
   dispose(): Promise<void>;

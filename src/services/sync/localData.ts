@@ -23,7 +23,7 @@ export interface LocalData {
 }
 
 export async function openLocalData(
-  platform: Pick<Platform, 'openSqliteConnection' | 'openEvidenceFiles'>,
+  platform: Pick<Platform, 'openSqliteConnection' | 'openEvidenceFiles' | 'systemClock'>,
   profile: StoreApi<Profile>,
   businessDate: StoreApi<string>,
 ): Promise<LocalData> {
@@ -31,7 +31,7 @@ export async function openLocalData(
   const evidenceFiles = platform.openEvidenceFiles(storageName);
   const database = await openLocalDatabase(await platform.openSqliteConnection(storageName));
   const evidenceJournal = new EvidenceJournal(database, evidenceFiles);
-  const outbox = new OutboxRepository();
+  const outbox = new OutboxRepository(platform.systemClock);
   const orders = new OrderRepository(outbox, profile, businessDate);
   const visits = new VisitRepository(profile);
   const zones = new ZoneRepository(profile);

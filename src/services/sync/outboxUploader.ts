@@ -1,15 +1,13 @@
-import { isUnsent, type OutboxItem } from '../outbox/outboxItem';
+import { isDelayed, isUnsent, type OutboxItem } from '../outbox/outboxItem';
 import { getGroupKey, OutboxRepository, REQUEUED_PROGRESS } from '../outbox/outboxRepository';
 import type { LocalDatabase } from '../storage/localDatabase';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
 import type { Reachability } from './reachability';
 import { sendItem, type SendResult, type Transport } from './sendItem';
-import { BACKOFF_SCHEDULE_MS } from './storeUploadResult';
 
 const MAX_CONCURRENT_UPLOADS = 5;
 // Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
 const MAX_CONSECUTIVE_FAILURES = 5;
-const MAX_RETRY_DELAY_MS = Math.max(...BACKOFF_SCHEDULE_MS);
 
 /** The request in flight for each group key, oldest first. */
 type ActiveUploads = Map<string, AbortController>;
@@ -35,26 +33,30 @@ export interface UploaderHandlers {
   onRecordsAnswered(): void;
 }
 
-function isDue({ state, nextAttemptAtMs }: OutboxItem, nowMs: number): boolean {
-  const delayMs = (nextAttemptAtMs ?? nowMs) - nowMs;
-  // A longer delay than any that is scheduled means that the clock was set back.
-  return state === 'queued' && (delayMs <= 0 || delayMs > MAX_RETRY_DELAY_MS);
+function isDue(item: OutboxItem, outbox: OutboxRepository): boolean {
+  return item.state === 'queued' && outbox.getRemainingDelayMs(item) === 0;
 }
 
 /** A record waits for the earlier records of its order, except those that the server refused. */
-function findDueRecord(group: readonly OutboxItem[], nowMs: number): OutboxItem | undefined {
+function findDueRecord(
+  group: readonly OutboxItem[],
+  outbox: OutboxRepository,
+): OutboxItem | undefined {
   const record = group.find(
     ({ kind, state }) => kind !== 'photo' && (state === 'queued' || state === 'flagged'),
   );
-  return record && isDue(record, nowMs) ? record : undefined;
+  return record && isDue(record, outbox) ? record : undefined;
 }
 
 /** A file waits only until the server has stored its visit. */
-function findDueFile(group: readonly OutboxItem[], nowMs: number): OutboxItem | undefined {
+function findDueFile(
+  group: readonly OutboxItem[],
+  outbox: OutboxRepository,
+): OutboxItem | undefined {
   return group.find(
     (item) =>
       item.kind === 'photo' &&
-      isDue(item, nowMs) &&
+      isDue(item, outbox) &&
       !group.some((other) => other.id === item.payload.visitId && isUnsent(other)),
   );
 }
@@ -116,14 +118,14 @@ export class OutboxUploader {
   }
 
   private dispatchUploads(): void {
-    const nowMs = Date.now();
+    const { outbox } = this.dependencies;
     const isActive = !this.dependencies.signal.aborted;
     if (isActive && this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
-      this.preemptFileUpload(nowMs);
-      this.startUploads(this.recordUploads, findDueRecord, nowMs);
-      this.startUploads(this.fileUploads, findDueFile, nowMs);
+      this.preemptFileUpload(outbox);
+      this.startUploads(this.recordUploads, findDueRecord, outbox);
+      this.startUploads(this.fileUploads, findDueFile, outbox);
     }
-    if (isActive) this.scheduleRetry(nowMs);
+    if (isActive) this.scheduleRetry(outbox);
     if (
       this.deferredUploads.size > 0 &&
       this.recordUploads.size === 0 &&
@@ -141,10 +143,10 @@ export class OutboxUploader {
   }
 
   /** Slow photos never delay a record: when they hold every slot, the newest one is cancelled. */
-  private preemptFileUpload(nowMs: number): void {
+  private preemptFileUpload(outbox: OutboxRepository): void {
     if (this.fileUploads.size < MAX_CONCURRENT_UPLOADS) return;
     const groups = [...this.dependencies.outbox.listGroups()];
-    if (groups.some((group) => findDueRecord(group, nowMs))) {
+    if (groups.some((group) => findDueRecord(group, outbox))) {
       [...this.fileUploads.values()].pop()?.abort();
     }
   }
@@ -152,11 +154,11 @@ export class OutboxUploader {
   private startUploads(
     uploads: ActiveUploads,
     findDueItem: typeof findDueRecord,
-    nowMs: number,
+    outbox: OutboxRepository,
   ): void {
     for (const group of this.dependencies.outbox.listGroups()) {
       if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
-      const item = findDueItem(group, nowMs);
+      const item = findDueItem(group, outbox);
       if (!item || uploads.has(getGroupKey(item))) continue;
       if (this.deferredUploads.has(getGroupKey(item))) continue;
       const controller = new AbortController();
@@ -172,6 +174,11 @@ export class OutboxUploader {
 
   private async uploadItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
     const { dependencies } = this;
+    if (isDelayed(item)) {
+      const { database, outbox } = dependencies;
+      await database.write((db) => outbox.updateItems(db, [item.id], { nextAttemptAtMs: null }));
+      if (!outbox.listItems().some(({ id }) => id === item.id)) return;
+    }
     const result = await sendItem(dependencies, item, signal);
     if (result.type === 'interrupted') return;
     const hasFailed = result.type === 'failed';
@@ -214,12 +221,9 @@ export class OutboxUploader {
     }
   }
 
-  private scheduleRetry(nowMs: number): void {
+  private scheduleRetry(outbox: OutboxRepository): void {
     clearTimeout(this.retryTimer);
-    let delayMs = Infinity;
-    for (const retryAtMs of this.dependencies.outbox.listRetryTimes()) {
-      if (retryAtMs > nowMs) delayMs = Math.min(delayMs, retryAtMs - nowMs, MAX_RETRY_DELAY_MS);
-    }
+    const delayMs = outbox.getNextDelayMs();
     if (delayMs === Infinity) return;
     this.retryTimer = setTimeout(() => runInBackground(this.flushOutbox()), delayMs);
   }

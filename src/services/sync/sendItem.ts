@@ -83,6 +83,9 @@ async function sendRequest(
     case 'review':
       await api.decideReview(item.payload);
       return { type: 'accepted' };
+    case 'position_reset':
+      await api.resetPosition(item.orderId, item.payload);
+      return { type: 'accepted' };
     case 'mistake':
       return { type: 'accepted', visit: await api.reportMistake(item.payload) };
     case 'bulk_assignment':

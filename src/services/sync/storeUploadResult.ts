@@ -6,8 +6,6 @@ import type { LocalData } from './localData';
 import type { SendResult } from './sendItem';
 import type { SyncEvents } from './syncEvents';
 
-export const BACKOFF_SCHEDULE_MS = [30_000, 2 * 60_000, 10 * 60_000];
-
 type ResultOf<Type> = Extract<SendResult, { type: Type }>;
 
 interface ItemUpdate {
@@ -107,18 +105,6 @@ async function storeRefusal(
   return { progress, eventType: isReassigned ? 'order_reassigned' : 'write_superseded' };
 }
 
-function planRetry(item: OutboxItem, { errorCode }: ResultOf<'failed'>): ItemUpdate {
-  const delayMs = BACKOFF_SCHEDULE_MS[item.attempts];
-  return {
-    progress: {
-      state: delayMs === undefined ? 'flagged' : 'queued',
-      attempts: item.attempts + 1,
-      lastError: errorCode,
-      nextAttemptAtMs: delayMs === undefined ? null : Date.now() + delayMs,
-    },
-  };
-}
-
 /** Stores an attempt's result, and everything that follows from it, in one transaction. */
 export function storeUploadResult(
   data: LocalData,
@@ -135,7 +121,7 @@ export function storeUploadResult(
       case 'refused':
         return storeRefusal(data, transaction, item, result);
       case 'failed':
-        return planRetry(item, result);
+        return { progress: data.outbox.planRetry(item, result.errorCode) };
     }
   }
 

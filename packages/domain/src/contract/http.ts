@@ -32,6 +32,7 @@ export const PROBLEM_STATUSES = {
   invalid_evidence: 422,
   invalid_batch: 422,
   courier_not_eligible: 422,
+  separate_decision_required: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -36,6 +36,7 @@ const ITEM_ICONS = {
   priority: 'flag-outline',
   review: 'shield-checkmark-outline',
   alert: 'megaphone-outline',
+  position_reset: 'location-outline',
   mistake: 'arrow-undo-outline',
   bulk_assignment: 'swap-horizontal-outline',
   bulk_priority: 'flag-outline',
