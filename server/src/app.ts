@@ -7,13 +7,15 @@ import { registerAuditRoutes } from './audit/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCertificateRoutes } from './certificate/routes';
-import type { AppDependencies } from './dependencies';
+import { selectPool, type AppDependencies } from './dependencies';
 import { registerDocsRoutes } from './docs/routes';
 import { registerEvidenceRoutes } from './evidence/routes';
 import { createErrorHandler, sendProblem } from './http/error-handler';
 import { createValidationError, ProblemError } from './http/problem';
 import type { App, AppEnvironment } from './http/route';
+import { refuseUnknownParameters } from './http/unknown-parameters';
 import { registerIntegrationRoutes } from './integration/routes';
+import { createMetrics } from './monitoring/metrics';
 import { registerMonitoringRoutes } from './monitoring/routes';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerOrderRoutes } from './orders/routes';
@@ -32,7 +34,9 @@ const CONTENT_SECURITY_POLICY = {
 
 export function createApp(dependencies: AppDependencies): App {
   const { config, clock, logger } = dependencies;
-  const authenticate = createAuthenticator(dependencies);
+  const authenticate = createAuthenticator(selectPool(dependencies, 'control'));
+  const uploadDependencies = selectPool(dependencies, 'uploads');
+  const metrics = createMetrics(dependencies);
   const app = new OpenAPIHono<AppEnvironment>({
     defaultHook: (result) => {
       if (!result.success) throw createValidationError(result.error.issues);
@@ -63,23 +67,25 @@ export function createApp(dependencies: AppDependencies): App {
       cors({ origin: config.CORS_ORIGINS, maxAge: 7200, exposeHeaders: [SERVER_TIME_HEADER] }),
     );
   app.get('*', compress({ encoding: 'gzip' }));
+  app.use(metrics.measureRequest);
+  app.use(refuseUnknownParameters(app));
   app.onError(createErrorHandler(logger));
   app.notFound((context) => {
     const detail = `No route for method=${context.req.method}, path=${context.req.path}`;
     return sendProblem(context, new ProblemError('not_found', detail));
   });
 
-  registerMonitoringRoutes(app, dependencies);
+  registerMonitoringRoutes(app, dependencies, metrics);
   registerAuthRoutes(app, dependencies);
   registerProfileRoutes(app, dependencies);
   registerOrderRoutes(app, dependencies);
-  registerVisitRoutes(app, dependencies);
+  registerVisitRoutes(app, uploadDependencies);
   registerEvidenceRoutes(app, dependencies);
   registerCertificateRoutes(app, dependencies);
   registerReviewRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
-  registerAuditRoutes(app, dependencies);
+  registerAuditRoutes(app, uploadDependencies);
   registerIntegrationRoutes(app, dependencies);
   registerDocsRoutes(app);
   return app;

@@ -82,7 +82,7 @@ export const configSchema = z.object({
   APP_REDIRECT_URIS: commaSeparatedSchema.pipe(z.array(z.url())).default(['constancia://auth']),
   // 200 couriers behind one depot address, three requests each, three tries.
   SIGN_IN_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1800),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

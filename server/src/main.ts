@@ -1,5 +1,6 @@
 import { BACKUP_DISABLED, loadEnvironment, parseConfig } from './config';
 import { verifyDatabaseSchema } from './database/verify-schema';
+import { blockNonJpegLoaders } from './evidence/validate-evidence';
 import { startJobs } from './jobs/start-jobs';
 import { runEntryPoint } from './run-entry-point';
 import { startServer } from './start-server';
@@ -10,6 +11,7 @@ const FORCED_EXIT_TIMEOUT_MS = 25_000;
 await runEntryPoint(async () => {
   const config = parseConfig(loadEnvironment());
   await verifyDatabaseSchema(config.DATABASE_URL);
+  blockNonJpegLoaders();
   const server = await startServer(config);
   const jobs = startJobs(server);
   const { logger, port } = server;

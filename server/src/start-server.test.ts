@@ -63,14 +63,14 @@ describe('GET /docs', () => {
 
 describe('startServer', () => {
   it('ends a statement at STATEMENT_TIMEOUT_MS with a status that the phone retries', async () => {
-    const { courierApi, stop } = await startSecondServer({ STATEMENT_TIMEOUT_MS: '300' });
+    const { courierApi, stop } = await startSecondServer({ STATEMENT_TIMEOUT_MS: '250' });
     const order = await team.createOrder();
     const releaseLock = await lockOrder(order.id);
 
     const { status } = await courierApi.post('/deliveries', createDeliveryRequest(order));
     await Promise.all([releaseLock(), stop()]);
 
-    expect(status).toBeGreaterThanOrEqual(500);
+    expect(status).toBe(503);
   });
 
   it('finishes a request in flight when it stops, and accepts no new one', async () => {

@@ -5,7 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import { destination, pino, type Logger } from 'pino';
 import { createApp } from './app';
 import type { Config } from './config';
-import { createDatabase } from './database/client';
+import { createRequestPools } from './database/request-pools';
 import { systemClock, type AppDependencies } from './dependencies';
 import { startPushHub } from './notifications/push-hub';
 import { createEvidenceStorage } from './storage/evidence-storage';
@@ -44,13 +44,26 @@ export async function startServer(
     logger = createLogger(config),
     evidenceStorage = createEvidenceStorage(config.EVIDENCE_URL),
   } = overrides;
-  const database = createDatabase(config.DATABASE_URL, {
+  const pools = createRequestPools(config.DATABASE_URL, {
     poolSize: config.DATABASE_POOL_SIZE,
     statementTimeoutMs: config.STATEMENT_TIMEOUT_MS,
     logger,
   });
-  const pushHub = await startPushHub({ databaseUrl: config.DATABASE_URL, database, clock, logger });
-  const dependencies = { config, database, evidenceStorage, pushHub, clock, logger };
+  const pushHub = await startPushHub({
+    databaseUrl: config.DATABASE_URL,
+    database: pools.control,
+    clock,
+    logger,
+  });
+  const dependencies = {
+    config,
+    database: pools.shared,
+    pools,
+    evidenceStorage,
+    pushHub,
+    clock,
+    logger,
+  };
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     getRequestListener(createApp(dependencies).fetch),
@@ -75,7 +88,7 @@ export async function startServer(
     await Promise.all([pushHub.close(), closed]);
     clearInterval(sweepTimer);
     clearTimeout(deadlineTimer);
-    await database.$client.end();
+    await Promise.all(Object.values(pools).map((pool) => pool.$client.end()));
   }
 
   try {

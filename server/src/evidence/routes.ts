@@ -7,7 +7,7 @@ import {
 } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
-import type { AppDependencies } from '../dependencies';
+import { selectPool, type AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
 import { readEvidence } from './read-evidence';
@@ -65,7 +65,10 @@ export function registerEvidenceRoutes(app: App, dependencies: AppDependencies):
       );
     }
     const content = Buffer.from(await file.arrayBuffer());
-    return json(await storeEvidence(dependencies, get('caller'), path, content), 201);
+    return json(
+      await storeEvidence(selectPool(dependencies, 'uploads'), get('caller'), path, content),
+      201,
+    );
   });
 
   app.openapi(downloadRoute, async ({ req, body, get }) => {

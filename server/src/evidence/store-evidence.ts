@@ -27,12 +27,12 @@ export async function storeEvidence(
     .from(visits)
     .leftJoin(evidenceFiles, eq(evidenceFiles.path, path))
     .where(and(sql`${EVIDENCE_PATHS} @> array[${path}]`, eq(visits.courierId, caller.id)));
-  await validateEvidence(path, content);
   if (!visit)
     throw new ProblemError(
       'not_found',
       `No delivery or incident of courierId=${caller.id} lists path=${path}`,
     );
+  await validateEvidence(path, content);
 
   const file = { path, sha256: computeSha256(content), byteCount: content.length };
   const assertSameContent = (storedSha256: string | null): void => {

@@ -3,9 +3,10 @@ import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@constancia/do
 import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
-import { describeError } from '../database/query-error';
+import { describeError, isDatabaseUnavailable } from '../database/query-error';
 import { ProblemError } from './problem';
 
+const RETRY_DELAY_S = 5;
 const CODE_BY_HTTP_STATUS: Partial<Record<number, ProblemCode>> = {
   400: 'validation_failed',
   415: 'unsupported_media_type',
@@ -35,7 +36,14 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     const code = error instanceof HTTPException && CODE_BY_HTTP_STATUS[error.status];
     if (code) return sendProblem(context, new ProblemError(code, error.message));
 
-    logger.error({ path: context.req.path, error: describeError(error) }, 'Request failed');
+    const { path, raw } = context.req;
+    const level = raw.signal.aborted ? 'debug' : 'error';
+    logger[level]({ path, error: describeError(error) }, 'Request failed');
+    if (isDatabaseUnavailable(error)) {
+      const detail = 'The database is busy or unreachable, and the request can be repeated';
+      const headers = { 'Retry-After': String(RETRY_DELAY_S) };
+      return sendProblem(context, new ProblemError('service_unavailable', detail, { headers }));
+    }
     return sendProblem(
       context,
       new ProblemError('internal_error', 'The request failed on the server and can be repeated'),

@@ -11,7 +11,7 @@ export interface Metrics {
   formatMetrics(): Promise<string>;
 }
 
-export function createMetrics({ database, pushHub, clock }: AppDependencies): Metrics {
+export function createMetrics({ pools, pushHub, clock }: AppDependencies): Metrics {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -25,7 +25,7 @@ export function createMetrics({ database, pushHub, clock }: AppDependencies): Me
   const createGauge = (name: string, help: string): Gauge =>
     new Gauge({ name: `constancia_${name}`, help, registers });
   const pushStreams = createGauge('push_streams', 'Open push streams');
-  const connections = createGauge('database_connections', 'Open connections of the request pool');
+  const connections = createGauge('database_connections', 'Open connections of the request pools');
   const waitingQueries = createGauge('database_waiting_queries', 'Queries without a connection');
   const backupAge = createGauge(
     'last_backup_age_seconds',
@@ -35,6 +35,8 @@ export function createMetrics({ database, pushHub, clock }: AppDependencies): Me
     'last_backup_damaged_evidence_files',
     'Evidence files that the newest backup found missing or altered',
   );
+  const sumPoolCounts = (name: 'totalCount' | 'waitingCount'): number =>
+    Object.values(pools).reduce((sum, pool) => sum + pool.$client[name], 0);
 
   return {
     async measureRequest(context, next) {
@@ -47,9 +49,13 @@ export function createMetrics({ database, pushHub, clock }: AppDependencies): Me
 
     async formatMetrics() {
       pushStreams.set(pushHub.countSubscribers());
-      connections.set(database.$client.totalCount);
-      waitingQueries.set(database.$client.waitingCount);
-      const [backup] = await database.select().from(backups).orderBy(desc(backups.id)).limit(1);
+      connections.set(sumPoolCounts('totalCount'));
+      waitingQueries.set(sumPoolCounts('waitingCount'));
+      const [backup] = await pools.control
+        .select()
+        .from(backups)
+        .orderBy(desc(backups.id))
+        .limit(1);
       const backupTimeMs = backup ? Date.parse(backup.startedAt) : -Infinity;
       backupAge.set((clock.now().getTime() - backupTimeMs) / 1000);
       damagedEvidence.set(backup?.damagedEvidenceCount ?? 0);

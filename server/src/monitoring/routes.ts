@@ -6,7 +6,7 @@ import { describeError } from '../database/query-error';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
-import { createMetrics } from './metrics';
+import type { Metrics } from './metrics';
 
 const tags = ['Operation'];
 
@@ -33,14 +33,15 @@ const metricsRoute = createRoute({
   },
 });
 
-/** Call it before the other routes are registered, so that it measures them. */
-export function registerMonitoringRoutes(app: App, dependencies: AppDependencies): void {
-  const { database, logger } = dependencies;
-  const metrics = createMetrics(dependencies);
-  app.use(metrics.measureRequest);
+export function registerMonitoringRoutes(
+  app: App,
+  dependencies: AppDependencies,
+  metrics: Metrics,
+): void {
+  const { pools, logger } = dependencies;
 
   app.openapi(healthRoute, async ({ json }) => {
-    await readDatabasePosition(database).catch((error: unknown) => {
+    await readDatabasePosition(pools.control).catch((error: unknown) => {
       logger.warn({ error: describeError(error) }, 'Health check failed');
       throw new ProblemError('service_unavailable', 'The database is unavailable');
     });

@@ -47,6 +47,9 @@ const START_TIME_MS = Date.UTC(1900, 0);
 const END_TIME_MS = Date.UTC(3000, 0);
 const YEAR_RANGE_MESSAGE = 'Expected a year from 1900 to 2999';
 
+/** A tenth of a millimetre. */
+const MIN_DEGREES = 1e-9;
+
 /** Tests the year in UTC, which is the form that responses carry and that the app validates. */
 function isSupportedYear(value: string): boolean {
   const timeMs = Date.parse(value);
@@ -61,10 +64,17 @@ export const timestampSchema = z.iso
   .max(40)
   // PostgreSQL refuses a larger offset, and no time zone has one.
   .refine((value) => !/[+-](1[6-9]|2\d):\d\d$/.test(value), 'Expected a UTC offset below 16:00')
-  .refine(isSupportedYear, YEAR_RANGE_MESSAGE);
+  .refine(isSupportedYear, YEAR_RANGE_MESSAGE)
+  // JavaScript truncates to milliseconds. PostgreSQL would round, possibly into the next day.
+  .overwrite((value) => value.replace(/(\.\d{3})\d+/, '$1'));
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL reports an underflow when arithmetic on a tiny value yields zero. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_DEGREES ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const countSchema = z.number().int().min(0).max(MAX_POSTGRES_INTEGER);
 
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_SIGNATURE_STROKES = 200;
 export const MAX_STROKE_POINTS = 5000;
+export const MAX_SIGNATURE_POINTS = 20_000;
 const MAX_CANVAS_SIZE = 4096;
 const MIN_STROKE_EXTENT = 8;
 
@@ -15,10 +16,21 @@ const strokeSchema = z
 export const signatureSchema = z.strictObject({
   width: canvasCoordinateSchema.min(1),
   height: canvasCoordinateSchema.min(1),
-  strokes: z.array(strokeSchema).min(1).max(MAX_SIGNATURE_STROKES),
+  strokes: z
+    .array(strokeSchema)
+    .min(1)
+    .max(MAX_SIGNATURE_STROKES)
+    .refine(
+      (strokes) => countSignaturePoints(strokes) <= MAX_SIGNATURE_POINTS,
+      `Expected at most ${MAX_SIGNATURE_POINTS} points`,
+    ),
 });
 export type Signature = z.infer<typeof signatureSchema>;
 export type SignatureStroke = z.infer<typeof strokeSchema>;
+
+export function countSignaturePoints(strokes: SignatureStroke[]): number {
+  return strokes.reduce((pointCount, stroke) => pointCount + stroke.length, 0);
+}
 
 /** False for an empty pad and for dots. */
 export function hasSignatureInk(strokes: SignatureStroke[]): boolean {
