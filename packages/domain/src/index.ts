@@ -38,6 +38,8 @@ export * from './rules/progress';
 export * from './rules/receipt-code';
 export * from './rules/review-policy';
 export * from './rules/route-signals';
+export * from './rules/search-query';
+export * from './rules/search-ranking';
 export * from './rules/search-text';
 export * from './rules/signal-review';
 export * from './rules/status-change';

@@ -1,9 +1,9 @@
-import { orderPageSchema } from '@constancia/domain';
+import { MAX_RECENT_MATCH_COUNT, orderPageSchema } from '@constancia/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTeamFixture } from '../testing/fixtures';
 import { setUpServerSuite } from '../testing/suite-server';
 
-const { server, team } = setUpServerSuite();
+const { server, team, queryRows } = setUpServerSuite();
 
 async function listReceipts(query, user = team.courier) {
   let receipts = '';
@@ -24,6 +24,8 @@ beforeEach(async () => {
     routeSequence: 1,
     status: 'delivered',
     dueDate: '2027-01-01',
+    cycle: '2026-12',
+    proofIssue: 'rejected',
   });
   await team.createOrder({
     receiptNumber: 'B',
@@ -66,6 +68,12 @@ describe('GET /orders', () => {
     ['search=MUNOZ%20arequipa', 'B'],
     ['search=%25', ''],
     ['zone=z_other', ''],
+    ['cycle=2026-12', 'A'],
+    ['proofIssue=rejected,in_review', 'A'],
+    ['proofIssue=none', 'BDEC'],
+    ['contractor=contractor_1', 'BDECA'],
+    ['contractor=contractor_2', ''],
+    ['search=arequipa&scope=recent', 'BDECA'],
   ])('pages through "%s" as "%s"', async (query, expectedReceipts) => {
     expect(await listReceipts(query)).toBe(expectedReceipts);
   });
@@ -77,6 +85,60 @@ describe('GET /orders', () => {
     expect(await listReceipts('', team.supervisor)).toBe('FBDECA');
     expect(await listReceipts(`zone=${team.zone.id}`, otherTeam.supervisor)).toBe('');
   });
+
+  it('limits text to the scope, and finds an exact code at any date', async () => {
+    const { qrValue, customerId } = await team.createOrder({
+      receiptNumber: 'S001-77',
+      status: 'delivered',
+      statusChangedAt: '2026-03-01T15:00:00.000Z',
+      customer: { name: 'Elena Ccori', accountNumber: 'AC-4410' },
+    });
+
+    expect(await listReceipts('scope=recent')).toBe('BDECA');
+    expect(await listReceipts('scope=recent&search=elena')).toBe('B');
+    expect(await listReceipts('search=elena')).toBe('BS001-77');
+    expect(await listReceipts(`customer=${customerId}`)).toBe('S001-77');
+    for (const code of ['S001-77', 's00177', 'AC-4410', qrValue, customerId]) {
+      expect(await listReceipts(`scope=recent&search=${code}`)).toBe('S001-77');
+      expect(await listReceipts(`scope=recent&search=${code}`, team.otherCourier)).toBe('');
+    }
+  });
+
+  it('says when a recent search stopped at its limit, and still puts an exact code first', async () => {
+    const { id } = await team.createOrder({ receiptNumber: 'Rosa', status: 'delivered' });
+    await queryRows(
+      `insert into orders (id, receipt_number, qr_value, customer_id, zone_id, courier_id, due_date,
+        search_text, status_changed_at, created_at, updated_at)
+      select id || n, n, id || n, customer_id, zone_id, courier_id, due_date,
+        search_text, status_changed_at, created_at, updated_at
+      from orders, generate_series(1, ${MAX_RECENT_MATCH_COUNT}) n where id = '${id}'`,
+    );
+    const getPage = async (scope) =>
+      (
+        await team.supervisor.api.get(
+          `/orders?search=rosa&limit=1&includeCounts=true&scope=${scope}`,
+        )
+      ).body;
+
+    expect(await getPage('recent')).toMatchObject({
+      items: [{ id }],
+      isTruncated: true,
+      courierNames: { [team.courier.id]: team.courier.name },
+    });
+    expect(await getPage('all')).toMatchObject({
+      items: [{ id }],
+      isTruncated: false,
+      counts: { total: MAX_RECENT_MATCH_COUNT + 6 },
+    });
+  });
+
+  it.each(['rosa '.repeat(199), 'a1'.repeat(500), '\\ ( [ * 😀'])(
+    'answers a long or symbolic search, case %#',
+    async (search) => {
+      const { status } = await team.courier.api.get(`/orders?search=${encodeURIComponent(search)}`);
+      expect(status).toBe(200);
+    },
+  );
 
   it('counts each option under the other filters', async () => {
     const { body } = await team.courier.api.get(

@@ -1,8 +1,12 @@
 import {
+  addCalendarDays,
   entityIdSchema,
+  isOpenStatus,
   MAX_POSTGRES_INTEGER,
   ORDER_STATUSES,
+  parseSearch,
   STATUS_SORT_RANKS,
+  SYNC_WINDOW_DAYS,
   type OrderCounts,
   type OrderListQuery,
   type OrderPage,
@@ -14,8 +18,10 @@ import {
   getTableColumns,
   gte,
   inArray,
+  isNull,
   lte,
   not,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -23,18 +29,20 @@ import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
 import { orders } from '../database/schema/orders';
-import { customers, zones } from '../database/schema/organization';
+import { customers, users, zones } from '../database/schema/organization';
 import { createPage, decodeCursor } from '../http/cursor';
 import {
   buildEffectiveStatus,
   buildOrderAccessCondition,
   buildOrderJson,
   buildOverdueCondition,
-  buildSearchCondition,
+  IS_OPEN_ORDER,
+  OPEN_UNTIL,
 } from './order-expressions';
+import { planOrderSearch } from './search-orders';
 
 const FACETS = ['status', 'zone', 'priority'] as const;
-const positionSchema = z.tuple([z.array(z.int32()).length(3), entityIdSchema]);
+const positionSchema = z.tuple([z.array(z.int32()).length(4), entityIdSchema]);
 
 const SORT_VALUES: Record<OrderListQuery['sort'], SQL> = {
   route: sql`0`,
@@ -45,18 +53,23 @@ const SORT_VALUES: Record<OrderListQuery['sort'], SQL> = {
 // Byte order, which is also how the phone compares ids.
 const SORTED_ID = sql`${orders.id} collate "C"`;
 
-function buildSortKey(sort: OrderListQuery['sort'], today: string): SQL<number[]> {
+function buildSortKey(sort: OrderListQuery['sort'], searchRank: SQL, today: string): SQL<number[]> {
   const ranks = ORDER_STATUSES.map(
     (status) => `when '${status}' then ${STATUS_SORT_RANKS[status]}`,
   );
   return sql`array[
+    ${searchRank},
     case ${buildEffectiveStatus(today)} ${sql.raw(ranks.join(' '))} end,
     ${SORT_VALUES[sort]},
     coalesce(${orders.routeSequence}, ${MAX_POSTGRES_INTEGER})]`;
 }
 
-/** Every condition except those of `FACETS`. */
-function buildBaseCondition(caller: Caller, query: OrderListQuery, today: string): SQL | undefined {
+/** Every filter except `scope`, `search` and those of `FACETS`. */
+function buildFilterCondition(
+  caller: Caller,
+  query: OrderListQuery,
+  today: string,
+): SQL | undefined {
   const isOverdue = buildOverdueCondition(today);
   return and(
     buildOrderAccessCondition(caller),
@@ -65,13 +78,22 @@ function buildBaseCondition(caller: Caller, query: OrderListQuery, today: string
     query.to ? lte(orders.scheduledDate, query.to) : undefined,
     query.overdue ? isOverdue : undefined,
     query.overdue === false ? not(isOverdue) : undefined,
-    buildSearchCondition(query.search),
+    query.cycle ? eq(orders.cycle, query.cycle) : undefined,
+    query.customer ? eq(orders.customerId, query.customer) : undefined,
+    query.contractor &&
+      sql`${orders.zoneId} in (select ${zones.id} from ${zones} where ${inArray(zones.contractorId, query.contractor)})`,
+    query.proofIssue &&
+      or(
+        ...query.proofIssue.map((issue) =>
+          issue === 'none' ? isNull(orders.proofIssue) : eq(orders.proofIssue, issue),
+        ),
+      ),
   );
 }
 
 async function countOrders(
   executor: QueryExecutor,
-  caller: Caller,
+  baseCondition: SQL | undefined,
   query: OrderListQuery,
   today: string,
 ): Promise<OrderCounts> {
@@ -83,7 +105,7 @@ async function countOrders(
       orderCount: count(),
     })
     .from(orders)
-    .where(buildBaseCondition(caller, query, today))
+    .where(baseCondition)
     .groupBy(sql`1, 2, 3`);
 
   const sumGroups = (matchingGroups: typeof groups): number =>
@@ -117,15 +139,30 @@ export async function listOrders(
   today: string,
 ): Promise<OrderPage> {
   const position = decodeCursor(query.cursor, positionSchema);
-  const sortKey = buildSortKey(query.sort, today);
+  const { scope } = query;
+  const filterCondition = buildFilterCondition(caller, query, today);
+  const windowStart = `${addCalendarDays(today, -SYNC_WINDOW_DAYS)}T00:00:00Z`;
+  const scopeCondition = scope === 'recent' ? gte(OPEN_UNTIL, windowStart) : undefined;
+  const searchQuery = parseSearch(query.search);
+  const search =
+    searchQuery &&
+    (await planOrderSearch(executor, {
+      query: searchQuery,
+      scope,
+      filterCondition,
+      scopeCondition,
+    }));
+  const baseCondition = search?.condition ?? and(filterCondition, scopeCondition);
+  const sortKey = buildSortKey(query.sort, search?.rank ?? sql`0`, today);
   // The page keeps the table's name, so that the joins and the JSON are computed for its rows only.
   const page = executor
     .select({ ...getTableColumns(orders), sortKey: sortKey.as('sort_key') })
     .from(orders)
     .where(
       and(
-        buildBaseCondition(caller, query, today),
+        baseCondition,
         query.status && inArray(buildEffectiveStatus(today), query.status),
+        query.status?.every(isOpenStatus) ? IS_OPEN_ORDER : undefined,
         query.zone && inArray(orders.zoneId, query.zone),
         query.priority && inArray(orders.priority, query.priority),
         position &&
@@ -138,12 +175,17 @@ export async function listOrders(
 
   const [rows, counts] = await Promise.all([
     executor
-      .select({ order: buildOrderJson(today), sortKey: sql<number[]>`to_json(${page.sortKey})` })
+      .select({
+        order: buildOrderJson(today),
+        courierName: users.name,
+        sortKey: sql<number[]>`to_json(${page.sortKey})`,
+      })
       .from(page)
       .innerJoin(customers, eq(customers.id, page.customerId))
       .innerJoin(zones, eq(zones.id, page.zoneId))
+      .innerJoin(users, eq(users.id, page.courierId))
       .orderBy(sql`sort_key`, SORTED_ID),
-    query.includeCounts ? countOrders(executor, caller, query, today) : undefined,
+    query.includeCounts ? countOrders(executor, baseCondition, query, today) : undefined,
   ]);
   return {
     ...createPage(rows, query.limit, {
@@ -151,5 +193,9 @@ export async function listOrders(
       getPosition: (row) => [row.sortKey, row.order.id],
     }),
     counts,
+    courierNames: Object.fromEntries(
+      rows.slice(0, query.limit).map(({ order, courierName }) => [order.courierId, courierName]),
+    ),
+    isTruncated: search?.isTruncated,
   };
 }

@@ -1,10 +1,5 @@
-import {
-  splitSearchTerms,
-  type Order,
-  type OrderStatus,
-  type StatusHistoryEntry,
-} from '@constancia/domain';
-import { and, Column, eq, sql, type SQL } from 'drizzle-orm';
+import { type Order, type OrderStatus, type StatusHistoryEntry } from '@constancia/domain';
+import { Column, eq, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { buildIsoString, buildJsonObject } from '../database/expressions';
 import { orders, statusHistory } from '../database/schema/orders';
@@ -12,6 +7,9 @@ import { customers, users, zones } from '../database/schema/organization';
 
 // Literal values, so that the planner can match the partial index on open orders.
 export const IS_OPEN_ORDER = sql`${orders.status} in ('pending', 'en_route', 'rescheduled')`;
+
+/** When the order was closed, or infinity. `orders_recent_index` has this expression. */
+export const OPEN_UNTIL = sql`(case when ${IS_OPEN_ORDER} then 'infinity' else ${orders.statusChangedAt} end)`;
 
 /** The SQL form of `getEffectiveStatus`. */
 export function buildEffectiveStatus(today: string): SQL<OrderStatus> {
@@ -27,12 +25,6 @@ export function buildOverdueCondition(today: string): SQL {
 /** Always advances, because the integration API compares it to detect another writer's change. */
 export function buildNextUpdatedAt(now: string | SQL): SQL<string> {
   return sql`greatest(${now}, ${orders.updatedAt} + interval '1 ms')`;
-}
-
-export function buildSearchCondition(search: string = ''): SQL | undefined {
-  return and(
-    ...splitSearchTerms(search).map((term) => sql`strpos(${orders.searchText}, ${term}) > 0`),
-  );
 }
 
 /** A courier reads their own orders, and a supervisor those of their zones. */

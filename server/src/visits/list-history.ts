@@ -1,43 +1,78 @@
 import {
+  addCalendarDays,
   clientIdSchema,
-  getVisitTime,
+  parseSearch,
   timestampSchema,
   type HistoryEntry,
   type HistoryQuery,
   type Page,
+  type SearchQuery,
 } from '@constancia/domain';
-import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../database/client';
-import { orders } from '../database/schema/orders';
-import { customers, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { createPage, decodeCursor } from '../http/cursor';
-import { buildSearchCondition } from '../orders/order-expressions';
+import {
+  buildExactReceiptCondition,
+  buildSearchRank,
+  buildTermsCondition,
+  type SearchColumns,
+} from '../orders/search-expressions';
 import { serializeVisit } from './serialize-visit';
+import { IS_SNAPSHOT_VISIBLE_TO_COURIER } from './visit-expressions';
 
 export const visitPositionSchema = z.tuple([timestampSchema, clientIdSchema]);
+const rankedPositionSchema = z.tuple([timestampSchema, clientIdSchema, z.int32()]);
+
+const SEARCH_COLUMNS: SearchColumns = {
+  searchText: sql`search_text`,
+  receiptNumber: sql`(snapshot ->> 'receiptNumber')`,
+  address: sql`(snapshot ->> 'address')`,
+};
+
+/** `buildOrderSearchText` of a visit's snapshot. As a joined function, it runs once for each row. */
+const SNAPSHOT_SEARCH_TEXT = sql`lower(regexp_replace(
+  normalize(concat_ws(' ', ${SEARCH_COLUMNS.receiptNumber}, snapshot ->> 'customerName', ${SEARCH_COLUMNS.address}), NFD),
+  '[\\u0300-\\u036f]', '', 'g')) as search_text`;
+
+const NEWEST_FIRST = [desc(visits.occurredAt), desc(visits.id)];
+
+function buildHistoryEntry(row: typeof visits.$inferSelect): HistoryEntry {
+  const { receiptNumber, customerName, address, zoneName } = row.snapshot;
+  return { visit: serializeVisit(row), receiptNumber, customerName, address, zoneName };
+}
 
 export async function selectHistoryEntries(
   executor: QueryExecutor,
   { where, orderBy, limit }: { where: SQL | undefined; orderBy: SQL[]; limit: number },
 ): Promise<HistoryEntry[]> {
   const rows = await executor
-    .select({
-      visit: visits,
-      receiptNumber: orders.receiptNumber,
-      customerName: customers.name,
-      address: customers.address,
-      zoneName: zones.name,
-    })
+    .select()
     .from(visits)
-    .innerJoin(orders, eq(orders.id, visits.orderId))
-    .innerJoin(customers, eq(customers.id, orders.customerId))
-    .innerJoin(zones, eq(zones.id, visits.zoneId))
-    .where(where)
+    .where(and(where, IS_SNAPSHOT_VISIBLE_TO_COURIER))
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map((row) => ({ ...row, visit: serializeVisit(row.visit) }));
+  return rows.map(buildHistoryEntry);
+}
+
+/** The bounds on `occurredAt` hold in every time zone, and limit the index scan. */
+function buildDateCondition({ from, to }: HistoryQuery): SQL | undefined {
+  return and(
+    from ? gte(visits.businessDate, from) : undefined,
+    from ? gte(visits.occurredAt, `${addCalendarDays(from, -1)}T00:00:00Z`) : undefined,
+    to ? lte(visits.businessDate, to) : undefined,
+    to ? lt(visits.occurredAt, `${addCalendarDays(to, 2)}T00:00:00Z`) : undefined,
+  );
+}
+
+function buildSearch(query: SearchQuery): { condition: SQL | undefined; rank: SQL<number> } {
+  const isExactCode = sql`(${buildExactReceiptCondition(query, SEARCH_COLUMNS.receiptNumber)}
+    or ${query.code} in (${visits.scannedValue}, snapshot ->> 'accountNumber', snapshot ->> 'customerId'))`;
+  return {
+    condition: or(buildTermsCondition(query, SEARCH_COLUMNS), isExactCode),
+    rank: buildSearchRank(query, SEARCH_COLUMNS, isExactCode),
+  };
 }
 
 export async function listHistory(
@@ -45,20 +80,29 @@ export async function listHistory(
   courierId: string,
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry>> {
-  const position = decodeCursor(query.cursor, visitPositionSchema);
-  const entries = await selectHistoryEntries(executor, {
-    where: and(
-      eq(visits.courierId, courierId),
-      query.from ? gte(visits.businessDate, query.from) : undefined,
-      query.to ? lte(visits.businessDate, query.to) : undefined,
-      buildSearchCondition(query.search),
-      position && sql`(${visits.occurredAt}, ${visits.id}) < (${position[0]}, ${position[1]})`,
-    ),
-    orderBy: [desc(visits.occurredAt), desc(visits.id)],
-    limit: query.limit + 1,
-  });
-  return createPage(entries, query.limit, {
-    getItem: (entry) => entry,
-    getPosition: ({ visit }) => [getVisitTime(visit), visit.id],
+  const position = decodeCursor(query.cursor, rankedPositionSchema);
+  const searchQuery = parseSearch(query.search);
+  const search = searchQuery && buildSearch(searchQuery);
+  const isOlder =
+    position && sql`(${visits.occurredAt}, ${visits.id}) < (${position[0]}, ${position[1]})`;
+  const selection = executor
+    .select({ visit: visits, rank: search?.rank ?? sql<number>`0` })
+    .from(visits)
+    .$dynamic();
+  const rows = await (search ? selection.crossJoinLateral(SNAPSHOT_SEARCH_TEXT) : selection)
+    .where(
+      and(
+        eq(visits.courierId, courierId),
+        IS_SNAPSHOT_VISIBLE_TO_COURIER,
+        buildDateCondition(query),
+        search?.condition,
+        search && position ? sql`(${search.rank}, ${isOlder}) > (${position[2]}, false)` : isOlder,
+      ),
+    )
+    .orderBy(...(search ? [search.rank] : []), ...NEWEST_FIRST)
+    .limit(query.limit + 1);
+  return createPage(rows, query.limit, {
+    getItem: ({ visit }) => buildHistoryEntry(visit),
+    getPosition: ({ visit, rank }) => [visit.occurredAt, visit.id, rank],
   });
 }

@@ -1,14 +1,18 @@
-import { getScheduledDate, splitSearchTerms, type OrderCounts } from '@constancia/domain';
+import { getScheduledDate, rankSearchMatches, type OrderCounts } from '@constancia/domain';
 import type { LocalOrder } from './localOrder';
 import { isFilterActive, OPTION_FILTER_KEYS, resolveDateRange } from './orderFilter';
 import type { OptionField, OrderFilter } from './orderFilter';
 
 const ORDER_KEYS = { status: 'status', zone: 'zoneId', priority: 'priority' } as const;
 
-/** Returns the orders that contain every term of `search`, still sorted. */
+/** Returns the orders that match `search`, best match first and otherwise still sorted. */
 export function searchOrders(orders: readonly LocalOrder[], search: string): readonly LocalOrder[] {
-  const terms = splitSearchTerms(search);
-  return orders.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
+  return rankSearchMatches(orders, search, (order) => ({
+    searchText: order.searchText,
+    receiptNumber: order.receiptNumber,
+    address: order.customer.address,
+    codes: [order.qrValue, order.customer.accountNumber, order.customerId],
+  }));
 }
 
 /** Returns the matches, still sorted. */

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { ORDER_STATUSES, orderSchema, PRIORITIES, statusHistoryEntrySchema } from '../model/order';
+import {
+  MAX_QR_VALUE_LENGTH,
+  ORDER_STATUSES,
+  orderSchema,
+  PRIORITIES,
+  PROOF_ISSUES,
+  statusHistoryEntrySchema,
+} from '../model/order';
 import { zoneSchema } from '../model/organization';
 import { countSchema, createTextSchema, dateSchema, entityIdSchema } from '../model/primitives';
 import { visitSchema } from '../model/visit';
@@ -11,10 +18,15 @@ import {
   dateRangeCheck,
 } from './http';
 
-export const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_LENGTH = MAX_QR_VALUE_LENGTH;
 export const SERVER_ORDER_SORTS = ['route', 'priority', 'due_date'] as const;
 /** The phone holds open orders, and finished orders and visits of this many days. */
 export const SYNC_WINDOW_DAYS = 7;
+/** `recent` is the open orders and those closed in the last `SYNC_WINDOW_DAYS` days. */
+export const ORDER_LIST_SCOPES = ['all', 'recent'] as const;
+export type OrderListScope = (typeof ORDER_LIST_SCOPES)[number];
+/** A search of the `recent` scope stops at this many text matches. */
+export const MAX_RECENT_MATCH_COUNT = 500;
 
 const searchSchema = createTextSchema(0, MAX_SEARCH_LENGTH).optional();
 
@@ -28,8 +40,15 @@ export const orderListQuerySchema = z
     from: dateSchema.optional(),
     to: dateSchema.optional(),
     courier: entityIdSchema.optional(),
+    cycle: entityIdSchema.optional(),
+    customer: entityIdSchema.optional(),
+    /** The current contractor of the order's zone. */
+    contractor: createListParameterSchema(entityIdSchema),
+    proofIssue: createListParameterSchema(z.enum([...PROOF_ISSUES, 'none'])),
     overdue: booleanParameterSchema,
-    /** Matches when `buildOrderSearchText` contains every term of `splitSearchTerms`. */
+    /** An exact receipt number, QR value, account number or customer id is found in any scope. */
+    scope: z.enum(ORDER_LIST_SCOPES).default('all'),
+    /** Matches sort as `rankSearchMatches` does, and then by `sort`. */
     search: searchSchema,
     sort: z.enum(SERVER_ORDER_SORTS).default('route'),
     includeCounts: booleanParameterSchema,
@@ -51,6 +70,10 @@ export type OrderCounts = z.infer<typeof orderCountsSchema>;
 
 export const orderPageSchema = createPageSchema(orderSchema).extend({
   counts: orderCountsSchema.optional(),
+  /** The name of each courier of `items`, by id. */
+  courierNames: z.record(z.string(), z.string()).optional(),
+  /** True when a search stopped at `MAX_RECENT_MATCH_COUNT`, so that `counts` are lower bounds. */
+  isTruncated: z.boolean().optional(),
 });
 export type OrderPage = z.infer<typeof orderPageSchema>;
 
@@ -76,7 +99,7 @@ export const historyEntrySchema = z.object({
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
-/** `GET /history`: the courier's visits, newest first. Dates are business dates. */
+/** `GET /history`: the courier's visits, by search rank and then newest first. Dates are business dates. */
 export const historyQuerySchema = z
   .object({
     from: dateSchema.optional(),
