@@ -6,7 +6,8 @@ const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const BRAND_NAVY = '#0B1F3A';
 const BRAND_GREEN = '#0A6E42';
 
-// Android words its own permission dialogs.
+// Motion and the photo library are never requested. App Store Connect requires their strings
+// because expo-location and expo-image-picker link those APIs.
 const IOS_PERMISSION_PROMPTS = {
   en: {
     NSCameraUsageDescription:
@@ -15,6 +16,9 @@ const IOS_PERMISSION_PROMPTS = {
       'Constancia uses your location to record where each delivery or incident took place, and to sort orders by distance.',
     NSFaceIDUsageDescription:
       'Constancia uses Face ID to confirm high-value deliveries and sensitive actions.',
+    NSMotionUsageDescription: 'Constancia does not read or record your motion activity.',
+    NSPhotoLibraryUsageDescription:
+      'Constancia takes proof photos with the camera, and does not read your photo library.',
   },
   es: {
     NSCameraUsageDescription:
@@ -23,6 +27,9 @@ const IOS_PERMISSION_PROMPTS = {
       'Constancia usa tu ubicación para registrar dónde ocurrió cada entrega o incidencia y para ordenar tus órdenes por distancia.',
     NSFaceIDUsageDescription:
       'Constancia usa Face ID para confirmar entregas de alto valor y acciones delicadas.',
+    NSMotionUsageDescription: 'Constancia no lee ni registra tu actividad física.',
+    NSPhotoLibraryUsageDescription:
+      'Constancia toma las fotos de entrega con la cámara y no lee tu fototeca.',
   },
 };
 
@@ -57,8 +64,10 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_NAVY,
     },
-    // WRITE_EXTERNAL_STORAGE stays, because Android 9 and older need it to take a photo.
+    // Without it, expo-notifications sets an inexact alarm, and the lock warning can follow the lock.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
@@ -74,8 +83,11 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    'expo-background-task',
+    // iOS 27 stops an app at launch unless it adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-image-picker', { microphonePermission: false, photosPermission: false }],
+    ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
     ['expo-localization', { supportedLocales: Object.keys(IOS_PERMISSION_PROMPTS) }],
     [
@@ -83,7 +95,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_GREEN }],

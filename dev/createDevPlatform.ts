@@ -17,7 +17,7 @@ import { idleClock, systemClock } from './fakes/clocks';
 import { localNotifications } from './fakes/localNotifications';
 import { location } from './fakes/location';
 import { connectivity, installOfflineSwitch } from './fakes/network';
-import { photoCapture } from './fakes/photoCapture';
+import { inAppCamera, photoCapture } from './fakes/photoCapture';
 import { createPushChannel } from './fakes/pushChannel';
 import { installQrDecoder } from './fakes/qrDecoder';
 import { onRingCode } from './fakes/ringScanner';
@@ -53,6 +53,7 @@ export function createDevPlatform(): Platform {
     location,
     biometrics,
     photoCapture,
+    inAppCamera,
     fileSharing,
     localNotifications,
     connectivity,

@@ -17,10 +17,10 @@ export interface DeviceSettings {
   location: LocationMode | FixedPosition;
   isOffline: boolean;
   biometricResult: BiometricResult;
-  /** `webcam` uses the browser's own video device and file picker. */
+  /** `webcam` uses the browser's own video device. */
   camera: 'simulated' | 'webcam' | 'denied';
-  /** `interrupted` restarts the app while the system camera is open, as Android can. */
-  photoResult: 'captured' | 'cancelled' | 'interrupted';
+  /** `viewfinder` opens the app's own camera, as on Android. The others answer at once. */
+  photoResult: 'captured' | 'cancelled' | 'viewfinder';
   isStorageFull: boolean;
   /** The system's text size, where 2 is 200 %. */
   fontScale: number;

@@ -1,11 +1,11 @@
 import type { PhotoCapture } from '../../src/platform/device';
+import { createInAppCamera } from '../../src/platform/inAppCamera';
 import { createPhotoCapture } from '../../src/platform/native/photoCapture';
 import { deviceSettings } from './deviceSettings';
 import { loadDoorImage } from './doorImage';
 
-const PENDING_PHOTO_KEY = 'dev.pendingPhoto';
-
-const nativePhotoCapture = createPhotoCapture(URL.revokeObjectURL);
+export const inAppCamera = createInAppCamera();
+const nativePhotoCapture = createPhotoCapture(inAppCamera, URL.revokeObjectURL);
 let photoCount = 0;
 
 async function drawPhotoUri(): Promise<string> {
@@ -19,20 +19,11 @@ async function drawPhotoUri(): Promise<string> {
 export const photoCapture: PhotoCapture = {
   async capturePhoto() {
     const { camera, photoResult } = deviceSettings.getState();
-    if (camera === 'webcam') return nativePhotoCapture.capturePhoto();
     if (camera === 'denied') return { type: 'denied' };
     if (photoResult === 'cancelled') return { type: 'cancelled' };
-    const temporaryUri = await drawPhotoUri();
-    if (photoResult === 'captured') return { type: 'captured', temporaryUri };
-    localStorage.setItem(PENDING_PHOTO_KEY, temporaryUri);
-    deviceSettings.setState({ photoResult: 'captured' });
-    window.location.reload();
-    // The process that asked for the photo never receives it.
-    return new Promise(() => {});
+    return camera === 'webcam' || photoResult === 'viewfinder'
+      ? nativePhotoCapture.capturePhoto()
+      : { type: 'captured', temporaryUri: await drawPhotoUri() };
   },
-  async recoverPendingPhoto() {
-    const temporaryUri = localStorage.getItem(PENDING_PHOTO_KEY);
-    localStorage.removeItem(PENDING_PHOTO_KEY);
-    return temporaryUri;
-  },
+  recoverPendingPhoto: async () => null,
 };

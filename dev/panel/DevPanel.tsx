@@ -76,6 +76,15 @@ export function DevPanel({ simulator, onAction }: DevPanelProps): ReactElement {
         />
         <SettingGroup
           simulator={simulator}
+          label="Photos"
+          setting="photoResult"
+          options={[
+            ['captured', 'Instant'],
+            ['viewfinder', 'Android viewfinder'],
+          ]}
+        />
+        <SettingGroup
+          simulator={simulator}
           label="Storage"
           setting="isStorageFull"
           options={[

@@ -11,6 +11,7 @@ import type {
   PhotoCapture,
   SignInBrowser,
 } from './device';
+import type { InAppCamera } from './inAppCamera';
 import type { LocationProvider } from './location';
 import type { PushChannel, PushChannelOptions } from './push';
 import type {
@@ -38,6 +39,8 @@ export interface Platform {
   location: LocationProvider;
   biometrics: Biometrics;
   photoCapture: PhotoCapture;
+  /** `photoCapture` uses it on Android. */
+  inAppCamera: InAppCamera;
   fileSharing: FileSharing;
   localNotifications: LocalNotifications;
   connectivity: Connectivity;

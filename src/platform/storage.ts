@@ -10,6 +10,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
 }
 
 /** The Keychain of some iOS releases refuses a longer value. */
@@ -19,7 +20,7 @@ export const MAX_SECURE_VALUE_BYTES = 2048;
  * Holds secrets under any key. `setItem` rejects a value over `MAX_SECURE_VALUE_BYTES`, and
  * `getItem` rejects until the first unlock after a boot. On iOS, entries outlive an uninstallation.
  */
-export type SecureStorage = KeyValueStorage;
+export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
 export type SqliteValue = string | number | null;
 

@@ -1,18 +1,19 @@
-import { computeBounds, listPolygonPoints } from '@constancia/domain';
-import type { Zone } from '@constancia/domain';
-import { memo, useId } from 'react';
+import { computeBounds, listZoneParts } from '@constancia/domain';
+import type { Coordinates, MapBounds, Zone } from '@constancia/domain';
+import { useId } from 'react';
 import type { ReactElement } from 'react';
-import { Circle, Defs, G, Line, Polygon, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
+import { Circle, Defs, G, Line, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 import type { MapViewProps } from '../../platform/views';
 import { buildHeatLayers } from '../../theme/heatScale';
 import type { HeatLayer } from '../../theme/heatScale';
 import { estimateTextWidth } from '../../theme/textWidth';
 import { useTheme } from '../../theme/theme';
-import type { MapProjection } from './mapProjection';
+import type { MapProjection, ScreenPoint } from './mapProjection';
 
 // A radius above the cell size makes neighbouring cells blend.
 const HEAT_RADIUS_RATIO = 1.15;
 const MIN_HEAT_RADIUS = 16;
+const MIN_SEGMENT_LENGTH = 1.5;
 
 function HeatCircles({
   layer: { color, opacity, cells },
@@ -51,11 +52,45 @@ function HeatCircles({
   );
 }
 
-/** Drawn inside the zone, between its centre and its northern edge. */
+/** Omits points that the screen cannot resolve, because a zone can have tens of thousands. */
+function buildRingPath(ring: Coordinates[], { projectPoint }: MapProjection): string {
+  const points: ScreenPoint[] = [];
+  for (const point of ring.map(projectPoint)) {
+    const previous = points.at(-1);
+    if (!previous || Math.hypot(point.x - previous.x, point.y - previous.y) >= MIN_SEGMENT_LENGTH) {
+      points.push(point);
+    }
+  }
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+}
+
+function ZoneShape({ zone, projection }: { zone: Zone; projection: MapProjection }): ReactElement {
+  const { colors } = useTheme();
+  const rings = listZoneParts(zone).flat();
+  return (
+    <Path
+      testID="map-zone"
+      d={rings.map((ring) => buildRingPath(ring, projection)).join('')}
+      fillRule="evenodd"
+      fill={colors.accent}
+      fillOpacity={0.09}
+      stroke={colors.accent}
+      strokeWidth={1.75}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+const computeBoxArea = ({ south, west, north, east }: MapBounds): number =>
+  (north - south) * (east - west);
+
+/** Drawn on the zone's largest part, between its centre and its northern edge. */
 function ZoneLabel({ zone, projection }: { zone: Zone; projection: MapProjection }): ReactElement {
   const { colors, typography, spacing } = useTheme();
   const { fontFamily, fontSize } = typography.badge;
-  const { south, west, north, east } = computeBounds(listPolygonPoints([zone]), 0);
+  const { south, west, north, east } = listZoneParts(zone)
+    .map(([outerRing = []]) => computeBounds(outerRing, 0))
+    .reduce((largest, part) => (computeBoxArea(part) > computeBoxArea(largest) ? part : largest));
   const { x, y } = projection.projectPoint({
     lat: (south + 3 * north) / 4,
     lng: (west + east) / 2,
@@ -87,34 +122,27 @@ function ZoneLabel({ zone, projection }: { zone: Zone; projection: MapProjection
   );
 }
 
-type MapLayersProps = Pick<MapViewProps, 'zones' | 'heatCells' | 'radius' | 'connector'> & {
+type MapLayersProps = Pick<
+  MapViewProps,
+  'zones' | 'heatCells' | 'radius' | 'connector' | 'userPosition'
+> & {
   projection: MapProjection;
 };
 
-export const MapLayers = memo(function MapLayers({
+export function MapLayers({
   projection,
   zones = [],
   heatCells,
   radius,
   connector,
+  userPosition,
 }: MapLayersProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const { projectPoint, metersPerPixel } = projection;
   return (
     <G>
       {zones.map((zone) => (
-        <Polygon
-          key={zone.id}
-          points={listPolygonPoints([zone])
-            .map(projectPoint)
-            .map(({ x, y }) => `${x},${y}`)
-            .join(' ')}
-          fill={colors.accent}
-          fillOpacity={0.07}
-          stroke={colors.accent}
-          strokeWidth={1.75}
-          strokeLinejoin="round"
-        />
+        <ZoneShape key={zone.id} zone={zone} projection={projection} />
       ))}
       {heatCells &&
         buildHeatLayers(heatCells.cells).map((layer) => (
@@ -150,6 +178,15 @@ export const MapLayers = memo(function MapLayers({
           strokeDasharray="5 4"
         />
       )}
+      {userPosition && (
+        <Circle
+          cx={projectPoint(userPosition).x}
+          cy={projectPoint(userPosition).y}
+          r={(userPosition.accuracyM ?? 0) / metersPerPixel}
+          fill={tones.info.solid}
+          fillOpacity={0.12}
+        />
+      )}
     </G>
   );
-});
+}

@@ -1,52 +1,61 @@
+import type { Coordinates } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { PinSymbol, POSITION_SYMBOL_SIZE, PositionSymbol } from '../../platform/map/MapSymbols';
+import { computePinLayout } from '../../platform/map/pinLayout';
 import type { MapPin } from '../../platform/views';
 import { useTheme } from '../../theme/theme';
 import type { MapProjection } from './mapProjection';
 
-const MARKER_SIZE = 44;
-const PIN_PATH = 'M22 43C19 37 9 27.5 9 19a13 13 0 0 1 26 0c0 8.5-10 18-13 24Z';
-
-export function MapMarker({
-  pin,
-  projection,
-  onPress,
-}: {
+interface MapMarkerProps {
   pin: MapPin;
   projection: MapProjection;
   onPress?: (pinId: string) => void;
-}): ReactElement | null {
-  const { map, opacity } = useTheme();
-  const { x, y } = projection.projectPoint(pin);
-  // A clipped button would still take keyboard and screen-reader focus.
-  if (x < 0 || x > projection.width || y < 0 || y > projection.height + MARKER_SIZE / 2)
-    return null;
+}
 
-  const position = [styles.marker, { left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE }];
-  const image = (
-    <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-      <Path
-        d={PIN_PATH}
-        fill={pin.color}
-        stroke={map.pinOutline}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      <Circle cx={22} cy={19} r={4.5} fill={map.pinOutline} />
-    </Svg>
-  );
-  if (!onPress) return <View style={position}>{image}</View>;
+export function MapMarker({ pin, projection, onPress }: MapMarkerProps): ReactElement | null {
+  const { opacity } = useTheme();
+  const layout = computePinLayout(pin);
+  const symbol = <PinSymbol layout={layout} color={pin.color} />;
+  const { x, y } = projection.projectPoint(pin);
+  const top = y - layout.size * layout.anchorY;
+  // A clipped button would still take keyboard and screen-reader focus.
+  if (x < 0 || x > projection.width || y < 0 || top + layout.size / 2 > projection.height) {
+    return null;
+  }
+
+  const position = [styles.marker, { left: x - layout.size / 2, top }];
+  if (!onPress) return <View style={[position, styles.passive]}>{symbol}</View>;
   return (
     <Pressable
       role="button"
       aria-label={pin.label}
+      testID={`map-pin-${pin.id}`}
       onPress={() => onPress(pin.id)}
       style={({ pressed }) => [position, pressed && { opacity: opacity.pressed }]}
     >
-      {image}
+      {symbol}
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ marker: { position: 'absolute' } });
+export function PositionMarker({
+  position,
+  projection,
+}: {
+  position: Coordinates;
+  projection: MapProjection;
+}): ReactElement {
+  const { x, y } = projection.projectPoint(position);
+  const offset = POSITION_SYMBOL_SIZE / 2;
+  return (
+    <View style={[styles.marker, styles.passive, { left: x - offset, top: y - offset }]}>
+      <PositionSymbol />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute' },
+  passive: { pointerEvents: 'none' },
+});

@@ -6,12 +6,12 @@ import { createThemedStyles } from '../../theme/theme';
 import { Typography } from '../Typography';
 import { computeScaleBarLengthM } from './mapProjection';
 
-const MAX_BAR_WIDTH = 64;
+export const MAX_SCALE_BAR_WIDTH = 64;
 
 export function MapScaleBar({ metersPerPixel }: { metersPerPixel: number }): ReactElement {
   const styles = useStyles();
   const { formatDistance } = useFormatter();
-  const lengthM = computeScaleBarLengthM(metersPerPixel, MAX_BAR_WIDTH);
+  const lengthM = computeScaleBarLengthM(metersPerPixel, MAX_SCALE_BAR_WIDTH);
   return (
     <View style={styles.container} aria-hidden>
       <View style={[styles.bar, { width: lengthM / metersPerPixel }]} />

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +7,9 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { MapViewProps } from '../../platform/views';
 import { createThemedStyles } from '../../theme/theme';
 import { IconButton } from '../IconButton';
+import { GridLayer } from './GridLayer';
 import { MapLayers } from './MapLayers';
-import { MapMarker } from './MapMarker';
+import { MapMarker, PositionMarker } from './MapMarker';
 import type { MapProjection, MapSize } from './mapProjection';
 import { MapScaleBar } from './MapScaleBar';
 import { useMapCamera } from './useMapCamera';
@@ -29,27 +29,20 @@ function buildTransform(source: MapProjection, target: MapProjection): string {
   return `translate(${offset.map((value) => value.toFixed(1)).join(' ')}) scale(${scale.toFixed(4)})`;
 }
 
-function MapCanvas({
-  size,
-  bounds,
-  accessibilityLabel,
-  pins = [],
-  onBoundsChange,
-  onPinPress,
-  BackgroundLayer,
-  ...layers
-}: SchematicMapProps & { size: MapSize }): ReactElement {
+function MapCanvas({ size, ...props }: SchematicMapProps & { size: MapSize }): ReactElement {
+  const { accessibilityLabel, pins = [], userPosition, onPinPress } = props;
+  const { BackgroundLayer = GridLayer, zones, heatCells, radius, connector } = props;
   const styles = useStyles();
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation();
   const { liveProjection, committedProjection, gesture, applyZoom, resetCamera } = useMapCamera(
-    bounds,
+    props,
     size,
-    onBoundsChange,
   );
-  const background = useMemo(
-    () => BackgroundLayer && <BackgroundLayer projection={committedProjection} />,
-    [BackgroundLayer, committedProjection],
-  );
+  const canMove = Boolean(props.onBoundsChange ?? props.onViewportChange);
+  const pinsInDrawOrder = [
+    ...pins.filter(({ isHighlighted }) => !isHighlighted),
+    ...pins.filter(({ isHighlighted }) => isHighlighted),
+  ];
   const drawing = (
     <View
       accessible
@@ -60,20 +53,28 @@ function MapCanvas({
     >
       <Svg width={size.width} height={size.height}>
         <G transform={buildTransform(committedProjection, liveProjection)}>
-          {background}
-          <MapLayers projection={committedProjection} {...layers} />
+          <BackgroundLayer projection={committedProjection} />
+          <MapLayers
+            projection={committedProjection}
+            zones={zones}
+            heatCells={heatCells}
+            radius={radius}
+            connector={connector}
+            userPosition={userPosition}
+          />
         </G>
       </Svg>
     </View>
   );
   return (
     <>
-      {onBoundsChange ? <GestureDetector gesture={gesture}>{drawing}</GestureDetector> : drawing}
+      {canMove ? <GestureDetector gesture={gesture}>{drawing}</GestureDetector> : drawing}
       <MapScaleBar metersPerPixel={liveProjection.metersPerPixel} />
-      {pins.map((pin) => (
+      {pinsInDrawOrder.map((pin) => (
         <MapMarker key={pin.id} pin={pin} projection={liveProjection} onPress={onPinPress} />
       ))}
-      {onBoundsChange && (
+      {userPosition && <PositionMarker position={userPosition} projection={liveProjection} />}
+      {canMove && (
         <View style={styles.controls}>
           <IconButton
             icon="add"
@@ -100,11 +101,10 @@ function MapCanvas({
 export function SchematicMap(props: SchematicMapProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
-  const { south, west, north, east } = props.bounds;
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      {size && <MapCanvas key={[south, west, north, east].join()} size={size} {...props} />}
+      {size && <MapCanvas size={size} {...props} />}
     </View>
   );
 }

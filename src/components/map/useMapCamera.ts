@@ -1,7 +1,9 @@
-import type { MapBounds } from '@constancia/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { SimultaneousGesture } from 'react-native-gesture-handler';
+import { useTargetBounds } from '../../platform/map/useTargetBounds';
+import { createViewport } from '../../platform/map/viewport';
+import type { MapViewProps } from '../../platform/views';
 import { createProjection, fitCamera, panCamera, zoomCamera } from './mapProjection';
 import type { MapCamera, MapProjection, MapSize } from './mapProjection';
 
@@ -16,59 +18,57 @@ interface MapCameraControl {
 }
 
 export function useMapCamera(
-  { south, west, north, east }: MapBounds,
+  { bounds, focusBounds, onBoundsChange, onViewportChange }: MapViewProps,
   size: MapSize,
-  onBoundsChange?: (bounds: MapBounds) => void,
 ): MapCameraControl {
-  const fittedCamera = useMemo(
-    () => fitCamera({ south, west, north, east }, size),
-    [south, west, north, east, size],
-  );
-  // Null until the user moves the map.
-  const [cameras, setCameras] = useState<{ live: MapCamera; committed?: MapCamera } | null>(null);
-  const committedCamera = cameras?.committed;
+  const targetBounds = useTargetBounds(bounds, focusBounds);
+  // Empty until the user moves the map away from targetBounds.
+  const [cameras, setCameras] = useState<{ live?: MapCamera; committed?: MapCamera }>({});
+  const [appliedBounds, setAppliedBounds] = useState(targetBounds);
+  if (appliedBounds !== targetBounds) {
+    setAppliedBounds(targetBounds);
+    setCameras({});
+  }
+
+  const committedCamera = cameras.committed;
+  // Memoized explicitly, because each new identity is reported to the parent.
   const committedProjection = useMemo(
-    () => createProjection(committedCamera ?? fittedCamera, size),
-    [committedCamera, fittedCamera, size],
+    () => createProjection(committedCamera ?? fitCamera(targetBounds, size), size),
+    [committedCamera, targetBounds, size],
+  );
+  const reportProjection = useEffectEvent((projection: MapProjection) => {
+    onViewportChange?.(createViewport(projection.bounds, projection.width));
+    if (committedCamera || targetBounds === focusBounds) onBoundsChange?.(projection.bounds);
+  });
+  useEffect(() => reportProjection(committedProjection), [committedProjection]);
+
+  const moveCamera = (transform: (camera: MapCamera) => MapCamera): void =>
+    setCameras((current) => ({ ...current, live: transform(current.live ?? committedProjection) }));
+  const commitCamera = (): void => setCameras(({ live }) => ({ live, committed: live }));
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pan()
+      .runOnJS(true)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) =>
+        moveCamera((camera) => panCamera(camera, { x: changeX, y: changeY })),
+      )
+      .onEnd(commitCamera),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        const focalOffset = { x: focalX - size.width / 2, y: focalY - size.height / 2 };
+        moveCamera((camera) => zoomCamera(camera, scaleChange, focalOffset));
+      })
+      .onEnd(commitCamera),
   );
 
-  const reportBounds = useEffectEvent(() => {
-    onBoundsChange?.(committedProjection.bounds);
-  });
-  useEffect(() => {
-    if (committedCamera) reportBounds();
-  }, [committedCamera]);
-
-  const gesture = useMemo(() => {
-    const moveCamera = (transform: (camera: MapCamera) => MapCamera): void =>
-      setCameras((current) => ({ ...current, live: transform(current?.live ?? fittedCamera) }));
-    const commitCamera = (): void =>
-      setCameras((current) => current && { ...current, committed: current.live });
-    return Gesture.Simultaneous(
-      Gesture.Pan()
-        .runOnJS(true)
-        .averageTouches(true)
-        .onChange(({ changeX, changeY }) =>
-          moveCamera((camera) => panCamera(camera, { x: changeX, y: changeY })),
-        )
-        .onEnd(commitCamera),
-      Gesture.Pinch()
-        .runOnJS(true)
-        .onChange(({ scaleChange, focalX, focalY }) => {
-          const focalOffset = { x: focalX - size.width / 2, y: focalY - size.height / 2 };
-          moveCamera((camera) => zoomCamera(camera, scaleChange, focalOffset));
-        })
-        .onEnd(commitCamera),
-    );
-  }, [fittedCamera, size]);
-
-  const liveCamera = cameras?.live ?? fittedCamera;
+  const liveProjection = cameras.live ? createProjection(cameras.live, size) : committedProjection;
   const setCamera = (camera: MapCamera): void => setCameras({ live: camera, committed: camera });
   return {
-    liveProjection: createProjection(liveCamera, size),
+    liveProjection,
     committedProjection,
     gesture,
-    applyZoom: (factor) => setCamera(zoomCamera(liveCamera, factor)),
-    resetCamera: () => setCamera(fittedCamera),
+    applyZoom: (factor) => setCamera(zoomCamera(liveProjection, factor)),
+    resetCamera: () => setCamera(fitCamera(bounds, size)),
   };
 }

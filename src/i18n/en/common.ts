@@ -21,6 +21,16 @@ export const common = {
   loading: 'Loading',
   highValue: 'High value',
   overdue: 'Overdue',
+  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out', reset: 'Show the whole area' },
+  photoCamera: {
+    title: 'Photo',
+    hint: 'Hold the phone still, and keep faces out of the picture.',
+    shutter: 'Take the photo',
+    torchOn: 'Turn the light on',
+    torchOff: 'Turn the light off',
+    captureFailed: 'The photo was not taken. Try again.',
+    startFailed: 'The camera did not start. Close other apps that use it.',
+  },
   tabs: {
     orders: 'Orders',
     history: 'History',

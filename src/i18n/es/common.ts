@@ -23,6 +23,16 @@ export const common: Translation<typeof english> = {
   loading: 'Cargando',
   highValue: 'Alto valor',
   overdue: 'Vencida',
+  map: { zoomIn: 'Acercar', zoomOut: 'Alejar', reset: 'Ver toda el área' },
+  photoCamera: {
+    title: 'Foto',
+    hint: 'Mantén firme el teléfono y evita que salgan rostros.',
+    shutter: 'Tomar la foto',
+    torchOn: 'Encender la luz',
+    torchOff: 'Apagar la luz',
+    captureFailed: 'No se tomó la foto. Inténtalo de nuevo.',
+    startFailed: 'La cámara no se inició. Cierra otras apps que la usen.',
+  },
   tabs: {
     orders: 'Órdenes',
     history: 'Historial',

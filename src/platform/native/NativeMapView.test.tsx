@@ -1,10 +1,17 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import { NativeMapView } from './NativeMapView';
 
+const mockAnimateToRegion = jest.fn();
 jest.mock('react-native-maps', () => ({
   __esModule: true,
-  default: 'MapView',
+  default: class extends jest.requireActual('react').Component {
+    animateToRegion = mockAnimateToRegion;
+    render() {
+      return this.props.children;
+    }
+  },
   Circle: 'Circle',
   Marker: 'Marker',
   Polygon: 'Polygon',
@@ -18,16 +25,57 @@ const createMap = (props = {}) => (
 );
 const getMap = () => screen.UNSAFE_getByType(MapView);
 
-it('fits the bounds, and fits again when they change', () => {
+const layOutMap = (width = 360) =>
+  act(() => screen.getByLabelText('Map').props.onLayout({ nativeEvent: { layout: { width } } }));
+const listMoveLatitudes = () => mockAnimateToRegion.mock.calls.map(([{ latitude }]) => latitude);
+
+beforeEach(() => mockAnimateToRegion.mockClear());
+
+it('fits the bounds with no region prop, and moves only when their values change', () => {
   render(createMap());
-  expect(getMap().props.region).toEqual({
+  layOutMap();
+  expect(getMap().props).not.toHaveProperty('region');
+  expect(getMap().props.initialRegion).toEqual({
     latitude: -12.5,
     longitude: -77,
     latitudeDelta: 1,
     longitudeDelta: 2,
   });
+  screen.rerender(createMap({ bounds: { ...bounds } }));
   screen.rerender(createMap({ bounds: { ...bounds, north: -11 } }));
-  expect(getMap().props.region).toMatchObject({ latitude: -12, latitudeDelta: 2 });
+  expect(listMoveLatitudes()).toEqual([-12]);
+});
+
+it('moves to each new focusBounds object, once it has a size', () => {
+  const focusBounds = { ...bounds, south: -12.5 };
+  render(createMap());
+  screen.rerender(createMap({ focusBounds }));
+  expect(listMoveLatitudes()).toEqual([]);
+  layOutMap();
+  screen.rerender(createMap({ focusBounds }));
+  screen.rerender(createMap({ focusBounds: { ...focusBounds } }));
+  screen.rerender(createMap());
+  expect(listMoveLatitudes()).toEqual([-12.25, -12.25]);
+});
+
+it('reports the viewport after the first layout and after each move', () => {
+  const onViewportChange = jest.fn();
+  render(createMap({ onViewportChange }));
+  layOutMap(256);
+  fireEvent(getMap(), 'regionChangeComplete', {
+    latitude: -12,
+    longitude: -77,
+    latitudeDelta: 1,
+    longitudeDelta: 360 / 2 ** 10,
+  });
+  expect(onViewportChange.mock.calls.map(([{ zoom }]) => zoom)).toEqual([Math.log2(180), 10]);
+});
+
+it('uses a library release whose Android view inserts a child without replacing another', () => {
+  const sourcePath = 'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps';
+  const source = readFileSync(`${sourcePath}/MapView.java`, 'utf8');
+  expect(source).toContain('features.add(index, ');
+  expect(source).not.toContain('features.set(index, ');
 });
 
 it('is a labelled image that ignores touches when it has no handler', () => {
@@ -94,4 +142,35 @@ it('reports the id of a pressed pin', () => {
   render(createMap({ pins: [{ id: 'visit-1', color: '#B02A37', ...address }], onPinPress }));
   fireEvent.press(screen.UNSAFE_getByType(Marker));
   expect(onPinPress).toHaveBeenCalledWith('visit-1');
+});
+
+it('draws each part of a zone with its holes', () => {
+  const createRing = (lng) => [
+    [lng, -12],
+    [lng, -13],
+    [lng + 1, -13],
+  ];
+  const coordinates = [[createRing(-78), createRing(-77.9)], [createRing(-76)]];
+  render(createMap({ zones: [{ id: 'z1', geometry: { type: 'MultiPolygon', coordinates } }] }));
+  const polygons = screen.UNSAFE_getAllByType(Polygon).map(({ props }) => props);
+  expect(polygons.map((polygon) => polygon.coordinates[0].longitude)).toEqual([-78, -76]);
+  expect(polygons.map(({ holes }) => holes.map(([first]) => first.longitude))).toEqual([
+    [-77.9],
+    [],
+  ]);
+});
+
+it('anchors a cluster at its centre and a stop at its tip, with the highlighted pin on top', () => {
+  const pins = [
+    { id: 'stop', color: '#0A6E42', text: '241', isHighlighted: true, ...address },
+    { id: 'cluster', color: '#0A6E42', count: 12, ...address },
+  ];
+  render(createMap({ pins, userPosition: { ...address, accuracyM: 30 } }));
+  const [stop, cluster, position] = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props);
+  expect(stop.anchor.y).toBe(1);
+  expect(stop.centerOffset.y).toBeLessThan(0);
+  expect(cluster).toMatchObject({ anchor: { y: 0.5 }, centerOffset: { y: 0 } });
+  expect(stop.zIndex).toBeGreaterThan(cluster.zIndex);
+  expect(position.zIndex).toBeLessThan(cluster.zIndex);
+  expect(screen.UNSAFE_getByType(Circle).props.radius).toBe(30);
 });

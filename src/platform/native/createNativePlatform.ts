@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { Appearance, Platform as ReactNativePlatform } from 'react-native';
+import { createInAppCamera } from '../inAppCamera';
 import type { Platform } from '../platform';
 import { parseApiBaseUrl } from './apiBaseUrl';
 import { appLifecycle } from './appLifecycle';
@@ -16,6 +17,7 @@ import { location } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMapView } from './NativeMapView';
 import { createPhotoCapture } from './photoCapture';
+import { hasRequiredPlayServices } from './playServices';
 import { createNativePushChannel } from './pushChannel';
 import { secureStorage } from './secureStorage';
 import { createSignInBrowser } from './signInBrowser';
@@ -24,15 +26,17 @@ import { createSystemClock } from './systemClock';
 import { createTokenStorage } from './tokenStorage';
 
 interface NativePlatformOptions {
-  /** For an Android build without a Google Maps key, where the native map would crash. */
+  /** For Android without a Google Maps key or Play services, which the native map needs. */
   FallbackMapView: Platform['MapView'];
 }
 
 export function createNativePlatform({ FallbackMapView }: NativePlatformOptions): Platform {
   const apiBaseUrl = parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL);
   const hasNativeMap =
-    ReactNativePlatform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true;
+    ReactNativePlatform.OS === 'ios' ||
+    (Constants.expoConfig?.extra?.hasGoogleMapsApiKey === true && hasRequiredPlayServices());
 
+  const inAppCamera = createInAppCamera();
   const systemClock = createSystemClock();
   return {
     apiBaseUrl,
@@ -49,7 +53,8 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
     signInBrowser: createSignInBrowser({ apiBaseUrl, secureStorage }),
     location,
     biometrics,
-    photoCapture: createPhotoCapture(deleteFileIfPresent),
+    photoCapture: createPhotoCapture(inAppCamera, deleteFileIfPresent),
+    inAppCamera,
     fileSharing: createFileSharing(),
     localNotifications: createLocalNotifications(),
     connectivity: createConnectivity(),

@@ -1,33 +1,28 @@
-import {
-  getPendingResultAsync,
-  launchCameraAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { Camera } from 'expo-camera';
+import { launchCameraAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PhotoCapture } from '../device';
+import type { InAppCamera } from '../inAppCamera';
 import { compressPhoto, type DeleteTemporaryFile } from './photoCompression';
 
-// Android 9 and older also ask for the storage permission, inside launchCameraAsync.
-const isPermissionError = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
-
-export function createPhotoCapture(deleteTemporaryFile: DeleteTemporaryFile): PhotoCapture {
+/**
+ * iOS presents its camera inside the app's process. Android's is another app, behind which the
+ * system can kill this one and lose the photo, so Android uses `inAppCamera`.
+ */
+export function createPhotoCapture(
+  inAppCamera: InAppCamera,
+  deleteTemporaryFile: DeleteTemporaryFile,
+): PhotoCapture {
   return {
     async capturePhoto() {
-      if (!(await requestCameraPermissionsAsync()).granted) return { type: 'denied' };
-      try {
-        const photo = (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0];
-        if (!photo) return { type: 'cancelled' };
-        return { type: 'captured', temporaryUri: await compressPhoto(photo, deleteTemporaryFile) };
-      } catch (error) {
-        if (isPermissionError(error)) return { type: 'denied' };
-        throw error;
-      }
+      if (!(await Camera.requestCameraPermissionsAsync()).granted) return { type: 'denied' };
+      const picture =
+        Platform.OS === 'ios'
+          ? (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0]
+          : await inAppCamera.requestPicture();
+      if (!picture) return { type: 'cancelled' };
+      return { type: 'captured', temporaryUri: await compressPhoto(picture, deleteTemporaryFile) };
     },
-
-    async recoverPendingPhoto() {
-      const result = await getPendingResultAsync();
-      const photo = result && 'assets' in result ? result.assets?.[0] : undefined;
-      return photo ? compressPhoto(photo, deleteTemporaryFile) : null;
-    },
+    recoverPendingPhoto: async () => null,
   };
 }

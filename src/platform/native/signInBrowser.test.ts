@@ -30,13 +30,34 @@ const buildRedirectUrl = (query) =>
 const mockRedirect = (query) =>
   openBrowser.mockImplementation(async () => ({ type: 'success', url: buildRedirectUrl(query) }));
 const emitUrl = (url) => urlListeners.forEach((listener) => listener({ url }));
-const requestAuthorization = () =>
-  createSignInBrowser({ apiBaseUrl: 'https://api.example.com' }).requestAuthorization({
-    deviceId: 'device-1',
-    language: 'es',
+const secureValues = new Map();
+const createBrowser = () =>
+  createSignInBrowser({
+    apiBaseUrl: 'https://api.example.com',
+    secureStorage: {
+      getItem: async (key) => secureValues.get(key) ?? null,
+      setItem: async (key, value) => void secureValues.set(key, value),
+      removeItem: async (key) => void secureValues.delete(key),
+    },
   });
+const requestAuthorization = () =>
+  createBrowser().requestAuthorization({ deviceId: 'device-1', language: 'es' });
+
+/** Starts a request whose process ends while the browser is open. */
+async function interruptAuthorization() {
+  openBrowser.mockImplementation(() => new Promise(() => {}));
+  void requestAuthorization();
+  await jest.advanceTimersByTimeAsync(0);
+  urlListeners.clear();
+}
+
+function resumeFromUrl(initialUrl) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
+  return createBrowser().resumeAuthorization();
+}
 
 beforeEach(() => {
+  secureValues.clear();
   jest.useFakeTimers();
   jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
     urlListeners.add(listener);
@@ -100,5 +121,38 @@ describe('createSignInBrowser', () => {
     const result = requestAuthorization();
     await jest.advanceTimersByTimeAsync(LATE_REDIRECT_TIMEOUT_MS);
     expect(await result).toEqual({ type: 'cancelled' });
+  });
+});
+
+describe('resumeAuthorization', () => {
+  it('completes, once, a request whose redirect launched a new process', async () => {
+    await interruptAuthorization();
+    const initialUrl = buildRedirectUrl({ code: 'code-1' });
+    const { code, codeVerifier } = await resumeFromUrl(initialUrl);
+
+    expect(code).toBe('code-1');
+    expect(createHash('sha256').update(codeVerifier).digest('base64url')).toBe(
+      getLastQuery().get('code_challenge'),
+    );
+    expect(await resumeFromUrl(initialUrl)).toBeNull();
+  });
+
+  it('refuses a redirect with the state of another request', async () => {
+    await interruptAuthorization();
+    expect(await resumeFromUrl(buildRedirectUrl({ code: 'code-1', state: 'other' }))).toEqual({
+      type: 'failed',
+      errorCode: 'state_mismatch',
+    });
+  });
+
+  it.each([null, 'constancia://orders/1'])('returns null for initialUrl=%s', async (initialUrl) => {
+    await interruptAuthorization();
+    expect(await resumeFromUrl(initialUrl)).toBeNull();
+  });
+
+  it('keeps no verifier after a request has ended', async () => {
+    mockRedirect({ code: 'code-1' });
+    await requestAuthorization();
+    expect(secureValues.size).toBe(0);
   });
 });

@@ -91,18 +91,20 @@ describe('createStreamPushChannel', () => {
 
   it.each([
     ['a captive portal', async () => new Response('<html></html>')],
+    ["a captive portal's 401", async () => new Response('<html></html>', { status: 401 })],
     ['a 503', async () => new Response('', { status: 503 })],
     [
       'no response',
       (_url, { signal }) => new Promise((_resolve, reject) => (signal.onabort = reject)),
     ],
   ])('rejects the registration after %s, and can register again', async (_, respond) => {
-    const { channel, fetchStream, connectionStates } = createChannel();
+    const { channel, fetchStream, connectionStates, onUnauthorized } = createChannel();
     fetchStream.mockImplementationOnce(respond);
     const rejection = expect(channel.register()).rejects.toThrow('did not open');
     await vi.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);
     await rejection;
     expect(vi.getTimerCount()).toBe(0);
+    expect(onUnauthorized).not.toHaveBeenCalled();
 
     await channel.register();
     expect(connectionStates).toEqual([true]);
@@ -111,7 +113,9 @@ describe('createStreamPushChannel', () => {
   it('reports a 401 once and stops', async () => {
     const { channel, streams, fetchStream, onUnauthorized } = createChannel();
     await channel.register();
-    fetchStream.mockResolvedValue(new Response('', { status: 401 }));
+    fetchStream.mockResolvedValue(
+      new Response('{}', { status: 401, headers: { 'Content-Type': 'application/problem+json' } }),
+    );
     streams[0].close();
     await vi.advanceTimersByTimeAsync(10 * 60_000);
     expect(onUnauthorized).toHaveBeenCalledOnce();

@@ -73,11 +73,12 @@ export function createStreamPushChannel(
         signal: connection.signal,
       });
       if (connection.signal.aborted) return;
-      if (status === 401) {
+      const contentType = headers.get('Content-Type');
+      // A captive portal also answers 401, with a page.
+      if (status === 401 && contentType?.startsWith('application/problem+json')) {
         closeChannel();
         options.onUnauthorized();
       }
-      const contentType = headers.get('Content-Type');
       if (status !== 200 || !body || !contentType?.startsWith('text/event-stream')) {
         throw new Error(`Expected an event stream: status=${status}, contentType=${contentType}`);
       }
