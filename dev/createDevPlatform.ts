@@ -1,5 +1,4 @@
 import { version as appVersion } from '../package.json';
-import { createFeedback } from '../src/platform/native/feedback';
 import { generateId } from '../src/platform/native/ids';
 import { keyValueStorage } from '../src/platform/native/keyValueStorage';
 import { createSignInBrowser } from '../src/platform/native/signInBrowser';
@@ -12,6 +11,7 @@ import { trackScannedCode } from './fakes/courierRoute';
 import { DatePicker } from './fakes/DatePicker';
 import { openEvidenceFiles } from './fakes/evidenceFiles';
 import { externalLinks } from './fakes/externalLinks';
+import { feedback } from './fakes/feedback';
 import { fileSharing } from './fakes/fileSharing';
 import { idleClock, systemClock } from './fakes/clocks';
 import { localNotifications } from './fakes/localNotifications';
@@ -40,7 +40,7 @@ export function createDevPlatform(): Platform {
     generateId,
     keyValueStorage,
     openSqliteConnection,
-    feedback: createFeedback(),
+    feedback,
     signInBrowser: createSignInBrowser({
       apiBaseUrl: DEV_API_URL,
       secureStorage,

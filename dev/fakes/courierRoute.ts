@@ -1,6 +1,6 @@
 import type { Order, Role, Zone } from '@constancia/domain';
 import { createStore } from 'zustand/vanilla';
-import { findNextStop, isDeliverable } from '../../src/services/capture/continuousScanning';
+import { findNextStop, isDeliverable } from '../../src/services/orders/nextStop';
 import type { UserSession } from '../../src/services/session/userSession';
 
 export interface CourierRoute {

@@ -25,7 +25,10 @@ const DEPOT_POSITION = convertToCoordinates({ column: 15, row: 5 });
 
 export function getLocationAccess({ location }: DeviceSettings): LocationAccess {
   const isRestricted =
-    location === 'denied' || location === 'approximate' || location === 'services_disabled';
+    location === 'denied' ||
+    location === 'approximate' ||
+    location === 'services_disabled' ||
+    location === 'play_services_missing';
   return isRestricted ? location : 'granted';
 }
 

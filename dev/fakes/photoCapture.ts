@@ -25,5 +25,4 @@ export const photoCapture: PhotoCapture = {
       ? nativePhotoCapture.capturePhoto()
       : { type: 'captured', temporaryUri: await drawPhotoUri() };
   },
-  recoverPendingPhoto: async () => null,
 };

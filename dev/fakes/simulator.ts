@@ -4,6 +4,7 @@ import { presentCodeToCamera } from './camera';
 import { advanceIdleTime } from './clocks';
 import { courierRoute, getSession, selectAdjacentOrder } from './courierRoute';
 import { deviceSettings } from './deviceSettings';
+import { takeSounds } from './feedback';
 import { emitPushMessage } from './pushChannel';
 import { createFakePushMessage } from './pushMessages';
 import { typeRingCode } from './ringScanner';
@@ -20,6 +21,7 @@ export const simulator = {
   selectAdjacentOrder,
   advanceIdleTime,
   runBackgroundTask,
+  takeSounds,
   emitPush: (type: NotificationType): void =>
     emitPushMessage(createFakePushMessage(type, courierRoute.getState().currentOrder)),
 };

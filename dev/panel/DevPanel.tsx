@@ -51,6 +51,7 @@ export function DevPanel({ simulator, onAction }: DevPanelProps): ReactElement {
             ['services_disabled', 'GPS off'],
             ['approximate', 'Approximate'],
             ['denied', 'Denied'],
+            ['play_services_missing', 'No Play services'],
           ]}
         />
         <SettingGroup

@@ -115,6 +115,9 @@ export async function createPhone(
     listSystemEvents: () =>
       getAppFrame().evaluate(() => window.simulator!.systemEvents.getState().events),
 
+    /** Returns the feedback that the app has played since the previous call. */
+    takeSounds: () => getAppFrame().evaluate(() => window.simulator!.takeSounds()),
+
     /** Chooses `date` in the open date picker. */
     async pickDate(date: string) {
       const header = getAppFrame().getByTestId(/^date-picker-month-/);

@@ -19,8 +19,6 @@ export type PhotoCaptureResult =
 /** Photos are JPEG files of at most 1280 px on the longer side and about 200 KB. */
 export interface PhotoCapture {
   capturePhoto(): Promise<PhotoCaptureResult>;
-  /** Returns, once, the temporary URI of a photo taken while Android destroyed the activity. */
-  recoverPendingPhoto(): Promise<string | null>;
 }
 
 export interface SharedFile {

@@ -1,4 +1,5 @@
-export type LocationAccess = 'granted' | 'denied' | 'approximate' | 'services_disabled';
+export type LocationAccess =
+  'granted' | 'denied' | 'approximate' | 'services_disabled' | 'play_services_missing';
 
 export interface LocationReading {
   lat: number;

@@ -19,6 +19,7 @@ export const common = {
     send: 'Send',
   },
   loading: 'Loading',
+  unknownValue: 'Other value',
   highValue: 'High value',
   overdue: 'Overdue',
   map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out', reset: 'Show the whole area' },

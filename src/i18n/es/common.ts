@@ -21,6 +21,7 @@ export const common: Translation<typeof english> = {
     send: 'Enviar',
   },
   loading: 'Cargando',
+  unknownValue: 'Otro valor',
   highValue: 'Alto valor',
   overdue: 'Vencida',
   map: { zoomIn: 'Acercar', zoomOut: 'Alejar', reset: 'Ver toda el área' },

@@ -142,6 +142,7 @@ export function NativeMapView({
       <MapView
         // Android reads userInterfaceStyle only when it creates the view.
         key={scheme}
+        ref={mapRef}
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={scheme}
         // Android would apply a region prop again on each return from another screen.

@@ -1,6 +1,11 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { location } from './location';
 
+let mockHasPlayServices;
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ isAvailable: () => mockHasPlayServices }),
+}));
 jest.mock('expo-location', () => ({
   Accuracy: { Highest: 5 },
   getForegroundPermissionsAsync: jest.fn(),
@@ -23,7 +28,21 @@ function startWatch(subscriptionPromise = Promise.resolve({ remove() {} })) {
   return { onReading, onError, stopWatch, options, emitPosition, emitError };
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  mockHasPlayServices = true;
+});
+
+it('reports missing Google Play services on Android, until they are enabled', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  mockHasPlayServices = false;
+  expect(await location.requestAccess()).toBe(
+    Platform.select({ android: 'play_services_missing', ios: 'granted' }),
+  );
+  mockHasPlayServices = true;
+  expect(await location.requestAccess()).toBe('granted');
+});
 
 it.each([
   ['granted', { granted: true, android: { accuracy: 'fine' } }, true],

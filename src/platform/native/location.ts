@@ -8,6 +8,7 @@ import {
   type LocationPermissionResponse,
 } from 'expo-location';
 import type { LocationAccess, LocationProvider, LocationReading } from '../location';
+import { hasRequiredPlayServices } from './playServices';
 
 const WATCH_OPTIONS = {
   accuracy: Accuracy.Highest,
@@ -40,6 +41,7 @@ let hasRequestedPermission = false;
 
 export const location: LocationProvider = {
   async requestAccess() {
+    if (!hasRequiredPlayServices()) return 'play_services_missing';
     let permission = await getForegroundPermissionsAsync();
     const canRequest = !hasRequestedPermission || permission.status === 'undetermined';
     if (canRequest && classifyPermission(permission) !== 'granted') {

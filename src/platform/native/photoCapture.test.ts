@@ -4,7 +4,12 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { createPhotoCapture } from './photoCapture';
 
-jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-camera', () => ({
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ granted: false }),
+    requestCameraPermissionsAsync: jest.fn(),
+  },
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

@@ -5,6 +5,11 @@ import type { PhotoCapture } from '../device';
 import type { InAppCamera } from '../inAppCamera';
 import { compressPhoto, type DeleteTemporaryFile } from './photoCompression';
 
+// A request pauses the Android activity even when the permission is already granted.
+const requestCameraAccess = async (): Promise<boolean> =>
+  (await Camera.getCameraPermissionsAsync()).granted ||
+  (await Camera.requestCameraPermissionsAsync()).granted;
+
 /**
  * iOS presents its camera inside the app's process. Android's is another app, behind which the
  * system can kill this one and lose the photo, so Android uses `inAppCamera`.
@@ -15,7 +20,7 @@ export function createPhotoCapture(
 ): PhotoCapture {
   return {
     async capturePhoto() {
-      if (!(await Camera.requestCameraPermissionsAsync()).granted) return { type: 'denied' };
+      if (!(await requestCameraAccess())) return { type: 'denied' };
       const picture =
         Platform.OS === 'ios'
           ? (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0]
@@ -23,6 +28,5 @@ export function createPhotoCapture(
       if (!picture) return { type: 'cancelled' };
       return { type: 'captured', temporaryUri: await compressPhoto(picture, deleteTemporaryFile) };
     },
-    recoverPendingPhoto: async () => null,
   };
 }

@@ -43,12 +43,15 @@ const createBrowser = () =>
 const requestAuthorization = () =>
   createBrowser().requestAuthorization({ deviceId: 'device-1', language: 'es' });
 
-/** Starts a request whose process ends while the browser is open. */
+/** Leaves the storage as a process that ends while the browser is open would. */
 async function interruptAuthorization() {
-  openBrowser.mockImplementation(() => new Promise(() => {}));
-  void requestAuthorization();
-  await jest.advanceTimersByTimeAsync(0);
-  urlListeners.clear();
+  let storedEntries;
+  openBrowser.mockImplementation(async () => {
+    storedEntries = [...secureValues];
+    return { type: 'cancel' };
+  });
+  await requestAuthorization();
+  storedEntries.forEach(([key, value]) => secureValues.set(key, value));
 }
 
 function resumeFromUrl(initialUrl) {
