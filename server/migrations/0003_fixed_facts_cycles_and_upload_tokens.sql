@@ -1,4 +1,5 @@
 CREATE FUNCTION offset_transaction_id(xid8) RETURNS xid8 LANGUAGE sql STABLE PARALLEL SAFE RETURN $1;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 ALTER TYPE "public"."order_status" ADD VALUE 'cancelled';--> statement-breakpoint
 CREATE TABLE "upload_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
@@ -142,6 +143,9 @@ CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle","zone_id","re
 CREATE INDEX "orders_unfrozen_customer_index" ON "orders" USING btree ("customer_id") WHERE frozen_customer is null;--> statement-breakpoint
 CREATE INDEX "orders_courier_download_index" ON "orders" USING btree ("courier_id",(case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end));--> statement-breakpoint
 CREATE INDEX "orders_rejected_proof_index" ON "orders" USING btree ("zone_id") WHERE proof_issue = 'rejected';--> statement-breakpoint
+CREATE INDEX "orders_search_index" ON "orders" USING gin (lower(regexp_replace(search_text, '[^A-Za-z0-9]', '', 'g')) gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "orders_receipt_search_index" ON "orders" USING btree (lower(regexp_replace(receipt_number, '[^A-Za-z0-9]', '', 'g')));--> statement-breakpoint
+CREATE INDEX "orders_recent_index" ON "orders" USING btree ((case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end),"zone_id","courier_id");--> statement-breakpoint
 CREATE INDEX "orders_moved_change_index" ON "orders" USING btree ("change_xid") WHERE former_courier_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "customers_account_index" ON "customers" USING btree ("account_number");--> statement-breakpoint
 CREATE INDEX "visits_reference_index" ON "visits" USING btree (substr(sha256("visits"."id"::bytea), 1, 6));--> statement-breakpoint
@@ -149,4 +153,5 @@ CREATE INDEX "visits_courier_review_index" ON "visits" USING btree ("courier_id"
 CREATE INDEX "visits_declared_evidence_index" ON "visits" USING btree ("received_at") WHERE photo_paths <> '{}' or signature_path is not null;--> statement-breakpoint
 CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id","due_date");--> statement-breakpoint
 CREATE INDEX "orders_progress_index" ON "orders" USING btree ("zone_id","scheduled_date","courier_id","status","proof_issue");--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WHERE status in ('pending', 'en_route', 'rescheduled');
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WHERE status in ('pending', 'en_route', 'rescheduled');--> statement-breakpoint
+ANALYZE orders, visits;

@@ -20,6 +20,9 @@ function createI18n(language: Language): i18n {
     ns: Object.keys(RESOURCES.en),
     defaultNS: 'common',
     initAsync: false,
+    // The type check finds every other missing key, so this one names a value of a newer server.
+    parseMissingKeyHandler: (_key, defaultValue) =>
+      defaultValue ?? RESOURCES[language].common.unknownValue,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });

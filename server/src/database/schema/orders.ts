@@ -94,6 +94,14 @@ export const orders = pgTable(
     index('orders_rejected_proof_index')
       .on(table.zoneId)
       .where(sql`proof_issue = 'rejected'`),
+    index('orders_search_index')
+      .using('gin', sql`lower(regexp_replace(search_text, '[^A-Za-z0-9]', '', 'g')) gin_trgm_ops`)
+      // Bounds the pending list that one delivery can be made to merge.
+      .with({ gin_pending_list_limit: 512 }),
+    index('orders_receipt_search_index').on(
+      sql`lower(regexp_replace(receipt_number, '[^A-Za-z0-9]', '', 'g'))`,
+    ),
+    index('orders_recent_index').on(ORDER_ACTIVE_UNTIL, table.zoneId, table.courierId),
     index('orders_open_index')
       .on(table.zoneId, table.courierId, table.dueDate, table.scheduledDate)
       .where(sql`status in ('pending', 'en_route', 'rescheduled')`),
