@@ -27,7 +27,7 @@ export default defineConfig({
       {
         test: {
           name: 'operations',
-          include: ['tests/operations/**/*.test.ts'],
+          include: ['tests/{operations,upgrade}/**/*.test.ts'],
           testTimeout: 300_000,
           hookTimeout: 300_000,
         },
