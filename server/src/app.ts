@@ -22,6 +22,7 @@ import { registerOrderRoutes } from './orders/routes';
 import { registerProfileRoutes } from './profile/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerReviewRoutes } from './reviews/routes';
+import { registerUploadRoutes } from './uploads/routes';
 import { registerVisitRoutes } from './visits/routes';
 
 // Only /docs is a page. Swagger UI sets inline styles and embeds its icons.
@@ -78,6 +79,7 @@ export function createApp(dependencies: AppDependencies): App {
   registerMonitoringRoutes(app, dependencies, metrics);
   registerAuthRoutes(app, dependencies);
   registerProfileRoutes(app, dependencies);
+  registerUploadRoutes(app, dependencies);
   registerOrderRoutes(app, dependencies);
   registerVisitRoutes(app, uploadDependencies);
   registerEvidenceRoutes(app, dependencies);

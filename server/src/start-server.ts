@@ -8,6 +8,8 @@ import type { Config } from './config';
 import { createRequestPools } from './database/request-pools';
 import { systemClock, type AppDependencies } from './dependencies';
 import { startPushHub } from './notifications/push-hub';
+import { createJournalStorage } from './recovery/journal-storage';
+import { verifyInstance } from './recovery/verify-instance';
 import { createEvidenceStorage } from './storage/evidence-storage';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -44,9 +46,11 @@ export async function startServer(
     logger = createLogger(config),
     evidenceStorage = createEvidenceStorage(config.EVIDENCE_URL),
   } = overrides;
+  const journal = createJournalStorage(config);
   const pools = createRequestPools(config.DATABASE_URL, {
     poolSize: config.DATABASE_POOL_SIZE,
     statementTimeoutMs: config.STATEMENT_TIMEOUT_MS,
+    verifyConnection: (connection) => verifyInstance(connection, { journal, clock, logger }),
     logger,
   });
   const pushHub = await startPushHub({

@@ -18,16 +18,23 @@ import { createInstallation, deliverWithPhoto } from './testing/installation';
 import { runCli, STORAGE_KINDS } from './testing/operator';
 
 const WAIT_OPTIONS = { timeout: 60_000 };
-const TABLES_CHANGED_BY_RESTORE = ['backups', 'database_state', 'sessions'];
+const TABLES_CHANGED_BY_RESTORE = [
+  'backups',
+  'database_state',
+  'instance_marker',
+  'past_epochs',
+  'sessions',
+  'upload_tokens',
+];
 
-/** Returns each row as text, without the columns that a restore renumbers, and its transaction. */
+/** Returns each row as text and its transaction. */
 async function readRows({ queryRows }): Promise<{ content: string; transactionId: string }[]> {
   const tables = await queryRows("select tablename from pg_tables where schemaname = 'public'");
   const queries = tables
     .filter(({ tablename }) => !TABLES_CHANGED_BY_RESTORE.includes(tablename))
     .map(
       ({ tablename }) => `
-        select concat('${tablename}', to_jsonb(record) - 'created_xid' - 'change_xid') as content,
+        select concat('${tablename}', to_jsonb(record)) as content,
           xmin::text as "transactionId"
         from ${tablename} as record`,
     );

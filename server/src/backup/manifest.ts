@@ -22,11 +22,15 @@ const manifestSchema = z.object({
   oldestActiveXid: z.string().regex(/^\d+$/),
   /** Concatenated, they are one `pg_dump --format=custom` archive. */
   dumpParts: z.array(backupFileSchema).min(1),
-  /** `sha256sum` lists of the evidence files that are new since the previous backup. */
+  /** `sha256sum` lists of the evidence files that this backup added. */
   evidenceChecksumLists: z.array(backupFileSchema),
   newEvidenceCount: countSchema,
-  /** Files that were missing or altered in the evidence storage. The next backup tries them again. */
+  /** Files of which the destination holds no intact copy. The next backup tries them again. */
   damagedEvidencePaths: z.array(evidencePathSchema),
+  /** Further such files, beyond the length of that list. */
+  unnamedDamagedEvidenceCount: countSchema.default(0),
+  /** The first storage error that prevented a copy. */
+  copyError: z.string().optional(),
 });
 export type BackupManifest = z.infer<typeof manifestSchema>;
 

@@ -1,15 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { revokeSessions } from '../auth/sessions';
 import { runTransaction, type QueryExecutor } from '../database/client';
 import { migrateDatabase } from '../database/migrate';
-import { signInAttempts, signInCodes } from '../database/schema/auth';
-import { databaseState } from '../database/schema/operations';
+import { replayAccessJournal } from '../recovery/access-journal';
+import { revokeRestoredCredentials, startEpoch } from '../recovery/start-epoch';
+import { replaceMarker } from '../recovery/verify-instance';
 import { mapStorageKeys } from '../storage/evidence-storage';
 import { recordBackup, type BackupDependencies } from './create-backup';
 import { restoreDatabaseDump } from './database-dump';
 import { copyEvidenceFiles, getBackupEvidenceKey, listEvidencePages } from './evidence-copy';
-import { readManifest, type BackupManifest } from './manifest';
-import { advanceEventSequences, renumberTransactionIds } from './renumber';
+import { readManifest } from './manifest';
 
 export interface RestoreResult {
   backupId: string;
@@ -27,27 +26,27 @@ async function verifyDatabaseIsEmpty(executor: QueryExecutor): Promise<void> {
   }
 }
 
-async function startNewEpoch(
+async function restoreEvidence(
+  { evidenceStorage, backupStorage }: BackupDependencies,
   transaction: QueryExecutor,
-  manifest: BackupManifest,
-  now: Date,
-): Promise<void> {
-  const boundaryXid = await renumberTransactionIds(transaction, manifest.oldestActiveXid);
-  await advanceEventSequences(transaction, now);
-  await revokeSessions(transaction, undefined, now);
-  await transaction.delete(signInAttempts);
-  await transaction.delete(signInCodes);
-  await transaction
-    .insert(databaseState)
-    .values({ previousEpoch: manifest.databaseEpoch, previousEpochBoundaryXid: boundaryXid });
-  await recordBackup(transaction, manifest, { action: 'backup.restored', at: now });
+): Promise<Omit<RestoreResult, 'backupId'>> {
+  const source = mapStorageKeys(backupStorage, getBackupEvidenceKey);
+  const damagedEvidencePaths: string[] = [];
+  let evidenceFileCount = 0;
+  for await (const files of listEvidencePages(transaction)) {
+    const result = await copyEvidenceFiles(files, { source, destination: evidenceStorage });
+    damagedEvidencePaths.push(...result.damagedPaths);
+    evidenceFileCount += result.intactFiles.length;
+  }
+  return { evidenceFileCount, damagedEvidencePaths };
 }
 
 /** Restores `backupId`, by default the newest backup, into an empty database. */
 export async function restoreBackup(
-  { config, database, evidenceStorage, backupStorage, clock }: BackupDependencies,
+  dependencies: BackupDependencies,
   backupId?: string,
 ): Promise<RestoreResult> {
+  const { config, database, backupStorage, clock } = dependencies;
   await verifyDatabaseIsEmpty(database);
   const manifest = await readManifest(backupStorage, backupId);
   if (!manifest) {
@@ -55,20 +54,19 @@ export async function restoreBackup(
   }
   await restoreDatabaseDump(backupStorage, manifest.dumpParts, config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
-
-  const source = mapStorageKeys(backupStorage, getBackupEvidenceKey);
-  const damagedEvidencePaths: string[] = [];
-  let evidenceFileCount = 0;
-  for await (const files of listEvidencePages(database)) {
-    const result = await copyEvidenceFiles(files, { source, destination: evidenceStorage });
-    damagedEvidencePaths.push(...result.damagedPaths);
-    evidenceFileCount += result.intactFiles.length;
-  }
-
-  await runTransaction(database, (transaction) =>
-    startNewEpoch(transaction, manifest, clock.now()),
+  const evidenceResult = await runTransaction(database, (transaction) =>
+    restoreEvidence(dependencies, transaction),
   );
+
+  await runTransaction(database, async (transaction) => {
+    const now = clock.now();
+    await startEpoch(transaction, manifest.databaseEpoch, now);
+    await replaceMarker(transaction);
+    await revokeRestoredCredentials(transaction, now);
+    await replayAccessJournal(transaction, backupStorage, now);
+    await recordBackup(transaction, manifest, { action: 'backup.restored', at: now });
+  });
   // A dump carries no planner statistics.
   await database.execute(sql`analyze`);
-  return { backupId: manifest.id, evidenceFileCount, damagedEvidencePaths };
+  return { backupId: manifest.id, ...evidenceResult };
 }

@@ -3,6 +3,7 @@ import { createBackup, type BackupDependencies } from '../backup/create-backup';
 import { listBackupIds } from '../backup/manifest';
 import { restoreBackup } from '../backup/restore-backup';
 import { BACKUP_DISABLED, configSchema, loadEnvironment, parseSettings } from '../config';
+import { createDatabase } from '../database/client';
 import { systemClock } from '../dependencies';
 import { createStorage } from '../storage/create-storage';
 import { createEvidenceStorage } from '../storage/evidence-storage';
@@ -27,17 +28,25 @@ function createDependencies(): Omit<BackupDependencies, 'database'> {
   };
 }
 
-function verifyNoDamagedEvidence(damagedPaths: string[]): void {
-  if (damagedPaths.length === 0) return;
-  throw new Error(`These evidence files are missing or altered:\n${damagedPaths.join('\n')}`);
+function verifyNoDamagedEvidence(result: {
+  damagedEvidencePaths: string[];
+  unnamedDamagedEvidenceCount?: number;
+  copyError?: string;
+}): void {
+  const { damagedEvidencePaths, unnamedDamagedEvidenceCount, copyError } = result;
+  if (damagedEvidencePaths.length === 0) return;
+  const lines = ['These evidence files are missing or altered:'].concat(damagedEvidencePaths);
+  if (unnamedDamagedEvidenceCount) lines.push(`and ${unnamedDamagedEvidenceCount} more`);
+  if (copyError) lines.push(`First storage error: ${copyError}`);
+  throw new Error(lines.join('\n'));
 }
 
 async function runBackup(): Promise<void> {
   const dependencies = createDependencies();
   const manifest = await runWithDatabase((database) => createBackup({ ...dependencies, database }));
-  if (!manifest) throw new Error('Another backup is running');
+  if (!manifest) throw new Error('Cannot acquire advisory lock: lockName=constancia_backup');
   console.log(`Created backup ${manifest.id}. New evidence files: ${manifest.newEvidenceCount}`);
-  verifyNoDamagedEvidence(manifest.damagedEvidencePaths);
+  verifyNoDamagedEvidence(manifest);
 }
 
 async function printBackupIds(): Promise<void> {
@@ -46,12 +55,12 @@ async function printBackupIds(): Promise<void> {
 
 async function runRestore(backupId: string | undefined): Promise<void> {
   const dependencies = createDependencies();
-  const result = await runWithDatabase(
-    (database) => restoreBackup({ ...dependencies, database }, backupId),
-    { verifySchema: false },
+  const database = createDatabase(dependencies.config.DATABASE_URL);
+  const result = await restoreBackup({ ...dependencies, database }, backupId).finally(() =>
+    database.$client.end(),
   );
   console.log(`Restored backup ${result.backupId}. Evidence files: ${result.evidenceFileCount}`);
-  verifyNoDamagedEvidence(result.damagedEvidencePaths);
+  verifyNoDamagedEvidence(result);
 }
 
 export function addBackupCommands(program: Command): void {

@@ -7,6 +7,7 @@ import { createSessionFixture } from '../testing/fixtures';
 import { createTestDatabase } from '../testing/test-database';
 import { startTestServer } from '../testing/test-server';
 import { MIGRATIONS_DIRECTORY } from '../resource-paths';
+import { createDatabase } from './client';
 import { migrateDatabase } from './migrate';
 
 const INITIAL_SCHEMA_ROWS = `
@@ -40,9 +41,8 @@ describe('migrateDatabase', () => {
     const { databaseUrl, dropDatabase } = await createTestDatabase({ migrate: false });
     onTestFinished(dropDatabase);
     await migrateDatabase(databaseUrl, await copyFirstMigrations(2));
-    const server = await startTestServer({ DATABASE_URL: databaseUrl });
-    onTestFinished(server.stop);
-    const pool = server.database.$client;
+    const pool = createDatabase(databaseUrl).$client;
+    onTestFinished(() => pool.end());
     await pool.query(INITIAL_SCHEMA_ROWS);
     const readRows = async () =>
       (
@@ -56,6 +56,8 @@ describe('migrateDatabase', () => {
     await Promise.all([migrateDatabase(databaseUrl), migrateDatabase(databaseUrl)]);
 
     expect(await readRows()).toMatchObject(expectedRows);
+    const server = await startTestServer({ DATABASE_URL: databaseUrl });
+    onTestFinished(server.stop);
     const { api } = await createSessionFixture(server, 'u_1');
     expect(orderDetailSchema.parse((await api.get('/orders/o_1')).body)).toMatchObject({
       unattendedAllowed: false,

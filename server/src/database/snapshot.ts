@@ -22,9 +22,9 @@ export async function readSnapshot(executor: QueryExecutor): Promise<Snapshot & 
     await executor
       .select({
         epoch: databaseState.epoch,
-        endXid: sql<string>`pg_snapshot_xmax(pg_current_snapshot())`,
+        endXid: sql<string>`offset_transaction_id(pg_snapshot_xmax(pg_current_snapshot()))`,
         activeXids: sql<string[]>`array(
-          select xid::text as active_xid from pg_snapshot_xip(pg_current_snapshot()) as xid
+          select offset_transaction_id(xid)::text from pg_snapshot_xip(pg_current_snapshot()) as xid
           order by xid)`,
       })
       .from(databaseState),

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../database/client';
+import { isPastEpoch } from '../database/epoch';
 import {
   activeXidsSchema,
   compareXids,
@@ -99,13 +100,14 @@ async function listFeedRows(
 
 /** A position from a state that this database never had starts again at the first event. */
 async function resolvePosition(
+  executor: QueryExecutor,
   received: Position | undefined,
   { epoch, endXid }: { epoch: string; endXid: string },
 ): Promise<Position> {
   const isUsable =
     received &&
     compareXids(received.passEnd?.endXid ?? received.xid, endXid) <= 0 &&
-    received.epoch === epoch;
+    (received.epoch === epoch || (await isPastEpoch(executor, received.epoch)));
   return isUsable ? received : { epoch, xid: '0' };
 }
 
@@ -114,7 +116,7 @@ export async function listEvents(executor: QueryExecutor, query: EventQuery): Pr
   const { cursor, limit } = query;
   const received = decodeCursor(cursor, positionSchema);
   const { epoch, ...snapshot } = await readSnapshot(executor);
-  const position = await resolvePosition(received, { epoch, ...snapshot });
+  const position = await resolvePosition(executor, received, { epoch, ...snapshot });
   const { passEnd = snapshot } = position;
 
   const rows: FeedRow[] = [];

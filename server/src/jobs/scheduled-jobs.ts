@@ -3,9 +3,13 @@ import type { CronItemOptions } from 'graphile-worker';
 import { deleteExpiredSignInState } from '../auth/expired-state';
 import { createBackup } from '../backup/create-backup';
 import { BACKUP_DISABLED } from '../config';
+import { runTransaction } from '../database/client';
 import type { AppDependencies } from '../dependencies';
 import { evaluateChangedRoutes } from '../integrity/evaluate-routes';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
+import { synchronizeAccessJournal } from '../recovery/access-journal';
+import { createJournalStorage } from '../recovery/journal-storage';
+import { verifyInstance } from '../recovery/verify-instance';
 import { createStorage } from '../storage/create-storage';
 
 export interface ScheduledJob {
@@ -28,7 +32,8 @@ async function runBackupJob(dependencies: AppDependencies, signal: AbortSignal):
 }
 
 export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[] {
-  const { config, database, clock } = dependencies;
+  const { config, database, clock, logger } = dependencies;
+  const journal = createJournalStorage(config);
   const jobs: ScheduledJob[] = [
     {
       name: 'return_due_orders_to_pending',
@@ -45,6 +50,17 @@ export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[]
       name: 'delete_expired_sign_in_state',
       schedule: '20 * * * *',
       runJob: () => deleteExpiredSignInState(database, clock.now()),
+    },
+    {
+      name: 'update_recovery_journal',
+      schedule: '* * * * *',
+      async runJob() {
+        // Finds a restore that left the connections open.
+        await runTransaction(database, (transaction) =>
+          verifyInstance(transaction, { journal, clock, logger }),
+        );
+        await synchronizeAccessJournal(database, journal, clock.now());
+      },
     },
   ];
   if (config.BACKUP_URL !== BACKUP_DISABLED) {

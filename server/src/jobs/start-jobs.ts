@@ -3,6 +3,8 @@ import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-wo
 import { createDatabase } from '../database/client';
 import { describeError } from '../database/query-error';
 import type { AppDependencies } from '../dependencies';
+import { createJournalStorage } from '../recovery/journal-storage';
+import { verifyInstance } from '../recovery/verify-instance';
 import { listScheduledJobs, type ScheduledJob } from './scheduled-jobs';
 
 const WORKER_COUNT = 2;
@@ -26,9 +28,14 @@ function createTask({ runJob }: ScheduledJob): Task {
 
 /** Every API process runs this. The queue gives each scheduled run to one of them. */
 export function startJobs(dependencies: AppDependencies): RunningJobs {
-  const { config, logger } = dependencies;
+  const { config, clock, logger } = dependencies;
+  const journal = createJournalStorage(config);
   // Jobs have their own pool, so that they take no connection from requests.
-  const database = createDatabase(config.DATABASE_URL, { poolSize: POOL_SIZE, logger });
+  const database = createDatabase(config.DATABASE_URL, {
+    poolSize: POOL_SIZE,
+    verifyConnection: (connection) => verifyInstance(connection, { journal, clock, logger }),
+    logger,
+  });
   const jobs = listScheduledJobs({ ...dependencies, database });
   const stopController = new AbortController();
   const { signal } = stopController;

@@ -7,9 +7,9 @@ import {
 import { and, arrayContains, eq, gt, gte, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Caller } from '../auth/caller';
-import { orders } from '../database/schema/orders';
+import { ORDER_ACTIVE_UNTIL, orders } from '../database/schema/orders';
 import { customers, zones } from '../database/schema/organization';
-import { visits } from '../database/schema/visits';
+import { REVIEW_OPEN_UNTIL, visits } from '../database/schema/visits';
 import {
   activeXidsSchema,
   buildAfterSnapshotCondition,
@@ -21,7 +21,11 @@ import { getToday, type AppDependencies } from '../dependencies';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 import { ProblemError } from '../http/problem';
 import { selectHistoryEntries } from '../visits/list-history';
-import { buildOrderJson, IS_OPEN_ORDER, STATUS_HISTORY_JSON } from './order-expressions';
+import { buildOrderJson, STATUS_HISTORY_JSON } from './order-expressions';
+
+// On the bare ids, the planner would scan every courier's history in primary key order.
+const ORDER_SORT_KEY = sql`${orders.id} || ''`;
+const VISIT_SORT_KEY = sql`${visits.id} || ''`;
 
 /**
  * One pass pages by id through the rows written after the snapshot that `sinceXid` ends. `nextXid`
@@ -68,20 +72,20 @@ export async function listOrderChanges(
   );
   const orderCondition = since
     ? and(or(isAssigned, wasAssigned), buildAfterSnapshotCondition(orders.changeXid, since))
-    : and(isAssigned, or(IS_OPEN_ORDER, gte(orders.statusChangedAt, windowStartTime)));
-  // A conflict is sent whatever its age, because the phone may be waiting for its decision.
+    : and(isAssigned, gte(ORDER_ACTIVE_UNTIL, windowStartTime));
+  // An older visit is sent while its review is open or recent, because the phone may be waiting for it.
   const visitCondition = since
     ? buildAfterSnapshotCondition(visits.changeXid, since)
     : or(
-        gte(visits.businessDate, windowStart),
-        arrayContains(visits.reviewReasons, ['order_conflict']),
+        gte(visits.occurredAt, windowStartTime),
+        and(sql`${visits.reviewState} <> 'none'`, gte(REVIEW_OPEN_UNTIL, windowStartTime)),
       );
 
   const orderPage = database
     .select()
     .from(orders)
-    .where(and(orderCondition, lastOrderId ? gt(orders.id, lastOrderId) : undefined))
-    .orderBy(orders.id)
+    .where(and(orderCondition, lastOrderId ? gt(ORDER_SORT_KEY, lastOrderId) : undefined))
+    .orderBy(ORDER_SORT_KEY)
     .limit(limit)
     .as('orders');
   // Orders are read first, so that the later snapshot holds the visit that finished each one.
@@ -95,9 +99,9 @@ export async function listOrderChanges(
     where: and(
       eq(visits.courierId, caller.id),
       visitCondition,
-      lastVisitId ? gt(visits.id, lastVisitId) : undefined,
+      lastVisitId ? gt(VISIT_SORT_KEY, lastVisitId) : undefined,
     ),
-    orderBy: [sql`${visits.id}`],
+    orderBy: [VISIT_SORT_KEY],
     limit,
   });
 

@@ -11,6 +11,8 @@ export function isStorageUrl(url: string): boolean {
 }
 
 /** `url` is a directory path or an S3 address with credentials. */
-export function createStorage(url: string): ListableStorage {
-  return S3_URL_PATTERN.test(url) ? createS3Storage(url) : createDirectoryStorage(url);
+export function createStorage(url: string, requestTimeoutMs?: number): ListableStorage {
+  return S3_URL_PATTERN.test(url)
+    ? createS3Storage(url, requestTimeoutMs)
+    : createDirectoryStorage(url);
 }

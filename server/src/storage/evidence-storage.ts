@@ -3,8 +3,12 @@ import { createStorage } from './create-storage';
 import type { ObjectStorage } from './object-storage';
 
 /** Spreads files over 4,096 directories, since one cannot hold 200,000 new entries a day. */
+export function getEvidenceDirectory(path: string): string {
+  return computeSha256(path).slice(0, 3);
+}
+
 export function getEvidenceKey(path: string): string {
-  return `${computeSha256(path).slice(0, 3)}/${path}`;
+  return `${getEvidenceDirectory(path)}/${path}`;
 }
 
 export function mapStorageKeys(

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 import type { ListableStorage } from './object-storage';
 
-const REQUEST_TIMEOUT_MS = 120_000;
+const DEFAULT_REQUEST_TIMEOUT_MS = 120_000;
 const RETRY_COUNT = 3;
 const DEFAULT_S3_REGION = 'us-east-1';
 
@@ -12,7 +12,10 @@ function listElementTexts(xml: string, elementName: string): string[] {
 }
 
 /** `url` has the form `https://KEY:SECRET@HOST/BUCKET[/PREFIX][?region=REGION]`. */
-export function createS3Storage(url: string): ListableStorage {
+export function createS3Storage(
+  url: string,
+  requestTimeoutMs = DEFAULT_REQUEST_TIMEOUT_MS,
+): ListableStorage {
   const { origin, pathname, username, password, searchParams } = new URL(url);
   const [bucket, ...prefixSegments] = pathname.split('/').filter(Boolean);
   const prefix = prefixSegments.map((segment) => `${segment}/`).join('');
@@ -33,7 +36,7 @@ export function createS3Storage(url: string): ListableStorage {
     const requestUrl = `${origin}/${bucket}${path}`;
     const description = `S3 request failed: method=${request.method}, url=${requestUrl}`;
     const response = await client
-      .fetch(requestUrl, { ...request, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
+      .fetch(requestUrl, { ...request, signal: AbortSignal.timeout(requestTimeoutMs) })
       .catch((error: Error) => {
         throw new Error(`${description}, cause=${error.cause ?? error}`);
       });
