@@ -2,8 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 
+interface ChipRowProps {
+  children: ReactNode;
+  /** Uses more lines instead, for labels that could push a whole chip out of view. */
+  isWrapped?: boolean;
+}
+
 /** One line of chips that scrolls through the screen's padding, up to its edges. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, isWrapped }: ChipRowProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -11,7 +17,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, isWrapped && styles.wrapped]}
     >
       {children}
     </ScrollView>
@@ -21,4 +27,5 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createThemedStyles(({ spacing }) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
   chips: { gap: 6, paddingHorizontal: spacing.md },
+  wrapped: { width: '100%', flexWrap: 'wrap' },
 }));

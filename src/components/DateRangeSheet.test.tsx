@@ -1,6 +1,7 @@
+import { getPresetRange } from '@constancia/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PlatformProvider } from '../store/PlatformContext';
-import { DateRangeSheet, getPresetRange } from './DateRangeSheet';
+import { DateRangeSheet } from './DateRangeSheet';
 
 jest.mock('./Sheet', () => ({ Sheet: ({ children }) => children }));
 

@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@constancia/domain';
-import type { DateRange } from '@constancia/domain';
+import { getPresetRange } from '@constancia/domain';
+import type { DateRange, DateRangePreset } from '@constancia/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,21 +18,7 @@ import { SectionLabel } from './SectionLabel';
 import { Sheet } from './Sheet';
 import type { SheetControlProps } from './Sheet';
 
-/** The first and last day of each preset, counted from today. */
-const PRESET_DAY_OFFSETS = {
-  today: [0, 0],
-  yesterday: [-1, -1],
-  tomorrow: [1, 1],
-  last7Days: [-6, 0],
-  last30Days: [-29, 0],
-  next7Days: [0, 6],
-} as const;
-export type DateRangePreset = keyof typeof PRESET_DAY_OFFSETS;
-
-export function getPresetRange(preset: DateRangePreset, today: string): DateRange {
-  const [fromOffset, toOffset] = PRESET_DAY_OFFSETS[preset];
-  return { from: addCalendarDays(today, fromOffset), to: addCalendarDays(today, toOffset) };
-}
+export { getPresetRange, type DateRangePreset };
 
 /** Moves the other bound too when the range would otherwise be reversed. */
 function setRangeBound(range: DateRange | null, bound: keyof DateRange, date: string): DateRange {
@@ -45,6 +31,8 @@ function setRangeBound(range: DateRange | null, bound: keyof DateRange, date: st
 interface DateRangeFormProps {
   presets: readonly DateRangePreset[];
   value: DateRange | null;
+  /** Adds a choice that applies a null range. */
+  allDatesLabel?: string;
   /** `preset` lets a caller store "today" rather than a date that becomes stale. */
   onApply: (range: DateRange | null, preset: DateRangePreset | null) => void;
   minimumDate?: string;
@@ -54,6 +42,7 @@ interface DateRangeFormProps {
 function DateRangeForm({
   presets,
   value,
+  allDatesLabel,
   onApply,
   ...dateLimits
 }: DateRangeFormProps): ReactElement {
@@ -81,6 +70,14 @@ function DateRangeForm({
             onPress={() => onApply(getPresetRange(preset, today), preset)}
           />
         ))}
+        {allDatesLabel !== undefined && (
+          <PillButton
+            role="radio"
+            label={allDatesLabel}
+            selected={draftRange === null}
+            onPress={() => onApply(null, null)}
+          />
+        )}
       </ChipGroup>
       <SectionLabel label={t('dates.customRange')} />
       <View style={styles.bounds}>

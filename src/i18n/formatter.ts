@@ -4,18 +4,14 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
-import type { ParseKeys } from 'i18next';
 import { I18N_BY_LANGUAGE } from './i18n';
 
 type Instant = Date | string | number;
-type LabelKey = ParseKeys<['common', 'orders', 'notifications']>;
 
 /** A `date` is `YYYY-MM-DD`. An `instant` is shown in the company's time zone. */
 export interface Formatter {
   language: Language;
   today: string;
-  /** Translates a key that takes no values. It is cached, for the labels that list rows repeat. */
-  formatLabel: (key: LabelKey) => string;
   /** 10:47 */
   formatTime: (instant: Instant) => string;
   /** 10:47:12 */
@@ -65,26 +61,16 @@ export function createFormatter({
   timeZone: string;
   today: string;
 }): Formatter {
-  const t = I18N_BY_LANGUAGE[language].getFixedT(language, ['common', 'orders', 'notifications']);
+  const t = I18N_BY_LANGUAGE[language].getFixedT(language, 'common');
   const { locale, numberLocale, longDate, longYear } = LOCALE_FORMATS[language];
   const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
-  // A list shows the same few labels and dates in every row.
-  const textByCacheKey = new Map<string, string>();
-
-  function getCachedText(cacheKey: string, buildText: () => string): string {
-    const text = textByCacheKey.get(cacheKey) ?? buildText();
-    textByCacheKey.set(cacheKey, text);
-    return text;
-  }
 
   function formatPattern(date: string, pattern: string, yearSuffix = ''): string {
-    return getCachedText(date + pattern, () => {
-      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-      // parseISO and format both use the phone's time zone, so the calendar date is preserved.
-      return capitalizeText(
-        format(parseISO(date), isCurrentYear ? pattern : pattern + yearSuffix, { locale }),
-      );
-    });
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    // parseISO and format both use the phone's time zone, so the calendar date is preserved.
+    return capitalizeText(
+      format(parseISO(date), isCurrentYear ? pattern : pattern + yearSuffix, { locale }),
+    );
   }
 
   const relativeDayNames = RELATIVE_DAY_KEYS.map((key) => t(key));
@@ -108,7 +94,6 @@ export function createFormatter({
   return {
     language,
     today,
-    formatLabel: (key) => getCachedText(key, () => t(key)),
     formatTime,
     formatDateTime,
     formatDate,

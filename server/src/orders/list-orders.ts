@@ -1,11 +1,11 @@
 import {
   addCalendarDays,
   entityIdSchema,
+  getStatusSortRank,
   isOpenStatus,
   MAX_POSTGRES_INTEGER,
   ORDER_STATUSES,
   parseSearch,
-  STATUS_SORT_RANKS,
   SYNC_WINDOW_DAYS,
   type OrderCounts,
   type OrderListQuery,
@@ -55,7 +55,7 @@ const SORTED_ID = sql`${orders.id} collate "C"`;
 
 function buildSortKey(sort: OrderListQuery['sort'], searchRank: SQL, today: string): SQL<number[]> {
   const ranks = ORDER_STATUSES.map(
-    (status) => `when '${status}' then ${STATUS_SORT_RANKS[status]}`,
+    (status) => `when '${status}' then ${getStatusSortRank(status, sort)}`,
   );
   return sql`array[
     ${searchRank},

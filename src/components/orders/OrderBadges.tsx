@@ -1,9 +1,19 @@
-import type { OrderStatus, Priority } from '@constancia/domain';
+import type { OrderStatus, Priority, ProofIssue } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
 import { PRIORITY_TONES, STATUS_TONES } from '../../theme/theme';
 import { Badge } from '../Badge';
+
+export const PROOF_ISSUE_MARKS = {
+  in_review: { tone: 'info', icon: 'hourglass-outline' },
+  rejected: { tone: 'danger', icon: 'close-circle-outline' },
+} as const;
+
+export function ProofIssueBadge({ issue }: { issue: ProofIssue }): ReactElement {
+  const { t } = useTranslation('orders');
+  return <Badge label={t(`proofIssue.${issue}.label`)} {...PROOF_ISSUE_MARKS[issue]} />;
+}
 
 export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ export function OrderFactsCard({
   order: Order;
   courierName?: string;
 }): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'common']);
   const { today, formatDayWithDate } = useFormatter();
   return (
     <Card>
@@ -31,6 +31,13 @@ export function OrderFactsCard({
             value: order.rescheduledTo && formatDayWithDate(order.rescheduledTo),
           },
           { label: t('detail.courier'), value: courierName },
+          { label: t('detail.accountNumber'), value: order.customer.accountNumber },
+          { label: t('detail.cycle'), value: order.cycle },
+          {
+            label: t('detail.requiredProof'),
+            value: order.requiredProof.map((kind) => t(`common:proofKind.${kind}`)).join(' · '),
+            tone: 'violet',
+          },
         ]}
       />
     </Card>

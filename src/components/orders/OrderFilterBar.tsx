@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
-import { isFilterActive, type OrderSort } from '../../services/orders/orderFilter';
+import { getActiveSearch, isFilterActive, type OrderSort } from '../../services/orders/orderFilter';
 import { createThemedStyles } from '../../theme/theme';
-import { ChipRow } from '../ChipRow';
 import { SearchBox } from '../SearchBox';
 import { SectionLabel } from '../SectionLabel';
-import { OrderFilterChips, type OrderFilterChipsProps } from './OrderFilterChips';
+import { OrderFilterChips } from './OrderFilterChips';
+import type { OrderFilterProps } from './OrderFilterSheet';
 import { OrderSortButton, type OrderSortButtonProps } from './OrderSortButton';
 
 interface OrderFilterBarProps<Sort extends OrderSort>
-  extends Omit<OrderFilterChipsProps, 'Container'>, OrderSortButtonProps<Sort> {
+  extends OrderFilterProps, OrderSortButtonProps<Sort> {
   resultCount: number | undefined;
   search: string;
   onSearchChange: (search: string) => void;
   /** Clears both the filter and the search. */
   onClear: () => void;
+  /** Offered while there is nothing to clear. */
+  onRestoreDefaults?: () => void;
 }
 
 /** Search, sort, filter chips and the result count, for a parent that sets their gap. */
@@ -27,6 +29,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
   sort,
   onSortChange,
   onClear,
+  onRestoreDefaults,
   filter,
   onFilterChange,
   zones,
@@ -41,6 +44,10 @@ export function OrderFilterBar<Sort extends OrderSort>({
     resultCount !== undefined &&
     t('filter.resultCount', { count: resultCount, total: formatNumber(resultCount) });
   const canClear = search !== '' || isFilterActive(filter);
+  const restoreAction = onRestoreDefaults && {
+    label: t('filter.restoreDefaults'),
+    onPress: onRestoreDefaults,
+  };
 
   return (
     <>
@@ -54,15 +61,16 @@ export function OrderFilterBar<Sort extends OrderSort>({
         <OrderSortButton sorts={sorts} sort={sort} onSortChange={onSortChange} />
       </View>
       <OrderFilterChips
-        Container={ChipRow}
         filter={filter}
         onFilterChange={onFilterChange}
         zones={zones}
         countOptions={countOptions}
       />
       <SectionLabel
-        label={[countText, t(sortKey)].filter(Boolean).join(' · ')}
-        action={canClear ? { label: t('filter.clear'), onPress: onClear } : undefined}
+        label={[countText, t(getActiveSearch(search) ? 'sort.relevance' : sortKey)]
+          .filter(Boolean)
+          .join(' · ')}
+        action={canClear ? { label: t('filter.clear'), onPress: onClear } : restoreAction}
         style={styles.resultLine}
       />
     </>

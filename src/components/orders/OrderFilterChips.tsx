@@ -1,33 +1,28 @@
 import { useState } from 'react';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useFormatter } from '../../i18n/useFormatter';
-import { resolveDateRange } from '../../services/orders/orderFilter';
+import { isFilterActive } from '../../services/orders/orderFilter';
+import { ChipRow } from '../ChipRow';
 import { PillButton } from '../PillButton';
 import { SelectionChip } from '../OptionChip';
 import { OrderFilterSheet, type FilterField, type OrderFilterProps } from './OrderFilterSheet';
 
-export interface OrderFilterChipsProps extends OrderFilterProps {
-  /** Lays the chips out. */
-  Container: ComponentType<{ children: ReactNode }>;
-}
-
 /** The four chips, and the sheet of the one that was last pressed. */
-export function OrderFilterChips({
-  Container,
-  filter,
-  ...sheetProps
-}: OrderFilterChipsProps): ReactElement {
-  const { t } = useTranslation('orders');
-  const { today, formatDateRange } = useFormatter();
+export function OrderFilterChips({ filter, ...sheetProps }: OrderFilterProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { formatDateRange } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const [sheet, setSheet] = useState<{ field: FilterField; visible: boolean } | null>(null);
-  const dateRange = resolveDateRange(filter, today);
-  const dateText = dateRange ? formatDateRange(dateRange) : undefined;
+  const { date } = filter;
+  const dateText =
+    typeof date === 'string' ? t(`common:dates.${date}`) : date && formatDateRange(date);
   const openSheet = (field: FilterField): void => setSheet({ field, visible: true });
 
   return (
     <>
-      <Container>
+      <ChipRow isWrapped={isFilterActive(filter) || isTextLarge}>
         <SelectionChip
           title={t('filter.status')}
           selectedCount={filter.statuses.length}
@@ -41,8 +36,8 @@ export function OrderFilterChips({
         <PillButton
           dropdown
           label={dateText ?? t('filter.date')}
-          accessibilityLabel={dateText && `${t('filter.date')}: ${dateText}`}
-          selected={dateRange !== null}
+          accessibilityLabel={dateText ? `${t('filter.date')}: ${dateText}` : undefined}
+          selected={date !== null}
           onPress={() => openSheet('date')}
         />
         <SelectionChip
@@ -50,7 +45,7 @@ export function OrderFilterChips({
           selectedCount={filter.priorities.length}
           onPress={() => openSheet('priority')}
         />
-      </Container>
+      </ChipRow>
       {sheet && (
         <OrderFilterSheet
           {...sheetProps}

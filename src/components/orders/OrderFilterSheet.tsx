@@ -52,9 +52,7 @@ export function OrderFilterSheet({
       {...controlProps}
       presets={DATE_PRESETS}
       value={resolveDateRange(filter, today)}
-      onApply={(range, preset) =>
-        onFilterChange({ ...filter, date: preset === 'today' ? preset : range })
-      }
+      onApply={(range, preset) => onFilterChange({ ...filter, date: preset ?? range })}
     />
   ) : (
     <OptionSheet

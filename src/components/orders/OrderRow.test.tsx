@@ -8,6 +8,7 @@ const today = '2027-01-07';
 const formatter = createFormatter({ language: 'en', timeZone: 'America/Lima', today });
 
 it.each([
+  [{ proofIssue: 'in_review' }, false, ['Pending', 'Today', 'Normal', 'Delivery in review']],
   [{}, false, ['Pending', 'Today', 'Normal']],
   [
     { dueDate: '2027-01-05', priority: 'high', highValue: true },
@@ -15,30 +16,47 @@ it.each([
     ['Pending', 'Overdue · 5 Jan', 'High', 'High value'],
   ],
   [
-    { dueDate: '2027-01-05', status: 'delivered' },
+    {
+      dueDate: '2027-01-05',
+      status: 'delivered',
+      statusChangedAt: '2027-01-06T15:42:00Z',
+      proofIssue: 'rejected',
+    },
     true,
-    ['Delivered', '5 Jan', 'Normal', 'Not sent yet'],
+    ['Delivered', 'Yesterday 10:42', 'Proof rejected', 'Normal', 'Not sent yet'],
   ],
   [
-    { status: 'rescheduled', rescheduledTo: '2027-01-09' },
+    { dueDate: '2027-01-04', status: 'rescheduled', rescheduledTo: '2027-01-09' },
     false,
-    ['Rescheduled', 'Today', 'Moved to 9 Jan', 'Normal'],
+    ['Rescheduled', 'Moved to 9 Jan', 'Normal'],
   ],
 ])('shows and announces an order with %j and isUnsent=%s', (values, isUnsent, expectedMarks) => {
   render(
     <FormatterContext value={formatter}>
       <OrderRow
-        order={createOrderFixture({ dueDate: today, ...values })}
+        order={createOrderFixture({
+          dueDate: today,
+          receiptNumber: 'S001-5',
+          routeSequence: 19,
+          ...values,
+        })}
         isUnsent={isUnsent}
         onPress={() => {}}
       />
     </FormatterContext>,
   );
-  const expectedTexts = ['Ana Muñoz', 'Av. Larco 345', 'Miraflores', ...expectedMarks].sort();
+  const expectedTexts = [
+    'Ana Muñoz',
+    'Av. Larco 345',
+    'Miraflores',
+    'S001-5',
+    '19',
+    ...expectedMarks,
+  ].sort();
   expect(
     screen
       .getAllByText(/\w/)
-      .map(({ props }) => [props.children].flat().at(-1).trim())
+      .map(({ props }) => String([props.children].flat().at(-1)).trim())
       .sort(),
   ).toEqual(expectedTexts);
   for (const text of expectedTexts)

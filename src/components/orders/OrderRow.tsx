@@ -1,45 +1,67 @@
 import { getEffectiveStatus, isOpenStatus, isOverdue, type Order } from '@constancia/domain';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
-import { HighValueBadge, PriorityBadge, UnsentBadge } from './OrderBadges';
+import { STATUS_TONES } from '../../theme/theme';
 import { IconText } from '../IconText';
+import { HighValueBadge, PriorityBadge, ProofIssueBadge, UnsentBadge } from './OrderBadges';
+import { StopNumber } from './StopNumber';
 import { StripedRow } from './StripedRow';
 
 interface OrderRowProps {
   order: Order;
   isUnsent?: boolean;
   distanceM?: number | null;
+  courierName?: string;
   onPress: (orderId: string) => void;
+  style?: ViewStyle;
+}
+
+/** The row's one date: when it was finished, or the scheduled date by which lists sort and filter. */
+function useOrderDate(order: Order): ComponentProps<typeof IconText> {
+  const { t } = useTranslation(['common', 'orders']);
+  const { today, formatDate, formatDateTime, formatDay } = useFormatter();
+  if (!isOpenStatus(order.status))
+    return { icon: 'time-outline', text: formatDateTime(order.statusChangedAt) };
+
+  const movedText =
+    order.rescheduledTo && `${t('orders:row.rescheduledTo')} ${formatDate(order.rescheduledTo)}`;
+  if (isOverdue(order, today) && getEffectiveStatus(order, today) !== 'rescheduled') {
+    const text = `${t('overdue')} · ${movedText ?? formatDate(order.dueDate)}`;
+    return { icon: 'calendar-outline', text, tone: 'danger' };
+  }
+  return movedText
+    ? { icon: 'arrow-redo-outline', text: movedText, tone: 'violet' }
+    : { icon: 'calendar-outline', text: formatDay(order.dueDate) };
 }
 
 export function OrderRow({
   order,
   isUnsent = false,
   distanceM = null,
+  courierName,
   onPress,
+  style,
 }: OrderRowProps): ReactElement {
   const { t } = useTranslation(['common', 'orders']);
-  const { today, formatDate, formatDay, formatDistance } = useFormatter();
+  const { today, formatDistance } = useFormatter();
+  const { customer, proofIssue, routeSequence } = order;
   const status = getEffectiveStatus(order, today);
-  const isPastDue = isOverdue(order, today);
-  const dueText = isPastDue
-    ? `${t('overdue')} · ${formatDate(order.dueDate)}`
-    : formatDay(order.dueDate);
-  const rescheduledText =
-    order.rescheduledTo !== null &&
-    isOpenStatus(status) &&
-    `${t('orders:row.rescheduledTo')} ${formatDate(order.rescheduledTo)}`;
+  const statusLabel = t(`status.${status}`);
+  const date = useOrderDate(order);
   const distanceText = distanceM !== null && formatDistance(distanceM);
   const labelParts = [
-    order.customer.name,
-    order.customer.address,
-    t(`status.${status}`),
+    customer.name,
+    customer.address,
+    statusLabel,
+    proofIssue && t(`orders:proofIssue.${proofIssue}.label`),
+    routeSequence !== null && t('orders:row.stop', { number: routeSequence }),
+    order.receiptNumber,
     distanceText,
+    courierName,
     order.zoneName,
-    dueText,
-    rescheduledText,
+    date.text,
     t(`orders:row.priority.${order.priority}`),
     order.highValue && t('highValue'),
     isUnsent && t('orders:row.notSent'),
@@ -48,18 +70,21 @@ export function OrderRow({
   return (
     <StripedRow
       testID="order-row"
-      status={status}
-      customerName={order.customer.name}
-      address={order.customer.address}
+      tone={STATUS_TONES[status]}
+      statusLabel={statusLabel}
+      prefix={<StopNumber value={routeSequence} />}
+      customerName={customer.name}
+      address={customer.address}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(order.id)}
+      style={style}
     >
-      {distanceText && <IconText icon="walk-outline" text={distanceText} tone="info" />}
+      {distanceText !== false && <IconText icon="walk-outline" text={distanceText} tone="info" />}
+      <IconText icon="receipt-outline" text={order.receiptNumber} />
+      {courierName !== undefined && <IconText icon="person-outline" text={courierName} />}
       <IconText icon="location-outline" text={order.zoneName} />
-      <IconText icon="calendar-outline" text={dueText} tone={isPastDue ? 'danger' : undefined} />
-      {rescheduledText && (
-        <IconText icon="arrow-redo-outline" text={rescheduledText} tone="violet" />
-      )}
+      <IconText {...date} />
+      {proofIssue !== null && <ProofIssueBadge issue={proofIssue} />}
       {order.highValue && <HighValueBadge />}
       {isUnsent && <UnsentBadge />}
       <PriorityBadge priority={order.priority} style={styles.priority} />

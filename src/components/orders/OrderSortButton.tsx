@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderSort } from '../../services/orders/orderFilter';
 import { ChoiceSheet } from '../ChoiceSheet';
@@ -18,7 +18,7 @@ export interface OrderSortButtonProps<Sort extends OrderSort> {
   onSortChange: (sort: Sort) => void;
 }
 
-function SortButton<Sort extends OrderSort>({
+export function OrderSortButton<Sort extends OrderSort>({
   sorts,
   sort,
   onSortChange,
@@ -45,6 +45,3 @@ function SortButton<Sort extends OrderSort>({
     </>
   );
 }
-
-// The assertion restores the type parameter, which `memo` drops.
-export const OrderSortButton = memo(SortButton) as typeof SortButton;

@@ -7,7 +7,7 @@ import {
   isHandoverAllowed,
 } from '@constancia/domain';
 import type { Coordinates, Order } from '@constancia/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBusinessDate } from '../../store/sessionHooks';
@@ -16,7 +16,14 @@ import { createThemedStyles, useTheme } from '../../theme/theme';
 import { Typography } from '../Typography';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { HighValueBadge, PriorityBadge, OrderStatusBadge, UnsentBadge } from './OrderBadges';
+import { AccessNote } from './AccessNote';
+import {
+  HighValueBadge,
+  PriorityBadge,
+  ProofIssueBadge,
+  OrderStatusBadge,
+  UnsentBadge,
+} from './OrderBadges';
 import { IconText } from '../IconText';
 
 const MAP_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.3;
@@ -40,9 +47,12 @@ function AddressMap({ point, address }: { point: Coordinates; address: string })
 export function OrderSummaryCard({
   order,
   isUnsent = false,
+  map,
 }: {
   order: Order;
   isUnsent?: boolean;
+  /** Replaces the map of the address. */
+  map?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const today = useBusinessDate();
@@ -52,10 +62,11 @@ export function OrderSummaryCard({
 
   return (
     <Card padded={false} testID="order-summary">
-      {point && <AddressMap point={point} address={customer.address} />}
+      {map ?? (point && <AddressMap point={point} address={customer.address} />)}
       <View style={styles.content}>
         <View style={styles.badges}>
           <OrderStatusBadge status={getEffectiveStatus(order, today)} />
+          {order.proofIssue !== null && <ProofIssueBadge issue={order.proofIssue} />}
           <PriorityBadge priority={order.priority} />
           {order.highValue && <HighValueBadge />}
           {isOverdue(order, today) && (
@@ -72,6 +83,7 @@ export function OrderSummaryCard({
         <Typography variant="small" selectable>
           {customer.address} · {order.zoneName}
         </Typography>
+        <AccessNote note={customer.accessNote} />
         {!point && <IconText icon="map-outline" text={t('detail.noCoordinates')} />}
       </View>
     </Card>

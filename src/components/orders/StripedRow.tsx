@@ -1,19 +1,24 @@
-import type { OrderStatus } from '@constancia/domain';
 import type { ReactElement, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
-import { createThemedStyles, STATUS_TONES } from '../../theme/theme';
-import { Typography } from '../Typography';
+import type { ToneName } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/theme';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { OrderStatusBadge } from './OrderBadges';
+import { Typography } from '../Typography';
 
 interface StripedRowProps {
-  status: OrderStatus;
+  tone?: ToneName;
+  statusLabel: string;
+  /** Precedes `customerName`. */
+  prefix?: ReactNode;
   customerName: string;
   address: string;
   /** `IconText`s and badges. They wrap on a narrow screen. */
   children: ReactNode;
   accessibilityLabel: string;
   onPress: () => void;
+  style?: ViewStyle;
   testID: string;
 }
 
@@ -22,20 +27,25 @@ interface StripedRowProps {
  * row on screen, so the lines come from wrapping and not from nested views.
  */
 export function StripedRow({
-  status,
+  tone = 'neutral',
+  statusLabel,
+  prefix,
   customerName,
   address,
   children,
+  style,
   ...cardProps
 }: StripedRowProps): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   return (
-    <Card {...cardProps} stripeTone={STATUS_TONES[status]} style={styles.card}>
+    <Card {...cardProps} stripeTone={tone} style={[styles.card, style]}>
+      {prefix}
+      {isTextLarge && <Badge label={statusLabel} tone={tone} />}
       <Typography variant="cardTitle" style={isTextLarge ? styles.fullLine : styles.title}>
         {customerName}
       </Typography>
-      <OrderStatusBadge status={status} />
+      {!isTextLarge && <Badge label={statusLabel} tone={tone} />}
       <Typography variant="small" style={styles.fullLine}>
         {address}
       </Typography>
@@ -50,13 +60,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    columnGap: 10,
+    columnGap: spacing.xs,
     rowGap: spacing.xxs,
     minHeight: 98,
     marginBottom: 10,
     paddingVertical: spacing.sm,
   },
-  // A badge wider than half the row moves to a line of its own.
-  title: { flexGrow: 1, width: '50%' },
+  // A badge that leaves the name less than this width moves to a line of its own.
+  title: { flexGrow: 1, width: '38%' },
   fullLine: { width: '100%' },
 }));

@@ -1,13 +1,22 @@
-import { dateSchema, ORDER_STATUSES, PRIORITIES, SERVER_ORDER_SORTS } from '@constancia/domain';
+import {
+  DATE_RANGE_PRESETS,
+  dateSchema,
+  getPresetRange,
+  ORDER_STATUSES,
+  PRIORITIES,
+  SERVER_ORDER_SORTS,
+} from '@constancia/domain';
 import type { DateRange, OrderListQuery } from '@constancia/domain';
 import { z } from 'zod';
 
-/** An empty list matches every order. `today` is stored as a word so that it follows the date. */
+/** An empty list matches every order. A preset is stored by name so that it follows the date. */
 export const orderFilterSchema = z.object({
   statuses: z.array(z.enum(ORDER_STATUSES)),
   zoneIds: z.array(z.string()),
   priorities: z.array(z.enum(PRIORITIES)),
-  date: z.union([z.literal('today'), z.object({ from: dateSchema, to: dateSchema })]).nullable(),
+  date: z
+    .union([z.enum(DATE_RANGE_PRESETS), z.object({ from: dateSchema, to: dateSchema })])
+    .nullable(),
 });
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
@@ -34,7 +43,13 @@ export function isFilterActive({ statuses, zoneIds, priorities, date }: OrderFil
 }
 
 export function resolveDateRange({ date }: OrderFilter, today: string): DateRange | null {
-  return date === 'today' ? { from: today, to: today } : date;
+  return typeof date === 'string' ? getPresetRange(date, today) : date;
+}
+
+/** Returns '' for a single letter, which as a whole word would empty the list at the first key. */
+export function getActiveSearch(input: string): string {
+  const search = input.trim();
+  return /^\D$/.test(search) ? '' : search;
 }
 
 export const omitEmptyList = <Value>(values: Value[]): Value[] | undefined =>

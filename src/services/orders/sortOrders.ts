@@ -1,8 +1,9 @@
 import {
   computeCustomerDistanceM,
   getScheduledDate,
+  getStatusSortRank,
+  isOpenStatus,
   PRIORITIES,
-  STATUS_SORT_RANKS,
 } from '@constancia/domain';
 import type { Coordinates } from '@constancia/domain';
 import type { LocalOrder } from './localOrder';
@@ -32,7 +33,7 @@ export function sortOrders(
   return orders
     .map((order) => ({
       order,
-      statusRank: STATUS_SORT_RANKS[order.status],
+      statusRank: getStatusSortRank(order.status, sort),
       sortKey: getSortKey(order, sort, origin),
       routeKey: getSortKey(order, 'route', origin),
     }))
@@ -44,4 +45,19 @@ export function sortOrders(
         (left.order.id < right.order.id ? -1 : 1),
     )
     .map(({ order }) => order);
+}
+
+/** Sorts open orders by `sort`, followed by finished orders from the latest to the earliest. */
+export function sortRouteOrders(
+  orders: readonly LocalOrder[],
+  sort: OrderSort,
+  origin: Coordinates | null = null,
+): LocalOrder[] {
+  const openOrders = orders.filter(({ status }) => isOpenStatus(status));
+  const finishedOrders = orders
+    .filter(({ status }) => !isOpenStatus(status))
+    .map((order) => ({ order, timeMs: Date.parse(order.statusChangedAt) }))
+    .sort((left, right) => right.timeMs - left.timeMs)
+    .map(({ order }) => order);
+  return sortOrders(openOrders, sort, origin).concat(finishedOrders);
 }

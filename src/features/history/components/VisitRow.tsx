@@ -7,7 +7,7 @@ import { UnsentBadge } from '../../../components/orders/OrderBadges';
 import { IconText } from '../../../components/IconText';
 import { StripedRow } from '../../../components/orders/StripedRow';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { REVIEW_STATE_TONES } from '../../../theme/theme';
+import { REVIEW_STATE_TONES, STATUS_TONES } from '../../../theme/theme';
 
 interface VisitRowProps {
   entry: HistoryEntry;
@@ -37,7 +37,8 @@ export function VisitRow({ entry, isUnsent, onPress }: VisitRowProps): ReactElem
   return (
     <StripedRow
       testID="history-row"
-      status={outcome}
+      tone={STATUS_TONES[outcome]}
+      statusLabel={t(`status.${outcome}`)}
       customerName={customerName}
       address={address}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { OrderFilterChips } from '../../../components/orders/OrderFilterChips';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useProfile, useSettings, useZones } from '../../../store/sessionHooks';
@@ -20,7 +19,6 @@ export function DefaultFilterSettings(): ReactElement {
     <View style={styles.group}>
       <SectionLabel label={t('defaultFilters.label')} />
       <OrderFilterChips
-        Container={ChipGroup}
         filter={filter}
         zones={zones}
         // Resetting the list's own filter makes the new default take effect at once.
