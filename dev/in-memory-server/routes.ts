@@ -4,13 +4,12 @@ import { getMimeType } from 'hono/utils/mime';
 import { z } from 'zod';
 import { buildReport, listOrderChanges, listOrders, listTeam } from './reads';
 import {
-  getOrder,
-  Refusal,
+  createRequestScope,
   runIdempotentWrite,
   type RequestScope,
   type ServerState,
 } from './server-state';
-import * as writes from './writes';
+import { getVisit, recordVisit, runOrderCommand, storeFile } from './writes';
 
 interface Environment {
   Variables: { scope: RequestScope };
@@ -20,8 +19,8 @@ const uploadSchema = z.object({ path: domain.evidencePathSchema, file: z.instanc
 
 function requireRole(role: domain.Role): MiddlewareHandler<Environment> {
   return ({ get }, next) => {
-    if (get('scope').user.role !== role) throw new Refusal('forbidden', `Expected role=${role}`);
-    return next();
+    if (get('scope').actor.role === role) return next();
+    throw new domain.RuleError('forbidden', `Expected role=${role}`);
   };
 }
 
@@ -33,17 +32,26 @@ function parseQuery<Query>(schema: z.ZodType<Query>, queries: Record<string, str
   return schema.parse(Object.fromEntries(entries));
 }
 
-function registerOrderRoutes(app: Hono<Environment>): void {
+function parseWrite<Body>(state: ServerState, schema: z.ZodType<Body>, body: object): Body {
+  return schema.parse(state.failureMode === 'conflict' ? { ...body, version: 0 } : body);
+}
+
+type Command<Body> = (plan: domain.OrderPlan, body: Body, scope: RequestScope) => domain.OrderPlan;
+
+function registerOrderRoutes(app: Hono<Environment>, state: ServerState): void {
   function registerOrderWrite<Body extends { id: string }>(
-    name: 'status' | 'assignment' | 'priority',
+    name: string,
     schema: z.ZodType<Body>,
-    write: (scope: RequestScope, order: domain.SyncedOrder, body: Body) => domain.Order,
+    command: Command<Body>,
   ): void {
-    app.post(`/orders/:id/${name}`, async ({ req, json, get }) => {
-      const scope = get('scope');
-      const body = schema.parse(await req.json());
-      const order = getOrder(scope, req.param('id'));
-      return json(runIdempotentWrite(scope.state, body, () => write(scope, order, body)));
+    app.post(`/orders/:orderId/${name}`, async ({ req, json, var: { scope } }) => {
+      const body = {
+        ...parseWrite(state, schema, await req.json()),
+        orderId: req.param('orderId'),
+      };
+      const write = (): domain.Order =>
+        runOrderCommand(scope, body, (plan) => command(plan, body, scope));
+      return json(runIdempotentWrite(state, body, write));
     });
   }
 
@@ -55,33 +63,67 @@ function registerOrderRoutes(app: Hono<Environment>): void {
     json(listOrderChanges(get('scope'), domain.orderChangesQuerySchema.parse(req.query()))),
   );
   app.on('POST', ['/orders/:id/assignment', '/orders/:id/priority'], supervisorOnly);
-  registerOrderWrite('status', domain.statusRequestSchema, writes.changeStatus);
-  registerOrderWrite('assignment', domain.assignmentRequestSchema, writes.assignOrder);
-  registerOrderWrite('priority', domain.priorityRequestSchema, writes.changePriority);
+  registerOrderWrite('status', domain.statusRequestSchema, domain.planStatusRequest);
+  registerOrderWrite('priority', domain.priorityRequestSchema, (plan, { priority }) =>
+    domain.planPriorityChange(plan, priority),
+  );
+  registerOrderWrite('assignment', domain.assignmentRequestSchema, (plan, body, scope) => {
+    const user = state.users.get(body.courierId);
+    const route = listOrders(scope, { courier: body.courierId });
+    const routeSequence = Math.max(0, ...route.map((order) => order.routeSequence ?? 0)) + 1;
+    const assignee = user && { ...user, active: true };
+    return domain.planAssignment(plan, { ...body, assignee, routeSequence }, scope);
+  });
 }
 
-function registerVisitRoutes(app: Hono<Environment>): void {
-  app.post('/deliveries', courierOnly, async ({ req, json, get }) => {
-    const request = domain.deliveryRequestSchema.parse(await req.json());
-    return json(writes.recordVisit(get('scope'), request), 201);
-  });
-  app.post('/incidents', courierOnly, async ({ req, json, get }) => {
-    const request = domain.incidentRequestSchema.parse(await req.json());
-    return json(writes.recordVisit(get('scope'), request), 201);
-  });
+function registerVisitRoutes(app: Hono<Environment>, state: ServerState): void {
+  function registerVisitUpload(
+    path: string,
+    kind: string,
+    schema: z.ZodType<{ id: string }>,
+  ): void {
+    app.post(path, courierOnly, async ({ req, json, var: { scope } }) => {
+      const request = { kind, ...parseWrite(state, schema, await req.json()) };
+      runIdempotentWrite(state, request, () => recordVisit(scope, request as domain.VisitRequest));
+      const visit = getVisit(scope, request.id);
+      if (!visit.reviewReasons.includes('order_conflict')) return json(visit, 201);
+      throw new domain.RuleError('order_conflict', `id=${visit.id} is stored for review`, visit);
+    });
+  }
+
+  function registerVisitWrite<Body extends { id: string; visitId: string }>(
+    path: string,
+    schema: z.ZodType<Body>,
+    command: Command<Body>,
+  ): void {
+    app.post(path, async ({ req, json, var: { scope } }) => {
+      const body = schema.parse(await req.json());
+      runIdempotentWrite(state, body, () =>
+        runOrderCommand(scope, getVisit(scope, body.visitId), (plan) => command(plan, body, scope)),
+      );
+      return json(getVisit(scope, body.visitId));
+    });
+  }
+
+  registerVisitUpload('/deliveries', 'delivery', domain.deliveryRequestSchema);
+  registerVisitUpload('/incidents', 'incident', domain.incidentRequestSchema);
+  app.post('/mistakes', courierOnly).post('/reviews', supervisorOnly);
+  registerVisitWrite('/mistakes', domain.mistakeRequestSchema, domain.planMistakeReport);
+  registerVisitWrite('/reviews', domain.reviewRequestSchema, domain.planDecision);
   app.post('/photos', courierOnly, async ({ req, json, get }) => {
     const { path, file } = uploadSchema.parse(await req.parseBody());
-    const content = new Uint8Array(await file.arrayBuffer());
-    return json(writes.storeFile(get('scope'), path, content), 201);
+    return json(storeFile(get('scope'), path, new Uint8Array(await file.arrayBuffer())), 201);
   });
-  app.get('/photos/:path', ({ req, body, get }) => {
+  app.get('/photos/:path', ({ req, body }) => {
     const path = req.param('path');
-    const content = get('scope').state.files.get(path);
-    if (!content) throw new Refusal('not_found', `No file with path=${path}`);
+    const content = state.files.get(path);
+    if (!content) throw new domain.RuleError('not_found', `No file with path=${path}`);
     return body(content, 200, { 'Content-Type': getMimeType(path) ?? '' });
   });
-  app.post('/reviews', supervisorOnly, async ({ req, json, get }) =>
-    json(writes.decideReview(get('scope'), domain.reviewRequestSchema.parse(await req.json()))),
+  // An empty digest makes a phone ask for the list.
+  app.get('/uploads/digest', ({ json }) => json({ items: [] }));
+  app.get('/uploads', ({ json }) =>
+    json({ visitIds: [...state.visits.keys()], paths: [...state.files.keys()] }),
   );
   app.get('/reports', supervisorOnly, ({ req, json, get }) =>
     json(buildReport(get('scope'), parseQuery(domain.reportQuerySchema, req.queries()))),
@@ -92,15 +134,18 @@ function registerVisitRoutes(app: Hono<Environment>): void {
 }
 
 function registerUserRoutes(app: Hono<Environment>, state: ServerState): void {
-  const listNotifications = ({ user }: RequestScope): domain.Notification[] =>
-    state.notifications.filter(({ userId }) => userId === user.id);
+  const listNotifications = ({ actor }: RequestScope): domain.Notification[] =>
+    state.notifications.filter(({ userId }) => userId === actor.id);
 
-  app.get('/me', ({ json, get }) => json(get('scope').user));
+  app.get('/me', ({ json, get }) => json(get('scope').actor));
   app.patch('/me', async ({ req, json, get }) => {
-    const user = { ...get('scope').user, ...domain.profileUpdateSchema.parse(await req.json()) };
+    const user = { ...get('scope').actor, ...domain.profileUpdateSchema.parse(await req.json()) };
     state.users.set(user.id, user);
     return json(user);
   });
+  app.put('/me/device-status', async ({ req, json }) =>
+    json(domain.deviceStatusSchema.parse(await req.json())),
+  );
   app.get('/notifications', ({ json, get }) =>
     json({ items: listNotifications(get('scope')), nextCursor: null }),
   );
@@ -122,21 +167,26 @@ function registerUserRoutes(app: Hono<Environment>, state: ServerState): void {
 
 export function createRoutes(state: ServerState): Hono<Environment> {
   const app = new Hono<Environment>();
-  app.onError((error, { json }) => {
+  app.onError((error, { req, json, get }) => {
     const fallbackCode = error instanceof z.ZodError ? 'validation_failed' : 'internal_error';
-    const refusal = error instanceof Refusal ? error : new Refusal(fallbackCode, error.message);
-    const { code, message: detail, extensions } = refusal;
+    const {
+      code,
+      message: detail,
+      visit,
+    } = error instanceof domain.RuleError
+      ? error
+      : new domain.RuleError(fallbackCode, error.message);
+    const readableOrders = code === 'order_conflict' && !visit ? listOrders(get('scope'), {}) : [];
+    const order = readableOrders.find(({ id }) => id === req.param('orderId'));
     const status = domain.PROBLEM_STATUSES[code];
-    return json({ type: 'about:blank', title: code, status, code, detail, ...extensions }, status);
+    return json({ type: 'about:blank', title: code, status, code, detail, visit, order }, status);
   });
   app.use(({ req, set }, next) => {
-    const user = state.users.get(req.header('Authorization')?.replace('Bearer ', '') ?? '');
-    if (!user) throw new Refusal('unauthenticated', "Expected a user's id as the bearer token");
-    set('scope', { state, user: { ...user, databaseEpoch: state.databaseEpoch } });
+    set('scope', createRequestScope(state, req.header('Authorization')?.split(' ')[1] ?? ''));
     return next();
   });
-  registerOrderRoutes(app);
-  registerVisitRoutes(app);
+  registerOrderRoutes(app, state);
+  registerVisitRoutes(app, state);
   registerUserRoutes(app, state);
   return app;
 }

@@ -1,55 +1,36 @@
-import {
-  formatNotification,
-  getBusinessDate,
-  getEffectiveStatus,
-  type DeviceAuditEntry,
-  type Notification,
-  type NotificationContent,
-  type Problem,
-  type ProblemCode,
-  type Profile,
-  type SyncedOrder,
-  type Visit,
-} from '@constancia/domain';
+import * as domain from '@constancia/domain';
 
 /** `offline` drops every connection. `conflict` treats every order version as stale. */
 export type FailureMode = 'offline' | 'conflict';
 
-export class Refusal extends Error {
-  constructor(
-    readonly code: ProblemCode,
-    detail: string,
-    readonly extensions: Pick<Problem, 'visit' | 'order'> = {},
-  ) {
-    super(detail);
-  }
-}
+type StoredOrder = domain.SyncedOrder & { formerCourierIds?: string[] };
 
 export interface ServerState {
   failureMode: FailureMode | null;
   databaseEpoch: string;
   /** A user's id is also their bearer token. */
-  users: Map<string, Profile>;
-  orders: Map<string, SyncedOrder>;
+  users: Map<string, domain.Profile>;
+  orders: Map<string, StoredOrder>;
   /** The id of each changed order, in sequence. A cursor is an index into it. */
   changeLog: string[];
-  /** `<orderId>/<courierId>` for each assignment that ended. */
-  formerAssignments: Set<string>;
-  visits: Map<string, Visit>;
+  visits: Map<string, domain.Visit>;
+  /** Each visit's order as it was when the visit was stored, by visit id. */
+  visitedOrders: Map<string, domain.Order>;
   files: Map<string, Uint8Array<ArrayBuffer>>;
-  notifications: (Notification & { userId: string })[];
-  auditEntries: Map<string, DeviceAuditEntry>;
+  notifications: (domain.Notification & { userId: string })[];
+  auditEntries: Map<string, domain.DeviceAuditEntry>;
   storedWrites: Map<string, { content: string; result: unknown }>;
 }
 
 export interface ServerSeed {
-  users: Profile[];
-  orders: SyncedOrder[];
+  users: domain.Profile[];
+  orders: domain.SyncedOrder[];
 }
 
-export interface RequestScope {
+export interface RequestScope extends domain.CommandContext {
   state: ServerState;
-  user: Profile;
+  actor: domain.Profile;
+  today: string;
 }
 
 export function createServerState({ users, orders }: ServerSeed): ServerState {
@@ -59,8 +40,8 @@ export function createServerState({ users, orders }: ServerSeed): ServerState {
     users: new Map(users.map((user) => [user.id, user])),
     orders: new Map(orders.map((order) => [order.id, order])),
     changeLog: orders.map(({ id }) => id),
-    formerAssignments: new Set(),
     visits: new Map(),
+    visitedOrders: new Map(),
     files: new Map(),
     notifications: [],
     auditEntries: new Map(),
@@ -68,58 +49,52 @@ export function createServerState({ users, orders }: ServerSeed): ServerState {
   };
 }
 
-export function getToday({ user }: RequestScope): string {
-  return getBusinessDate(Date.now(), user.businessTimeZone);
+export function createRequestScope(state: ServerState, token: string): RequestScope {
+  const user = state.users.get(token);
+  if (!user) throw new domain.RuleError('unauthenticated', "Expected a user's id as the token");
+  const actor = { ...user, databaseEpoch: state.databaseEpoch };
+  const [now, timeZone] = [new Date().toISOString(), user.businessTimeZone];
+  return { state, actor, now, timeZone, today: domain.getBusinessDate(now, timeZone) };
 }
 
-/** True for the order's supervisors, its courier and its former couriers. */
-export function canWriteOrder({ state, user }: RequestScope, order: SyncedOrder): boolean {
-  if (user.role === 'supervisor') return user.zoneIds.includes(order.zoneId);
-  return order.courierId === user.id || state.formerAssignments.has(`${order.id}/${user.id}`);
+/** Finds an order of a supervisor's zones, or one that is or was a courier's. */
+export function findOrder(
+  { state, actor, today }: RequestScope,
+  orderId: string,
+  isResent?: boolean,
+): Required<StoredOrder> | undefined {
+  const stored = state.orders.get(orderId);
+  if (!stored) return undefined;
+  const order = {
+    formerCourierIds: [],
+    ...stored,
+    status: domain.getEffectiveStatus(stored, today),
+  };
+  const isPermitted =
+    actor.role === 'courier'
+      ? isResent || domain.wasEverAssigned(order, actor.id)
+      : actor.zoneIds.includes(order.zoneId);
+  return isPermitted ? order : undefined;
 }
 
-export function getOrder(scope: RequestScope, orderId: string): SyncedOrder {
-  const order = scope.state.orders.get(orderId);
-  if (!order || !canWriteOrder(scope, order)) {
-    throw new Refusal('not_found', `No order with orderId=${orderId}`);
-  }
-  return { ...order, status: getEffectiveStatus(order, getToday(scope)) };
-}
-
-export function saveOrder(state: ServerState, order: SyncedOrder): SyncedOrder {
+export function saveOrder(state: ServerState, order: StoredOrder): StoredOrder {
   const saved = { ...order, updatedAt: new Date().toISOString() };
   state.orders.set(order.id, saved);
   state.changeLog.push(order.id);
   return saved;
 }
 
-export function notifyCourier(
-  { notifications }: ServerState,
-  order: SyncedOrder,
-  content: NotificationContent,
-): void {
-  notifications.unshift({
-    ...formatNotification(content, 'en'),
-    id: `notification-${notifications.length + 1}`,
-    userId: order.courierId,
-    orderId: order.id,
-    content,
-    receivedAt: new Date().toISOString(),
-    read: false,
-  });
-}
-
 /** Runs `write` once per request id. A repeat returns the first result. */
-export function runIdempotentWrite<Result>(
+export function runIdempotentWrite(
   { storedWrites }: ServerState,
-  { version, ...request }: { id: string; version?: number },
-  write: () => Result,
-): Result {
-  const content = JSON.stringify(request);
+  request: { id: string },
+  write: () => unknown,
+): unknown {
+  const content = JSON.stringify({ ...request, version: undefined, isResent: undefined });
   const stored = storedWrites.get(request.id) ?? { content, result: write() };
   if (stored.content !== content) {
-    throw new Refusal('idempotency_mismatch', `id=${request.id} was used with other content`);
+    throw new domain.RuleError('idempotency_mismatch', `id=${request.id} has other content`);
   }
   storedWrites.set(request.id, stored);
-  return stored.result as Result;
+  return stored.result;
 }

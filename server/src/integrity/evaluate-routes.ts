@@ -1,29 +1,37 @@
 import { setTimeout } from 'node:timers/promises';
 import {
-  addCalendarDays,
   computeRouteSignals,
   planSignalUpdate,
   type RouteDelivery,
   type RouteSignal,
 } from '@constancia/domain';
-import { and, between, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import { runExclusively } from '../database/advisory-lock';
 import { getFirstRow, runTransaction, type QueryExecutor } from '../database/client';
 import { readDatabasePosition } from '../database/epoch';
 import { integrityProgress } from '../database/schema/integrity';
-import { orders } from '../database/schema/orders';
-import { customers } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { publishChanges } from '../notifications/publish-changes';
+import { lockCustomers, withdrawVerifiedPositions } from '../reviews/verified-positions';
+import { buildCourierDayCondition, buildSnapshotText } from '../visits/visit-expressions';
 
 type IntegrityDependencies = Pick<AppDependencies, 'database' | 'clock'>;
+
+interface SignalUpdate {
+  deliveryId: string;
+  customerId: string;
+  signals: RouteSignal[];
+}
 
 const PAUSE_FACTOR = 3;
 const MAX_PAUSE_MS = 200;
 
-/** Requests share this thread. A step takes longer on a busy one, and so does the pause after it. */
+/**
+ * Pauses in proportion to the step's duration, to leave the event loop to requests. Steps must not
+ * nest, because the outer duration would include the inner pauses.
+ */
 async function runThrottled<Result>(step: () => PromiseLike<Result>): Promise<Result> {
   const startTimeMs = performance.now();
   const result = await step();
@@ -33,11 +41,11 @@ async function runThrottled<Result>(step: () => PromiseLike<Result>): Promise<Re
 
 async function storeSignals(
   transaction: QueryExecutor,
-  deliveryId: string,
-  signals: RouteSignal[],
+  { deliveryId, customerId, signals }: SignalUpdate,
   now: Date,
 ): Promise<void> {
   const condition = eq(visits.id, deliveryId);
+  await lockCustomers(transaction, [customerId]);
   // Read again under the lock: a supervisor may have decided since the route was read.
   const delivery = getFirstRow(
     await transaction.select().from(visits).where(condition).for('no key update'),
@@ -58,13 +66,20 @@ async function storeSignals(
     at: now,
     details: { orderId: delivery.orderId, previousReviewState: delivery.reviewState, ...changes },
   });
+  if (isReopened) {
+    await withdrawVerifiedPositions(
+      { transaction, caller: null, now },
+      [delivery],
+      'integrity_signal',
+    );
+  }
   await publishChanges(transaction, { zoneIds: [delivery.zoneId], userIds: [delivery.courierId] });
 }
 
-async function evaluateRoute(
-  { database, clock }: IntegrityDependencies,
+async function listSignalUpdates(
+  database: QueryExecutor,
   route: { courierId: string; businessDate: string },
-): Promise<void> {
+): Promise<SignalUpdate[]> {
   const { id, lat, lng, accuracyM, locationCapturedAt } = visits;
   const { integritySignals, reviewReasons, reviewState } = visits;
   const rows = await database
@@ -75,43 +90,34 @@ async function evaluateRoute(
       accuracyM,
       locationCapturedAt,
       review: { integritySignals, reviewReasons, reviewState },
-      customer: { lat: customers.lat, lng: customers.lng },
+      customer: {
+        id: buildSnapshotText('customerId'),
+        lat: sql<number | null>`${buildSnapshotText('lat')}::float8`,
+        lng: sql<number | null>`${buildSnapshotText('lng')}::float8`,
+      },
     })
     .from(visits)
-    .innerJoin(orders, eq(orders.id, visits.orderId))
-    .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(
       and(
         eq(visits.kind, 'delivery'),
-        eq(visits.courierId, route.courierId),
-        eq(visits.businessDate, route.businessDate),
-        // Holds in every time zone, and lets the query use the index on courier and time.
-        between(
-          visits.occurredAt,
-          addCalendarDays(route.businessDate, -1),
-          addCalendarDays(route.businessDate, 2),
-        ),
+        buildCourierDayCondition(route.courierId, route.businessDate),
       ),
     );
   // The table's check constraint guarantees a delivery's position and its time.
   const signalsById = computeRouteSignals(rows as RouteDelivery[]);
-  for (const row of rows) {
-    const signals = signalsById.get(row.id) ?? [];
-    if (!planSignalUpdate(row.review, signals)) continue;
-    await runThrottled(() =>
-      runTransaction(database, (transaction) =>
-        storeSignals(transaction, row.id, signals, clock.now()),
-      ),
-    );
-  }
+  return rows.flatMap(({ id: deliveryId, review, customer }) => {
+    const signals = signalsById.get(deliveryId) ?? [];
+    return planSignalUpdate(review, signals)
+      ? { deliveryId, customerId: customer.id, signals }
+      : [];
+  });
 }
 
 /** Evaluates again the whole day of each courier who uploaded a delivery since the last run. */
 export async function evaluateChangedRoutes(
-  dependencies: IntegrityDependencies,
+  { database, clock }: IntegrityDependencies,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { database } = dependencies;
   await runExclusively(database, 'constancia_integrity', async () => {
     const [progress] = await database.select().from(integrityProgress);
     // Read before the deliveries, so that one which commits during this run belongs to the next.
@@ -122,7 +128,12 @@ export async function evaluateChangedRoutes(
       .where(and(eq(visits.kind, 'delivery'), gte(visits.createdXid, progress?.nextXid ?? '0')));
     for (const route of routes) {
       signal?.throwIfAborted();
-      await runThrottled(() => evaluateRoute(dependencies, route));
+      for (const update of await runThrottled(() => listSignalUpdates(database, route))) {
+        signal?.throwIfAborted();
+        await runThrottled(() =>
+          runTransaction(database, (transaction) => storeSignals(transaction, update, clock.now())),
+        );
+      }
     }
     await database
       .insert(integrityProgress)

@@ -1,105 +1,113 @@
-import type { NotificationContent, StatusHistoryEvent } from '@constancia/domain';
+import {
+  createOrderPlan,
+  getEffectiveStatus,
+  groupByKey,
+  RuleError,
+  type BulkWriteResult,
+  type CommandContext,
+} from '@constancia/domain';
 import { eq } from 'drizzle-orm';
-import { recordAudit } from '../audit/record-audit';
-import { canSuperviseZone, type Caller } from '../auth/caller';
+import type { Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
-import { orders, statusHistory } from '../database/schema/orders';
+import { buildAnyCondition } from '../database/expressions';
+import { orders } from '../database/schema/orders';
+import { customers } from '../database/schema/organization';
+import { visits } from '../database/schema/visits';
 import { getToday, type AppDependencies } from '../dependencies';
 import { runIdempotentWrite, type IdentifiedRequest } from '../http/idempotency';
-import { createNotifications } from '../notifications/create-notifications';
-import { publishChanges } from '../notifications/publish-changes';
-import { buildNextUpdatedAt } from './order-expressions';
-import { createOrderNotFoundError } from './read-order';
+import { ProblemError } from '../http/problem';
+import { serializeVisit } from '../visits/serialize-visit';
+import { CUSTOMER_JSON } from './order-expressions';
 import { returnDueOrdersToPending } from './return-to-pending';
+import type { LockedOrder, OrderRecord, WriteContext } from './store-order-plans';
 
-export type OrderRecord = typeof orders.$inferSelect;
+export type { OrderRecord };
 
-/** A transaction that holds the lock on `order`. */
-export interface OrderWrite {
-  transaction: QueryExecutor;
+export interface OrderWrite extends WriteContext {
   caller: Caller;
-  order: OrderRecord;
-  now: Date;
-  today: string;
+  dependencies: AppDependencies;
+  commandContext: CommandContext;
 }
 
-export function wasEverAssigned(
-  order: Pick<OrderRecord, 'courierId' | 'formerCourierIds'>,
-  courierId: string,
-): boolean {
-  return order.courierId === courierId || order.formerCourierIds.includes(courierId);
+export function convertRuleError(error: unknown): never {
+  if (!(error instanceof RuleError)) throw error;
+  throw new ProblemError(error.code, error.message, { visit: error.visit });
 }
 
-/** Locks an order that the caller may write, and runs `operation` once per request id. */
+/** Runs `operation` in a transaction, once per request id. */
 export function runOrderWrite<Result>(
   dependencies: AppDependencies,
   caller: Caller,
-  request: IdentifiedRequest & { orderId: string },
+  request: IdentifiedRequest,
   operation: (write: OrderWrite) => Promise<Result>,
 ): Promise<Result> {
-  const { orderId } = request;
-  return runIdempotentWrite(dependencies.database, caller, request, async (transaction) => {
-    await returnDueOrdersToPending(transaction, dependencies, orderId);
-    const [order] = await transaction
-      .select()
-      .from(orders)
-      .where(eq(orders.id, orderId))
-      .for('no key update');
-    const isPermitted =
-      order &&
-      (caller.role === 'courier'
-        ? wasEverAssigned(order, caller.id)
-        : canSuperviseZone(caller, order.zoneId));
-    if (!isPermitted) throw createOrderNotFoundError(orderId);
-    return operation({
-      transaction,
-      caller,
-      order,
-      now: dependencies.clock.now(),
-      today: getToday(dependencies),
-    });
-  });
+  const { database, clock, config } = dependencies;
+  return runIdempotentWrite(database, caller, request, (transaction) => {
+    const now = clock.now();
+    const timeZone = config.BUSINESS_TIME_ZONE;
+    const commandContext = { actor: caller, now: now.toISOString(), timeZone };
+    return operation({ dependencies, transaction, caller, now, commandContext });
+  }).catch(convertRuleError);
 }
 
-export interface OrderUpdate {
-  auditAction: string;
-  changes: Partial<Pick<OrderRecord, 'status' | 'rescheduledTo' | 'courierId' | 'priority'>>;
-  /** Given for a change of status or courier, which are the changes that increase the version. */
-  history?: { event: StatusHistoryEvent; occurredAt: string; userId: string };
-  notifications?: { userId: string; content: NotificationContent }[];
+function selectOrdersWithCustomers(
+  transaction: QueryExecutor,
+  orderIds: string[],
+): Promise<Pick<LockedOrder, 'record' | 'customer'>[]> {
+  return transaction
+    .select({ record: orders, customer: CUSTOMER_JSON })
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(buildAnyCondition(orders.id, orderIds));
 }
 
-/** Writes the change together with its history, audit entry, notifications and push events. */
-export async function updateOrder(
-  { transaction, caller, order, now }: OrderWrite,
-  { auditAction, changes, history, notifications = [] }: OrderUpdate,
-): Promise<void> {
-  const { courierId = order.courierId, status = order.status } = changes;
-  await transaction
-    .update(orders)
-    .set({
-      ...changes,
-      formerCourierIds: [...order.formerCourierIds, order.courierId].filter(
-        (id) => id !== courierId,
-      ),
-      updatedAt: buildNextUpdatedAt(now.toISOString()),
-      statusChangedAt: changes.status && history?.occurredAt,
-      version: history && order.version + 1,
-    })
-    .where(eq(orders.id, order.id));
-  if (history)
-    await transaction.insert(statusHistory).values({ ...history, orderId: order.id, status });
-  await recordAudit(transaction, caller, {
-    action: auditAction,
-    entityId: order.id,
-    at: now,
-    details: changes,
-  });
-  await createNotifications(
-    transaction,
-    notifications.map((notification) => ({ ...notification, orderId: order.id })),
-    now,
+/** Locks in id order, so that two writes to overlapping orders cannot deadlock. */
+export async function lockOrders(
+  { transaction, dependencies }: OrderWrite,
+  orderIds: string[],
+): Promise<Map<string, LockedOrder>> {
+  const statuses = await transaction
+    .select({ status: orders.status, rescheduledTo: orders.rescheduledTo })
+    .from(orders)
+    .where(buildAnyCondition(orders.id, orderIds))
+    .orderBy(orders.id)
+    .for('no key update');
+  const today = getToday(dependencies);
+  if (statuses.some((order) => getEffectiveStatus(order, today) !== order.status)) {
+    await returnDueOrdersToPending(transaction, dependencies, ...orderIds);
+  }
+  const allVisitRows = await transaction
+    .select()
+    .from(visits)
+    .where(buildAnyCondition(visits.orderId, orderIds))
+    .orderBy(visits.id)
+    .for('no key update');
+  const visitRowsByOrderId = groupByKey(allVisitRows, ({ orderId }) => orderId);
+  return new Map(
+    (await selectOrdersWithCustomers(transaction, orderIds)).map(({ record, customer }) => {
+      const visitRows = visitRowsByOrderId.get(record.id) ?? [];
+      const plan = createOrderPlan({ ...record, customer }, visitRows.map(serializeVisit));
+      return [record.id, { record, customer, visitRows, initialPlan: plan, plan }];
+    }),
   );
-  const affectedCourierIds = [order.courierId, courierId].filter((id) => id !== caller.id);
-  await publishChanges(transaction, { zoneIds: [order.zoneId], userIds: affectedCourierIds });
+}
+
+/** Calls `planWrite` once for each distinct id, and reports those for which it throws a refusal. */
+export function planBulkWrite(
+  ids: string[],
+  planWrite: (id: string) => void,
+  findReceiptNumber: (id: string) => string | undefined,
+): BulkWriteResult {
+  const distinctIds = new Set(ids);
+  const skipped: BulkWriteResult['skipped'] = [];
+  for (const id of distinctIds) {
+    try {
+      planWrite(id);
+    } catch (error) {
+      if (!(error instanceof RuleError || error instanceof ProblemError)) throw error;
+      const receiptNumber = error.code === 'not_found' ? null : (findReceiptNumber(id) ?? null);
+      skipped.push({ id, receiptNumber, cause: error.code });
+    }
+  }
+  return { appliedCount: distinctIds.size - skipped.length, skipped };
 }

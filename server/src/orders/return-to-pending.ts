@@ -1,32 +1,34 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/client';
+import { buildAnyCondition } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
 import { orders, statusHistory } from '../database/schema/orders';
 import { getToday, type AppDependencies } from '../dependencies';
 import { buildNextUpdatedAt, IS_OPEN_ORDER } from './order-expressions';
 
 /**
- * Records the return to pending of every rescheduled order whose date has come, or of `orderId`
- * alone, and returns their count. The version stays, so a queued delivery remains valid.
+ * Records the return to pending of every rescheduled order whose date has come, or of those
+ * among `orderIds`, and returns their count. The version stays, so a queued delivery remains valid.
  */
 export async function returnDueOrdersToPending(
   executor: QueryExecutor,
   dependencies: Pick<AppDependencies, 'clock' | 'config'>,
-  orderId?: string,
+  ...orderIds: string[]
 ): Promise<number> {
   const now = dependencies.clock.now().toISOString();
+  const isTargeted = orderIds.length > 0;
   const dueOrderIds = executor
     .select({ id: orders.id })
     .from(orders)
     .where(
       and(
-        orderId ? eq(orders.id, orderId) : IS_OPEN_ORDER,
+        isTargeted ? buildAnyCondition(orders.id, orderIds) : IS_OPEN_ORDER,
         eq(orders.status, 'rescheduled'),
         lte(orders.rescheduledTo, getToday(dependencies)),
       ),
     )
     // Waiting for one order while holding others could deadlock with an integration batch.
-    .for('no key update', orderId ? {} : { skipLocked: true });
+    .for('no key update', isTargeted ? {} : { skipLocked: true });
   const updateStatement = executor
     .update(orders)
     .set({

@@ -1,19 +1,22 @@
 import {
   assignmentRequestSchema,
+  bulkAssignmentRequestSchema,
+  bulkPriorityRequestSchema,
+  bulkWriteResultSchema,
   orderChangesQuerySchema,
   orderChangesSchema,
   orderDetailSchema,
   orderListQuerySchema,
   orderPageSchema,
   orderSchema,
+  planPriorityChange,
+  planStatusRequest,
   priorityRequestSchema,
   statusRequestSchema,
-  type Order,
 } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
-import type { Caller } from '../auth/caller';
-import { getToday, type AppDependencies } from '../dependencies';
-import type { IdentifiedRequest } from '../http/idempotency';
+import { createReadExecutor } from '../database/request-pools';
+import { getToday, selectPool, type AppDependencies } from '../dependencies';
 import {
   allowCallers,
   describeJsonBody,
@@ -24,9 +27,11 @@ import {
 } from '../http/route';
 import { listOrderChanges } from './list-order-changes';
 import { listOrders } from './list-orders';
-import { changeOrderPriority, changeOrderStatus, reassignOrder } from './order-commands';
-import { runOrderWrite, type OrderWrite } from './order-updates';
-import { readOrder, readOrderDetail } from './read-order';
+import { createAssignmentCommand, runBulkOrderCommand, runOrderCommand } from './order-commands';
+import { readOrderDetail } from './read-order';
+
+/** Holds `MAX_BULK_ORDER_COUNT` ids of the maximum length. */
+const MAX_BULK_BODY_BYTES = 1024 * 1024;
 
 const tags = ['Orders'];
 const writeResponses = {
@@ -94,30 +99,48 @@ const priorityRoute = createRoute({
   method: 'post',
   path: '/orders/{id}/priority',
   tags,
-  summary: "Change an order's priority",
+  summary: "Change an open order's priority",
   ...allowCallers(['supervisor']),
   request: { params: idParameterSchema, body: describeJsonBody(priorityRequestSchema) },
   responses: writeResponses,
 });
 
+const bulkRouteDefaults = {
+  method: 'post' as const,
+  tags,
+  ...allowCallers(['supervisor'], { maxBodyBytes: MAX_BULK_BODY_BYTES }),
+  responses: {
+    200: describeJsonResponse(bulkWriteResultSchema, 'What was changed and what was skipped'),
+    ...PROBLEM_RESPONSES,
+  },
+};
+
+const bulkAssignmentRoute = createRoute({
+  ...bulkRouteDefaults,
+  path: '/orders/bulk-assignment',
+  summary: "Move open orders to the end of another courier's route",
+  request: { body: describeJsonBody(bulkAssignmentRequestSchema) },
+});
+
+const bulkPriorityRoute = createRoute({
+  ...bulkRouteDefaults,
+  path: '/orders/bulk-priority',
+  summary: 'Change the priority of open orders',
+  request: { body: describeJsonBody(bulkPriorityRequestSchema) },
+});
+
 export function registerOrderRoutes(app: App, dependencies: AppDependencies): void {
   const { database } = dependencies;
-
-  function runCommand(
-    caller: Caller,
-    orderId: string,
-    body: IdentifiedRequest,
-    command: (write: OrderWrite) => Promise<void>,
-  ): Promise<Order> {
-    return runOrderWrite(dependencies, caller, { ...body, orderId }, async (write) => {
-      await command(write);
-      return readOrder(write.transaction, orderId, write.today);
-    });
-  }
+  const uploadDependencies = selectPool(dependencies, 'uploads');
 
   app.openapi(listRoute, async ({ req, json, get }) =>
     json(
-      await listOrders(database, get('caller'), req.valid('query'), getToday(dependencies)),
+      await listOrders(
+        createReadExecutor(dependencies, req),
+        get('caller'),
+        req.valid('query'),
+        getToday(dependencies),
+      ),
       200,
     ),
   );
@@ -132,26 +155,51 @@ export function registerOrderRoutes(app: App, dependencies: AppDependencies): vo
   });
 
   app.openapi(statusRoute, async ({ req, json, get }) => {
-    const body = req.valid('json');
-    const order = await runCommand(get('caller'), req.valid('param').id, body, (write) =>
-      changeOrderStatus(write, body),
+    const request = { ...req.valid('json'), orderId: req.valid('param').id };
+    const order = await runOrderCommand(
+      get('caller').role === 'courier' ? uploadDependencies : dependencies,
+      get('caller'),
+      request,
+      (write) => (plan) => planStatusRequest(plan, request, write.commandContext),
     );
     return json(order, 200);
   });
 
   app.openapi(assignmentRoute, async ({ req, json, get }) => {
-    const body = req.valid('json');
-    const order = await runCommand(get('caller'), req.valid('param').id, body, (write) =>
-      reassignOrder(write, body.courierId),
+    const request = { ...req.valid('json'), orderId: req.valid('param').id };
+    const order = await runOrderCommand(dependencies, get('caller'), request, (write) =>
+      createAssignmentCommand(write, request),
     );
     return json(order, 200);
   });
 
   app.openapi(priorityRoute, async ({ req, json, get }) => {
-    const body = req.valid('json');
-    const order = await runCommand(get('caller'), req.valid('param').id, body, (write) =>
-      changeOrderPriority(write, body.priority),
+    const request = { ...req.valid('json'), orderId: req.valid('param').id };
+    const order = await runOrderCommand(
+      dependencies,
+      get('caller'),
+      request,
+      () => (plan) => planPriorityChange(plan, request.priority),
     );
     return json(order, 200);
+  });
+
+  app.openapi(bulkAssignmentRoute, async ({ req, json, get }) => {
+    const request = req.valid('json');
+    const result = await runBulkOrderCommand(dependencies, get('caller'), request, (write) =>
+      createAssignmentCommand(write, request),
+    );
+    return json(result, 200);
+  });
+
+  app.openapi(bulkPriorityRoute, async ({ req, json, get }) => {
+    const request = req.valid('json');
+    const result = await runBulkOrderCommand(
+      dependencies,
+      get('caller'),
+      request,
+      () => (plan) => planPriorityChange(plan, request.priority),
+    );
+    return json(result, 200);
   });
 }

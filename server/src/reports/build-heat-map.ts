@@ -27,6 +27,10 @@ const EXTENT_MARGIN_M = 1000;
 const MIN_CELL_SIZE_M = 20;
 const WORLD_BOUNDS: MapBounds = { south: -90, west: -180, north: 90, east: 180 };
 
+// Arithmetic on a stored coordinate as small as 5e-324 underflows. The two operations round it to 0.
+const LATITUDE = sql<number>`(${visits.lat} + 1e-20 - 1e-20)`;
+const LONGITUDE = sql<number>`(${visits.lng} + 1e-20 - 1e-20)`;
+
 const VISIT_BOUNDS_JSON = buildJsonObject<MapBounds>({
   south: min(visits.lat),
   west: min(visits.lng),
@@ -65,8 +69,8 @@ function buildGrid(
     MIN_CELL_SIZE_M / METERS_PER_DEGREE_LATITUDE,
   );
   return {
-    row: sql`floor(${visits.lat} / ${cellHeight})::int`,
-    column: sql`floor(${visits.lng} / ${cellHeight / longitudeScale})::int`,
+    row: sql`floor(${LATITUDE} / ${cellHeight})::int`,
+    column: sql`floor(${LONGITUDE} / ${cellHeight / longitudeScale})::int`,
     cellSizeM: cellHeight * METERS_PER_DEGREE_LATITUDE,
   };
 }
@@ -111,8 +115,8 @@ export async function buildHeatMap(
   // OFFSET 0 keeps this a subquery. Merged, the planner expects a cell per row and sorts them all.
   const points = executor
     .select({
-      lat: visits.lat,
-      lng: visits.lng,
+      lat: LATITUDE.as('lat'),
+      lng: LONGITUDE.as('lng'),
       row: row.as('cell_row'),
       column: column.as('cell_column'),
     })
@@ -132,8 +136,8 @@ export async function buildHeatMap(
     executor
       .select({
         visitId: sql<string>`(array_agg(${visits.id} order by ${visits.occurredAt} desc))[1]`,
-        lat: sql<number>`avg(${visits.lat})`,
-        lng: sql<number>`avg(${visits.lng})`,
+        lat: sql<number>`avg(${LATITUDE})`,
+        lng: sql<number>`avg(${LONGITUDE})`,
         count: count(),
         bounds: VISIT_BOUNDS_JSON,
       })

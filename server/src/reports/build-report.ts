@@ -1,4 +1,9 @@
-import type { IncidentReason, Report, ReportQuery } from '@constancia/domain';
+import {
+  sumDeliveries,
+  type IncidentReason,
+  type Report,
+  type ReportQuery,
+} from '@constancia/domain';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { getFirstRow, type QueryExecutor } from '../database/client';
@@ -9,43 +14,19 @@ import { visits } from '../database/schema/visits';
 import { buildOverdueCondition } from '../orders/order-expressions';
 import { IS_COUNTED_DELIVERY, IS_PENDING_REVIEW } from '../visits/visit-expressions';
 import { countProgress } from './progress';
-import { resolveReportScope } from './report-scope';
+import { resolveReportScope, type ReportScope } from './report-scope';
 
-function sumByKey<Key>(pairs: [Key, number][]): [Key, number][] {
-  const totals = new Map<Key, number>();
-  for (const [key, value] of pairs) totals.set(key, (totals.get(key) ?? 0) + value);
-  return [...totals].sort(([left], [right]) => (left < right ? -1 : 1));
-}
+type BacklogCounts = Pick<
+  Report,
+  'overdueCount' | 'rejectedProofCount' | 'outOfZoneCount' | 'openIncidentCount'
+>;
 
-export async function buildReport(
+async function countBacklog(
   executor: QueryExecutor,
-  caller: Caller,
-  query: ReportQuery,
+  { orderCondition, visitCondition }: ReportScope,
   today: string,
-): Promise<Report> {
-  const scope = resolveReportScope(caller, query, today);
-  const { period, orderCondition, visitCondition, periodVisitCondition } = scope;
-
-  const [
-    progress,
-    deliveryGroups,
-    overdueCount,
-    rejectedProofCount,
-    reviewCounts,
-    incidentsByReason,
-    zoneRows,
-  ] = await Promise.all([
-    countProgress(executor, { groupBy: 'zoneId', orderCondition, period, today }),
-    executor
-      .select({
-        date: visits.businessDate,
-        hour: visits.businessHour,
-        deliveryCount: count(),
-        onTimeCount: countWhere(visits.onTime),
-      })
-      .from(visits)
-      .where(and(periodVisitCondition, IS_COUNTED_DELIVERY))
-      .groupBy(visits.businessDate, visits.businessHour),
+): Promise<BacklogCounts> {
+  const [overdueCount, rejectedProofCount, reviewCounts] = await Promise.all([
     executor.$count(orders, and(orderCondition, buildOverdueCondition(today))),
     executor.$count(orders, and(orderCondition, sql`${orders.proofIssue} = 'rejected'`)),
     executor
@@ -55,6 +36,28 @@ export async function buildReport(
       })
       .from(visits)
       .where(and(visitCondition, IS_PENDING_REVIEW)),
+  ]);
+  return { overdueCount, rejectedProofCount, ...getFirstRow(reviewCounts) };
+}
+
+export async function buildReport(
+  executor: QueryExecutor,
+  caller: Caller,
+  query: ReportQuery,
+  today: string,
+): Promise<Report> {
+  const scope = resolveReportScope(caller, query, today);
+  const { period, orderCondition, periodVisitCondition } = scope;
+  const { businessDate: date, businessHour: hour, onTime } = visits;
+
+  const [progress, backlogCounts, deliveryGroups, incidentsByReason, zoneRows] = await Promise.all([
+    countProgress(executor, { groupBy: 'zoneId', orderCondition, period, today }),
+    countBacklog(executor, scope, today),
+    executor
+      .select({ date, hour, onTime, count: count() })
+      .from(visits)
+      .where(and(periodVisitCondition, IS_COUNTED_DELIVERY))
+      .groupBy(date, hour, onTime),
     executor
       .select({ reason: sql<IncidentReason>`${visits.reason}`, count: count() })
       .from(visits)
@@ -71,21 +74,9 @@ export async function buildReport(
   return {
     ...period,
     progress: progress.overall,
-    zones: zoneRows.map((zone) => ({
-      ...zone,
-      progress: progress.getGroupProgress(zone.id),
-    })),
-    overdueCount,
-    rejectedProofCount,
-    ...getFirstRow(reviewCounts),
-    deliveryCount: deliveryGroups.reduce((total, group) => total + group.deliveryCount, 0),
-    onTimeCount: deliveryGroups.reduce((total, group) => total + group.onTimeCount, 0),
-    deliveriesByHour: sumByKey(
-      deliveryGroups.map((group) => [group.hour, group.deliveryCount]),
-    ).map(([hour, count]) => ({ hour, count })),
-    deliveriesByDay: sumByKey(deliveryGroups.map((group) => [group.date, group.deliveryCount])).map(
-      ([date, count]) => ({ date, count }),
-    ),
+    zones: zoneRows.map((zone) => ({ ...zone, progress: progress.getGroupProgress(zone.id) })),
+    ...backlogCounts,
+    ...sumDeliveries(deliveryGroups),
     incidentsByReason,
   };
 }

@@ -12,7 +12,6 @@ import { deviceStatuses } from '../database/schema/devices';
 import { orders } from '../database/schema/orders';
 import { users } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
-import { getToday, type AppDependencies } from '../dependencies';
 import { buildOverdueCondition, IS_OPEN_ORDER } from '../orders/order-expressions';
 import { buildCourierDayCondition, IS_COUNTED_VISIT } from '../visits/visit-expressions';
 import { countProgress } from './progress';
@@ -104,20 +103,19 @@ function listCouriers(
 }
 
 export async function listTeam(
-  dependencies: AppDependencies,
+  executor: QueryExecutor,
   caller: Caller,
+  { now, today }: { now: Date; today: string },
 ): Promise<TeamMember[]> {
-  const { database, clock } = dependencies;
-  const today = getToday(dependencies);
   const orderCondition = buildZoneCondition(orders.zoneId, caller);
   const [progress, openRows, outcomeRows] = await Promise.all([
-    countProgress(database, {
+    countProgress(executor, {
       groupBy: 'courierId',
       orderCondition,
       period: { from: today, to: today },
       today,
     }),
-    database
+    executor
       .select({
         courierId: orders.courierId,
         counts: {
@@ -129,7 +127,7 @@ export async function listTeam(
       .from(orders)
       .where(and(orderCondition, IS_OPEN_ORDER))
       .groupBy(orders.courierId),
-    database
+    executor
       .select({
         courierId: visits.courierId,
         visitCount: count(),
@@ -149,7 +147,7 @@ export async function listTeam(
   ]);
   const openCountsByCourierId = new Map(openRows.map((row) => [row.courierId, row.counts]));
   const outcomesByCourierId = new Map(outcomeRows.map((row) => [row.courierId, row]));
-  const couriers = await listCouriers(database, caller, today, [...openCountsByCourierId.keys()]);
+  const couriers = await listCouriers(executor, caller, today, [...openCountsByCourierId.keys()]);
 
   return couriers.map(({ firstVisitAt, ...courier }) => {
     const openCounts = openCountsByCourierId.get(courier.id) ?? NO_OPEN_ORDERS;
@@ -160,7 +158,7 @@ export async function listTeam(
       ...openCounts,
       ...computeProductivity(outcomes, courier.dailyGoal),
       progress: progress.getGroupProgress(courier.id),
-      estimatedFinishAt: courier.active ? estimateFinishTime(pace, clock.now()) : null,
+      estimatedFinishAt: courier.active ? estimateFinishTime(pace, now) : null,
     };
   });
 }

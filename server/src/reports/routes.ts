@@ -8,6 +8,7 @@ import {
   teamPageSchema,
 } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
+import { createReadExecutor } from '../database/request-pools';
 import { getToday, type AppDependencies } from '../dependencies';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
 import { buildHeatMap, listOutOfZoneDeliveries } from './build-heat-map';
@@ -55,18 +56,26 @@ const teamRoute = createRoute({
 });
 
 export function registerReportRoutes(app: App, dependencies: AppDependencies): void {
-  const { database } = dependencies;
-
   app.openapi(reportRoute, async ({ req, json, get }) =>
     json(
-      await buildReport(database, get('caller'), req.valid('query'), getToday(dependencies)),
+      await buildReport(
+        createReadExecutor(dependencies, req),
+        get('caller'),
+        req.valid('query'),
+        getToday(dependencies),
+      ),
       200,
     ),
   );
 
   app.openapi(heatMapRoute, async ({ req, json, get }) =>
     json(
-      await buildHeatMap(database, get('caller'), req.valid('query'), getToday(dependencies)),
+      await buildHeatMap(
+        createReadExecutor(dependencies, req),
+        get('caller'),
+        req.valid('query'),
+        getToday(dependencies),
+      ),
       200,
     ),
   );
@@ -74,13 +83,19 @@ export function registerReportRoutes(app: App, dependencies: AppDependencies): v
   app.openapi(outOfZoneRoute, async ({ req, json, get }) => {
     const today = getToday(dependencies);
     return json(
-      await listOutOfZoneDeliveries(database, get('caller'), req.valid('query'), today),
+      await listOutOfZoneDeliveries(
+        createReadExecutor(dependencies, req),
+        get('caller'),
+        req.valid('query'),
+        today,
+      ),
       200,
     );
   });
 
-  app.openapi(teamRoute, async ({ json, get }) => {
-    const items = await listTeam(dependencies, get('caller'));
+  app.openapi(teamRoute, async ({ req, json, get }) => {
+    const time = { now: dependencies.clock.now(), today: getToday(dependencies) };
+    const items = await listTeam(createReadExecutor(dependencies, req), get('caller'), time);
     return json({ items, nextCursor: null }, 200);
   });
 }

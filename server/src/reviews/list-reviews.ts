@@ -1,14 +1,16 @@
 import {
   getVisitTime,
+  type ReviewDecisionRecord,
+  type ReviewFilter,
   type ReviewItem,
   type ReviewListQuery,
   type ReviewPage,
 } from '@constancia/domain';
 import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import { buildZoneCondition, type Caller } from '../auth/caller';
+import type { Caller } from '../auth/caller';
 import { getFirstRow, type QueryExecutor } from '../database/client';
-import { countWhere } from '../database/expressions';
+import { buildIsoString, buildJsonObject, countWhere } from '../database/expressions';
+import { auditEntries } from '../database/schema/audit';
 import { orders } from '../database/schema/orders';
 import { customers, users, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
@@ -18,9 +20,13 @@ import { buildOrderJson } from '../orders/order-expressions';
 import { visitPositionSchema } from '../visits/list-history';
 import { serializeVisit } from '../visits/serialize-visit';
 import { buildVisitAccessCondition } from '../visits/visit-access';
+import {
+  ALL_REASONS,
+  buildVisitScopeCondition,
+  IS_PENDING_REVIEW,
+  REVIEW_CAUSE,
+} from '../visits/visit-expressions';
 
-// Literal values, so that the planner can match the partial indexes.
-export const IS_PENDING_REVIEW = sql`${visits.reviewState} = 'pending'`;
 const LIST_DEFINITIONS = {
   pending: {
     condition: IS_PENDING_REVIEW,
@@ -36,7 +42,19 @@ const LIST_DEFINITIONS = {
   },
 };
 
-const reviewers = alias(users, 'reviewers');
+const DECISION_JSON = buildJsonObject<ReviewDecisionRecord>({
+  decision: sql`split_part(${auditEntries.action}, '.', 2)`,
+  comment: sql`nullif(${auditEntries.details} ->> 'comment', '')`,
+  reviewerName: users.name,
+  decidedAt: buildIsoString(auditEntries.at),
+});
+
+// Literal values, so that the planner can match the partial index on decisions.
+const DECISIONS_JSON = sql<ReviewDecisionRecord[]>`(
+  select coalesce(json_agg(${DECISION_JSON} order by ${auditEntries.id}), '[]')
+  from ${auditEntries} join ${users} on ${users.id} = ${auditEntries.userId}
+  where ${auditEntries.entityId} = ${visits.id}
+    and ${auditEntries.action} in ('review.accepted', 'review.rejected'))`;
 
 export function createVisitNotFoundError(visitId: string): ProblemError {
   return new ProblemError('not_found', `No delivery or incident with visitId=${visitId}`);
@@ -52,23 +70,22 @@ async function selectReviewItems(
     .select({
       visit: visits,
       order: buildOrderJson(today),
-      courierName: users.name,
-      reviewerName: reviewers.name,
+      reviewerName: users.name,
+      decisions: DECISIONS_JSON,
       isVerifiedPositionSource: sql<boolean>`${customers.verifiedVisitId} is not distinct from ${visits.id}`,
     })
     .from(visits)
     .innerJoin(orders, eq(orders.id, visits.orderId))
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .innerJoin(zones, eq(zones.id, orders.zoneId))
-    .innerJoin(users, eq(users.id, visits.courierId))
-    .leftJoin(reviewers, eq(reviewers.id, visits.reviewedBy))
+    .leftJoin(users, eq(users.id, visits.reviewedBy))
     .where(where)
     .orderBy(...orderBy);
   return rows.map((row) => ({
     ...row,
     visit: serializeVisit(row.visit),
     snapshot: row.visit.snapshot,
-    decisions: [],
+    courierName: row.visit.snapshot.courierName,
   }));
 }
 
@@ -84,6 +101,32 @@ export async function readReviewItem(
   return item;
 }
 
+/** Applies every filter except `kind`. */
+export function buildReviewCondition(caller: Caller, filter: ReviewFilter): SQL | undefined {
+  const { reason, cause, date, outOfZone } = filter;
+  return and(
+    buildVisitScopeCondition(caller, filter),
+    reason && sql`${ALL_REASONS} && ${sql.param(reason)}::text[]`,
+    cause && inArray(REVIEW_CAUSE, cause),
+    date === undefined ? undefined : eq(visits.businessDate, date),
+    outOfZone === undefined ? undefined : eq(visits.outOfZone, outOfZone),
+  );
+}
+
+export async function countVisitsByKind(
+  executor: QueryExecutor,
+  condition: SQL | undefined,
+): Promise<ReviewPage['counts']> {
+  const rows = await executor
+    .select({
+      delivery: countWhere(eq(visits.kind, 'delivery')),
+      incident: countWhere(eq(visits.kind, 'incident')),
+    })
+    .from(visits)
+    .where(condition);
+  return getFirstRow(rows);
+}
+
 export async function listReviews(
   executor: QueryExecutor,
   caller: Caller,
@@ -93,14 +136,7 @@ export async function listReviews(
   const { condition, timeColumn, direction, operator } = LIST_DEFINITIONS[query.state];
   const position = decodeCursor(query.cursor, visitPositionSchema);
   const orderBy = [direction(timeColumn), direction(visits.id)];
-  const countedCondition = and(
-    condition,
-    buildZoneCondition(visits.zoneId, caller, query.zone),
-    query.courier && inArray(visits.courierId, query.courier),
-    query.reason &&
-      sql`array_append(${visits.reviewReasons}, ${visits.reason}) && ${sql.param(query.reason)}::text[]`,
-    query.outOfZone === undefined ? undefined : eq(visits.outOfZone, query.outOfZone),
-  );
+  const countedCondition = and(condition, buildReviewCondition(caller, query));
   const pageIds = executor
     .select({ id: visits.id })
     .from(visits)
@@ -114,15 +150,9 @@ export async function listReviews(
     .orderBy(...orderBy)
     .limit(query.limit + 1);
 
-  const [items, countRows] = await Promise.all([
+  const [items, counts] = await Promise.all([
     selectReviewItems(executor, today, inArray(visits.id, pageIds), orderBy),
-    executor
-      .select({
-        delivery: countWhere(eq(visits.kind, 'delivery')),
-        incident: countWhere(eq(visits.kind, 'incident')),
-      })
-      .from(visits)
-      .where(countedCondition),
+    countVisitsByKind(executor, countedCondition),
   ]);
   const page = createPage(items, query.limit, {
     getItem: (item) => item,
@@ -131,5 +161,5 @@ export async function listReviews(
       visit.id,
     ],
   });
-  return { ...page, counts: getFirstRow(countRows) };
+  return { ...page, counts };
 }

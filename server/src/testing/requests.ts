@@ -82,6 +82,18 @@ export function decideReview(
   visitId: string,
   decision: string,
   comment?: string,
+  values: Record<string, unknown> = {},
 ) {
-  return supervisor.api.post('/reviews', { id: generateTestId('r'), visitId, decision, comment });
+  return supervisor.api.post('/reviews', {
+    id: generateTestId('r'),
+    visitId,
+    decision,
+    comment,
+    ...values,
+  });
+}
+
+export function reportMistake(courier: { api: ApiClient }, visitId: string) {
+  const reportedAt = new Date().toISOString();
+  return courier.api.post('/mistakes', { id: generateTestId('m'), visitId, reportedAt });
 }

@@ -2,70 +2,91 @@ import {
   evaluateVisit,
   getVisitOutcome,
   getVisitTime,
-  getZonedTime,
-  planVisitTransitions,
-  type OrderStatus,
+  wasEverAssigned,
+  type Visit,
+  type VisitContext,
   type VisitRequest,
+  type VisitSnapshot,
+  type ZoneArea,
 } from '@constancia/domain';
 import type { VisitRow } from './serialize-visit';
-import type { VisitedOrder } from './visit-statements';
 
-export interface VisitUpload {
+export interface VisitUpload extends Pick<
+  VisitContext,
+  'courierId' | 'deviceTime' | 'serverTime' | 'timeZone' | 'uploadGrant'
+> {
   request: VisitRequest;
   requestHash: string;
-  courierId: string;
-  deviceTime: string | null;
-  serverTime: Date;
-  timeZone: string;
 }
 
+/** The order now, with its facts and its zone's area at the time of the visit. */
+export type VisitedOrder = VisitContext['order'] &
+  ZoneArea & { formerCourierIds: string[]; snapshot: VisitSnapshot };
+
 export interface VisitPlan {
+  visit: Visit;
   row: VisitRow;
-  /** The statuses to add to the order's history; none on a conflict. */
-  transitions: OrderStatus[];
   conflict: string | null;
 }
 
 /** Applies the business rules to an upload. Nothing that the client derived is trusted. */
 export function planVisit(upload: VisitUpload, order: VisitedOrder): VisitPlan {
+  // Object literals throughout, because V8 is several times slower with spreads.
+  const { courierId, deviceTime, serverTime, timeZone, uploadGrant } = upload;
   const { snapshot } = order;
-  const { visit, conflict } = evaluateVisit(upload.request, {
-    ...upload,
+  const { visit, conflict, businessTime } = evaluateVisit(upload.request, {
     order,
     snapshot,
     zone: order,
+    courierId,
+    deviceTime,
+    serverTime,
+    timeZone,
+    uploadGrant,
+    isAssignmentUnknown: !wasEverAssigned(order, courierId),
   });
-  const occurredAt = getVisitTime(visit);
-  const businessTime = getZonedTime(occurredAt, upload.timeZone);
-  const outcome = getVisitOutcome(visit);
-  const columns = {
+  const delivery = visit.kind === 'delivery' ? visit : null;
+  const incident = visit.kind === 'incident' ? visit : null;
+  const row: VisitRow = {
+    id: visit.id,
+    kind: visit.kind,
+    orderId: visit.orderId,
+    courierId,
     zoneId: snapshot.zoneId,
     snapshot,
-    occurredAt,
+    occurredAt: getVisitTime(visit),
     businessDate: businessTime.date,
     businessHour: businessTime.hour,
-    outcome,
-    scannedValue: null,
-    scanMethod: null,
-    locationCapturedAt: null,
-    outOfZone: false,
-    handoverMethod: 'in_person' as const,
-    receiverName: null,
-    receiverRelation: null,
-    receiverDocument: null,
-    signaturePath: null,
-    biometricPassed: null,
-    reason: null,
-    note: null,
-    rescheduledTo: null,
+    onTime: visit.onTime,
+    lat: visit.lat,
+    lng: visit.lng,
+    accuracyM: visit.accuracyM,
+    distanceM: visit.distanceM,
+    photoPaths: visit.photoPaths,
+    outcome: getVisitOutcome(visit),
+    outcomeState: visit.outcomeState,
+    scannedValue: delivery && delivery.scannedValue,
+    scanMethod: delivery && delivery.scanMethod,
+    locationCapturedAt: delivery && delivery.locationCapturedAt,
+    outOfZone: delivery?.outOfZone ?? false,
+    handoverMethod: delivery?.handoverMethod ?? 'in_person',
+    receiverName: delivery && delivery.receiverName,
+    receiverRelation: delivery && delivery.receiverRelation,
+    receiverDocument: delivery && delivery.receiverDocument,
+    signaturePath: delivery && delivery.signaturePath,
+    biometricPassed: delivery && delivery.biometricPassed,
+    integritySignals: visit.integritySignals,
+    reason: incident && incident.reason,
+    note: incident && incident.note,
+    rescheduledTo: incident && incident.rescheduledTo,
+    reviewState: visit.reviewState,
+    reviewReasons: visit.reviewReasons,
+    reviewComment: null,
     reviewedBy: null,
+    reviewedAt: null,
+    orderVersion: visit.orderVersion,
     requestHash: upload.requestHash,
-    receivedAt: upload.serverTime.toISOString(),
+    receivedAt: serverTime.toISOString(),
   };
-  const isApplied = visit.outcomeState === 'applied';
-  return {
-    row: { ...columns, ...visit },
-    transitions: (isApplied && planVisitTransitions(order.status, outcome)) || [],
-    conflict,
-  };
+  return { visit, row, conflict };
 }

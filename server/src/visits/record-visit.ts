@@ -1,8 +1,10 @@
 import {
-  getBusinessDate,
+  assertRescheduleDateValid,
+  buildVisitStep,
   getEffectiveStatus,
-  getRescheduleRange,
-  type IncidentRequest,
+  getVisitTime,
+  redactVisitForCourier,
+  wasEverAssigned,
   type Visit,
   type VisitRequest,
 } from '@constancia/domain';
@@ -12,12 +14,14 @@ import { visits } from '../database/schema/visits';
 import { getToday, type AppDependencies } from '../dependencies';
 import { computeRequestHash, createIdReuseError } from '../http/idempotency';
 import { ProblemError } from '../http/problem';
-import { wasEverAssigned } from '../orders/order-updates';
+import { convertRuleError } from '../orders/order-updates';
 import { createOrderNotFoundError } from '../orders/read-order';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
-import { planVisit, type VisitUpload } from './plan-visit';
-import { serializeVisit, type VisitRow } from './serialize-visit';
-import { prepareVisitStatements } from './visit-statements';
+import { planVisit, type VisitedOrder, type VisitUpload } from './plan-visit';
+import { serializeVisit } from './serialize-visit';
+import { buildSnapshot, readVisitFactsAt } from './visit-facts';
+import { prepareVisitStatements, type OrderLookup } from './visit-statements';
+import { createZoneAreaReader } from './zone-area-cache';
 
 const MAX_WRITE_ATTEMPTS = 5;
 
@@ -27,24 +31,12 @@ export type VisitRecorder = (
   deviceTime: string | null,
 ) => Promise<Visit>;
 
-function validateRescheduleDate(
-  { createdAt, rescheduledTo }: IncidentRequest,
-  timeZone: string,
-): void {
-  const { from, to } = getRescheduleRange(getBusinessDate(createdAt, timeZone));
-  if (rescheduledTo === null || (rescheduledTo >= from && rescheduledTo <= to)) return;
-  throw new ProblemError(
-    'invalid_reschedule_date',
-    `rescheduledTo=${rescheduledTo} is outside the range ${from} to ${to}`,
-  );
-}
-
 /** Returns a stored visit, or throws the 409 that carries it when it conflicted. */
-function createResponse(row: VisitRow, conflict: string | null): Visit {
-  const visit = serializeVisit(row);
-  if (!row.reviewReasons.includes('order_conflict')) return visit;
-  const cause = conflict ?? `The ${row.kind} conflicted with orderId=${row.orderId}`;
-  throw new ProblemError('order_conflict', `${cause}. It is stored for review as id=${row.id}`, {
+function createResponse(storedVisit: Visit, conflict: string | null): Visit {
+  const visit = redactVisitForCourier(storedVisit);
+  if (!visit.reviewReasons.includes('order_conflict')) return visit;
+  const cause = conflict ?? `The ${visit.kind} conflicted with orderId=${visit.orderId}`;
+  throw new ProblemError('order_conflict', `${cause}. It is stored for review as id=${visit.id}`, {
     visit,
   });
 }
@@ -53,29 +45,64 @@ function createResponse(row: VisitRow, conflict: string | null): Visit {
 export function createVisitRecorder(dependencies: AppDependencies): VisitRecorder {
   const { database, clock, config } = dependencies;
   const statements = prepareVisitStatements(database);
+  const readZoneArea = createZoneAreaReader(database);
 
   async function replayVisit({ request, requestHash, courierId }: VisitUpload): Promise<Visit> {
     const [row] = await database.select().from(visits).where(eq(visits.id, request.id));
     if (!row) throw createOrderNotFoundError(request.orderId);
     if (row.requestHash !== requestHash || row.courierId !== courierId)
       throw createIdReuseError(request.id);
-    return createResponse(row, null);
+    return createResponse(serializeVisit(row), null);
+  }
+
+  /** Issues no statement unless one of the facts changed after the visit. */
+  async function resolveVisitedOrder(
+    { request, courierId }: VisitUpload,
+    order: OrderLookup,
+  ): Promise<VisitedOrder> {
+    // A visit dated before its order must not get the facts of an earlier holder.
+    const timeMs = Math.max(Date.parse(getVisitTime(request)), Date.parse(order.createdAt));
+    const isRevised = order.revisedAt !== null && Date.parse(order.revisedAt) > timeMs;
+    const facts = isRevised
+      ? await readVisitFactsAt(
+          database,
+          { orderId: order.id, courierId },
+          new Date(timeMs).toISOString(),
+        )
+      : order.facts;
+    if (order.frozenCustomer && Date.parse(order.statusChangedAt) <= timeMs) {
+      facts.customer = order.frozenCustomer;
+    }
+    const { zoneId, highValue, requiredProof } = facts.order;
+    const isSameZone = zoneId === order.facts.order.zoneId;
+    const { polygon, geometry } = await readZoneArea(
+      zoneId,
+      isSameZone ? order.zoneChangeXid : null,
+    );
+    const snapshot = buildSnapshot(facts);
+    return Object.assign(order, { highValue, requiredProof, polygon, geometry, snapshot });
   }
 
   /** Returns null when the order changed after it was read. */
   async function attemptWrite(upload: VisitUpload, deviceId: string | null): Promise<Visit | null> {
-    const { request } = upload;
-    const order = await statements.findOrder(request.orderId, request.id, upload.courierId);
+    const { request, courierId } = upload;
+    const order = await statements.findOrder(request.orderId, request.id, courierId);
     if (!order || order.isVisitStored) return replayVisit(upload);
-    if (!wasEverAssigned(order, upload.courierId)) throw createOrderNotFoundError(order.id);
-    if (request.kind === 'incident') validateRescheduleDate(request, upload.timeZone);
-    if (order.status === 'rescheduled') {
-      order.status = getEffectiveStatus(order, getToday(dependencies));
-      await returnDueOrdersToPending(database, dependencies, order.id);
+    if (!request.isResent && !wasEverAssigned(order, courierId)) {
+      throw createOrderNotFoundError(order.id);
     }
-    const { row, transitions, conflict } = planVisit(upload, order);
-    const isStored = await statements.insertVisit(row, transitions, deviceId);
-    return isStored ? createResponse(row, conflict) : null;
+    assertRescheduleDateValid(request, upload.timeZone);
+    if (
+      order.status === 'rescheduled' &&
+      getEffectiveStatus(order, getToday(dependencies)) === 'pending'
+    ) {
+      await returnDueOrdersToPending(database, dependencies, order.id);
+      return null;
+    }
+    const { visit, row, conflict } = planVisit(upload, await resolveVisitedOrder(upload, order));
+    const step = buildVisitStep(order, visit);
+    const isStored = await statements.insertVisit({ row, order, step, deviceId });
+    return isStored ? createResponse(visit, conflict) : null;
   }
 
   return async (caller, request, deviceTime) => {
@@ -83,12 +110,13 @@ export function createVisitRecorder(dependencies: AppDependencies): VisitRecorde
       request,
       requestHash: computeRequestHash(request),
       courierId: caller.id,
+      uploadGrant: caller.uploadGrant,
       deviceTime,
       serverTime: clock.now(),
       timeZone: config.BUSINESS_TIME_ZONE,
     };
     for (let attempt = 0; attempt < MAX_WRITE_ATTEMPTS; attempt += 1) {
-      const visit = await attemptWrite(upload, caller.deviceId);
+      const visit = await attemptWrite(upload, caller.deviceId).catch(convertRuleError);
       if (visit) return visit;
     }
     throw new ProblemError(

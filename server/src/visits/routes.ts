@@ -6,11 +6,14 @@ import {
   historyQuerySchema,
   incidentRequestSchema,
   incidentSchema,
+  mistakeRequestSchema,
   timestampSchema,
   type Delivery,
   type Incident,
 } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
+import type { HonoRequest } from 'hono';
+import { createReadExecutor } from '../database/request-pools';
 import type { AppDependencies } from '../dependencies';
 import {
   allowCallers,
@@ -19,6 +22,7 @@ import {
   PROBLEM_RESPONSES,
   type App,
 } from '../http/route';
+import { reportMistake } from '../reviews/decide-review';
 import { listHistory } from './list-history';
 import { createVisitRecorder } from './record-visit';
 
@@ -55,6 +59,16 @@ const incidentRoute = createRoute({
   },
 });
 
+const mistakeRoute = createRoute({
+  method: 'post',
+  path: '/mistakes',
+  tags,
+  summary: "Withdraw one of the courier's own deliveries, and send it to Review",
+  ...allowCallers(['courier']),
+  request: { body: describeJsonBody(mistakeRequestSchema) },
+  responses: { 200: describeJsonResponse(deliverySchema, 'The delivery'), ...PROBLEM_RESPONSES },
+});
+
 const historyRoute = createRoute({
   method: 'get',
   path: '/history',
@@ -68,16 +82,19 @@ const historyRoute = createRoute({
   },
 });
 
+/** An invalid X-Device-Time yields null, and the visit is still stored. */
+function readDeviceTime(request: HonoRequest): string | null {
+  return deviceTimeSchema.safeParse(request.header(DEVICE_TIME_HEADER)).data ?? null;
+}
+
 export function registerVisitRoutes(app: App, dependencies: AppDependencies): void {
   const recordVisit = createVisitRecorder(dependencies);
 
   app.openapi(deliveryRoute, async ({ req, json, get }) => {
-    // An unreadable header is ignored, because it must not cost a delivery.
-    const deviceTime = deviceTimeSchema.safeParse(req.header(DEVICE_TIME_HEADER)).data ?? null;
     const visit = await recordVisit(
       get('caller'),
       { kind: 'delivery', ...req.valid('json') },
-      deviceTime,
+      readDeviceTime(req),
     );
     return json(visit as Delivery, 201);
   });
@@ -86,12 +103,23 @@ export function registerVisitRoutes(app: App, dependencies: AppDependencies): vo
     const visit = await recordVisit(
       get('caller'),
       { kind: 'incident', ...req.valid('json') },
-      null,
+      readDeviceTime(req),
     );
     return json(visit as Incident, 201);
   });
 
+  app.openapi(mistakeRoute, async ({ req, json, get }) =>
+    json((await reportMistake(dependencies, get('caller'), req.valid('json'))) as Delivery, 200),
+  );
+
   app.openapi(historyRoute, async ({ req, json, get }) =>
-    json(await listHistory(dependencies.database, get('caller').id, req.valid('query')), 200),
+    json(
+      await listHistory(
+        createReadExecutor(dependencies, req),
+        get('caller').id,
+        req.valid('query'),
+      ),
+      200,
+    ),
   );
 }

@@ -1,4 +1,4 @@
-import type { OrderStatus, VisitSnapshot, ZoneArea } from '@constancia/domain';
+import type { StatusStep } from '@constancia/domain';
 import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Database } from '../database/client';
@@ -10,46 +10,77 @@ import { orders, statusHistory } from '../database/schema/orders';
 import { customers, users, zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { EVENT_CHANNEL, type ServerEvent } from '../notifications/events';
-import { buildNextUpdatedAt, CUSTOMER_LAT, CUSTOMER_LNG } from '../orders/order-expressions';
+import { buildNextUpdatedAt } from '../orders/order-expressions';
 import type { OrderRecord } from '../orders/order-updates';
+import { buildFactsJson } from '../orders/record-revisions';
 import type { VisitRow } from './serialize-visit';
+import type { VisitFacts } from './visit-facts';
+
+export type { VisitedOrder } from './plan-visit';
 
 const ORDER_COLUMNS = {
   id: orders.id,
-  zoneId: orders.zoneId,
   courierId: orders.courierId,
   formerCourierIds: orders.formerCourierIds,
   qrValue: orders.qrValue,
-  highValue: orders.highValue,
   unattendedAllowed: orders.unattendedAllowed,
   status: orders.status,
-  dueDate: orders.dueDate,
+  statusChangedAt: orders.statusChangedAt,
   rescheduledTo: orders.rescheduledTo,
+  proofIssue: orders.proofIssue,
+  frozenCustomer: orders.frozenCustomer,
   version: orders.version,
-  requiredProof: orders.requiredProof,
+  createdAt: orders.createdAt,
+  changeXid: orders.changeXid,
 };
 
-export type VisitedOrder = Pick<OrderRecord, keyof typeof ORDER_COLUMNS> &
-  ZoneArea & { snapshot: VisitSnapshot };
+export interface OrderLookup extends Pick<OrderRecord, keyof typeof ORDER_COLUMNS> {
+  facts: VisitFacts;
+  /** When the latest of `facts` changed. */
+  revisedAt: string | null;
+  zoneChangeXid: string;
+  isVisitStored: boolean;
+}
 
-type OrderLookupResult = VisitedOrder & { isVisitStored: boolean };
+export interface VisitWrite {
+  row: VisitRow;
+  order: OrderLookup;
+  step: StatusStep;
+  deviceId: string | null;
+}
 
 export interface VisitStatements {
   /** Reads both in one snapshot, so that a concurrent repeat is never mistaken for a conflict. */
-  findOrder(
-    orderId: string,
-    visitId: string,
-    courierId: string,
-  ): Promise<OrderLookupResult | undefined>;
+  findOrder(orderId: string, visitId: string, courierId: string): Promise<OrderLookup | undefined>;
   /** Returns false, and writes nothing, when the order changed or the id was stored meanwhile. */
-  insertVisit(row: VisitRow, transitions: OrderStatus[], deviceId: string | null): Promise<boolean>;
+  insertVisit(write: VisitWrite): Promise<boolean>;
 }
 
-/** A parameter that takes its value from a field of the `row` placeholder. */
+/** A parameter of the column's type, which takes its value from the `write` placeholder. */
+function bindValue(column: Column, getValue: (write: VisitWrite) => unknown): SQL {
+  const encoder = {
+    mapToDriverValue: (write: VisitWrite) => column.mapToDriverValue(getValue(write)),
+  };
+  return sql`${sql.param<unknown, unknown>(sql.placeholder('write'), encoder)}::${sql.raw(column.getSQLType())}`;
+}
+
 function bindVisitField(field: keyof VisitRow): SQL {
-  const column: Column = visits[field];
-  const encoder = { mapToDriverValue: (row: VisitRow) => column.mapToDriverValue(row[field]) };
-  return sql`${sql.param<unknown, unknown>(sql.placeholder('row'), encoder)}::${sql.raw(column.getSQLType())}`;
+  return bindValue(visits[field], ({ row }) => row[field]);
+}
+
+/** The order's field after the visit. */
+function bindOrderField(field: keyof typeof ORDER_COLUMNS & keyof StatusStep['changes']): SQL {
+  return bindValue(orders[field], ({ order, step: { changes } }) =>
+    field in changes ? changes[field] : order[field],
+  );
+}
+
+function listServerEvents({ row, order }: VisitWrite): ServerEvent[] {
+  const events: ServerEvent[] = [{ type: 'zone_changed', zoneId: row.zoneId }];
+  if (order.courierId !== row.courierId) {
+    events.push({ type: 'user_changed', userId: order.courierId });
+  }
+  return events;
 }
 
 function isDuplicateVisitError(error: unknown): boolean {
@@ -59,54 +90,47 @@ function isDuplicateVisitError(error: unknown): boolean {
 
 /** The hot path: two prepared statements, the second of which is the whole transaction. */
 export function prepareVisitStatements(database: Database): VisitStatements {
-  // One JSON column is cheaper for the driver and Drizzle to decode than fifteen columns.
+  // One JSON column is cheaper for the driver and Drizzle to decode than thirty columns.
   const orderQuery = database
     .select({
-      order: buildJsonObject<OrderLookupResult>({
+      order: buildJsonObject<OrderLookup>({
         ...ORDER_COLUMNS,
-        snapshot: buildJsonObject<VisitSnapshot>({
-          receiptNumber: orders.receiptNumber,
-          customerId: orders.customerId,
-          customerName: customers.name,
-          accountNumber: customers.accountNumber,
-          address: customers.address,
-          lat: CUSTOMER_LAT,
-          lng: CUSTOMER_LNG,
-          dueDate: orders.dueDate,
-          highValue: orders.highValue,
-          zoneId: orders.zoneId,
-          zoneName: zones.name,
-          contractorId: zones.contractorId,
-          courierName: sql`(select ${users.name} from ${users} where ${users.id} = ${sql.placeholder('courierId')})`,
-          isReconstructed: sql`false`,
+        facts: buildJsonObject<VisitFacts>({
+          order: buildFactsJson('order'),
+          customer: buildFactsJson('customer'),
+          zone: buildFactsJson('zone'),
+          courier: buildFactsJson('user'),
         }),
-        geometry: zones.geometry,
-        polygon: zones.polygon,
+        revisedAt: sql`greatest(${orders.revisedAt}, ${customers.revisedAt}, ${zones.revisedAt}, ${users.revisedAt})`,
+        zoneChangeXid: zones.changeXid,
         isVisitStored: sql<boolean>`exists (select from ${visits} where ${visits.id} = ${sql.placeholder('visitId')})`,
       }),
     })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .innerJoin(zones, eq(zones.id, orders.zoneId))
+    .innerJoin(users, eq(users.id, sql.placeholder('courierId')))
     .where(eq(orders.id, sql.placeholder('orderId')))
     .prepare('find_visited_order');
 
-  const isApplied = sql`${bindVisitField('outcomeState')} = 'applied'`;
   const updatedOrder = database.$with('updated_order').as(
     database
       .update(orders)
       .set({
-        status: sql`${sql.placeholder('status')}::order_status`,
-        rescheduledTo: sql`coalesce(${bindVisitField('rescheduledTo')}, ${orders.rescheduledTo})`,
-        statusChangedAt: bindVisitField('occurredAt'),
+        status: bindOrderField('status'),
+        statusChangedAt: bindOrderField('statusChangedAt'),
+        rescheduledTo: bindOrderField('rescheduledTo'),
+        proofIssue: bindOrderField('proofIssue'),
+        version: bindOrderField('version'),
         updatedAt: buildNextUpdatedAt(bindVisitField('receivedAt')),
-        version: bindVisitField('orderVersion'),
       })
       .where(
         and(
-          isApplied,
           eq(orders.id, bindVisitField('orderId')),
-          eq(orders.version, sql`${bindVisitField('orderVersion')} - 1`),
+          eq(
+            orders.changeXid,
+            bindValue(orders.changeXid, ({ order }) => order.changeXid),
+          ),
         ),
       )
       .returning({ id: orders.id }),
@@ -120,9 +144,7 @@ export function prepareVisitStatements(database: Database): VisitStatements {
   const visit = database.$with('visit').as(
     database
       .insert(visits)
-      .select(
-        sql`select ${sql.join(columnValues, sql`, `)} where not ${isApplied} or exists (select from updated_order)`,
-      )
+      .select(sql`select ${sql.join(columnValues, sql`, `)} from updated_order`)
       .returning({ id, kind, orderId, courierId, occurredAt, receivedAt }),
   );
   const history = database.$with('history', {}).as(sql`
@@ -135,19 +157,22 @@ export function prepareVisitStatements(database: Database): VisitStatements {
     from visit`);
   const insertStatement = database
     .with(updatedOrder, visit, history, audit)
-    .select({ published: sql`pg_notify(${EVENT_CHANNEL}, ${sql.placeholder('event')})` })
+    .select({
+      published: sql`pg_notify(${EVENT_CHANNEL}, unnest(${sql.placeholder('events')}::text[]))`,
+    })
     .from(sql`visit`)
     .prepare('insert_visit');
 
   return {
     findOrder: async (orderId, visitId, courierId) =>
       (await orderQuery.execute({ orderId, visitId, courierId }))[0]?.order,
-    async insertVisit(row, transitions, deviceId) {
-      const event = JSON.stringify({
-        type: 'zone_changed',
-        zoneId: row.zoneId,
-      } satisfies ServerEvent);
-      const values = { row, status: row.outcome, transitions, deviceId, event };
+    async insertVisit(write) {
+      const values = {
+        write,
+        deviceId: write.deviceId,
+        transitions: write.step.history.map(({ status }) => status),
+        events: listServerEvents(write).map((event) => JSON.stringify(event)),
+      };
       try {
         return (await insertStatement.execute(values)).length > 0;
       } catch (error) {

@@ -34,6 +34,12 @@ export const VISIT_ROUTES: Record<string, RouteEntry> = {
     access: COURIER_WRITE,
     buildRequest: ({ order }) => ({ body: createIncidentRequest(order) }),
   },
+  'POST /mistakes': {
+    access: COURIER_WRITE,
+    buildRequest: ({ delivery }) => ({
+      body: buildWrite({ visitId: delivery.id, reportedAt: delivery.capturedAt }),
+    }),
+  },
   'POST /photos': {
     access: COURIER_WRITE,
     buildRequest: ({ unsentPhotoPath, photo }) => ({

@@ -10,6 +10,8 @@ export const statusRequestSchema = z.object({
   status: z.enum(ORDER_STATUSES),
   version: countSchema,
   occurredAt: timestampSchema,
+  /** True when the server acknowledged this change before, and then lost it. */
+  isResent: z.boolean().optional(),
 });
 export type StatusRequest = z.infer<typeof statusRequestSchema>;
 

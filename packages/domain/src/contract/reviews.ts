@@ -33,6 +33,8 @@ export const reviewFilterSchema = z.object({
   cause: createListParameterSchema(z.enum(REVIEW_CAUSES)),
   courier: createListParameterSchema(entityIdSchema),
   zone: createListParameterSchema(entityIdSchema),
+  /** The zone's contractor at the time of the visit. */
+  contractor: createListParameterSchema(entityIdSchema),
   /** The business date of the visit. */
   date: dateSchema.optional(),
   outOfZone: booleanParameterSchema,
@@ -78,7 +80,7 @@ export const reviewGroupSchema = z.object({
   cause: z.enum(REVIEW_CAUSES),
   courierId: entityIdSchema,
   courierName: z.string(),
-  date: dateSchema,
+  date: z.iso.date(),
   /** Oldest first. */
   visitIds: z.array(clientIdSchema),
   zoneIds: z.array(entityIdSchema),

@@ -180,7 +180,14 @@ export const reviewDecisionRecordSchema = z.object({
 });
 export type ReviewDecisionRecord = z.infer<typeof reviewDecisionRecordSchema>;
 
-export function getVisitTime(visit: Visit): string {
+/** Also removes duplicates. */
+export function sortReviewReasons(reasons: ReviewReason[]): ReviewReason[] {
+  return REVIEW_REASONS.filter((reason) => reasons.includes(reason));
+}
+
+export function getVisitTime(
+  visit: Pick<Delivery, 'kind' | 'capturedAt'> | Pick<Incident, 'kind' | 'createdAt'>,
+): string {
   return visit.kind === 'delivery' ? visit.capturedAt : visit.createdAt;
 }
 

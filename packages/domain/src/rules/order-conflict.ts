@@ -1,51 +1,45 @@
-import type { Order } from '../model/order';
-import type { HandoverMethod, VisitOutcome } from '../model/visit';
-import { isHandoverAllowed, planVisitTransitions } from './order-status';
+import type { VisitRequest } from '../contract/visits';
+import type { Order, OrderStatus } from '../model/order';
+import { canRecordVisit, isHandoverAllowed } from './order-status';
 import { canonicalizeCode } from './receipt-code';
 
 /** Returns why a write conflicts with the order, or null. A supervisor's has no `courierId`. */
 export function findWriteConflict(
   order: Pick<Order, 'id' | 'courierId' | 'version'>,
-  write: { courierId?: string; version: number },
+  { version, isResent }: { version: number; isResent?: boolean },
+  courierId: string | undefined,
 ): string | null {
-  if (write.courierId !== undefined && write.courierId !== order.courierId) {
-    return `orderId=${order.id} is no longer assigned to courierId=${write.courierId}`;
+  if (courierId !== undefined && courierId !== order.courierId) {
+    return `orderId=${order.id} is no longer assigned to courierId=${courierId}`;
   }
-  if (write.version !== order.version) {
-    return `Version conflict for orderId=${order.id}: expectedVersion=${write.version}, currentVersion=${order.version}`;
+  // A restored order can be behind the version that a resent write names.
+  if (isResent ? version < order.version : version !== order.version) {
+    return `Version conflict for orderId=${order.id}: expectedVersion=${version}, currentVersion=${order.version}`;
   }
   return null;
 }
 
-export interface VisitAttempt {
-  courierId: string;
-  version: number;
-  outcome: VisitOutcome;
-  scannedValue?: string | null;
-  handoverMethod?: HandoverMethod;
+export function isIncidentStatus(status: OrderStatus): boolean {
+  return status === 'rejected' || status === 'rescheduled';
 }
 
-/** Returns why a visit cannot be applied to the order, whose `status` is the effective one. */
-export function findVisitConflict(
-  order: Pick<
-    Order,
-    'id' | 'courierId' | 'version' | 'status' | 'qrValue' | 'unattendedAllowed' | 'highValue'
-  >,
-  attempt: VisitAttempt,
+/** Returns why a visit's content does not fit the order, whose `status` is the effective one. */
+export function findContentConflict(
+  order: Pick<Order, 'id' | 'status' | 'qrValue' | 'unattendedAllowed' | 'highValue'>,
+  request: VisitRequest,
 ): string | null {
-  const writeConflict = findWriteConflict(order, attempt);
-  if (writeConflict) return writeConflict;
-  if (!planVisitTransitions(order.status, attempt.outcome)) {
-    return `orderId=${order.id} cannot move from status=${order.status} to status=${attempt.outcome}`;
+  const isDelivery = request.kind === 'delivery';
+  // A delivery after an incident has the review reason follows_incident instead.
+  if (!canRecordVisit(order.status) && !(isDelivery && isIncidentStatus(order.status))) {
+    const outcome = isDelivery ? 'delivered' : request.outcome;
+    return `orderId=${order.id} cannot move from status=${order.status} to status=${outcome}`;
   }
-  if (
-    attempt.scannedValue &&
-    canonicalizeCode(attempt.scannedValue) !== canonicalizeCode(order.qrValue)
-  ) {
+  if (!isDelivery) return null;
+  const { scannedValue, handoverMethod } = request;
+  if (scannedValue && canonicalizeCode(scannedValue) !== canonicalizeCode(order.qrValue)) {
     return `scannedValue differs from the qrValue of orderId=${order.id}`;
   }
-  if (attempt.handoverMethod && !isHandoverAllowed(order, attempt.handoverMethod)) {
-    return `handoverMethod=${attempt.handoverMethod} is not allowed for orderId=${order.id}`;
-  }
-  return null;
+  return isHandoverAllowed(order, handoverMethod)
+    ? null
+    : `handoverMethod=${handoverMethod} is not allowed for orderId=${order.id}`;
 }

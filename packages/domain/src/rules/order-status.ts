@@ -19,6 +19,11 @@ export function validateStatusTransition(from: OrderStatus, to: OrderStatus, rol
   return ALLOWED_TRANSITIONS[role][from]?.includes(to) ?? false;
 }
 
+/** True when a visit applies to an order with this effective status without a supervisor. */
+export function canRecordVisit(status: OrderStatus): boolean {
+  return status === 'pending' || status === 'en_route';
+}
+
 /** Returns the statuses that a visit records, in order, or null when it does not fit `from`. */
 export function planVisitTransitions(
   from: OrderStatus,

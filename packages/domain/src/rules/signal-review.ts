@@ -1,4 +1,4 @@
-import { REVIEW_REASONS, type Delivery, type IntegritySignal } from '../model/visit';
+import { sortReviewReasons, type Delivery, type IntegritySignal, type Visit } from '../model/visit';
 import { ROUTE_SIGNAL_TYPES, type RouteSignal } from './route-signals';
 
 export type SignalReview = Pick<Delivery, 'integritySignals' | 'reviewReasons' | 'reviewState'>;
@@ -31,11 +31,34 @@ export function planSignalUpdate(
   if (serializeSignals(integritySignals) === serializeSignals(delivery.integritySignals)) {
     return null;
   }
-  const reasons = new Set([...retainedReasons, ...addedSignals.map(({ type }) => type)]);
-  const undecidedState = reasons.size > 0 ? 'pending' : 'none';
+  const reasons = sortReviewReasons([...retainedReasons, ...addedSignals.map(({ type }) => type)]);
+  const undecidedState = reasons.length > 0 ? 'pending' : 'none';
   return {
     integritySignals,
-    reviewReasons: REVIEW_REASONS.filter((reason) => reasons.has(reason)),
+    reviewReasons: reasons,
     reviewState: delivery.reviewState === 'rejected' ? 'rejected' : undecidedState,
   };
+}
+
+export const MAX_EVIDENCE_DELAY_MS = 72 * 3_600_000;
+
+type EvidenceReview = Pick<Visit, 'reviewReasons' | 'reviewState'>;
+
+/**
+ * Returns a visit's review fields once its files are overdue or complete, or null when they stay.
+ * A decision that was made without the files stands.
+ */
+export function planEvidenceUpdate(
+  { kind, reviewReasons, reviewState }: EvidenceReview & Pick<Visit, 'kind'>,
+  isMissing: boolean,
+): EvidenceReview | null {
+  const isDecided = reviewState === 'accepted' || reviewState === 'rejected';
+  if (isMissing === reviewReasons.includes('evidence_missing') || (isMissing && isDecided)) {
+    return null;
+  }
+  const reasons = isMissing
+    ? sortReviewReasons([...reviewReasons, 'evidence_missing'])
+    : reviewReasons.filter((reason) => reason !== 'evidence_missing');
+  const undecidedState = kind === 'incident' || reasons.length > 0 ? 'pending' : 'none';
+  return { reviewReasons: reasons, reviewState: isDecided ? reviewState : undecidedState };
 }

@@ -1,19 +1,26 @@
 import type { VisitRequest } from '../contract/visits';
 import type { Order, OrderStatus } from '../model/order';
-import { REVIEW_REASONS, type ReviewReason, type Visit, type VisitSnapshot } from '../model/visit';
-import { getBusinessDate } from './business-date';
+import {
+  getVisitTime,
+  sortReviewReasons,
+  type ReviewReason,
+  type Visit,
+  type VisitSnapshot,
+} from '../model/visit';
+import { getZonedTime, type ZonedTime } from './business-date';
 import {
   computeCustomerDistanceM,
   computeReviewReasons,
   evaluateDeliveryLocation,
 } from './delivery-review';
-import { computeDeviceSignals } from './device-signals';
+import { computeDeviceSignals, MAX_CLOCK_SKEW_SECONDS } from './device-signals';
 import type { ZoneArea } from './geography';
-import { findVisitConflict } from './order-conflict';
+import { findContentConflict, findWriteConflict, isIncidentStatus } from './order-conflict';
 
 export interface VisitContext {
-  /** The order now, with its effective status. */
-  order: Parameters<typeof findVisitConflict>[0] & Pick<Order, 'requiredProof'>;
+  /** The order now, with its effective status. Only the server knows its `createdAt`. */
+  order: Parameters<typeof findContentConflict>[0] &
+    Pick<Order, 'courierId' | 'version' | 'requiredProof'> & { createdAt?: string };
   snapshot: Pick<VisitSnapshot, 'lat' | 'lng' | 'dueDate'>;
   /** Undefined on a phone that has not downloaded the zone. */
   zone: ZoneArea | undefined;
@@ -21,6 +28,10 @@ export interface VisitContext {
   timeZone: string;
   deviceTime: string | null;
   serverTime: Date;
+  /** True when the server has no record that the order was ever with `courierId`. */
+  isAssignmentUnknown?: boolean;
+  /** Set when the visit arrives without a session. */
+  uploadGrant?: { isActiveCourier: boolean; captureDeadline: string };
 }
 
 /** Returns the reasons for which a delivery applies only once a supervisor accepts it. */
@@ -29,21 +40,51 @@ export function listApprovalReasons(
   { scannedValue }: { scannedValue: string | null },
 ): ReviewReason[] {
   const reasons: ReviewReason[] = scannedValue === null ? ['code_unreadable'] : [];
-  if (orderStatus === 'rejected' || orderStatus === 'rescheduled') reasons.push('follows_incident');
+  if (isIncidentStatus(orderStatus)) reasons.push('follows_incident');
   return reasons;
+}
+
+function findConflict(
+  request: VisitRequest,
+  { order, courierId, isAssignmentUnknown }: VisitContext,
+): string | null {
+  // A conflict's cause would disclose the order to a courier who may never have held it.
+  if (isAssignmentUnknown) return null;
+  return findWriteConflict(order, request, courierId) ?? findContentConflict(order, request);
+}
+
+/** Returns the reasons to doubt that the courier was entitled to make the visit. */
+function listAuthorityReasons(
+  occurredAtMs: number,
+  { isAssignmentUnknown, uploadGrant }: VisitContext,
+): ReviewReason[] {
+  const reasons: ReviewReason[] = isAssignmentUnknown ? ['assignment_unknown'] : [];
+  if (!uploadGrant) return reasons;
+  if (!uploadGrant.isActiveCourier) reasons.push('courier_inactive');
+  if (occurredAtMs > Date.parse(uploadGrant.captureDeadline)) reasons.push('outside_session');
+  return reasons;
+}
+
+function predatesOrder(occurredAtMs: number, { createdAt }: VisitContext['order']): boolean {
+  return !!createdAt && occurredAtMs < Date.parse(createdAt) - MAX_CLOCK_SKEW_SECONDS * 1000;
 }
 
 /** Builds the visit that a request yields. The phone shows its own result until the server's arrives. */
 export function evaluateVisit(
   request: VisitRequest,
-  { order, snapshot, zone, courierId, timeZone, deviceTime, serverTime }: VisitContext,
-): { visit: Visit; conflict: string | null } {
+  context: VisitContext,
+): { visit: Visit; conflict: string | null; businessTime: ZonedTime } {
+  const { order, snapshot, zone, courierId, timeZone, deviceTime, serverTime } = context;
   const isDelivery = request.kind === 'delivery';
-  const occurredAt = new Date(isDelivery ? request.capturedAt : request.createdAt).toISOString();
-  const outcome = isDelivery ? 'delivered' : request.outcome;
-  const conflict = findVisitConflict(order, { ...request, courierId, outcome });
-  const holdReasons = isDelivery ? listApprovalReasons(order.status, request) : [];
+  const occurredAtMs = Date.parse(getVisitTime(request));
+  const occurredAt = new Date(occurredAtMs).toISOString();
+  const businessTime = getZonedTime(occurredAtMs, timeZone);
+  const conflict = findConflict(request, context);
+  const holdReasons = listAuthorityReasons(occurredAtMs, context);
+  if (isDelivery) holdReasons.push(...listApprovalReasons(order.status, request));
   if (conflict) holdReasons.push('order_conflict');
+  // After a restore, the company's systems create the order again, later than its resent visit.
+  const isBackdated = !request.isResent && predatesOrder(occurredAtMs, order);
   const { id, orderId, accuracyM, photoPaths, locationMocked, deviceCapturedAt } = request;
   const integritySignals = computeDeviceSignals({
     locationMocked,
@@ -57,6 +98,7 @@ export function evaluateVisit(
     integritySignals.map(({ type }) => type),
     isDelivery && location ? computeReviewReasons(request, order, location) : [],
   );
+  if (isBackdated) reasons.push('predates_order');
   const isApplied = holdReasons.length === 0;
   const commonFields = {
     id,
@@ -66,10 +108,10 @@ export function evaluateVisit(
     photoPaths,
     integritySignals,
     distanceM: location ? location.distanceM : computeCustomerDistanceM(request, snapshot),
-    onTime: getBusinessDate(occurredAt, timeZone) <= snapshot.dueDate,
+    onTime: !isBackdated && businessTime.date <= snapshot.dueDate,
     outcomeState: isApplied ? 'applied' : 'not_applied',
     reviewState: !isDelivery || reasons.length > 0 ? 'pending' : 'none',
-    reviewReasons: REVIEW_REASONS.filter((reason) => reasons.includes(reason)),
+    reviewReasons: sortReviewReasons(reasons),
     reviewComment: null,
     reviewedAt: null,
     orderVersion: order.version + Number(isApplied),
@@ -103,5 +145,5 @@ export function evaluateVisit(
         outcome: request.outcome,
         rescheduledTo: request.rescheduledTo,
       });
-  return { visit, conflict };
+  return { visit, conflict, businessTime };
 }

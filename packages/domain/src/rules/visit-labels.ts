@@ -1,10 +1,10 @@
 import type { Language } from '../model/organization';
-import type { ReceiverRelation, ReviewReason } from '../model/visit';
-
+import type { IncidentReason, ReceiverRelation, ReviewReason } from '../model/visit';
 import type { VisitResult } from './visit-result';
 
 interface VisitLabels {
   relation: Record<ReceiverRelation, string>;
+  incidentReason: Record<IncidentReason, string>;
   reviewReason: Record<ReviewReason, string>;
   result: Record<VisitResult, string>;
 }
@@ -17,6 +17,14 @@ export const VISIT_LABELS: Record<Language, VisitLabels> = {
       family: 'Family',
       neighbour: 'Neighbour',
       doorman: 'Doorman',
+      other: 'Other',
+    },
+    incidentReason: {
+      customer_absent: 'Customer absent',
+      wrong_address: 'Wrong address',
+      refused: 'Refused',
+      address_not_found: 'Address not found',
+      unsafe_area: 'Unsafe area',
       other: 'Other',
     },
     reviewReason: {
@@ -55,6 +63,14 @@ export const VISIT_LABELS: Record<Language, VisitLabels> = {
       family: 'Familiar',
       neighbour: 'Vecino',
       doorman: 'Portero',
+      other: 'Otro',
+    },
+    incidentReason: {
+      customer_absent: 'Cliente ausente',
+      wrong_address: 'Dirección incorrecta',
+      refused: 'Se negó a recibir',
+      address_not_found: 'Dirección no ubicada',
+      unsafe_area: 'Zona insegura',
       other: 'Otro',
     },
     reviewReason: {

@@ -27,3 +27,21 @@ export function isVisitCounted(visit: VisitStates): boolean {
 export function hasCountedDelivery(order: Pick<Order, 'status' | 'proofIssue'>): boolean {
   return order.status === 'delivered' && order.proofIssue === null;
 }
+
+/** Until an analyst accepts an `assignment_unknown` visit, its courier may not read its order. */
+export function isOrderHiddenFromCourier({ reviewReasons, reviewState }: Visit): boolean {
+  return reviewState !== 'accepted' && reviewReasons.includes('assignment_unknown');
+}
+
+/** Returns the visit without what the server derived from an order that its courier may not read. */
+export function redactVisitForCourier(visit: Visit): Visit {
+  if (!isOrderHiddenFromCourier(visit)) return visit;
+  return {
+    ...visit,
+    ...(visit.kind === 'delivery' && { outOfZone: false }),
+    distanceM: null,
+    reviewReasons: visit.reviewReasons.filter(
+      (reason) => reason === 'assignment_unknown' || reason === 'mistake_reported',
+    ),
+  };
+}
