@@ -75,6 +75,8 @@ ALTER TABLE "zones" ADD COLUMN "revised_at" timestamp (3) with time zone;--> sta
 ALTER TABLE "visits" ADD COLUMN "snapshot" jsonb;--> statement-breakpoint
 ALTER TABLE "visits" ADD COLUMN "receiver_document" text;--> statement-breakpoint
 ALTER TABLE "upload_tokens" ADD CONSTRAINT "upload_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "database_state" DROP COLUMN "previous_epoch";--> statement-breakpoint
+ALTER TABLE "database_state" DROP COLUMN "previous_epoch_boundary_xid";--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_delivery_check" CHECK (kind <> 'delivery' or (outcome = 'delivered' and (lat, lng, location_captured_at) is not null));--> statement-breakpoint
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON record_revisions EXECUTE FUNCTION refuse_statement();--> statement-breakpoint
 UPDATE visits SET snapshot = jsonb_build_object(
@@ -132,6 +134,10 @@ FROM (SELECT order_id, bool_or(review_state = 'pending') AS is_waiting FROM visi
   WHERE kind = 'delivery' AND outcome_state = 'not_applied' GROUP BY order_id) proofs
 WHERE proofs.order_id = orders.id AND (proofs.is_waiting OR orders.status = 'delivered')
   AND NOT EXISTS (SELECT FROM visits WHERE visits.order_id = orders.id AND kind = 'delivery' AND outcome_state = 'applied');--> statement-breakpoint
+-- A repeated decision is answered with its stored response, which needs a visit's new fields.
+UPDATE idempotency_keys SET response = response || jsonb_build_object(
+  'onTime', visits.on_time, 'integritySignals', visits.integrity_signals, 'receiverDocument', null)
+FROM visits WHERE response ? 'outcomeState' AND visits.id = response ->> 'id';--> statement-breakpoint
 CREATE INDEX "upload_tokens_user_index" ON "upload_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_revisions_entity_index" ON "record_revisions" USING btree ("entity_id","replaced_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_review_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'review.%';--> statement-breakpoint

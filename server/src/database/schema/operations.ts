@@ -8,10 +8,6 @@ export const databaseState = pgTable(
   {
     singleton: boolean().primaryKey().default(true),
     epoch: uuid().notNull().defaultRandom(),
-    /** The epoch of the restored backup. */
-    previousEpoch: uuid(),
-    /** Transaction ids of `previousEpoch` from this one on became `RESTORED_RECENT_XID`. */
-    previousEpochBoundaryXid: text(),
   },
   () => [check('database_state_singleton_check', sql`singleton`)],
 );
