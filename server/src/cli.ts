@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addArchiveCommand } from './certificate/archive-command';
 import { addAccessCommands } from './cli/access-commands';
 import { addBackupCommands } from './cli/backup-commands';
 import { readDatabaseUrl } from './cli/connection';
@@ -18,5 +19,6 @@ program
   });
 addAccessCommands(program);
 addBackupCommands(program);
+addArchiveCommand(program);
 
 await runEntryPoint(() => program.parseAsync());

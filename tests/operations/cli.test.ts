@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createApiClient } from '../../server/src/testing/api-client';
 import { createInstallation } from './testing/installation';
 import { runCli } from './testing/operator';
 
@@ -31,5 +32,14 @@ describe('the operator commands', () => {
       { action: 'api_key.created' },
     ]);
     expect(JSON.stringify(await queryRows('select * from api_keys'))).not.toContain(apiKey.trim());
+  });
+
+  it('create a key that reads and cannot write', async () => {
+    const { config, startServer } = await createInstallation();
+    const { stdout } = await runCli(['create-api-key', 'auditor', '--scope', 'read'], config);
+    const api = createApiClient((await startServer()).url, stdout.trim());
+
+    expect((await api.get('/integration/events')).status).toBe(200);
+    expect((await api.put('/integration/orders', { items: [] })).status).toBe(403);
   });
 });

@@ -1,82 +1,70 @@
 import {
-  signatureSchema,
-  type Delivery,
-  type ReviewItem,
-  type Signature,
+  listEvidencePaths,
+  type Language,
+  type Visit,
+  type VisitSnapshot,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
-import sharp from 'sharp';
-import type { Caller } from '../auth/caller';
-import { getFirstRow } from '../database/client';
-import { evidenceFiles, visits } from '../database/schema/visits';
-import { getToday, type AppDependencies } from '../dependencies';
-import { readVerifiedFile } from '../evidence/read-evidence';
-import { ProblemError } from '../http/problem';
-import { readReviewItem } from '../reviews/list-reviews';
+import { computeSha256 } from '../checksum';
+import type { Config } from '../config';
+import { evidenceFiles } from '../database/schema/visits';
+import type { AppDependencies } from '../dependencies';
+import { serializeVisit, type VisitRow } from '../visits/serialize-visit';
+import { computeCertificateReference } from './certificate-reference';
 
-/** About 300 dpi at the printed size, and small enough to share over a phone's connection. */
-const PHOTO_SIZE_PX = 720;
-
-export interface CertificateFile<Content> {
-  path: string;
-  /** Null while the file is still on the phone. */
-  upload: { sha256: string; content: Content } | null;
+export interface CertificateDependencies extends Pick<
+  AppDependencies,
+  'database' | 'evidenceStorage' | 'clock'
+> {
+  config: Pick<Config, 'BUSINESS_TIME_ZONE' | 'COMPANY_NAME'>;
 }
 
-export interface CertificateData extends Omit<ReviewItem, 'visit'> {
-  delivery: Delivery;
+export interface CertificateFile {
+  path: string;
+  /** The checksum recorded at upload. Null while the file is still on the phone. */
+  sha256: string | null;
+  /** Null unless the storage holds a file with that checksum. */
+  content: Uint8Array | null;
+}
+
+export interface CertificateData {
+  visit: Visit;
+  snapshot: VisitSnapshot;
+  reference: string;
   receivedAt: string;
-  signature: CertificateFile<Signature> | null;
-  photos: CertificateFile<Buffer>[];
+  /** The signature, if any, and then the photos. */
+  files: CertificateFile[];
+  companyName: string | undefined;
   issuedAt: string;
   timeZone: string;
-}
-
-function parseSignature(bytes: Uint8Array): Signature {
-  return signatureSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-}
-
-function resizePhoto(bytes: Uint8Array): Promise<Buffer> {
-  return sharp(bytes, { failOn: 'error', autoOrient: true })
-    .resize(PHOTO_SIZE_PX, PHOTO_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .jpeg()
-    .toBuffer();
+  language: Language;
 }
 
 export async function readCertificateData(
-  dependencies: AppDependencies,
-  caller: Caller,
-  deliveryId: string,
+  { database, evidenceStorage, clock, config }: CertificateDependencies,
+  row: VisitRow,
+  language: Language,
 ): Promise<CertificateData> {
-  const { database, evidenceStorage, clock, config } = dependencies;
-  const today = getToday(dependencies);
-  const { visit, ...item } = await readReviewItem(database, caller, deliveryId, today);
-  if (visit.kind !== 'delivery') {
-    throw new ProblemError('not_found', `id=${deliveryId} is an incident, expected a delivery`);
-  }
-  const rows = await database
-    .select({ receivedAt: visits.receivedAt, file: evidenceFiles })
-    .from(visits)
-    .leftJoin(evidenceFiles, eq(evidenceFiles.visitId, visits.id))
-    .where(eq(visits.id, deliveryId));
+  const uploads = await database
+    .select()
+    .from(evidenceFiles)
+    .where(eq(evidenceFiles.visitId, row.id));
 
-  async function readFile<Content>(
-    path: string,
-    decode: (bytes: Uint8Array) => Content | Promise<Content>,
-  ): Promise<CertificateFile<Content>> {
-    const file = rows.find((row) => row.file?.path === path)?.file;
-    if (!file) return { path, upload: null };
-    const content = await decode(await readVerifiedFile(evidenceStorage, file));
-    return { path, upload: { sha256: file.sha256, content } };
+  async function readFile(path: string): Promise<CertificateFile> {
+    const sha256 = uploads.find((upload) => upload.path === path)?.sha256 ?? null;
+    const content = sha256 ? await evidenceStorage.readObject(path) : null;
+    return { path, sha256, content: content && computeSha256(content) === sha256 ? content : null };
   }
 
   return {
-    ...item,
-    delivery: visit,
-    receivedAt: getFirstRow(rows).receivedAt,
-    signature: visit.signaturePath ? await readFile(visit.signaturePath, parseSignature) : null,
-    photos: await Promise.all(visit.photoPaths.map((path) => readFile(path, resizePhoto))),
+    visit: serializeVisit(row),
+    snapshot: row.snapshot,
+    reference: computeCertificateReference(row.id),
+    receivedAt: row.receivedAt,
+    files: await Promise.all(listEvidencePaths(row).map(readFile)),
+    companyName: config.COMPANY_NAME,
     issuedAt: clock.now().toISOString(),
     timeZone: config.BUSINESS_TIME_ZONE,
+    language,
   };
 }

@@ -1,3 +1,4 @@
+import { getCoordinates, getVisitTime, type Delivery, type Incident } from '@constancia/domain';
 import type { CertificateData } from './certificate-data';
 import type { CertificateText } from './certificate-text';
 import type { Field } from './page-layout';
@@ -12,71 +13,91 @@ export function formatTimestamp(
   return new Date(timestamp).toLocaleString(locale, options);
 }
 
-export function listCustomerFields({ order }: CertificateData, text: CertificateText): Field[][] {
-  const dateOptions = { dateStyle: 'medium', timeZone: 'UTC' } as const;
+function formatDate(date: string, { locale }: CertificateText): string {
+  return new Date(date).toLocaleDateString(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+}
+
+export function listCustomerFields(
+  { snapshot }: CertificateData,
+  text: CertificateText,
+): Field[][] {
   return [
     [
-      [text.name, order.customer.name, 2],
-      [text.zone, order.zoneName],
+      [text.name, snapshot.customerName, 2],
+      snapshot.accountNumber
+        ? [text.account, snapshot.accountNumber]
+        : [text.customerId, snapshot.customerId],
     ],
     [
-      [text.address, order.customer.address, 2],
-      [text.dueDate, new Date(order.dueDate).toLocaleDateString(text.locale, dateOptions)],
+      [text.address, snapshot.address, 2],
+      [text.zone, snapshot.zoneName],
     ],
   ];
 }
 
-export function listDeliveryFields(data: CertificateData, text: CertificateText): Field[][] {
-  const { delivery, order } = data;
-  const formatMeters = (meters: number | null, prefix = ''): string =>
-    meters === null ? text.unknown : `${prefix}${Math.round(meters).toLocaleString(text.locale)} m`;
-  const receiver = delivery.receiverRelation
-    ? `${delivery.receiverName} (${text.relation[delivery.receiverRelation]})`
+function listDeliveryFields(
+  delivery: Delivery,
+  { snapshot }: CertificateData,
+  text: CertificateText,
+): Field[][] {
+  const { receiverName, receiverRelation, receiverDocument } = delivery;
+  const receiver = receiverRelation
+    ? `${receiverName} (${text.relation[receiverRelation]})`
     : text.noReceiver;
-  const absentBiometricResult = order.highValue ? 'missing' : 'optional';
-  const biometricResult = delivery.biometricPassed ? 'passed' : absentBiometricResult;
+  const receiverFields: Field[] = receiverDocument
+    ? [
+        [text.receiver, receiver],
+        [text.receiverDocument, receiverDocument],
+      ]
+    : [[text.receiver, receiver, 2]];
+  const absentBiometricResult = snapshot.highValue ? 'missing' : 'optional';
   return [
+    [...receiverFields, [text.handover, text.handoverMethod[delivery.handoverMethod]]],
     [
-      [text.receiver, receiver, 2],
-      [text.handover, text.handoverMethod[delivery.handoverMethod]],
-    ],
-    [
-      [text.courier, data.courierName, 2],
+      [text.courier, snapshot.courierName],
+      [text.scanner, text.scanMethod[delivery.scanMethod ?? 'none']],
       [
-        text.scanner,
-        delivery.scanMethod
-          ? text.scanMethod[delivery.scanMethod]
-          : text.reviewReason.code_unreadable,
+        text.biometrics,
+        text.biometricResult[delivery.biometricPassed ? 'passed' : absentBiometricResult],
       ],
     ],
-    [
-      [text.capturedAt, formatTimestamp(delivery.capturedAt, data, text)],
-      [text.receivedAt, formatTimestamp(data.receivedAt, data, text)],
-      [text.biometrics, text.biometricResult[biometricResult]],
-    ],
-    [
-      [text.position, `${delivery.lat.toFixed(6)}, ${delivery.lng.toFixed(6)}`],
-      [text.accuracy, formatMeters(delivery.accuracyM, '± ')],
-      [text.distance, formatMeters(delivery.distanceM)],
-    ],
   ];
 }
 
-export function listReviewFields(data: CertificateData, text: CertificateText): Field[][] {
-  const { reviewState, reviewReasons, reviewComment, reviewedAt } = data.delivery;
-  const decisionTime = reviewedAt ? ` (${formatTimestamp(reviewedAt, data, text)})` : '';
-  const reasons = reviewReasons.map((reason) => text.reviewReason[reason]).join(' · ');
-  const rows: Field[][] = [
+function listIncidentFields(
+  { reason, note, rescheduledTo }: Incident,
+  { snapshot }: CertificateData,
+  text: CertificateText,
+): Field[][] {
+  // The note is written for a supervisor, so it is printed only where it is the reason.
+  const reasonText = reason === 'other' ? note : text.incidentReason[reason];
+  const dateFields: Field[] = rescheduledTo
+    ? [[text.rescheduledTo, formatDate(rescheduledTo, text)]]
+    : [];
+  return [[[text.reason, reasonText, 3]], [[text.courier, snapshot.courierName, 2], ...dateFields]];
+}
+
+export function listVisitFields(data: CertificateData, text: CertificateText): Field[][] {
+  const { visit, snapshot } = data;
+  const position = getCoordinates(visit);
+  const formatMeters = (meters: number | null, prefix = ''): string =>
+    meters === null ? text.unknown : `${prefix}${Math.round(meters).toLocaleString(text.locale)} m`;
+  return [
+    ...(visit.kind === 'delivery'
+      ? listDeliveryFields(visit, data, text)
+      : listIncidentFields(visit, data, text)),
     [
-      [`${text.state}${decisionTime}`, text.reviewState[reviewState]],
-      [text.reasons, reasons, 2],
+      [text[visit.kind].time, formatTimestamp(getVisitTime(visit), data, text)],
+      [text.receivedAt, formatTimestamp(data.receivedAt, data, text)],
+      [text.dueDate, formatDate(snapshot.dueDate, text)],
     ],
     [
-      [text.reviewer, data.reviewerName ?? ''],
-      [text.comment, reviewComment ?? '', 2],
+      [
+        text.position,
+        position ? `${position.lat.toFixed(6)}, ${position.lng.toFixed(6)}` : text.unknown,
+      ],
+      [text.accuracy, formatMeters(visit.accuracyM, '± ')],
+      [text.distance, formatMeters(visit.distanceM)],
     ],
   ];
-  return rows
-    .map((fields) => fields.filter(([, value]) => value))
-    .filter((fields) => fields.length > 0);
 }

@@ -1,5 +1,6 @@
-import { buildStrokePath, type Signature } from '@constancia/domain';
-import type { CertificateData, CertificateFile } from './certificate-data';
+import { buildStrokePath, getEvidenceMimeType, type Signature } from '@constancia/domain';
+import sharp from 'sharp';
+import type { CertificateFile } from './certificate-data';
 import type { CertificateText } from './certificate-text';
 import { COLORS, createRowBox, drawText, LABEL_STYLE, TONES, type Box } from './page-layout';
 
@@ -12,13 +13,25 @@ const CHECKSUM_ROW_HEIGHT = 11;
 const CHECKSUM_LABEL_WIDTH = 48;
 const SIGNATURE_PADDING = 6;
 const SIGNATURE_LINE_WIDTH = 1.1;
-
-type Content = Signature | Buffer;
+/** About 300 dpi at the printed size, and small enough to share over a phone's connection. */
+const PHOTO_SIZE_PX = 720;
 
 interface Tile {
   label: string;
-  file: CertificateFile<Content> | null;
+  /** Undefined when the visit has no such file. */
+  file: CertificateFile | undefined;
   absenceText: string;
+}
+
+function isPhoto({ path }: CertificateFile): boolean {
+  return getEvidenceMimeType(path) === 'image/jpeg';
+}
+
+function resizePhoto(content: Uint8Array): Promise<Buffer> {
+  return sharp(content, { failOn: 'error', autoOrient: true })
+    .resize(PHOTO_SIZE_PX, PHOTO_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
 }
 
 function drawSignature(document: PDFKit.PDFDocument, signature: Signature, box: Box): void {
@@ -37,28 +50,30 @@ function drawSignature(document: PDFKit.PDFDocument, signature: Signature, box: 
     document.path(buildStrokePath(stroke)).stroke(COLORS.navy);
 }
 
-function drawTile(
+async function drawTile(
   document: PDFKit.PDFDocument,
   { label, file, absenceText }: Tile,
   box: Box,
   text: CertificateText,
-): void {
+): Promise<void> {
   const { x, y, width, height } = box;
   const traceOutline = (): PDFKit.PDFDocument =>
     document.roundedRect(x, y, width, height, TILE_RADIUS);
-  const content = file?.upload?.content;
   traceOutline().fill(COLORS.surface);
   document.save();
   traceOutline().clip();
-  if (Buffer.isBuffer(content)) {
-    document.image(content, x, y, { fit: [width, height], align: 'center', valign: 'center' });
-  } else if (content) {
-    drawSignature(document, content, box);
+  if (file?.content && isPhoto(file)) {
+    const photo = await resizePhoto(file.content);
+    document.image(photo, x, y, { fit: [width, height], align: 'center', valign: 'center' });
+  } else if (file?.content) {
+    // The checksum shows that this is the content that was validated at upload.
+    drawSignature(document, JSON.parse(new TextDecoder().decode(file.content)), box);
   } else {
+    const fileState = file?.sha256 ? text.fileMissing : text.notUploaded;
     const messageBox = { ...box, y: y + height / 2 - 6, height: 12 };
     const color = file ? TONES.warning.text : COLORS.secondaryText;
     const style = { size: 9, font: 'medium', align: 'center', color } as const;
-    drawText(document, file ? text.notUploaded : absenceText, messageBox, style);
+    drawText(document, file ? fileState : absenceText, messageBox, style);
   }
   document.restore().lineWidth(0.6);
   traceOutline().stroke(COLORS.border);
@@ -77,26 +92,28 @@ function drawChecksums(
     const box = createRowBox(top + (index + 1) * CHECKSUM_ROW_HEIGHT + 1, CHECKSUM_ROW_HEIGHT);
     const valueBox = { ...box, x: box.x + CHECKSUM_LABEL_WIDTH };
     drawText(document, label, box, { size: 8, font: 'medium' });
-    drawText(document, file?.upload?.sha256 ?? text.notUploaded, valueBox, { size: 8 });
+    drawText(document, file?.sha256 ?? text.notUploaded, valueBox, { size: 8 });
   }
 }
 
 /** Draws the signature and the photos as large as `area` allows, above their checksums. */
-export function drawEvidence(
+export async function drawEvidence(
   document: PDFKit.PDFDocument,
-  { signature, photos }: CertificateData,
+  files: CertificateFile[],
   area: Box,
   text: CertificateText,
-): void {
+): Promise<void> {
+  const signature = files.find((file) => !isPhoto(file));
+  const photos = files.filter(isPhoto);
   const tiles: Tile[] = [
     { label: text.signature, file: signature, absenceText: text.noSignature },
-    ...(photos.length > 0 ? photos : [null]).map((file, index) => {
+    ...(photos.length > 0 ? photos : [undefined]).map((file, index) => {
       return { label: `${text.photo} ${index + 1}`, file, absenceText: text.noPhotos };
     }),
   ];
   const fileTiles = tiles.filter(({ file }) => file);
   const checksumsHeight = (fileTiles.length + 1) * CHECKSUM_ROW_HEIGHT;
-  const hasContent = tiles.some(({ file }) => file?.upload);
+  const hasContent = tiles.some(({ file }) => file?.content);
   const height = Math.min(
     hasContent ? MAX_TILE_HEIGHT : EMPTY_TILE_HEIGHT,
     area.height - CAPTION_HEIGHT - checksumsHeight,
@@ -104,7 +121,7 @@ export function drawEvidence(
   const pitch = (area.width + TILE_GAP) / tiles.length;
   for (const [index, tile] of tiles.entries()) {
     const box = { x: area.x + index * pitch, y: area.y, width: pitch - TILE_GAP, height };
-    drawTile(document, tile, box, text);
+    await drawTile(document, tile, box, text);
   }
   if (fileTiles.length === 0) return;
   drawChecksums(document, fileTiles, area.y + height + CAPTION_HEIGHT, text);

@@ -20,6 +20,7 @@ export const COLORS = {
 };
 export const TONES = {
   success: { text: '#146C43', fill: '#E8F6EE' },
+  neutral: { text: '#0B4A9E', fill: '#E8F1FD' },
   warning: { text: '#92400E', fill: '#FFF6E5' },
   danger: { text: '#B02A37', fill: '#FDECEC' },
 };

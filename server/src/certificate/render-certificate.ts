@@ -1,13 +1,14 @@
 import { arrayBuffer } from 'node:stream/consumers';
-import { LOGO, type Delivery, type Language } from '@constancia/domain';
+import {
+  getVisitResult,
+  getVisitTime,
+  LOGO,
+  type Visit,
+  type VisitResult,
+} from '@constancia/domain';
 import PDFDocument from 'pdfkit';
 import type { CertificateData } from './certificate-data';
-import {
-  formatTimestamp,
-  listCustomerFields,
-  listDeliveryFields,
-  listReviewFields,
-} from './certificate-fields';
+import { formatTimestamp, listCustomerFields, listVisitFields } from './certificate-fields';
 import { CERTIFICATE_TEXTS, type CertificateText } from './certificate-text';
 import { drawEvidence } from './draw-evidence';
 import {
@@ -24,28 +25,32 @@ import {
 
 const HEADER_HEIGHT = 84;
 const LOGO_SCALE = 0.56;
-const VERDICT_BOX = createRowBox(HEADER_HEIGHT + 14, 48);
+const STATUS_BOX = createRowBox(HEADER_HEIGHT + 14, 48);
 const FOOTER_TOP = PAGE.height - 46;
+const REFERENCE_WIDTH = 120;
 
-type Verdict = keyof CertificateText['verdict'];
-
-const TONE_BY_VERDICT: Record<Verdict, keyof typeof TONES> = {
-  delivered: 'success',
-  pending: 'warning',
-  rejected: 'danger',
+const TONE_BY_STATUS: Record<VisitResult, keyof typeof TONES> = {
+  counted: 'success',
+  in_review: 'warning',
+  proof_rejected: 'danger',
   not_applied: 'danger',
   reopened: 'danger',
 };
-/** Drawn around the origin, so that the verdict also shows on a monochrome printout. */
+/** Centred on the origin. The icon conveys the status on a monochrome printout. */
 const ICON_PATH_BY_TONE = {
   success: 'M-5 0.5L-1.5 4L5 -3.5',
+  neutral: 'M0 -1V5.5M0 -5.5V-5.4',
   warning: 'M0 -5.5V0.5L4 3',
   danger: 'M-4 -4L4 4M4 -4L-4 4',
 };
 
-function getVerdict({ outcomeState, reviewState }: Delivery): Verdict {
-  if (outcomeState !== 'applied') return outcomeState;
-  return reviewState === 'pending' || reviewState === 'rejected' ? reviewState : 'delivered';
+/** The visit's result, except that no counted record is certified while undecided or once rejected. */
+function getCertificateStatus(visit: Visit): VisitResult {
+  if (visit.reviewState === 'rejected') return 'proof_rejected';
+  const result = getVisitResult(visit);
+  // Every incident is reviewed as a routine, without a reason.
+  const isUndecided = visit.reviewState === 'pending' && visit.reviewReasons.length > 0;
+  return result === 'counted' && isUndecided ? 'in_review' : result;
 }
 
 function drawLogo(document: PDFKit.PDFDocument): void {
@@ -58,7 +63,7 @@ function drawLogo(document: PDFKit.PDFDocument): void {
 
 function drawHeader(
   document: PDFKit.PDFDocument,
-  { order }: CertificateData,
+  { visit, snapshot, companyName }: CertificateData,
   text: CertificateText,
 ): void {
   document.rect(0, 0, PAGE.width, HEADER_HEIGHT).fill(COLORS.navy);
@@ -67,22 +72,24 @@ function drawHeader(
   const receiptBox = { x: PAGE.width - PAGE.margin - 210, y: 26, width: 210, height: 28 };
   const primaryStyle = { font: 'bold', color: COLORS.onNavy } as const;
   const secondaryStyle = { size: 9.5, color: COLORS.onNavySecondary };
-  drawText(document, text.title, titleBox, { ...primaryStyle, size: 21 });
-  drawText(document, text.subtitle, { ...titleBox, y: 49 }, secondaryStyle);
+  drawText(document, text[visit.kind].title, titleBox, { ...primaryStyle, size: 21 });
+  drawText(document, companyName ?? text.subtitle, { ...titleBox, y: 49 }, secondaryStyle);
   drawText(document, text.receipt, receiptBox, { ...secondaryStyle, align: 'right' });
   const numberStyle = { ...primaryStyle, size: 16, align: 'right' } as const;
-  drawText(document, order.receiptNumber, { ...receiptBox, y: 41 }, numberStyle);
+  drawText(document, snapshot.receiptNumber, { ...receiptBox, y: 41 }, numberStyle);
 }
 
-function drawVerdict(
+function drawStatus(
   document: PDFKit.PDFDocument,
   data: CertificateData,
   text: CertificateText,
 ): void {
-  const verdict = getVerdict(data.delivery);
-  const toneName = TONE_BY_VERDICT[verdict];
+  const { visit } = data;
+  const status = getCertificateStatus(visit);
+  const isAttempt = visit.kind === 'incident' && (status === 'counted' || status === 'reopened');
+  const toneName = isAttempt ? 'neutral' : TONE_BY_STATUS[status];
   const { text: color, fill } = TONES[toneName];
-  const { x, y, width, height } = VERDICT_BOX;
+  const { x, y, width, height } = STATUS_BOX;
   document.roundedRect(x, y, width, height, 8).fill(fill);
   document
     .save()
@@ -91,12 +98,27 @@ function drawVerdict(
   document.circle(0, 0, 12).fill(color).path(ICON_PATH_BY_TONE[toneName]).stroke(fill).restore();
 
   const detail =
-    verdict === 'delivered'
-      ? formatTimestamp(data.delivery.capturedAt, data, text, 'long')
-      : text.verdictDetail[verdict];
-  const textBox = { x: x + 48, y: y + 8, width: width - 60, height: 17 };
-  drawText(document, text.verdict[verdict], textBox, { size: 13.5, font: 'bold', color });
+    status === 'counted'
+      ? formatTimestamp(getVisitTime(visit), data, text, 'long')
+      : text.statusDetail[status];
+  const textBox = { x: x + 48, y: y + 8, width: width - 68 - REFERENCE_WIDTH, height: 17 };
+  drawText(document, text[visit.kind].status[status], textBox, { size: 13.5, font: 'bold', color });
   drawText(document, detail, { ...textBox, y: y + 27 }, { size: 9.5, color });
+
+  const referenceBox = {
+    x: x + width - 14 - REFERENCE_WIDTH,
+    y: y + 11,
+    width: REFERENCE_WIDTH,
+    height: 15,
+  };
+  const referenceStyle = { color, align: 'right' } as const;
+  drawText(document, text.reference, referenceBox, { ...referenceStyle, size: 8 });
+  drawText(
+    document,
+    data.reference,
+    { ...referenceBox, y: y + 23 },
+    { ...referenceStyle, size: 11, font: 'bold' },
+  );
 }
 
 function drawFooter(
@@ -104,9 +126,10 @@ function drawFooter(
   data: CertificateData,
   text: CertificateText,
 ): void {
+  const { kind, id, orderId } = data.visit;
   const issuedAt = formatTimestamp(data.issuedAt, data, text);
   const lines = [
-    `${text.deliverySection}: ${data.delivery.id} · ${text.order}: ${data.order.id}`,
+    `${text[kind].section}: ${id} · ${text.order}: ${orderId}`,
     `${text.issued}: ${issuedAt} · ${text.timeZone}: ${data.timeZone}`,
   ];
   document.rect(PAGE.margin, FOOTER_TOP, CONTENT_WIDTH, 0.6).fill(COLORS.border);
@@ -116,9 +139,13 @@ function drawFooter(
   }
 }
 
-/** Returns a one-page PDF. The evidence takes the height that the text leaves. */
-export function renderCertificate(data: CertificateData, language: Language): Promise<ArrayBuffer> {
-  const text = CERTIFICATE_TEXTS[language];
+/**
+ * Returns a one-page PDF for the customer, without review reasons or a supervisor's comment. The
+ * evidence takes the height that the text leaves.
+ */
+export async function renderCertificate(data: CertificateData): Promise<ArrayBuffer> {
+  const text = CERTIFICATE_TEXTS[data.language];
+  const { title, section } = text[data.visit.kind];
   const document = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margin: 0,
@@ -126,20 +153,23 @@ export function renderCertificate(data: CertificateData, language: Language): Pr
     lang: text.locale,
     displayTitle: true,
     info: {
-      Title: `${text.title} ${data.order.receiptNumber}`,
+      Title: `${title} ${data.snapshot.receiptNumber}`,
       Creator: 'Constancia',
       CreationDate: new Date(data.issuedAt),
     },
   });
   document.lineCap('round').lineJoin('round');
   drawHeader(document, data, text);
-  drawVerdict(document, data, text);
-  let top = VERDICT_BOX.y + VERDICT_BOX.height + 8;
+  drawStatus(document, data, text);
+  let top = STATUS_BOX.y + STATUS_BOX.height + 8;
   top = drawSection(document, top, text.customerSection, listCustomerFields(data, text));
-  top = drawSection(document, top, text.deliverySection, listDeliveryFields(data, text));
-  top = drawSection(document, top, text.reviewSection, listReviewFields(data, text));
+  if (data.snapshot.isReconstructed) {
+    const style = { size: 8, color: TONES.warning.text };
+    top += drawText(document, text.reconstructed, createRowBox(top, 20), style) + 6;
+  }
+  top = drawSection(document, top, section, listVisitFields(data, text));
   top = drawSection(document, top, text.evidenceSection, []);
-  drawEvidence(document, data, createRowBox(top, FOOTER_TOP - top - 8), text);
+  await drawEvidence(document, data.files, createRowBox(top, FOOTER_TOP - top - 8), text);
   drawFooter(document, data, text);
   document.end();
   return arrayBuffer(document);

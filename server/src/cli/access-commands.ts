@@ -1,17 +1,18 @@
 import { createTextSchema } from '@constancia/domain';
-import type { Command } from 'commander';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { recordAudit } from '../audit/record-audit';
-import { createApiKey, revokeSessions } from '../auth/sessions';
+import { Option, type Command } from 'commander';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { recordAudit, type AuditEvent } from '../audit/record-audit';
+import { createApiKey } from '../auth/sessions';
+import { revokeUserTokens } from '../auth/upload-tokens';
 import { runTransaction, type QueryExecutor } from '../database/client';
-import { apiKeys, sessions } from '../database/schema/auth';
+import { apiKeys } from '../database/schema/auth';
 import { users } from '../database/schema/organization';
 import { runWithDatabase } from './connection';
 
 const MAX_KEY_NAME_LENGTH = 100;
 
 function runAuditedWrite<Result>(
-  auditEvent: { action: string; entityId: string },
+  auditEvent: Omit<AuditEvent, 'at'>,
   write: (transaction: QueryExecutor, now: Date) => Promise<Result>,
 ): Promise<Result> {
   return runWithDatabase((database) =>
@@ -27,25 +28,26 @@ function buildActiveKeyCondition(name: string): SQL | undefined {
   return and(eq(apiKeys.name, name), isNull(apiKeys.revokedAt));
 }
 
-async function printNewApiKey(name: string): Promise<void> {
+async function printNewApiKey(name: string, { scope }: { scope: 'read' | 'write' }): Promise<void> {
   if (!createTextSchema(1, MAX_KEY_NAME_LENGTH).safeParse(name).success) {
     throw new Error(`Expected a name of 1 to ${MAX_KEY_NAME_LENGTH} characters`);
   }
-  const auditEvent = { action: 'api_key.created', entityId: name };
+  const auditEvent = { action: 'api_key.created', entityId: name, details: { scope } };
   const apiKey = await runAuditedWrite(auditEvent, async (transaction, now) => {
     if (await transaction.$count(apiKeys, buildActiveKeyCondition(name))) {
       throw new Error(`An active API key has name=${name}. Revoke it, or choose another name.`);
     }
-    return createApiKey(transaction, name, now);
+    return createApiKey(transaction, name, now, { readOnly: scope === 'read' });
   });
   console.log(apiKey);
 }
 
 async function printApiKeys(): Promise<void> {
   const { name, createdAt, revokedAt } = apiKeys;
+  const scope = sql`case when ${apiKeys.readOnly} then 'read' else 'write' end`;
   console.table(
     await runWithDatabase((database) =>
-      database.select({ name, createdAt, revokedAt }).from(apiKeys).orderBy(createdAt),
+      database.select({ name, scope, createdAt, revokedAt }).from(apiKeys).orderBy(createdAt),
     ),
   );
 }
@@ -71,7 +73,7 @@ async function revokeUserSessions(
     if (userId && !(await transaction.$count(users, eq(users.id, userId)))) {
       throw new Error(`No user has id=${userId}`);
     }
-    return revokeSessions(transaction, userId ? eq(sessions.userId, userId) : undefined, now);
+    return revokeUserTokens(transaction, { userId }, now);
   });
   console.log(`Revoked sessions: ${sessionCount}`);
 }
@@ -81,10 +83,15 @@ export function addAccessCommands(program: Command): void {
     .command('create-api-key')
     .description('create a key for the integration API and print it; only its hash is stored')
     .argument('<name>', 'the system that will use the key, such as billing')
+    .addOption(
+      new Option('--scope <scope>', 'a read key changes nothing')
+        .choices(['read', 'write'])
+        .default('write'),
+    )
     .action(printNewApiKey);
   program
     .command('list-api-keys')
-    .description('print the name and state of every API key')
+    .description('print the name, scope and state of every API key')
     .action(printApiKeys);
   program
     .command('revoke-api-key')
@@ -93,7 +100,9 @@ export function addAccessCommands(program: Command): void {
     .action(revokeApiKey);
   program
     .command('revoke-sessions')
-    .description("end a user's sessions, as after a lost phone; unsent work stays on the phone")
+    .description(
+      "end a user's sessions and upload tokens, as after a lost phone; unsent work stays on the phone",
+    )
     .argument('[userId]', "the user's id")
     .option('--all', 'end the sessions of every user')
     .action(revokeUserSessions);

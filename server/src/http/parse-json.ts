@@ -16,6 +16,14 @@ function exceedsMaxDepth(text: string): boolean {
   return depth > MAX_JSON_DEPTH;
 }
 
+export function decodeUtf8(content: ArrayBuffer | Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(content);
+  } catch {
+    throw new ProblemError('validation_failed', 'Expected text encoded as UTF-8');
+  }
+}
+
 /** Use it for megabytes of a caller's JSON: `JSON.parse` takes 50 times the size of nested arrays. */
 export function parseLargeJson(text: string): unknown {
   if (exceedsMaxDepth(text)) {

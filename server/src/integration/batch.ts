@@ -8,6 +8,7 @@ import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 
 const MAX_ISSUE_COUNT_PER_ITEM = 12;
+const MAX_FIELD_NAME_LENGTH = 64;
 const ARRAY_CHUNK_LENGTH = 32;
 
 export interface ItemError {
@@ -71,21 +72,25 @@ export async function checkZoneReferences<Field extends string>(
   });
 }
 
+function isJsonObject(input: unknown): input is object {
+  return typeof input === 'object' && input !== null && !Array.isArray(input);
+}
+
 /** zod builds an issue for every invalid element, which takes seconds for a batch of long arrays. */
 function findLongArrayError(
   itemSchema: z.ZodType,
   input: unknown,
 ): Omit<ItemError, 'index'> | undefined {
-  if (typeof input !== 'object' || input === null || Array.isArray(input)) return undefined;
+  if (!isJsonObject(input)) return undefined;
   const longArrays = Object.entries(input).filter(
     ([, value]) => Array.isArray(value) && value.length > ARRAY_CHUNK_LENGTH,
   );
   for (const [field, elements] of longArrays) {
+    const fieldSchema = itemSchema instanceof z.ZodObject && itemSchema.shape[field];
+    if (!(fieldSchema instanceof z.ZodType)) continue;
     if (elements.length > MAX_POLYGON_POINTS) {
       return { field, cause: `Expected at most ${MAX_POLYGON_POINTS} elements` };
     }
-    const fieldSchema = itemSchema instanceof z.ZodObject && itemSchema.shape[field];
-    if (!(fieldSchema instanceof z.ZodType)) continue;
     for (let offset = 0; offset < elements.length; offset += ARRAY_CHUNK_LENGTH) {
       const { error } = fieldSchema.safeParse(elements.slice(offset, offset + ARRAY_CHUNK_LENGTH));
       const issue = error?.issues.find(({ path }) => path.length > 0);
@@ -97,12 +102,26 @@ function findLongArrayError(
   return undefined;
 }
 
+export function listUnknownFields(
+  input: unknown,
+  knownFields: Set<string>,
+): Omit<ItemError, 'index'>[] {
+  return (isJsonObject(input) ? Object.keys(input) : [])
+    .filter((field) => !knownFields.has(field))
+    .slice(0, MAX_ISSUE_COUNT_PER_ITEM)
+    .map((field) => ({ field: field.slice(0, MAX_FIELD_NAME_LENGTH), cause: 'Unknown field' }));
+}
+
+/** A field that is in `knownFields` and not in `itemSchema` is ignored. */
 export function parseBatch<Item extends { id: string }>(
   itemSchema: z.ZodType<Item>,
+  knownFields: Set<string>,
   inputs: unknown[],
 ): ParsedBatch<Item> {
   const batch: ParsedBatch<Item> = { entries: [], errors: [] };
   for (const [index, input] of inputs.entries()) {
+    for (const error of listUnknownFields(input, knownFields))
+      batch.errors.push({ index, ...error });
     const arrayError = findLongArrayError(itemSchema, input);
     if (arrayError) {
       batch.errors.push({ index, ...arrayError });
@@ -118,11 +137,16 @@ export function parseBatch<Item extends { id: string }>(
   return batch;
 }
 
-/** Returns the items of a batch without errors, and refuses any other batch whole. */
-export function getValidItems<Item>({ entries, errors }: ParsedBatch<Item>): Item[] {
-  if (errors.length === 0) return entries.map(({ item }) => item);
+/** One error refuses the whole batch. */
+export function assertValidBatch({ errors }: ParsedBatch<unknown>): void {
+  if (errors.length === 0) return;
   const invalidItemCount = new Set(errors.map(({ index }) => index)).size;
   throw new ProblemError('invalid_batch', `Stored nothing: invalidItemCount=${invalidItemCount}`, {
     errors: errors.toSorted((left, right) => left.index - right.index),
   });
+}
+
+export function getValidItems<Item>(batch: ParsedBatch<Item>): Item[] {
+  assertValidBatch(batch);
+  return batch.entries.map(({ item }) => item);
 }

@@ -1,80 +1,80 @@
-import type { Customer, OrderItem } from '@constancia/domain';
+import {
+  canonicalizeCode,
+  findAssigneeDefect,
+  type Customer,
+  type OrderItem,
+} from '@constancia/domain';
 import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { customers, users } from '../database/schema/organization';
 import type { OrderRecord } from '../orders/order-updates';
-import { checkItems, checkUniqueField, checkZoneReferences, getValidItems } from './batch';
-import type { Batch } from './batch';
+import { checkItems, checkUniqueField, checkZoneReferences, type Batch } from './batch';
+import type { OrderChange } from './compare-orders';
 import { indexById } from './upsert';
 
-export type CheckedOrderItem = OrderItem & { customer: Customer };
-
-function listValues(
-  { entries }: Batch<OrderItem>,
-  field: 'qrValue' | 'courierId' | 'customerId',
-): string[] {
-  return entries.map(({ item }) => item[field]);
-}
-
-async function checkQrValues(batch: Batch<OrderItem>): Promise<void> {
+async function checkQrValues(
+  batch: Batch<OrderItem>,
+  storedById: Map<string, OrderRecord>,
+): Promise<void> {
+  // An order keeps its own code, also where two stored codes have the same canonical form.
+  const entries = batch.entries.filter(
+    ({ item }) => item.qrValue !== canonicalizeCode(storedById.get(item.id)?.qrValue ?? ''),
+  );
+  const qrValues = entries.map(({ item }) => item.qrValue);
   const rows = await batch.transaction
     .select({ id: orders.id, qrValue: orders.qrValue })
     .from(orders)
-    .where(buildAnyCondition(orders.qrValue, listValues(batch, 'qrValue')));
+    .where(buildAnyCondition(orders.qrValue, qrValues));
   const orderIdByQrValue = new Map(rows.map(({ id, qrValue }) => [qrValue, id]));
-  checkUniqueField(batch, 'qrValue');
-  checkItems(batch, 'qrValue', ({ id, qrValue }) => {
-    const ownerId = orderIdByQrValue.get(qrValue) ?? id;
-    return ownerId === id ? null : `Another order, with id=${ownerId}, has qrValue=${qrValue}`;
+  const newCodes = { entries, errors: batch.errors };
+  checkUniqueField(newCodes, 'qrValue');
+  checkItems(newCodes, 'qrValue', ({ qrValue }) => {
+    const ownerId = orderIdByQrValue.get(qrValue);
+    return ownerId ? `Another order, with id=${ownerId}, has qrValue=${qrValue}` : null;
   });
 }
 
-async function checkCouriers(
-  batch: Batch<OrderItem>,
-  isAssigning: (item: OrderItem) => boolean,
-): Promise<void> {
-  const userById = indexById(
-    await batch.transaction
-      .select({ id: users.id, role: users.role, active: users.active })
-      .from(users)
-      .where(buildAnyCondition(users.id, listValues(batch, 'courierId'))),
-  );
-  checkItems(batch, 'courierId', (item) => {
-    const user = userById.get(item.courierId);
-    if (!user) return `Unknown user with id=${item.courierId}`;
-    // A batch stays valid for resending after its courier has left the company.
-    const isEligible = (user.role === 'courier' && user.active) || !isAssigning(item);
-    return isEligible ? null : `The user with id=${user.id} is not an active courier`;
-  });
-}
-
-/** True when the sender has seen the order's latest state, a supervisor's changes included. */
-export function hasCurrentUpdatedAt(item: OrderItem, stored: OrderRecord): boolean {
-  return Date.parse(item.updatedAt ?? '') === Date.parse(stored.updatedAt);
-}
-
-/** Returns the items with their customers, or refuses the batch. */
-export async function checkOrders(
+/** Records the errors in the items' customers, zones and codes, and returns the customers. */
+export async function checkOrderReferences(
   batch: Batch<OrderItem>,
   storedById: Map<string, OrderRecord>,
-): Promise<CheckedOrderItem[]> {
+): Promise<Map<string, Customer>> {
+  const customerIds = batch.entries.map(({ item }) => item.customerId);
   const customerById = indexById(
     await batch.transaction
       .select()
       .from(customers)
-      .where(buildAnyCondition(customers.id, listValues(batch, 'customerId'))),
+      .where(buildAnyCondition(customers.id, customerIds)),
   );
   checkItems(batch, 'customerId', ({ customerId }) =>
     customerById.has(customerId) ? null : `Unknown customer with id=${customerId}`,
   );
   await checkZoneReferences<'zoneId'>(batch, 'zoneId');
-  await checkQrValues(batch);
-  await checkCouriers(batch, (item) => {
-    const stored = storedById.get(item.id);
-    return !stored || (item.courierId !== stored.courierId && hasCurrentUpdatedAt(item, stored));
-  });
-  return getValidItems(batch).flatMap((item) => {
-    const customer = customerById.get(item.customerId);
-    return customer ? { ...item, customer } : [];
-  });
+  await checkQrValues(batch, storedById);
+  return customerById;
+}
+
+/** False for a resent item, which stays valid after its courier has left the company or the zone. */
+function isAssignment({ item, stored, values }: OrderChange): boolean {
+  if (item.cancelled) return false;
+  if (!stored || values.courierId) return true;
+  return item.courierId === stored.courierId && ('zoneId' in values || 'cancelled' in values);
+}
+
+export async function checkCouriers(
+  { transaction, errors }: Batch<OrderItem>,
+  changes: OrderChange[],
+): Promise<void> {
+  const courierIds = changes.map(({ item }) => item.courierId);
+  const userById = indexById(
+    await transaction
+      .select({ id: users.id, role: users.role, active: users.active, zoneIds: users.zoneIds })
+      .from(users)
+      .where(buildAnyCondition(users.id, courierIds)),
+  );
+  for (const change of changes) {
+    const user = userById.get(change.item.courierId);
+    const cause = (!user || isAssignment(change)) && findAssigneeDefect(user, change.item);
+    if (cause) errors.push({ index: change.index, field: 'courierId', cause });
+  }
 }

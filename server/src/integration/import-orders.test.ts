@@ -1,19 +1,28 @@
-import { describe, expect, it } from 'vitest';
-import { generateTestId } from '../testing/fixtures';
-import { createDeliveryRequest, createIncidentRequest } from '../testing/requests';
-import { setUpIntegrationSuite } from './testing/integration-suite';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createUserFixture, generateTestId } from '../testing/fixtures';
+import {
+  createDeliveryRequest,
+  createIncidentRequest,
+  createStatusRequest,
+  reassignOrder,
+} from '../testing/requests';
+import {
+  createUserItem,
+  listNotificationContents,
+  setUpIntegrationSuite,
+} from './testing/integration-suite';
 
-const { server, team, api, queryRows, putItems, storeCustomer, createOrderItem, readOrder } =
-  setUpIntegrationSuite();
-
-async function storeOrder(values = {}) {
-  const item = createOrderItem(await storeCustomer(), values);
-  expect((await putItems('orders', [item])).body.createdCount).toBe(1);
-  return { item, order: await readOrder(item) };
-}
-
-const listNotificationContents = async (user) =>
-  (await user.api.get('/notifications')).body.items.map(({ content }) => content);
+const {
+  server,
+  team,
+  api,
+  queryRows,
+  putItems,
+  storeCustomer,
+  createOrderItem,
+  storeOrder,
+  readOrder,
+} = setUpIntegrationSuite();
 
 describe('PUT /integration/orders', () => {
   it('gives each item its own defaults, and ignores a status or a version', async () => {
@@ -179,5 +188,171 @@ describe('PUT /integration/orders', () => {
       { event: 'returned_to_pending' },
       { event: 'reassigned', status: 'pending' },
     ]);
+  });
+
+  it('reports every change to a closed order, and writes none', async () => {
+    const { item, order } = await storeOrder();
+    await team.courier.api.post('/deliveries', createDeliveryRequest(order));
+    const delivered = await readOrder(item);
+    const changes = {
+      receiptNumber: 'R-OTHER',
+      qrValue: generateTestId('qr'),
+      customerId: (await storeCustomer()).id,
+      dueDate: '2027-03-01',
+      priority: 'high',
+      highValue: true,
+      requiredProof: ['photo'],
+      cycle: '2027-03',
+    };
+
+    const { body } = await putItems('orders', [
+      { ...item, ...changes, updatedAt: delivered.updatedAt },
+    ]);
+
+    expect(body.skippedChanges).toMatchObject(
+      Object.keys(changes).map((field) => ({
+        field,
+        cause: 'order_closed',
+        currentValue: delivered[field],
+      })),
+    );
+    expect(await readOrder(item)).toEqual(delivered);
+    expect((await putItems('orders', [item])).body.skippedChanges).toEqual([]);
+  });
+
+  it("refuses a courier of another zone, as the supervisor's route does", async () => {
+    const { item, order, customer } = await storeOrder();
+    const { id: courierId } = await createUserFixture(server, 'courier');
+
+    const { body } = await putItems('orders', [
+      { ...item, courierId, updatedAt: order.updatedAt },
+      createOrderItem(customer, { courierId }),
+    ]);
+
+    const { detail: cause } = (await reassignOrder(team.supervisor, item.id, courierId)).body;
+    expect(body.errors).toEqual([0, 1].map((index) => ({ index, field: 'courierId', cause })));
+  });
+
+  it('accepts a resent batch whose courier has since left', async () => {
+    const { item } = await storeOrder();
+    await putItems('users', [createUserItem(team.courier, { active: false, zoneIds: [] })]);
+
+    expect((await putItems('orders', [{ ...item, dueDate: '2027-01-09' }])).body.updatedCount).toBe(
+      1,
+    );
+  });
+
+  it('returns a reassigned order from en route to pending', async () => {
+    const { item, order } = await storeOrder();
+    await team.courier.api.post(
+      `/orders/${item.id}/status`,
+      createStatusRequest(order, 'en_route'),
+    );
+    const { updatedAt } = await readOrder(item);
+
+    await putItems('orders', [{ ...item, courierId: team.otherCourier.id, updatedAt }]);
+
+    expect((await readOrder(item)).statusHistory.at(-1)).toMatchObject({
+      event: 'reassigned',
+      status: 'pending',
+      fromCourierName: team.courier.name,
+      toCourierName: team.otherCourier.name,
+    });
+  });
+
+  it("keeps a moved order's position in its new route when the batch is resent", async () => {
+    await team.createOrder({ courierId: team.otherCourier.id, routeSequence: 40 });
+    const { item } = await storeOrder({ routeSequence: 1 });
+    await reassignOrder(team.supervisor, item.id, team.otherCourier.id);
+
+    await putItems('orders', [item]);
+
+    expect((await readOrder(item)).routeSequence).toBeGreaterThan(40);
+  });
+
+  it('stores requiredProof as a set, and the cycle', async () => {
+    const { item, order } = await storeOrder({
+      requiredProof: ['photo', 'signature', 'photo'],
+      cycle: '2027-01-P07',
+    });
+
+    expect(order).toMatchObject({ requiredProof: ['signature', 'photo'], cycle: '2027-01-P07' });
+    expect((await putItems('orders', [item])).body.unchangedCount).toBe(1);
+    expect((await putItems('orders', [{ ...item, requiredProof: ['selfie'] }])).status).toBe(422);
+  });
+});
+
+describe('an item whose updatedAt a restore lost', () => {
+  const LOST_TIMES = ['2027-01-07T12:10:00Z', '2027-01-07T12:20:00Z'];
+  beforeAll(() =>
+    queryRows(
+      "insert into past_epochs (epoch, last_write_at, ended_at) values (gen_random_uuid(), '2027-01-07T12:00Z', '2027-01-07T13:00Z')",
+    ),
+  );
+
+  it('is applied in sequence, and never over a later one', async () => {
+    const { item } = await storeOrder();
+    const first = {
+      ...item,
+      courierId: team.otherCourier.id,
+      priority: 'high',
+      updatedAt: LOST_TIMES[0],
+    };
+    const second = { ...item, updatedAt: LOST_TIMES[1] };
+
+    const updatedCounts = [];
+    for (const resent of [first, second, first])
+      updatedCounts.push((await putItems('orders', [resent])).body.updatedCount);
+
+    expect(updatedCounts).toEqual([1, 1, 0]);
+    expect(await readOrder(item)).toMatchObject({ courierId: team.courier.id, priority: 'high' });
+  });
+
+  it('does not undo what a supervisor did after the restore', async () => {
+    const { item } = await storeOrder();
+    await reassignOrder(team.supervisor, item.id, team.otherCourier.id);
+
+    const { body } = await putItems('orders', [{ ...item, updatedAt: LOST_TIMES[1] }]);
+
+    expect(body.skippedChanges).toMatchObject([
+      { field: 'courierId', cause: 'updated_at_mismatch' },
+    ]);
+  });
+});
+
+describe('an imported code', () => {
+  it('matches a scan and is unique whatever its line endings', async () => {
+    const lines = ['NumFac: FE1', `CUFE: ${generateTestId('q')}`];
+    const { item, order, customer } = await storeOrder({ qrValue: lines.join('\r\n') });
+    const scan = createDeliveryRequest(order, { scannedValue: lines.join('\n') });
+
+    const duplicate = await putItems('orders', [
+      createOrderItem(customer, { qrValue: lines.join('\n') }),
+    ]);
+
+    expect(duplicate.body.errors).toMatchObject([{ cause: expect.stringContaining(item.id) }]);
+    expect((await putItems('orders', [item])).body.unchangedCount).toBe(1);
+    expect((await team.courier.api.post('/deliveries', scan)).body.outcomeState).toBe('applied');
+  });
+
+  it('has 1 to 1,000 printable characters of any width', async () => {
+    const qrValue = String.fromCharCode(
+      ...Array.from({ length: 1000 }, (_, index) => 0x4e00 + ((index * 7919) % 20_000)),
+    );
+    const { item, order } = await storeOrder({ qrValue });
+
+    expect(order.qrValue).toBe(qrValue);
+    for (const invalidValue of [`${qrValue}a`, '\u001d']) {
+      expect((await putItems('orders', [{ ...item, qrValue: invalidValue }])).status).toBe(422);
+    }
+  });
+
+  it('can be resent when an earlier release stored two with one canonical form', async () => {
+    const { item: first } = await storeOrder();
+    const { item: second } = await storeOrder();
+    const qrValue = first.qrValue.replace('GN', 'G\nN');
+    await queryRows('update orders set qr_value = $1 where id = $2', [qrValue, second.id]);
+
+    expect((await putItems('orders', [first, { ...second, qrValue }])).body.unchangedCount).toBe(2);
   });
 });

@@ -1,10 +1,8 @@
 import {
-  buildOrderSearchText,
   getEffectiveStatus,
-  isOpenStatus,
+  summarizeNotifications,
   type OrderBatchResult,
   type OrderItem,
-  type SkippedChange,
 } from '@constancia/domain';
 import { insertRows } from '../database/bulk-write';
 import { orders, statusHistory } from '../database/schema/orders';
@@ -13,127 +11,76 @@ import { createNotifications } from '../notifications/create-notifications';
 import { publishOrderChanges } from '../notifications/publish-changes';
 import type { OrderRecord } from '../orders/order-updates';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
-import type { Batch, BatchContext } from './batch';
-import { checkOrders, hasCurrentUpdatedAt, type CheckedOrderItem } from './check-orders';
-import { listOrderNotifications, summarizeNotifications } from './order-notifications';
-import { indexById, listUpdates, lockStoredRows, writeUpserts, type RowUpdate } from './upsert';
+import { assertValidBatch, type Batch } from './batch';
+import { checkCouriers, checkOrderReferences } from './check-orders';
+import { compareOrder, type OrderChange } from './compare-orders';
+import { planOrderInsert, planOrderUpdate } from './plan-order-writes';
+import { indexById, lockStoredRows, writeUpserts } from './upsert';
+import { createVersionGuard } from './version-guard';
 
-/** Supervisors change these too. */
-const GUARDED_FIELDS = ['courierId', 'priority'] as const;
-
-function findSkipCause(
-  item: OrderItem,
-  stored: OrderRecord,
-  field: SkippedChange['field'],
-): SkippedChange['cause'] | null {
-  if (item[field] === undefined || item[field] === stored[field]) return null;
-  if (field === 'courierId' && !isOpenStatus(stored.status)) return 'order_closed';
-  return hasCurrentUpdatedAt(item, stored) ? null : 'updated_at_mismatch';
-}
-
-function buildNewRow(item: CheckedOrderItem, now: string): typeof orders.$inferInsert {
-  const { customer, ...fields } = item;
-  return Object.assign(fields, {
-    zoneId: item.zoneId ?? customer.zoneId,
-    searchText: buildOrderSearchText(item.receiptNumber, customer),
-    statusChangedAt: now,
-    createdAt: now,
-    updatedAt: now,
+/** Returns what each item changes, or refuses the batch. */
+async function listOrderChanges(batch: Batch<OrderItem>): Promise<OrderChange[]> {
+  const storedById = await lockStoredRows(batch, orders);
+  const customerById = await checkOrderReferences(batch, storedById);
+  const isCurrent = await createVersionGuard(batch);
+  const invalidIndexes = new Set(batch.errors.map(({ index }) => index));
+  const changes = batch.entries.flatMap((entry) => {
+    const customer = customerById.get(entry.item.customerId);
+    if (!customer || invalidIndexes.has(entry.index)) return [];
+    return compareOrder(entry, customer, storedById.get(entry.item.id), isCurrent);
   });
+  await checkCouriers(batch, changes);
+  assertValidBatch(batch);
+  return changes;
 }
 
-function getApplicableValues(item: CheckedOrderItem, stored: OrderRecord): Partial<OrderRecord> {
-  const { customer, updatedAt, ...fields } = item;
-  return {
-    ...fields,
-    zoneId: item.zoneId ?? (customer.id === stored.customerId ? stored.zoneId : customer.zoneId),
-    courierId: findSkipCause(item, stored, 'courierId') ? undefined : item.courierId,
-    priority: findSkipCause(item, stored, 'priority') ? undefined : item.priority,
-    searchText: buildOrderSearchText(item.receiptNumber, customer),
-  };
+/** Records the return to pending of those that are due, and returns their new rows. */
+async function recordDueReturns(
+  batch: Batch<OrderItem>,
+  storedOrders: OrderRecord[],
+  today: string,
+): Promise<Map<string, OrderRecord>> {
+  const dueIds = storedOrders
+    .filter((order) => getEffectiveStatus(order, today) !== order.status)
+    .map(({ id }) => id);
+  for (const id of dueIds)
+    await returnDueOrdersToPending(batch.transaction, batch.dependencies, id);
+  return lockStoredRows(batch, orders, dueIds);
 }
 
-function addDerivedChanges(
-  { stored, changes }: RowUpdate<OrderRecord>,
-  now: Date,
-): RowUpdate<OrderRecord> {
-  // Always advances, so that a resent item cannot match it again.
-  const updatedAtMs = Math.max(now.getTime(), Date.parse(stored.updatedAt) + 1);
-  const reassignment = changes.courierId !== undefined && {
-    version: stored.version + 1,
-    formerCourierIds: [...stored.formerCourierIds, stored.courierId].filter(
-      (id) => id !== changes.courierId,
-    ),
-  };
-  const updatedAt = new Date(updatedAtMs).toISOString();
-  return { stored, changes: { ...changes, ...reassignment, updatedAt } };
-}
-
-async function writeHistory(
-  { dependencies, transaction, now }: BatchContext,
-  newOrderIds: string[],
-  updates: RowUpdate<OrderRecord>[],
-): Promise<void> {
-  const occurredAt = now.toISOString();
-  const today = getToday(dependencies);
-  const entries = newOrderIds.map((orderId): typeof statusHistory.$inferInsert => {
-    return { orderId, event: 'assigned', status: 'pending', occurredAt };
-  });
-  for (const { stored, changes } of updates) {
-    if (!changes.courierId) continue;
-    const status = getEffectiveStatus(stored, today);
-    entries.push({ orderId: stored.id, event: 'reassigned', status, occurredAt });
-  }
-  await insertRows(transaction, statusHistory, entries);
-}
-
-function listSkippedChanges(
-  items: OrderItem[],
-  storedById: Map<string, OrderRecord>,
-  updatedById: Map<string, OrderRecord>,
-): SkippedChange[] {
-  return items.flatMap((item, index) => {
-    const stored = storedById.get(item.id);
-    if (!stored) return [];
-    const { id, updatedAt } = updatedById.get(item.id) ?? stored;
-    return GUARDED_FIELDS.flatMap((field) => {
-      const cause = findSkipCause(item, stored, field);
-      return cause ? { index, id, field, cause, currentValue: stored[field], updatedAt } : [];
-    });
-  });
+function hasStoredOrder(change: OrderChange): change is OrderChange & { stored: OrderRecord } {
+  return change.stored !== undefined;
 }
 
 export async function importOrders(batch: Batch<OrderItem>): Promise<OrderBatchResult> {
   const { dependencies, transaction, now } = batch;
-  const storedById = await lockStoredRows(batch, orders);
-  const items = await checkOrders(batch, storedById);
-  const createdAt = now.toISOString();
-  const newRows = items
-    .filter(({ id }) => !storedById.has(id))
-    .map((item) => buildNewRow(item, createdAt));
-  const updates = listUpdates(items, storedById, getApplicableValues).map((update) =>
-    addDerivedChanges(update, now),
-  );
-  const updatedById = indexById(updates.map(({ stored, changes }) => ({ ...stored, ...changes })));
-
+  const occurredAt = now.toISOString();
   const today = getToday(dependencies);
-  for (const { stored } of updates) {
-    if (getEffectiveStatus(stored, today) === stored.status) continue;
-    await returnDueOrdersToPending(transaction, dependencies, stored.id);
-  }
-  const result = await writeUpserts(batch, orders, { entityName: 'order', newRows, updates });
-  const newOrderIds = newRows.map(({ id }) => id);
-  await writeHistory(batch, newOrderIds, updates);
+  const changes = await listOrderChanges(batch);
+  const storedChanges = changes.filter(hasStoredOrder);
+  const appliedChanges = storedChanges.filter(({ values }) => Object.keys(values).length > 0);
+  const previousOrders = appliedChanges.map(({ stored }) => stored);
+  const returnedById = await recordDueReturns(batch, previousOrders, today);
 
-  const notifications = items.flatMap((item) => {
-    const stored = storedById.get(item.id);
-    return listOrderNotifications({ ...item, ...(updatedById.get(item.id) ?? stored) }, stored);
-  });
+  const inserts = changes
+    .filter(({ stored }) => !stored)
+    .map((change) => planOrderInsert(change, occurredAt));
+  const updates = appliedChanges.map((change) =>
+    planOrderUpdate(change, returnedById.get(change.item.id) ?? change.stored, occurredAt, today),
+  );
+  const newRows = inserts.map(({ row }) => row);
+  const updatedById = indexById(updates.map(({ updated }) => updated));
+  const history = [...inserts, ...updates].flatMap((plan) => plan.history);
+  const notifications = [...inserts, ...updates].flatMap((plan) => plan.notifications);
+
+  const result = await writeUpserts(batch, orders, { entityName: 'order', newRows, updates });
+  await insertRows(transaction, statusHistory, history);
   await createNotifications(transaction, summarizeNotifications(notifications), now);
-  await publishOrderChanges(transaction, [
-    ...newRows,
-    ...updates.map(({ stored }) => stored),
-    ...updatedById.values(),
-  ]);
-  return { ...result, skippedChanges: listSkippedChanges(items, storedById, updatedById) };
+  await publishOrderChanges(transaction, [...newRows, ...previousOrders, ...updatedById.values()]);
+
+  const skippedChanges = storedChanges.flatMap(({ index, stored, skipped }) => {
+    const { id, updatedAt } = updatedById.get(stored.id) ?? stored;
+    return skipped.map((change) => ({ index, id, ...change, updatedAt }));
+  });
+  return { ...result, skippedChanges };
 }

@@ -1,12 +1,27 @@
-import { SYNC_WINDOW_DAYS, type BatchResult, type ZoneItem } from '@constancia/domain';
-import { and, gte, or, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  computeBoundingPolygon,
+  createCoordinateCheck,
+  getCoordinates,
+  SYNC_WINDOW_DAYS,
+  type LocationBatchResult,
+  type Zone,
+  type ZoneItem,
+} from '@constancia/domain';
+import { and, eq, gte, or, sql } from 'drizzle-orm';
 import { CURRENT_TRANSACTION_ID } from '../database/column-types';
 import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
-import { zones } from '../database/schema/organization';
+import { customers, zones } from '../database/schema/organization';
 import { publishChanges } from '../notifications/publish-changes';
+import { changeCustomers } from '../orders/customer-orders';
 import { IS_OPEN_ORDER } from '../orders/order-expressions';
-import { getValidItems, type Batch, type BatchContext } from './batch';
+import { assertValidBatch, getValidItems, type Batch, type BatchContext } from './batch';
+import {
+  listAxisOrderErrors,
+  listCoordinateWarnings,
+  type CheckedCustomer,
+} from './check-coordinates';
 import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 /** Orders carry their zone's name, so phones download the ones that they hold again. */
@@ -28,17 +43,75 @@ async function touchSyncedOrders(
   return rows.map(({ courierId }) => courierId);
 }
 
-export async function importZones(batch: Batch<ZoneItem>): Promise<BatchResult> {
-  const items = getValidItems(batch);
+/** A new `polygon` replaces a stored geometry. */
+function resolveArea(
+  { polygon = [], geometry, ...fields }: ZoneItem,
+  stored: Zone | undefined,
+): Zone {
+  if (geometry) return { ...fields, polygon: computeBoundingPolygon(geometry), geometry };
+  return {
+    ...fields,
+    polygon,
+    geometry: isDeepStrictEqual(polygon, stored?.polygon) ? geometry : null,
+  };
+}
+
+async function checkStoredCustomers(
+  { transaction }: BatchContext,
+  zone: Zone,
+  index: number,
+): Promise<CheckedCustomer[]> {
+  const findDefect = createCoordinateCheck(zone);
+  const rows = await transaction
+    .select({ id: customers.id, lat: customers.lat, lng: customers.lng })
+    .from(customers)
+    .where(eq(customers.zoneId, zone.id));
+  return rows.flatMap((row) => {
+    const point = getCoordinates(row);
+    return point ? { index, id: row.id, zoneId: zone.id, defect: findDefect(point), ...point } : [];
+  });
+}
+
+async function discardCoordinates(batch: Batch<ZoneItem>, customerIds: string[]): Promise<void> {
+  const storedById = await lockStoredRows(batch, customers, customerIds);
+  const updates = [...storedById.values()].map((stored) => ({
+    stored,
+    changes: { lat: null, lng: null },
+  }));
+  await changeCustomers(batch.transaction, customerIds, () =>
+    writeUpserts(batch, customers, { entityName: 'customer', newRows: [], updates }),
+  );
+}
+
+export async function importZones(batch: Batch<ZoneItem>): Promise<LocationBatchResult> {
   const storedById = await lockStoredRows(batch, zones);
+  const items = getValidItems(batch).map((item) => resolveArea(item, storedById.get(item.id)));
   const newRows = items.filter(({ id }) => !storedById.has(id));
   const updates = listUpdates(items, storedById, (item) => item);
-  const result = await writeUpserts(batch, zones, { entityName: 'zone', newRows, updates });
 
+  const redrawnIds = new Set(
+    updates
+      .filter(({ changes }) => 'polygon' in changes || 'geometry' in changes)
+      .map(({ stored }) => stored.id),
+  );
+  let warnings: LocationBatchResult['warnings'] = [];
+  for (const [index, zone] of items.entries()) {
+    if (!redrawnIds.has(zone.id)) continue;
+    const checkedCustomers = await checkStoredCustomers(batch, zone, index);
+    const field = zone.geometry ? 'geometry' : 'polygon';
+    for (const error of listAxisOrderErrors(checkedCustomers))
+      batch.errors.push({ field, ...error });
+    warnings = warnings.concat(listCoordinateWarnings(checkedCustomers));
+  }
+  assertValidBatch(batch);
+
+  const result = await writeUpserts(batch, zones, { entityName: 'zone', newRows, updates });
+  const implausibleIds = warnings.map(({ id }) => id);
+  await discardCoordinates(batch, implausibleIds);
   const renamedIds = updates.filter(({ changes }) => changes.name).map(({ stored }) => stored.id);
   await publishChanges(batch.transaction, {
     zoneIds: updates.map(({ stored }) => stored.id),
     userIds: await touchSyncedOrders(batch, renamedIds),
   });
-  return result;
+  return { ...result, warnings };
 }

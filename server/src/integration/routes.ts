@@ -1,12 +1,18 @@
 import {
+  batchQuerySchema,
   batchResultSchema,
   customerItemSchema,
   eventPageSchema,
   eventQuerySchema,
+  locationBatchResultSchema,
   MAX_BATCH_BODY_BYTES,
   MAX_BATCH_ITEM_COUNT,
   orderBatchResultSchema,
+  orderDetailSchema,
   orderItemSchema,
+  orderSchema,
+  storedCustomerSchema,
+  teamMemberSchema,
   userItemSchema,
   zoneItemSchema,
   type BatchResult,
@@ -15,9 +21,10 @@ import { createRoute } from '@hono/zod-openapi';
 import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { registerCycleRoutes } from '../cycles/routes';
 import { runTransaction } from '../database/client';
 import type { AppDependencies } from '../dependencies';
-import { parseLargeJson } from '../http/parse-json';
+import { decodeUtf8, parseLargeJson } from '../http/parse-json';
 import { createValidationError, ProblemError } from '../http/problem';
 import {
   allowCallers,
@@ -26,12 +33,13 @@ import {
   PROBLEM_RESPONSES,
   type App,
 } from '../http/route';
-import { parseBatch, type Batch } from './batch';
+import { listUnknownFields, parseBatch, type Batch } from './batch';
 import { importCustomers } from './import-customers';
 import { importOrders } from './import-orders';
 import { importUsers } from './import-users';
 import { importZones } from './import-zones';
 import { listEvents } from './list-events';
+import { registerListRoutes } from './list-routes';
 
 const tags = ['Integration'];
 
@@ -41,11 +49,21 @@ function createBatchSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<{ items
 
 const envelopeSchema = createBatchSchema(z.unknown());
 
-/** Leaves the items to `parseBatch`, which reports their errors with those of their references. */
-function parseEnvelope(text: string): { items: unknown[] } {
-  const result = envelopeSchema.safeParse(parseLargeJson(text));
+function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
   if (!result.success) throw createValidationError(result.error.issues);
   return result.data;
+}
+
+/** Leaves the items to `parseBatch`, which reports their errors with those of their references. */
+function parseEnvelope(content: ArrayBuffer): { items: unknown[] } {
+  const input = parseLargeJson(decodeUtf8(content));
+  const envelope = parseInput(envelopeSchema, input);
+  const errors = listUnknownFields(input, new Set(['items']));
+  if (errors.length === 0) return envelope;
+  throw new ProblemError('invalid_batch', 'Stored nothing: expected only the field items', {
+    errors,
+  });
 }
 
 const eventsRoute = createRoute({
@@ -61,6 +79,14 @@ const eventsRoute = createRoute({
   },
 });
 
+interface BatchResource<Item, Result> {
+  itemSchema: z.ZodType<Item> & { shape: object };
+  /** Responses that describe such a record. Their other fields are ignored in an item. */
+  responseSchemas?: z.ZodObject[];
+  resultSchema: z.ZodType<Result>;
+  importBatch: (batch: Batch<Item>) => Promise<Result>;
+}
+
 export function registerIntegrationRoutes(app: App, dependencies: AppDependencies): void {
   const { database, clock } = dependencies;
   // Batches queue on this mutex, where they hold no connection that a delivery needs.
@@ -68,10 +94,11 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
 
   function registerBatchRoute<Item extends { id: string }, Result extends BatchResult>(
     resourceName: string,
-    itemSchema: z.ZodType<Item>,
-    resultSchema: z.ZodType<Result>,
-    importBatch: (batch: Batch<Item>) => Promise<Result>,
+    { itemSchema, responseSchemas = [], resultSchema, importBatch }: BatchResource<Item, Result>,
   ): void {
+    const knownFields = new Set(
+      [itemSchema, ...responseSchemas].flatMap(({ shape }) => Object.keys(shape)),
+    );
     const path = `/integration/${resourceName}`;
     const { security, middleware } = allowCallers(['api_key'], {
       maxBodyBytes: MAX_BATCH_BODY_BYTES,
@@ -82,7 +109,7 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
       tags,
       summary: `Create or update ${resourceName}; one invalid item refuses the whole batch`,
       security,
-      request: { body: describeJsonBody(createBatchSchema(itemSchema)) },
+      request: { query: batchQuerySchema, body: describeJsonBody(createBatchSchema(itemSchema)) },
       responses: {
         200: describeJsonResponse(resultSchema, 'The batch was stored'),
         ...PROBLEM_RESPONSES,
@@ -92,29 +119,54 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
       if (!req.header('Content-Type')?.includes('json')) {
         throw new ProblemError('unsupported_media_type', 'Expected Content-Type: application/json');
       }
-      // A queued batch stays text, which can be 20 times smaller than its parsed form.
-      const text = await req.text().catch(() => {
+      const { dryRun } = parseInput(batchQuerySchema, req.query());
+      // A queued batch stays in bytes, which can be 20 times smaller than its parsed form.
+      const content = await req.arrayBuffer().catch(() => {
         throw new ProblemError('validation_failed', 'The request body is incomplete');
       });
       const result: BatchResult = await batchMutex.runExclusive(() => {
-        const batch = parseBatch(itemSchema, parseEnvelope(text).items);
+        const batch = parseBatch(itemSchema, knownFields, parseEnvelope(content).items);
         return runTransaction(database, async (transaction) => {
           // One batch at a time across processes, so that its checks hold until it commits.
           await transaction.execute(
             sql`select pg_advisory_xact_lock(hashtext('constancia_batch'))`,
           );
           const context = { dependencies, transaction, caller: get('caller'), now: clock.now() };
-          return importBatch({ ...batch, ...context });
+          if (dryRun) await transaction.execute(sql`savepoint dry_run`);
+          const importResult = await importBatch({ ...batch, ...context });
+          if (dryRun) await transaction.execute(sql`rollback to savepoint dry_run`);
+          return importResult;
         });
       });
       return json(result);
     });
   }
 
-  registerBatchRoute('zones', zoneItemSchema, batchResultSchema, importZones);
-  registerBatchRoute('users', userItemSchema, batchResultSchema, importUsers);
-  registerBatchRoute('customers', customerItemSchema, batchResultSchema, importCustomers);
-  registerBatchRoute('orders', orderItemSchema, orderBatchResultSchema, importOrders);
+  registerBatchRoute('zones', {
+    itemSchema: zoneItemSchema,
+    resultSchema: locationBatchResultSchema,
+    importBatch: importZones,
+  });
+  registerBatchRoute('users', {
+    itemSchema: userItemSchema,
+    responseSchemas: [teamMemberSchema],
+    resultSchema: batchResultSchema,
+    importBatch: importUsers,
+  });
+  registerBatchRoute('customers', {
+    itemSchema: customerItemSchema,
+    responseSchemas: [storedCustomerSchema, orderSchema.shape.customer],
+    resultSchema: locationBatchResultSchema,
+    importBatch: importCustomers,
+  });
+  registerBatchRoute('orders', {
+    itemSchema: orderItemSchema,
+    responseSchemas: [orderDetailSchema],
+    resultSchema: orderBatchResultSchema,
+    importBatch: importOrders,
+  });
+  registerListRoutes(app, dependencies);
+  registerCycleRoutes(app, dependencies);
   app.openapi(eventsRoute, async ({ req, json }) =>
     json(await listEvents(database, req.valid('query')), 200),
   );

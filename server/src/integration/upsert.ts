@@ -19,12 +19,12 @@ export function indexById<Row extends Identified>(rows: Row[]): Map<string, Row>
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Locks and returns the stored rows of the batch's items. */
+/** Locks and returns the stored rows with `ids`, by default those of the batch's items. */
 export async function lockStoredRows<Table extends TableWithId>(
   { transaction, entries }: Batch<Identified>,
   table: Table,
+  ids: string[] = entries.map(({ item }) => item.id),
 ): Promise<Map<string, Table['$inferSelect']>> {
-  const ids = entries.map(({ item }) => item.id);
   const rows = await transaction
     .select()
     .from<TableWithId>(table)
@@ -56,6 +56,27 @@ export function listUpdates<Row extends Identified, Item extends Identified>(
   });
 }
 
+/** The audit log can never be erased, so it names these fields and omits their values. */
+const OMITTED_AUDIT_FIELDS: Record<EntityName, string[]> = {
+  zone: ['geometry'],
+  user: [],
+  customer: ['name', 'address', 'accessNote'],
+  order: ['searchText', 'frozenCustomer'],
+};
+
+function describeUpdate(entityName: EntityName, { stored, changes }: RowUpdate<object>): object {
+  const omittedFields = OMITTED_AUDIT_FIELDS[entityName].filter((field) => field in changes);
+  const selectValues = (row: object): object =>
+    Object.fromEntries(
+      Object.entries(row).filter(([field]) => field in changes && !omittedFields.includes(field)),
+    );
+  return {
+    changes: selectValues(changes),
+    previous: selectValues(stored),
+    ...(omittedFields.length > 0 && { omittedFields }),
+  };
+}
+
 interface Upserts<Table extends TableWithId> {
   entityName: EntityName;
   newRows: (Table['$inferInsert'] & Identified)[];
@@ -84,11 +105,12 @@ export async function writeUpserts<Table extends TableWithId>(
       at,
       details: { apiKeyName },
     })),
-    ...updates.map(({ stored, changes }) => {
-      const previous = Object.entries(stored).filter(([field]) => field in changes);
-      const details = { apiKeyName, changes, previous: Object.fromEntries(previous) };
-      return { action: `${entityName}.updated`, entityId: stored.id, at, details };
-    }),
+    ...updates.map((update) => ({
+      action: `${entityName}.updated`,
+      entityId: update.stored.id,
+      at,
+      details: { apiKeyName, ...describeUpdate(entityName, update) },
+    })),
   ]);
   return {
     createdCount: newRows.length,

@@ -82,6 +82,8 @@ export const billSchema = z.object({
   visitId: clientIdSchema.nullable(),
   visitKind: z.enum(VISIT_KINDS).nullable(),
   visitedAt: timestampSchema.nullable(),
+  /** The date of `visitedAt` in the company's time zone. */
+  visitDate: dateSchema.nullable(),
   incidentReason: z.enum(INCIDENT_REASONS).nullable(),
 });
 export type Bill = z.infer<typeof billSchema>;

@@ -10,6 +10,7 @@ import {
 export const ROLES = ['courier', 'supervisor'] as const;
 export const LANGUAGES = ['es', 'en'] as const;
 export const MAX_POLYGON_POINTS = 5000;
+export const MAX_GEOMETRY_POINTS = 50_000;
 
 export type Role = (typeof ROLES)[number];
 export type Language = (typeof LANGUAGES)[number];
@@ -45,7 +46,7 @@ export const zoneSchema = z.object({
     .array(z.tuple([latitudeSchema, longitudeSchema]))
     .min(3)
     .max(MAX_POLYGON_POINTS),
-  /** The exact area, when the company sent one. `polygon` is then only an outline. */
+  /** The exact area, when the company sent one. `polygon` is then its bounding box. */
   geometry: zoneGeometrySchema.nullish(),
   contractorId: entityIdSchema,
 });

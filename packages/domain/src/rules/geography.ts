@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 import type { MapBounds } from '../contract/reports';
-import type { Polygon, Zone } from '../model/organization';
+import type { Polygon, Zone, ZoneGeometry } from '../model/organization';
 import type { Coordinates } from '../model/primitives';
 
 export const METERS_PER_DEGREE_LATITUDE = 111_195;
@@ -19,20 +19,25 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
   return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });
 }
 
-/** A point on the boundary is inside. */
-export function isPointInPolygon(point: Coordinates, polygon: Polygon): boolean {
-  // Turf takes [lng, lat] and a closed ring. Closing a closed ring again does not change it.
-  const ring = [...polygon, ...polygon.slice(0, 1)].map(([lat, lng]) => [lng, lat]);
-  return booleanPointInPolygon([point.lng, point.lat], { type: 'Polygon', coordinates: [ring] });
-}
-
 export type ZoneArea = Pick<Zone, 'polygon' | 'geometry'>;
 
+export function getZoneGeometry({ polygon, geometry }: ZoneArea): ZoneGeometry {
+  if (geometry) return geometry;
+  // Turf takes [lng, lat] and a closed ring. Closing a closed ring again does not change it.
+  const ring = [...polygon, ...polygon.slice(0, 1)].map(([lat, lng]): [number, number] => [
+    lng,
+    lat,
+  ]);
+  return { type: 'MultiPolygon', coordinates: [[ring]] };
+}
+
 /** A point on the boundary is inside. */
-export function isPointInZone(point: Coordinates, { polygon, geometry }: ZoneArea): boolean {
-  return geometry
-    ? booleanPointInPolygon([point.lng, point.lat], geometry)
-    : isPointInPolygon(point, polygon);
+export function isPointInZone(point: Coordinates, zone: ZoneArea): boolean {
+  return booleanPointInPolygon([point.lng, point.lat], getZoneGeometry(zone));
+}
+
+export function isPointInPolygon(point: Coordinates, polygon: Polygon): boolean {
+  return isPointInZone(point, { polygon });
 }
 
 /** Returns each part of the zone as its outer ring followed by its holes. */
