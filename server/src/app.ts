@@ -7,6 +7,7 @@ import { registerAuditRoutes } from './audit/routes';
 import { createAuthenticator } from './auth/authenticate';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCertificateRoutes } from './certificate/routes';
+import { registerCycleRoutes } from './cycles/routes';
 import { selectPool, type AppDependencies } from './dependencies';
 import { registerDocsRoutes } from './docs/routes';
 import { registerEvidenceRoutes } from './evidence/routes';
@@ -86,6 +87,7 @@ export function createApp(dependencies: AppDependencies): App {
   registerCertificateRoutes(app, dependencies);
   registerReviewRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
+  registerCycleRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
   registerAuditRoutes(app, uploadDependencies);
   registerIntegrationRoutes(app, dependencies);

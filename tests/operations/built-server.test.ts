@@ -49,7 +49,9 @@ it('runs outside the checkout, from an empty database to a delivery in the feed'
     return result.stdout.trim();
   }
   const startBuiltServer = () => startServerProcess(settings, join(directory, 'bin/main.js'));
-  const examples = (await readFile('docs/integration.md', 'utf8')).match(/(?<=```sh\n)[^`]+/g);
+  const examples = (await readFile('tests/operations/fixtures/integration-1.0.2.md', 'utf8')).match(
+    /(?<=```sh\n)[^`]+/g,
+  );
   const joinExamples = (isWrite: boolean) =>
     examples.filter((example) => example.includes('-X PUT') === isWrite).join('\n');
 

@@ -7,6 +7,7 @@ import { runTransaction } from '../database/client';
 import { EVIDENCE_PATHS, evidenceFiles, visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
+import { clearMissingEvidence } from '../integrity/missing-evidence';
 import { publishChanges } from '../notifications/publish-changes';
 import { validateEvidence } from './validate-evidence';
 
@@ -22,6 +23,7 @@ export async function storeEvidence(
       id: visits.id,
       zoneId: visits.zoneId,
       reviewState: visits.reviewState,
+      receivedAt: visits.receivedAt,
       storedSha256: evidenceFiles.sha256,
     })
     .from(visits)
@@ -62,6 +64,7 @@ export async function storeEvidence(
       at: now,
       details: { visitId: visit.id, sha256: file.sha256 },
     });
+    await clearMissingEvidence(transaction, visit, now);
     if (visit.reviewState === 'pending')
       await publishChanges(transaction, { zoneIds: [visit.zoneId] });
   });

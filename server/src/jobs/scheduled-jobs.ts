@@ -6,6 +6,7 @@ import { BACKUP_DISABLED } from '../config';
 import { runTransaction } from '../database/client';
 import type { AppDependencies } from '../dependencies';
 import { evaluateChangedRoutes } from '../integrity/evaluate-routes';
+import { flagMissingEvidence } from '../integrity/missing-evidence';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
 import { synchronizeAccessJournal } from '../recovery/access-journal';
 import { createJournalStorage } from '../recovery/journal-storage';
@@ -45,6 +46,11 @@ export function listScheduledJobs(dependencies: AppDependencies): ScheduledJob[]
       name: 'evaluate_changed_routes',
       schedule: '* * * * *',
       runJob: (signal) => evaluateChangedRoutes(dependencies, signal),
+    },
+    {
+      name: 'flag_missing_evidence',
+      schedule: '*/10 * * * *',
+      runJob: (signal) => flagMissingEvidence(dependencies, signal),
     },
     {
       name: 'delete_expired_sign_in_state',

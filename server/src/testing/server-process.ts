@@ -47,6 +47,7 @@ export async function startServerProcess(
     url: `http://127.0.0.1:${port}`,
     port: Number(port),
     readLog,
+    sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
     readResidentMemoryMb: () =>
       Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) / 1024,
     /** Returns the exit code, or null when the signal killed the process. */

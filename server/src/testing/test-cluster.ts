@@ -47,6 +47,7 @@ export async function startTestCluster(settings: Record<string, string> = {}) {
   );
   await appendFile(join(dataDirectory, 'postgresql.conf'), lines.join(''));
   await start();
+  await runProgram('createdb', 'constancia');
 
   return {
     url,
