@@ -27,6 +27,9 @@ CREATE TABLE "instance_marker" (
 	"location" text,
 	"server_started_at" timestamp (3) with time zone
 );--> statement-breakpoint
+CREATE TABLE "lost_evidence_files" (
+	"path" text PRIMARY KEY NOT NULL
+);--> statement-breakpoint
 CREATE TABLE "past_epochs" (
 	"epoch" uuid PRIMARY KEY NOT NULL,
 	"last_write_at" timestamp (3) with time zone NOT NULL,

@@ -33,3 +33,6 @@ export const instanceMarker = pgTable('instance_marker', {
   location: text(),
   serverStartedAt: isoTimestamp(),
 });
+
+/** Files that the evidence storage has lost. The upload digest omits them, so phones resend them. */
+export const lostEvidenceFiles = pgTable('lost_evidence_files', { path: text().primaryKey() });
