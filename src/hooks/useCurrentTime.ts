@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useUserSession } from '../store/UserSessionProvider';
 
-/** Returns epoch milliseconds, and re-renders the caller every `intervalMs`. */
+/** Returns the server's time in epoch milliseconds, and re-renders the caller every `intervalMs`. */
 export function useCurrentTime(intervalMs: number): number {
-  const [nowMs, setNowMs] = useState(Date.now);
+  const { clock } = useUserSession();
+  const [nowMs, setNowMs] = useState(clock.getTimeMs);
   useEffect(() => {
-    const intervalId = setInterval(() => setNowMs(Date.now()), intervalMs);
+    const intervalId = setInterval(() => setNowMs(clock.getTimeMs()), intervalMs);
     return () => clearInterval(intervalId);
-  }, [intervalMs]);
+  }, [clock, intervalMs]);
   return nowMs;
 }

@@ -16,8 +16,7 @@ import { useEffect, useState } from 'react';
 import { ApiError } from '../services/api/apiError';
 import { useSyncStatus } from '../store/sessionHooks';
 
-// For a network that blocks the push stream.
-const POLL_INTERVAL_MS = 30_000;
+export const POLL_INTERVAL_MS = 30_000;
 
 /** A server result that the session refreshes on each push event and keeps for offline use. */
 export interface LiveResult<Data> {
@@ -46,7 +45,7 @@ function buildLiveResult<Data>(query: QueryObserverBaseResult<Data>): LiveResult
   };
 }
 
-/** Only the focused screen refetches on an event. The others refetch when they regain focus. */
+/** Only the focused screen refetches on an event. It polls when the push stream is blocked. */
 function useRefreshOptions(): { subscribed: boolean; refetchInterval: number | false } {
   const needsPolling = useSyncStatus(
     ({ isOnline, isPushConnected }) => isOnline && !isPushConnected,
@@ -58,13 +57,44 @@ export function useLiveQuery<Data>(options: UseQueryOptions<Data>): LiveResult<D
   return buildLiveResult(useQuery({ ...options, ...useRefreshOptions() }));
 }
 
+/**
+ * For a result that is too costly to request on every event. It is requested when the screen gains
+ * focus or the connection returns, and with `intervalMs` also at that interval.
+ */
+export function usePolledQuery<Data>(
+  options: UseQueryOptions<Data> & { enabled?: boolean },
+  intervalMs?: number,
+): LiveResult<Data> {
+  const isEnabled = options.enabled ?? true;
+  const isFocused = useIsFocused();
+  const isOnline = useSyncStatus((status) => status.isOnline);
+  const query = useQuery({
+    ...options,
+    subscribed: isFocused,
+    enabled: ({ state }) => isEnabled && state.data === undefined,
+  });
+  const { refetch } = query;
+  const shouldPoll = isEnabled && isFocused && isOnline;
+  const queryHash = hashKey(options.queryKey);
+  useEffect(() => {
+    if (!shouldPoll) return;
+    const requestResult = (): void => void refetch({ cancelRefetch: false });
+    requestResult();
+    const intervalId =
+      intervalMs === undefined ? undefined : setInterval(requestResult, intervalMs);
+    return () => clearInterval(intervalId);
+  }, [shouldPoll, queryHash, intervalMs, refetch]);
+  return buildLiveResult(query);
+}
+
 export function useLivePages<Page extends { nextCursor: string | null }>({
   fetchPage,
   enabled = true,
   ...options
 }: {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page>;
+  /** `signal` aborts when `queryKey` changes, so that a superseded request is cancelled. */
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
   enabled?: boolean;
   gcTime?: number;
   initialData?: InfiniteData<Page, string | null>;
@@ -81,7 +111,7 @@ export function useLivePages<Page extends { nextCursor: string | null }>({
     ...useRefreshOptions(),
     // A refresh cancels a page request, so frequent events would otherwise prevent paging.
     enabled: enabled && !isPageRequested,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,

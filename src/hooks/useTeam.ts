@@ -6,6 +6,6 @@ export function useTeam(): LiveResult<TeamMember[]> {
   const { supervision } = useUserSession();
   return useLiveQuery({
     queryKey: ['team'],
-    queryFn: async () => (await supervision.listTeam()).items,
+    queryFn: async ({ signal }) => (await supervision.listTeam(signal)).items,
   });
 }

@@ -1,5 +1,6 @@
 import { auth as enAuth } from './en/auth';
 import { common as enCommon } from './en/common';
+import { cycles as enCycles } from './en/cycles';
 import { dashboard as enDashboard } from './en/dashboard';
 import { delivery as enDelivery } from './en/delivery';
 import { errors as enErrors } from './en/errors';
@@ -14,6 +15,7 @@ import { sync as enSync } from './en/sync';
 import { team as enTeam } from './en/team';
 import { auth as esAuth } from './es/auth';
 import { common as esCommon } from './es/common';
+import { cycles as esCycles } from './es/cycles';
 import { dashboard as esDashboard } from './es/dashboard';
 import { delivery as esDelivery } from './es/delivery';
 import { errors as esErrors } from './es/errors';
@@ -31,6 +33,7 @@ export const RESOURCES = {
   en: {
     auth: enAuth,
     common: enCommon,
+    cycles: enCycles,
     dashboard: enDashboard,
     delivery: enDelivery,
     errors: enErrors,
@@ -47,6 +50,7 @@ export const RESOURCES = {
   es: {
     auth: esAuth,
     common: esCommon,
+    cycles: esCycles,
     dashboard: esDashboard,
     delivery: esDelivery,
     errors: esErrors,

@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { STATUS_TONES } from '../../theme/theme';
 import { ProgressBar } from '../ProgressBar';
 
-const OUTCOMES = ['delivered', 'rescheduled', 'rejected'] as const;
+const SEGMENTS = [
+  { name: 'delivered', tone: STATUS_TONES.delivered },
+  { name: 'proofInReview', tone: 'info' },
+  { name: 'proofRejected', tone: 'warning' },
+  { name: 'rescheduled', tone: STATUS_TONES.rescheduled },
+  { name: 'rejected', tone: STATUS_TONES.rejected },
+] as const;
 
 export function OutcomeBar({
   progress,
   accessibilityLabel,
 }: {
-  progress: Pick<Progress, 'total' | (typeof OUTCOMES)[number]>;
+  progress: Pick<Progress, 'total'> & Partial<Progress>;
   accessibilityLabel: string;
 }): ReactElement {
   return (
     <ProgressBar
       accessibilityLabel={accessibilityLabel}
       total={progress.total}
-      segments={OUTCOMES.map((outcome) => ({
-        value: progress[outcome],
-        tone: STATUS_TONES[outcome],
-      }))}
+      segments={SEGMENTS.map(({ name, tone }) => ({ value: progress[name] ?? 0, tone }))}
     />
   );
 }

@@ -29,7 +29,7 @@ interface StatusTimelineProps {
 }
 
 export function StatusTimeline({ entries, currentUserId }: StatusTimelineProps): ReactElement {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation(['orders', 'common', 'team']);
   const { formatDateTime } = useFormatter();
   const { tones } = useTheme();
   const styles = useStyles();
@@ -40,9 +40,11 @@ export function StatusTimeline({ entries, currentUserId }: StatusTimelineProps):
         {t('detail.statusHistory')}
       </Typography>
       <View role="list">
-        {[...entries].reverse().map(({ event, status, occurredAt, userId, userName }, index) => {
+        {[...entries].reverse().map((entry, index) => {
+          const { event, status, occurredAt, userId, userName } = entry;
+          const { fromCourierName: from, toCourierName: to } = entry;
           const isStatusChange = event === 'status_changed';
-          const tone = isStatusChange ? STATUS_TONES[status] : 'neutral';
+          const tone = (isStatusChange && STATUS_TONES[status]) || 'neutral';
           const authorName = userId === currentUserId ? t('detail.you') : userName;
           return (
             <View key={index} role="listitem" accessible style={styles.entry}>
@@ -56,6 +58,9 @@ export function StatusTimeline({ entries, currentUserId }: StatusTimelineProps):
                 <Typography variant="small" weight="bold" color={tone}>
                   {isStatusChange ? t(`common:status.${status}`) : t(`event.${event}`)}
                 </Typography>
+                {from && to ? (
+                  <Typography variant="small">{t('team:order.fromTo', { from, to })}</Typography>
+                ) : null}
                 <Typography variant="footnote" color="secondary">
                   {[formatDateTime(occurredAt), authorName].filter(Boolean).join(' · ')}
                 </Typography>

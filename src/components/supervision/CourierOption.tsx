@@ -24,6 +24,7 @@ interface CourierOptionProps {
   role: OptionRole;
   isSelected: boolean;
   maxOpenCount: number | undefined;
+  note: string | undefined;
   onPress: () => void;
 }
 
@@ -32,11 +33,12 @@ export function CourierOption({
   role,
   isSelected,
   maxOpenCount,
+  note,
   onPress,
 }: CourierOptionProps): ReactElement {
   const { t } = useTranslation('team');
   const { formatNumber } = useFormatter();
-  const styles = useStyles();
+  const styles = useOptionStyles();
   const { zones } = useProfile();
   const { name, openCount, overdueCount, progress } = courier;
   const hasLoad = maxOpenCount !== undefined;
@@ -56,7 +58,7 @@ export function CourierOption({
   return (
     <Touchable
       role={role}
-      aria-label={[name, hasLoad && openText, detailText].filter(Boolean).join(', ')}
+      aria-label={[name, hasLoad && openText, note ?? detailText].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
@@ -78,8 +80,12 @@ export function CourierOption({
             accessibilityLabel={openText}
           />
         )}
-        <Typography variant="footnote" color="secondary">
-          {detailText}
+        <Typography
+          variant="footnote"
+          color={note ? 'accent' : 'secondary'}
+          weight={note ? 'bold' : undefined}
+        >
+          {note ?? detailText}
         </Typography>
       </View>
       <Icon
@@ -91,7 +97,7 @@ export function CourierOption({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+export const useOptionStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, View } from 'react-native';
 import type { LiveResult } from '../../hooks/useLiveQuery';
+import { useStableRows } from '../../hooks/useStableRows';
 import { filterCouriersByName } from '../../services/supervision/teamMembers';
 import { useTouchObserver } from '../../store/ActivityContext';
 import { createThemedStyles } from '../../theme/theme';
@@ -16,12 +17,14 @@ import { QueryFallback } from './QueryFallback';
 
 interface CourierPickerProps {
   title: string;
-  /** Listed in the given order. */
+  /** Listed in their first order, which later updates do not change. */
   couriers: LiveResult<TeamMember[]>;
   optionRole: OptionRole;
   selectedIds: readonly string[];
   /** When given, each option shows its load as a share of this count, instead of its zones. */
   maxOpenCount?: number;
+  /** Returns an emphasized text that replaces an option's details. */
+  getNote?: (courier: TeamMember) => string | undefined;
   emptyText?: { title: string; message: string };
   footer?: ReactNode;
   onSelect: (courier: TeamMember) => void;
@@ -35,6 +38,7 @@ export function CourierPicker({
   optionRole,
   selectedIds,
   maxOpenCount,
+  getNote,
   emptyText,
   footer,
   onSelect,
@@ -45,6 +49,8 @@ export function CourierPicker({
   const observeTouch = useTouchObserver();
   const listRef = useRef<FlashListRef<TeamMember>>(null);
   const [search, setSearch] = useState('');
+  const matches = couriers.data && filterCouriersByName(couriers.data, search);
+  const { rows } = useStableRows(matches, ({ id }) => id, search);
 
   function renderEmptyState(): ReactElement {
     if (!couriers.data) return <QueryFallback result={couriers} errorTitle={t('loadFailed')} />;
@@ -89,7 +95,7 @@ export function CourierPicker({
           />
           <CardList
             ref={listRef}
-            data={filterCouriersByName(couriers.data ?? [], search)}
+            data={rows.flatMap(({ item, isRemoved }) => (isRemoved ? [] : item))}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <CourierOption
@@ -97,6 +103,7 @@ export function CourierPicker({
                 role={optionRole}
                 isSelected={selectedIds.includes(item.id)}
                 maxOpenCount={maxOpenCount}
+                note={getNote?.(item)}
                 onPress={() => {
                   Keyboard.dismiss();
                   onSelect(item);

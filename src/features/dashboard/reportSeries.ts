@@ -1,5 +1,5 @@
 import { addCalendarDays, countDaysBetween } from '@constancia/domain';
-import type { DateRange, Report } from '@constancia/domain';
+import type { DateRange, Report, ResultTotals } from '@constancia/domain';
 
 const MIN_HOUR_COUNT = 7;
 const LAST_HOUR = 23;
@@ -26,4 +26,12 @@ export function buildDailySeries(
     const date = addCalendarDays(range.from, index);
     return { date, count: countByDate.get(date) ?? 0 };
   });
+}
+
+/** Returns the delivered orders, and the orders to deliver, which exclude cancelled ones. */
+export function computeCycleProgress(totals: ResultTotals): { delivered: number; total: number } {
+  return {
+    delivered: totals.delivered_on_time + totals.delivered_late,
+    total: totals.total - totals.cancelled,
+  };
 }

@@ -1,10 +1,16 @@
 import {
+  getEffectiveStatus,
   getVisitOutcome,
-  isOpenStatus,
+  getVisitResult,
+  isAppliedOnAcceptance,
+  listMissingProof,
   LOCATION_FIX_TIMEOUT_MS,
   MAX_CLOCK_SKEW_SECONDS,
+  MAX_CONFIRMATION_DELAY_MS,
   MAX_CUSTOMER_DISTANCE_M,
+  MAX_EVIDENCE_DELAY_MS,
   MAX_ROUTE_SPEED_KMH,
+  MAX_UNREVIEWED_ACCURACY_M,
 } from '@constancia/domain';
 import type { IntegritySignal, ReviewItem, ReviewReason } from '@constancia/domain';
 import type { TFunction } from 'i18next';
@@ -56,25 +62,58 @@ function explainSignal(signal: IntegritySignal, { t, formatter }: TextContext): 
 /** Returns the reason in plain words with its figures, or undefined when the visit lacks them. */
 export function explainReviewReason(
   reason: ReviewReason,
-  { visit, order }: ReviewItem,
+  { visit, order, snapshot }: ReviewItem,
   context: TextContext,
 ): string | undefined {
   const { t, formatter } = context;
-  if (reason === 'order_conflict' || reason === 'biometric_unavailable')
-    return t(`explanation.${reason}`);
-  if (visit.kind !== 'delivery') return undefined;
+  // An exceeded distance must not round down to its limit.
+  const formatExcess = (
+    distanceM: number,
+    limitM: number,
+  ): { distance: string; limit: string } => ({
+    distance: formatter.formatDistance(Math.max(distanceM, limitM + 1)),
+    limit: formatter.formatDistance(limitM),
+  });
   switch (reason) {
+    case 'order_conflict':
+    case 'biometric_unavailable':
+    case 'predates_order':
+    case 'outside_session':
+    case 'follows_incident':
+    case 'code_unreadable':
+      return t(`explanation.${reason}`);
+    case 'courier_inactive':
+    case 'assignment_unknown':
+    case 'mistake_reported':
+      return t(`explanation.${reason}`, { name: snapshot.courierName });
     case 'outside_zone_polygon':
-      return t('explanation.outside_zone_polygon', { zone: order.zoneName });
+      return t('explanation.outside_zone_polygon', { zone: snapshot.zoneName });
     case 'customer_distance_exceeded':
-      return t('explanation.customer_distance_exceeded', {
-        // An exceeded distance must not round down to the limit.
-        distance: formatter.formatDistance(
-          Math.max(visit.distanceM ?? 0, MAX_CUSTOMER_DISTANCE_M + 1),
-        ),
-        limit: formatter.formatDistance(MAX_CUSTOMER_DISTANCE_M),
+      return t(
+        'explanation.customer_distance_exceeded',
+        formatExcess(visit.distanceM ?? 0, MAX_CUSTOMER_DISTANCE_M),
+      );
+    case 'low_accuracy':
+      return visit.accuracyM === null
+        ? t('explanation.unknownAccuracy')
+        : t('explanation.low_accuracy', formatExcess(visit.accuracyM, MAX_UNREVIEWED_ACCURACY_M));
+    case 'evidence_missing':
+      return t('explanation.evidence_missing', {
+        limit: formatDuration(MAX_EVIDENCE_DELAY_MS / 1000, formatter),
       });
+    case 'late_confirmation':
+      return t('explanation.late_confirmation', {
+        limit: formatDuration(MAX_CONFIRMATION_DELAY_MS / 1000, formatter),
+      });
+    case 'required_proof_missing': {
+      const kinds = visit.kind === 'delivery' ? listMissingProof(order.requiredProof, visit) : [];
+      return [
+        t('explanation.required_proof_missing'),
+        ...kinds.map((kind) => t(`explanation.missingProof.${kind}`)),
+      ].join(' ');
+    }
     case 'late_location_fix': {
+      if (visit.kind !== 'delivery') return undefined;
       const delayMs = Date.parse(visit.locationCapturedAt) - Date.parse(visit.capturedAt);
       return t('explanation.late_location_fix', {
         delay: formatDuration(delayMs / 1000, formatter),
@@ -90,11 +129,13 @@ export function explainReviewReason(
 
 /** Says what accepting does to the order, for the only visits whose acceptance can change it. */
 export function explainAcceptance(
-  { visit, order, courierName }: ReviewItem,
-  t: TextContext['t'],
+  { visit, order, snapshot }: ReviewItem,
+  { t, formatter }: TextContext,
 ): string | undefined {
-  if (visit.reviewState !== 'pending' || visit.outcomeState !== 'not_applied') return undefined;
-  return isOpenStatus(order.status)
-    ? t(`conflict.${getVisitOutcome(visit)}`, { name: courierName })
-    : t('conflict.closed');
+  if (getVisitResult(visit) !== 'in_review') return undefined;
+  const status = getEffectiveStatus(order, formatter.today);
+  if (!isAppliedOnAcceptance(visit, { ...order, status })) return t('conflict.closed');
+  if (visit.reviewReasons.includes('mistake_reported')) return t('conflict.mistake');
+  const effect = t(`conflict.${getVisitOutcome(visit)}`, { name: snapshot.courierName });
+  return status === 'cancelled' ? `${t('conflict.cancelled')} ${effect}` : effect;
 }

@@ -5,7 +5,7 @@ import {
   type MapBounds,
 } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { getBoundsCenter } from '../../../components/map/mapProjection';
@@ -15,7 +15,7 @@ import { useRecordActivity } from '../../../store/ActivityContext';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
-import { useHeatMap, type DashboardScope } from '../hooks/useDashboardQueries';
+import { buildReportQuery, useHeatMap, type DashboardScope } from '../hooks/useDashboardQueries';
 import { HeatMapLegend } from './HeatMapLegend';
 
 const MAP_MARGIN_M = 200;
@@ -28,21 +28,27 @@ export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement 
   const navigation = useNavigation();
   const recordActivity = useRecordActivity();
   const { MapView } = usePlatform();
-  const allZones = useProfile().zones;
-  const zones = useMemo(
-    () => allZones.filter(({ id }) => id === (scope.zoneId ?? id)),
-    [allZones, scope.zoneId],
-  );
+  const zones = useProfile().zones.filter(({ id }) => id === (scope.zoneId ?? id));
   const [visibleBounds, setVisibleBounds] = useState<MapBounds | null>(null);
   const result = useHeatMap(scope, visibleBounds);
   const heatMap = result.data;
   const outOfZonePoints = heatMap?.outOfZonePoints ?? [];
+  const bounds = result.homeBounds ?? computeBounds(listPolygonPoints(zones), MAP_MARGIN_M);
+  const [focusBounds, setFocusBounds] = useState<MapBounds>();
 
-  // Fitted once to the first result, so that a live update never moves the map.
-  const [fittedBounds, setFittedBounds] = useState<MapBounds | null>(null);
-  const bounds =
-    fittedBounds ?? computeBounds([...listPolygonPoints(zones), ...outOfZonePoints], MAP_MARGIN_M);
-  if (heatMap && !fittedBounds) setFittedBounds(bounds);
+  function showAllDeliveries(): void {
+    setVisibleBounds(null);
+    setFocusBounds({ ...(heatMap?.extent ?? bounds) });
+  }
+
+  function openPin(visitId: string): void {
+    const point = outOfZonePoints.find((other) => other.visitId === visitId);
+    if (point && point.count > 1) {
+      navigation.navigate('OutOfZoneDeliveries', { ...buildReportQuery(scope), ...point.bounds });
+    } else {
+      navigation.navigate('ReviewDetail', { visitId });
+    }
+  }
 
   function handleBoundsChange(changedBounds: MapBounds): void {
     // A native map also reports a resize, as when the banner appears, which must not delay the lock.
@@ -64,18 +70,21 @@ export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement 
           <MapView
             accessibilityLabel={t('heatMap.description')}
             bounds={bounds}
+            focusBounds={focusBounds}
             zones={zones}
             heatCells={heatMap}
-            pins={outOfZonePoints.map(({ visitId, ...point }) => ({
-              ...point,
+            pins={outOfZonePoints.map(({ visitId, lat, lng, count }) => ({
               id: visitId,
+              lat,
+              lng,
+              count,
               color: tones.danger.text,
-              label: t('heatMap.outOfZonePin'),
+              label: t('heatMap.outOfZonePin', { count }),
             }))}
             onBoundsChange={handleBoundsChange}
-            onPinPress={(visitId) => navigation.navigate('ReviewDetail', { visitId })}
+            onPinPress={openPin}
           />
-          <HeatMapLegend heatMap={heatMap} />
+          <HeatMapLegend heatMap={heatMap} onShowAll={showAllDeliveries} />
         </Card>
       )}
     </>

@@ -7,17 +7,19 @@ import { useProfile, useSyncStatus } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import type { DashboardScope } from '../hooks/useDashboardQueries';
 
-export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement {
+/** `scope` is omitted for a view that has no period. */
+export function LiveSubtitle({ scope }: { scope?: DashboardScope }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDateRange } = useFormatter();
   const { tones } = useTheme();
   const styles = useStyles();
-  const { zones } = useProfile();
+  const { zones, readOnly } = useProfile();
   const isLive = useSyncStatus(({ isOnline, isPushConnected }) => isOnline && isPushConnected);
   const parts = [
     t(isLive ? 'live' : 'notLive'),
-    zones.find(({ id }) => id === scope.zoneId)?.name ?? t('zoneCount', { count: zones.length }),
-    formatDateRange(scope.dateRange),
+    zones.find(({ id }) => id === scope?.zoneId)?.name ?? t('zoneCount', { count: zones.length }),
+    scope && formatDateRange(scope.dateRange),
+    readOnly && t('readOnly'),
   ];
   return (
     <View style={styles.row}>
@@ -31,7 +33,7 @@ export function LiveSubtitle({ scope }: { scope: DashboardScope }): ReactElement
         numberOfLines={2}
         style={styles.text}
       >
-        {parts.join(' · ')}
+        {parts.filter(Boolean).join(' · ')}
       </Typography>
     </View>
   );

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MetricCard } from '../../../components/MetricCard';
+import { Notice } from '../../../components/Notice';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
-import type { DashboardScope } from '../hooks/useDashboardQueries';
+import { buildFilterQuery, type DashboardScope } from '../hooks/useDashboardQueries';
+import { useOpenOrderList } from '../hooks/useOpenOrderList';
 
 /** Each card opens the list that has exactly the records that it counts. */
 export function MetricGrid({
@@ -22,8 +24,9 @@ export function MetricGrid({
   const styles = useStyles();
   const navigation = useNavigation<TabScreenProps<'Dashboard'>['navigation']>();
   const { delivered, total } = report.progress;
-  const { zoneId } = scope;
-  const zone = zoneId === undefined ? undefined : [zoneId];
+  const { rejectedProofCount } = report;
+  const reviewFilter = buildFilterQuery(scope);
+  const openOrderList = useOpenOrderList(scope);
   return (
     <View style={styles.grid}>
       <View style={styles.row}>
@@ -34,10 +37,11 @@ export function MetricGrid({
           value={formatPercent(computePercent(delivered, total))}
           caption={t('partOfTotal', { part: formatNumber(delivered), total: formatNumber(total) })}
           onPress={() =>
-            navigation.navigate('TeamOrders', {
-              ...scope,
+            openOrderList({
               title: t('metric.deliveredOrders'),
+              query: { proofIssue: ['none'] },
               statuses: ['delivered'],
+              dateRange: scope.dateRange,
             })
           }
         />
@@ -48,10 +52,9 @@ export function MetricGrid({
           value={formatNumber(report.overdueCount)}
           caption={t('metric.pastDueDate')}
           onPress={() =>
-            navigation.navigate('TeamOrders', {
+            openOrderList({
               title: t('metric.overdueOrders'),
-              zoneId,
-              overdue: true,
+              query: { overdue: true, scope: 'all' },
             })
           }
         />
@@ -63,7 +66,7 @@ export function MetricGrid({
           label={t('metric.outOfZone')}
           value={formatNumber(report.outOfZoneCount)}
           caption={t('metric.waitingForReview')}
-          onPress={() => navigation.navigate('Review', { outOfZone: true, zone })}
+          onPress={() => navigation.navigate('Review', { ...reviewFilter, outOfZone: true })}
         />
         <MetricCard
           tone="violet"
@@ -71,9 +74,27 @@ export function MetricGrid({
           label={t('metric.openIncidents')}
           value={formatNumber(report.openIncidentCount)}
           caption={t('metric.waitingForReview')}
-          onPress={() => navigation.navigate('Review', { kind: 'incident', zone })}
+          onPress={() => navigation.navigate('Review', { ...reviewFilter, kind: 'incident' })}
         />
       </View>
+      {rejectedProofCount > 0 && (
+        <Notice
+          icon="close-circle-outline"
+          title={t('metric.rejectedProof', {
+            count: rejectedProofCount,
+            total: formatNumber(rejectedProofCount),
+          })}
+          message={t('metric.rejectedProofHint', { count: rejectedProofCount })}
+          action={{
+            label: t('metric.viewOrders'),
+            onPress: () =>
+              openOrderList({
+                title: t('metric.rejectedProofOrders'),
+                query: { proofIssue: ['rejected'], scope: 'all' },
+              }),
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function ProgressView({ scope }: { scope: DashboardScope }): ReactElement
       {report ? (
         <>
           <MetricGrid report={report} scope={scope} />
-          <ZoneProgressCard report={report} />
+          <ZoneProgressCard report={report} scope={scope} />
           <DeliveryCharts report={report} scope={scope} />
           <OnTimeCard report={report} />
           <IncidentReasonsCard report={report} />

@@ -2,34 +2,36 @@ import { addCalendarDays, MAX_REPORT_RANGE_DAYS, type DateRange } from '@constan
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/PillButton';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { ChipRow } from '../../../components/ChipRow';
 import { DateRangeSheet, type DateRangePreset } from '../../../components/DateRangeSheet';
 import { displayToast } from '../../../store/toast';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
-import type { DashboardScope } from '../hooks/useDashboardQueries';
+import type { DashboardFilter, DashboardScope } from '../hooks/useDashboardQueries';
+import { ChoiceChip } from './ChoiceChip';
+import { CourierChip } from './CourierChip';
 
 const DATE_RANGE_SHORTCUTS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
-// No zone has an empty id.
-const ALL_ZONES = '';
 
 /** A preset is kept by name, so that it follows the date. */
 export type Period = DateRangePreset | DateRange;
 
 interface ScopeChipsProps {
   scope: DashboardScope;
-  onZoneChange: (zoneId: string | undefined) => void;
+  onFilterChange: (changes: DashboardFilter) => void;
   onPeriodChange: (period: Period) => void;
 }
 
-export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsProps): ReactElement {
+export function ScopeChips({
+  scope,
+  onFilterChange,
+  onPeriodChange,
+}: ScopeChipsProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { today, formatDateRange } = useFormatter();
   const { zones } = useProfile();
-  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const zoneText = zones.find(({ id }) => id === scope.zoneId)?.name ?? t('scope.allZones');
+  const contractorIds = [...new Set(zones.map(({ contractorId }) => contractorId))].sort();
   const periodText = formatDateRange(scope.dateRange);
 
   function applyPeriod(range: DateRange | null, preset: DateRangePreset | null): void {
@@ -44,14 +46,14 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
   }
 
   return (
-    <ChipGroup>
+    <ChipRow>
       {zones.length > 1 && (
-        <PillButton
-          dropdown
-          label={zoneText}
-          accessibilityLabel={`${t('scope.zone')}: ${zoneText}`}
-          selected={scope.zoneId !== undefined}
-          onPress={() => setIsZoneSheetOpen(true)}
+        <ChoiceChip
+          title={t('scope.zone')}
+          allLabel={t('scope.allZones')}
+          options={zones.map(({ id, name }) => ({ value: id, label: name }))}
+          value={scope.zoneId}
+          onChange={(zoneId) => onFilterChange({ zoneId })}
         />
       )}
       <PillButton
@@ -61,17 +63,16 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
         accessibilityLabel={`${t('scope.period')}: ${periodText}`}
         onPress={() => setIsPeriodSheetOpen(true)}
       />
-      <ChoiceSheet
-        visible={isZoneSheetOpen}
-        title={t('scope.zone')}
-        options={[
-          { value: ALL_ZONES, label: t('scope.allZones') },
-          ...zones.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={scope.zoneId ?? ALL_ZONES}
-        onSelect={(value) => onZoneChange(value === ALL_ZONES ? undefined : value)}
-        onClose={() => setIsZoneSheetOpen(false)}
-      />
+      {contractorIds.length > 1 && (
+        <ChoiceChip
+          title={t('scope.contractor')}
+          allLabel={t('scope.allContractors')}
+          options={contractorIds.map((id) => ({ value: id, label: id }))}
+          value={scope.contractorId}
+          onChange={(contractorId) => onFilterChange({ contractorId })}
+        />
+      )}
+      <CourierChip courier={scope.courier} onChange={(courier) => onFilterChange({ courier })} />
       <DateRangeSheet
         visible={isPeriodSheetOpen}
         title={t('scope.period')}
@@ -81,6 +82,6 @@ export function ScopeChips({ scope, onZoneChange, onPeriodChange }: ScopeChipsPr
         onApply={applyPeriod}
         onClose={() => setIsPeriodSheetOpen(false)}
       />
-    </ChipGroup>
+    </ChipRow>
   );
 }

@@ -1,5 +1,4 @@
-import { computePercent, type Progress, type Report } from '@constancia/domain';
-import { useNavigation } from '@react-navigation/native';
+import { computePercent, ORDER_STATUSES, type Progress, type Report } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,10 +8,14 @@ import { SplitRow } from '../../../components/supervision/SplitRow';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
+import type { DashboardScope } from '../hooks/useDashboardQueries';
+import { useOpenOrderList } from '../hooks/useOpenOrderList';
 import { ReportCard } from './ReportCard';
 
+const COUNTED_STATUSES = ORDER_STATUSES.filter((status) => status !== 'cancelled');
+
 function ProgressLegend({
-  progress: { total, delivered, rejected },
+  progress: { delivered, rejected, pending, enRoute, rescheduled, proofInReview, proofRejected },
 }: {
   progress: Progress;
 }): ReactElement {
@@ -23,31 +26,39 @@ function ProgressLegend({
   const entries = [
     { name: 'delivered', count: delivered, color: tones.success.solid },
     { name: 'rejected', count: rejected, color: tones.danger.solid },
-    { name: 'open', count: total - delivered - rejected, color: colors.inputBorder },
+    { name: 'open', count: pending + enRoute + rescheduled, color: colors.inputBorder },
+  ] as const;
+  const proofEntries = [
+    { name: 'proofInReview', count: proofInReview, color: tones.info.solid },
+    { name: 'proofRejected', count: proofRejected, color: tones.warning.solid },
   ] as const;
   return (
     <View style={styles.legend}>
-      {entries.map(({ name, count, color }) => (
-        <View key={name} style={styles.legendEntry}>
-          <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Typography variant="caption" color="secondary">
-            {t(`legend.${name}`)} {formatNumber(count)}
-          </Typography>
-        </View>
-      ))}
+      {[...entries, ...proofEntries.filter(({ count }) => count > 0)].map(
+        ({ name, count, color }) => (
+          <View key={name} style={styles.legendEntry}>
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <Typography variant="caption" color="secondary">
+              {t(`legend.${name}`)} {formatNumber(count)}
+            </Typography>
+          </View>
+        ),
+      )}
     </View>
   );
 }
 
 export function ZoneProgressCard({
   report: { zones, from, to, progress: overallProgress },
+  scope,
 }: {
   report: Report;
+  scope: DashboardScope;
 }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatNumber, formatPercent } = useFormatter();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openOrderList = useOpenOrderList(scope);
   return (
     <ReportCard
       title={t('zoneProgress')}
@@ -66,8 +77,9 @@ export function ZoneProgressCard({
               key={id}
               aria-label={`${name}: ${percentText}, ${countText}`}
               onPress={() =>
-                navigation.navigate('TeamOrders', {
+                openOrderList({
                   title: name,
+                  query: { status: COUNTED_STATUSES },
                   zoneId: id,
                   dateRange: { from, to },
                 })

@@ -1,44 +1,72 @@
 import type { DateRange, HeatMap, MapBounds, Report, ReportQuery } from '@constancia/domain';
 import { addCalendarDays } from '@constancia/domain';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useLiveQuery, type LiveResult } from '../../../hooks/useLiveQuery';
+import {
+  POLL_INTERVAL_MS,
+  useLiveQuery,
+  usePolledQuery,
+  type LiveResult,
+} from '../../../hooks/useLiveQuery';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { buildDailySeries } from '../reportSeries';
 
 const COMPARISON_DAY_COUNT = 6;
-// Past days change only through late uploads, so they are not requested again on every event.
-const COMPARISON_REFRESH_INTERVAL_MS = 60_000;
 
-export interface DashboardScope {
-  dateRange: DateRange;
-  zoneId: string | undefined;
+export interface DashboardFilter {
+  zoneId?: string;
+  contractorId?: string;
+  courier?: { id: string; name: string };
 }
 
-function buildReportQuery({ dateRange, zoneId }: DashboardScope): ReportQuery {
-  return { ...dateRange, zone: zoneId === undefined ? undefined : [zoneId] };
+export interface DashboardScope extends DashboardFilter {
+  dateRange: DateRange;
+}
+
+const wrapInList = (id: string | undefined): string[] | undefined => (id ? [id] : undefined);
+
+/** Returns the parameters that reports and reviews share. */
+export function buildFilterQuery({
+  zoneId,
+  contractorId,
+  courier,
+}: DashboardFilter): Pick<ReportQuery, 'zone' | 'contractor' | 'courier'> {
+  return {
+    zone: wrapInList(zoneId),
+    contractor: wrapInList(contractorId),
+    courier: wrapInList(courier?.id),
+  };
+}
+
+export function buildReportQuery(scope: DashboardScope): ReportQuery {
+  return { ...scope.dateRange, ...buildFilterQuery(scope) };
 }
 
 export function useReport(scope: DashboardScope): LiveResult<Report> {
   const { supervision } = useUserSession();
   const query = buildReportQuery(scope);
-  return useLiveQuery({ queryKey: ['report', query], queryFn: () => supervision.getReport(query) });
+  return useLiveQuery({
+    queryKey: ['report', query],
+    queryFn: ({ signal }) => supervision.getReport(query, signal),
+  });
 }
 
-/** A period of one day is shown after the days that precede it, for comparison. */
+/** A period of one day is shown after the days that precede it, which late uploads can change. */
 export function useDailySeries(report: Report, scope: DashboardScope): Report['deliveriesByDay'] {
   const { supervision } = useUserSession();
   const isSingleDay = report.from === report.to;
   const query = {
-    ...buildReportQuery(scope),
+    ...buildFilterQuery(scope),
     from: addCalendarDays(report.from, -COMPARISON_DAY_COUNT),
     to: addCalendarDays(report.from, -1),
   };
-  const { data: earlierReport } = useLiveQuery<Report>({
-    queryKey: ['report', query],
-    queryFn: () => supervision.getReport(query),
-    enabled: ({ state }) =>
-      isSingleDay && Date.now() - state.dataUpdatedAt > COMPARISON_REFRESH_INTERVAL_MS,
-  });
+  const { data: earlierReport } = usePolledQuery(
+    {
+      queryKey: ['report', query],
+      queryFn: ({ signal }) => supervision.getReport(query, signal),
+      enabled: isSingleDay,
+    },
+    POLL_INTERVAL_MS,
+  );
   if (!isSingleDay || !earlierReport) return buildDailySeries(report.deliveriesByDay, report);
   return buildDailySeries([...earlierReport.deliveriesByDay, ...report.deliveriesByDay], {
     from: earlierReport.from,
@@ -46,25 +74,30 @@ export function useDailySeries(report: Report, scope: DashboardScope): Report['d
   });
 }
 
-/** Offline, a moved map falls back to the overview, which is the only result that is kept. */
+/**
+ * `homeBounds` holds every delivery, and stops following new ones once the user moves the map.
+ * Offline, a moved map falls back to the overview, which is the only result that is kept.
+ */
 export function useHeatMap(
   scope: DashboardScope,
   visibleBounds: MapBounds | null,
-): LiveResult<HeatMap> {
+): LiveResult<HeatMap> & { homeBounds: MapBounds | undefined } {
   const { supervision } = useUserSession();
   const query = buildReportQuery(scope);
   const overview = useLiveQuery({
     queryKey: ['heat-map', query],
-    queryFn: () => supervision.getHeatMap(query),
+    queryFn: ({ signal }) => supervision.getHeatMap(query, signal),
     enabled: visibleBounds === null,
   });
   const region = useLiveQuery<HeatMap>({
     queryKey: ['heat-map', query, visibleBounds],
-    queryFn: () => supervision.getHeatMap({ ...query, ...visibleBounds }),
+    queryFn: ({ signal }) => supervision.getHeatMap({ ...query, ...visibleBounds }, signal),
     enabled: visibleBounds !== null,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  if (visibleBounds === null) return overview;
-  return region.data ? region : { ...overview, error: region.error, retry: region.retry };
+  const homeBounds = overview.data?.extent;
+  if (visibleBounds === null) return { ...overview, homeBounds };
+  if (region.data) return { ...region, homeBounds };
+  return { ...overview, homeBounds, error: region.error, retry: region.retry };
 }

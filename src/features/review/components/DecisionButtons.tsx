@@ -1,50 +1,54 @@
-import type { ReviewItem } from '@constancia/domain';
+import { canAcceptVisit } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from '../../../components/Button';
-import { createThemedStyles } from '../../../theme/theme';
-import type { ReviewDecisions } from '../hooks/useReviewDecisions';
+import { ActionPair } from '../../../components/supervision/ActionPair';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ReviewCandidate } from '../../../services/supervision/reviewCandidates';
+import type { DecisionInput } from '../../../services/supervision/supervisorCommands';
+import { useProfile } from '../../../store/sessionHooks';
 
 interface DecisionButtonsProps {
-  item: ReviewItem;
-  decisions: ReviewDecisions;
+  visits: Pick<ReviewCandidate, 'kind' | 'reviewReasons'>[];
+  /** Names the card for a screen reader. */
+  subject?: string;
   compact?: boolean;
-  style?: StyleProp<ViewStyle>;
+  onDecide: (decision: DecisionInput['decision']) => void;
 }
 
+/** Reject and Accept, with the number of `visits` when there are several. */
 export function DecisionButtons({
-  item,
-  decisions,
+  visits,
+  subject,
   compact,
-  style,
+  onDecide,
 }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const styles = useStyles();
-  const { name } = item.order.customer;
+  const { formatNumber } = useFormatter();
+  const profile = useProfile();
+  const isEmpty = visits.length === 0;
+  const needsAnalyst = !isEmpty && !visits.some((visit) => canAcceptVisit(profile, visit));
+  const countSuffix = visits.length > 1 ? ` ${formatNumber(visits.length)}` : '';
+  const buildLabels = (label: string): { label: string; accessibilityLabel?: string } => ({
+    label,
+    accessibilityLabel: subject && `${label}: ${subject}`,
+  });
   return (
-    <View style={[styles.row, style]}>
-      <Button
-        variant="danger"
-        compact={compact}
-        label={t('common:actions.reject')}
-        accessibilityLabel={t('card.rejectLabel', { name })}
-        onPress={() => decisions.startRejection(item)}
-        style={styles.button}
-      />
-      <Button
-        compact={compact}
-        label={t('common:actions.accept')}
-        accessibilityLabel={t('card.acceptLabel', { name })}
-        disabled={decisions.isAcceptBlocked}
-        onPress={() => decisions.acceptItems([item])}
-        style={styles.button}
-      />
-    </View>
+    <ActionPair
+      compact={compact}
+      secondary={{
+        ...buildLabels(t('common:actions.reject') + countSuffix),
+        variant: 'danger',
+        disabled: isEmpty,
+        onPress: () => onDecide('rejected'),
+      }}
+      primary={{
+        ...buildLabels(
+          needsAnalyst ? t('card.analystOnly') : t('common:actions.accept') + countSuffix,
+        ),
+        variant: needsAnalyst ? 'outlined' : 'primary',
+        disabled: isEmpty || needsAnalyst,
+        onPress: () => onDecide('accepted'),
+      }}
+    />
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  button: { flex: 1 },
-}));

@@ -9,14 +9,14 @@ import { Notice } from '../../../components/Notice';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles } from '../../../theme/theme';
 import { explainAcceptance, explainReviewReason } from '../reviewExplanations';
-import { REASON_APPEARANCES } from './ReviewBadges';
+import { useCauseBadge } from './ReviewBadges';
 
 export function ReasonsCard({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation('review');
-  const { t: translateCommon } = useTranslation();
+  const getBadge = useCauseBadge();
   const formatter = useFormatter();
   const styles = useStyles();
-  const acceptanceText = explainAcceptance(item, t);
+  const acceptanceText = explainAcceptance(item, { t, formatter });
   return (
     <Card accessibilityLabel={t('detail.reasons')} style={styles.card}>
       <Typography role="heading" variant="button">
@@ -24,10 +24,10 @@ export function ReasonsCard({ item }: { item: ReviewItem }): ReactElement {
       </Typography>
       {item.visit.reviewReasons.map((reason) => (
         <View key={reason} accessible style={styles.reason}>
-          <IconCircle {...REASON_APPEARANCES[reason]} size={32} />
+          <IconCircle icon={getBadge(reason).icon} tone={getBadge(reason).tone} size={32} />
           <View style={styles.text}>
             <Typography variant="small" weight="bold">
-              {translateCommon(`reviewReason.${reason}`)}
+              {getBadge(reason).label}
             </Typography>
             <Typography variant="small" color="secondary">
               {explainReviewReason(reason, item, { t, formatter })}

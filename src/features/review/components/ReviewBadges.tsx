@@ -1,4 +1,5 @@
-import type { ReviewReason, Visit } from '@constancia/domain';
+import { getVisitResult, INCIDENT_REASONS } from '@constancia/domain';
+import type { IncidentReason, ReviewCause, ReviewReason, Visit } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,14 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
 
-export const REASON_APPEARANCES: Record<ReviewReason, { icon: IconName; tone: ToneName }> = {
+interface Appearance {
+  icon: IconName;
+  tone: ToneName;
+}
+
+const INCIDENT_APPEARANCE: Appearance = { icon: 'alert-circle', tone: 'violet' };
+const UNKNOWN_APPEARANCE: Appearance = { icon: 'help-circle', tone: 'neutral' };
+const REASON_APPEARANCES: Record<ReviewReason, Appearance> = {
   outside_zone_polygon: { icon: 'navigate', tone: 'warning' },
   customer_distance_exceeded: { icon: 'resize', tone: 'warning' },
   late_location_fix: { icon: 'locate', tone: 'warning' },
@@ -31,34 +39,54 @@ export const REASON_APPEARANCES: Record<ReviewReason, { icon: IconName; tone: To
   mistake_reported: { icon: 'arrow-undo', tone: 'info' },
 };
 
-/** Omits the two reasons that the out-of-zone badge and the map already show. */
+const isIncidentReason = (cause: ReviewCause): cause is IncidentReason =>
+  INCIDENT_REASONS.some((reason) => reason === cause);
+
+/** Returns a function that gives a cause's label, icon and tone. */
+export function useCauseBadge(): (cause: ReviewCause) => Appearance & { label: string } {
+  const { t } = useTranslation();
+  return (cause) =>
+    isIncidentReason(cause)
+      ? { ...INCIDENT_APPEARANCE, label: t(`incidentReason.${cause}`) }
+      : { ...(REASON_APPEARANCES[cause] ?? UNKNOWN_APPEARANCE), label: t(`reviewReason.${cause}`) };
+}
+
+const isPositionReason = (reason: ReviewReason): boolean =>
+  reason === 'outside_zone_polygon' || reason === 'customer_distance_exceeded';
+
+/** Omits the two reasons that the position's badge and the map already show. */
 export function listOtherReasons({ reviewReasons }: Visit): ReviewReason[] {
-  return reviewReasons.filter(
-    (reason) => reason !== 'outside_zone_polygon' && reason !== 'customer_distance_exceeded',
-  );
+  return reviewReasons.filter((reason) => !isPositionReason(reason));
 }
 
 export function ReviewBadges({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation(['common', 'review']);
   const { formatDistance } = useFormatter();
   const styles = useStyles();
+  const getBadge = useCauseBadge();
+  const positionReason = visit.reviewReasons.find(isPositionReason);
+  const positionBadge = positionReason && getBadge(positionReason);
   const distanceText =
     visit.distanceM !== null &&
-    t('review:card.fromAddress', { distance: formatDistance(visit.distanceM) });
+    (positionReason === 'customer_distance_exceeded'
+      ? formatDistance(visit.distanceM)
+      : t('review:card.fromAddress', { distance: formatDistance(visit.distanceM) }));
+  const result = getVisitResult(visit);
   return (
     <View style={styles.badges}>
-      {visit.kind === 'incident' && (
-        <Badge label={t(`incidentReason.${visit.reason}`)} tone="violet" icon="alert-circle" />
-      )}
-      {visit.kind === 'delivery' && visit.outOfZone && (
+      {visit.kind === 'incident' && <Badge {...getBadge(visit.reason)} />}
+      {positionBadge && (
         <Badge
-          {...REASON_APPEARANCES.outside_zone_polygon}
-          label={[t('reviewReason.outside_zone_polygon'), distanceText].filter(Boolean).join(' · ')}
+          {...positionBadge}
+          label={[positionBadge.label, distanceText].filter(Boolean).join(' · ')}
         />
       )}
       {listOtherReasons(visit).map((reason) => (
-        <Badge key={reason} {...REASON_APPEARANCES[reason]} label={t(`reviewReason.${reason}`)} />
+        <Badge key={reason} {...getBadge(reason)} />
       ))}
+      {(result === 'reopened' || result === 'not_applied') && (
+        <Badge label={t(`visitResult.${result}`)} icon="information-circle-outline" />
+      )}
     </View>
   );
 }

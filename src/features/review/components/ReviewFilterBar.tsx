@@ -1,4 +1,4 @@
-import { INCIDENT_REASONS, REVIEW_REASONS, type ReviewPage } from '@constancia/domain';
+import { REVIEW_CAUSES, type ReviewPage } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/PillButton';
@@ -9,8 +9,9 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { omitEmptyList } from '../../../services/orders/orderFilter';
 import { useProfile } from '../../../store/sessionHooks';
-import type { ReviewFilter } from '../hooks/useReviewQueries';
+import type { ReviewListFilter } from '../hooks/useReviewQueries';
 import { CourierFilterChip } from './CourierFilterChip';
+import { useCauseBadge } from './ReviewBadges';
 
 const KIND_OPTIONS = ['all', 'delivery', 'incident'] as const;
 const STATE_OPTIONS = [
@@ -19,15 +20,24 @@ const STATE_OPTIONS = [
 ] as const;
 
 interface ReviewFilterBarProps {
-  filter: ReviewFilter;
+  filter: ReviewListFilter;
   counts: ReviewPage['counts'] | undefined;
-  onChange: (changes: Partial<ReviewFilter>) => void;
+  onChange: (changes: Partial<ReviewListFilter>) => void;
+  isGrouped: boolean;
+  onGroupedChange: (isGrouped: boolean) => void;
 }
 
-export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarProps): ReactElement {
+export function ReviewFilterBar({
+  filter,
+  counts,
+  onChange,
+  isGrouped,
+  onGroupedChange,
+}: ReviewFilterBarProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber } = useFormatter();
   const { zones } = useProfile();
+  const getBadge = useCauseBadge();
   const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
   const countByKind = counts && { ...counts, all: counts.delivery + counts.incident };
   return (
@@ -53,6 +63,24 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
             onPress={() => onChange({ outOfZone: undefined })}
           />
         )}
+        {filter.contractor && (
+          <PillButton
+            selected
+            role="checkbox"
+            icon="close"
+            label={filter.contractor.join(', ')}
+            onPress={() => onChange({ contractor: undefined })}
+          />
+        )}
+        {filter.state === 'pending' && (
+          <PillButton
+            role="checkbox"
+            icon="layers-outline"
+            label={t('group.toggle')}
+            selected={isGrouped}
+            onPress={() => onGroupedChange(!isGrouped)}
+          />
+        )}
         <PillButton
           dropdown
           label={t(`state.${filter.state}`)}
@@ -62,13 +90,7 @@ export function ReviewFilterBar({ filter, counts, onChange }: ReviewFilterBarPro
         />
         <OptionChip
           title={t('filter.reason')}
-          options={[
-            ...REVIEW_REASONS.map((value) => ({ value, label: t(`common:reviewReason.${value}`) })),
-            ...INCIDENT_REASONS.map((value) => ({
-              value,
-              label: t(`common:incidentReason.${value}`),
-            })),
-          ]}
+          options={REVIEW_CAUSES.map((value) => ({ value, label: getBadge(value).label }))}
           selectedValues={filter.reason ?? []}
           onApply={(values) => onChange({ reason: omitEmptyList(values) })}
         />

@@ -1,10 +1,9 @@
 import { getBusinessDate, getVisitTime, type ReviewItem } from '@constancia/domain';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../../components/evidence/PhotoTile';
 import { ReviewResult } from '../../../components/evidence/ReviewResult';
-import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
@@ -15,19 +14,18 @@ import { listOtherReasons, ReviewBadges } from './ReviewBadges';
 const THUMBNAIL_SIZE = 56;
 const NO_BREAK_SPACE = '\u00a0';
 
-/** The content of a review card. It has a checkbox when `isSelected` is defined. */
-export const ReviewSummary = memo(function ReviewSummary({
+export function ReviewSummary({
   item,
-  isSelected,
+  selectionIcon,
 }: {
   item: ReviewItem;
-  isSelected?: boolean;
+  selectionIcon: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('review');
   const { t: translateCommon } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
-  const { visit, order, courierName, reviewerName } = item;
+  const { visit, snapshot, reviewerName } = item;
   const time = getVisitTime(visit);
   const isToday = getBusinessDate(time, useProfile().businessTimeZone) === formatter.today;
   const [photoPath] = visit.photoPaths;
@@ -47,7 +45,7 @@ export const ReviewSummary = memo(function ReviewSummary({
   const explanation = [
     visit.kind === 'incident' && visit.note,
     ...listOtherReasons(visit).map((reason) => explainReviewReason(reason, item, { t, formatter })),
-    explainAcceptance(item, t),
+    explainAcceptance(item, { t, formatter }),
   ]
     .filter(Boolean)
     .join('\n');
@@ -55,13 +53,7 @@ export const ReviewSummary = memo(function ReviewSummary({
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        {isSelected !== undefined && (
-          <Icon
-            name={isSelected ? 'checkbox' : 'square-outline'}
-            size={22}
-            color={isSelected ? 'accent' : 'secondary'}
-          />
-        )}
+        {selectionIcon}
         <ReviewBadges visit={visit} />
         <Typography variant="footnote" color="secondary" style={styles.time}>
           {isToday ? formatter.formatTime(time) : formatter.formatDateTime(time)}
@@ -70,13 +62,13 @@ export const ReviewSummary = memo(function ReviewSummary({
       <View style={styles.row}>
         <View style={styles.identity}>
           <Typography variant="cardTitle" numberOfLines={2}>
-            {order.customer.name}
+            {snapshot.customerName}
           </Typography>
           <Typography variant="small" numberOfLines={2}>
-            {order.customer.address}
+            {snapshot.address}
           </Typography>
           <Typography variant="footnote" color="secondary">
-            {[courierName, ...facts].filter(Boolean).join(' · ')}
+            {[snapshot.receiptNumber, snapshot.courierName, ...facts].filter(Boolean).join(' · ')}
           </Typography>
         </View>
         {photoPath !== undefined && <PhotoThumbnail path={photoPath} size={THUMBNAIL_SIZE} />}
@@ -91,7 +83,7 @@ export const ReviewSummary = memo(function ReviewSummary({
       )}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
   summary: { gap: spacing.xs, padding: 14 },

@@ -1,79 +1,90 @@
-import type { ReviewItem } from '@constancia/domain';
-import { useEffect, useState, type ReactNode } from 'react';
+import { isAnalyst, type ReviewItem } from '@constancia/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
+import { useFormatter } from '../../../i18n/useFormatter';
+import {
+  buildVisitCandidate,
+  getCommonKind,
+  planAcceptance,
+  type ReviewCandidate,
+} from '../../../services/supervision/reviewCandidates';
+import type { DecisionInput } from '../../../services/supervision/supervisorCommands';
+import { useProfile } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
-import { RejectionDialog, type Rejection } from '../components/RejectionDialog';
+import { DecisionDialog, type DecisionRequest } from '../components/DecisionDialog';
 
-// A decision is final, and the next card moves under the finger before a double tap ends.
-const DOUBLE_TAP_INTERVAL_MS = 400;
+type Decision = DecisionInput['decision'];
 
 export interface ReviewDecisions {
-  /** `items` are all of one kind. */
-  acceptItems: (items: ReviewItem[]) => void;
-  isAcceptBlocked: boolean;
-  startRejection: (item: ReviewItem) => void;
+  /** Accepts at once when there is nothing to ask. Otherwise it opens the dialog. */
+  decideItem: (item: ReviewItem, decision: Decision) => void;
+  decideCandidates: (candidates: ReviewCandidate[], decision: Decision) => void;
   /** The screen renders this once, outside any recycled list row. */
-  rejectionDialog: ReactNode;
+  dialog: ReactNode;
 }
 
-export function useReviewDecisions(onDecided: () => void): ReviewDecisions {
+export function useReviewDecisions(onDecided: (request: DecisionRequest) => void): ReviewDecisions {
   const { t } = useTranslation('review');
-  const session = useUserSession();
+  const { formatNumber } = useFormatter();
+  const { supervision } = useUserSession();
+  const profile = useProfile();
   const submitWrite = useSupervisorWrite();
-  // The item outlives the dialog's visibility, so a cancelled comment is there when it reopens.
-  const [rejectionItem, setRejectionItem] = useState<ReviewItem | null>(null);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [isAcceptBlocked, setIsAcceptBlocked] = useState(false);
+  const [openRequest, setOpenRequest] = useState<DecisionRequest | null>(null);
 
-  useEffect(() => {
-    if (!isAcceptBlocked) return;
-    const timeoutId = setTimeout(() => setIsAcceptBlocked(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isAcceptBlocked]);
-
-  async function submitDecision(
-    successTitle: string,
-    enqueue: () => Promise<unknown>,
-  ): Promise<void> {
-    if (await submitWrite({ enqueue, successTitle, isSensitive: true })) onDecided();
-  }
-
-  function acceptItems(items: ReviewItem[]): void {
-    const kind = items[0]?.visit.kind;
-    if (!kind) return;
-    setIsAcceptBlocked(true);
-    void submitDecision(t(`accepted.${kind}`, { count: items.length }), () =>
-      session.supervision.acceptReviews(items),
-    );
-  }
-
-  function rejectItem({ order, visit }: ReviewItem, { comment, shouldReopen }: Rejection): void {
-    setIsDialogOpen(false);
-    void submitDecision(t(`rejected.${visit.kind}`), async () => {
-      await session.supervision.decideReview(order, {
-        visitId: visit.id,
-        decision: 'rejected',
-        comment,
-      });
-      if (shouldReopen) await session.supervision.reopenOrder(order);
+  async function submitDecision(request: DecisionRequest, input: DecisionInput): Promise<void> {
+    const { candidates, decision, item } = request;
+    const count = candidates.length;
+    const visitIds = candidates.map(({ id }) => id);
+    setOpenRequest(null);
+    const isQueued = await submitWrite({
+      enqueue: () =>
+        item ? supervision.decideVisit(item, input) : supervision.decideVisits(visitIds, input),
+      sentTitle: t(`${decision}.${getCommonKind(candidates)}`, {
+        count,
+        total: formatNumber(count),
+      }),
+      subject: item && `${item.snapshot.receiptNumber} · ${item.snapshot.customerName}`,
+      isSensitive: true,
     });
+    if (!isQueued) return;
+    supervision.drafts.saveComment(request.draftKey, '');
+    onDecided(request);
   }
+
+  const canVerifyPosition = (candidates: ReviewCandidate[], decision: Decision): boolean =>
+    decision === 'accepted' &&
+    isAnalyst(profile) &&
+    candidates.some(({ isPositionVerifiable }) => isPositionVerifiable);
 
   return {
-    acceptItems,
-    isAcceptBlocked,
-    startRejection(item) {
-      setRejectionItem(item);
-      setIsDialogOpen(true);
+    decideItem(item, decision) {
+      const candidates = [buildVisitCandidate(item.visit)];
+      const offersPosition = canVerifyPosition(candidates, decision);
+      const draftKey = `${decision}/${item.visit.id}`;
+      const request = { decision, candidates, item, offersPosition, draftKey };
+      if (decision === 'rejected' || item.visit.reviewState !== 'pending' || offersPosition) {
+        setOpenRequest(request);
+      } else {
+        void submitDecision(request, { decision });
+      }
     },
-    rejectionDialog: rejectionItem && (
-      <RejectionDialog
-        key={rejectionItem.visit.id}
-        visible={isDialogOpen}
-        item={rejectionItem}
-        onConfirm={(rejection) => rejectItem(rejectionItem, rejection)}
-        onCancel={() => setIsDialogOpen(false)}
+    decideCandidates(selected, decision) {
+      const plan = decision === 'accepted' ? planAcceptance(selected, profile) : undefined;
+      const candidates = plan?.accepted ?? selected;
+      setOpenRequest({
+        decision,
+        candidates,
+        exclusions: plan,
+        offersPosition: canVerifyPosition(candidates, decision),
+        draftKey: `${decision}/bulk/${selected[0]?.id}`,
+      });
+    },
+    dialog: openRequest && (
+      <DecisionDialog
+        request={openRequest}
+        onConfirm={(input) => void submitDecision(openRequest, input)}
+        onCancel={() => setOpenRequest(null)}
       />
     ),
   };

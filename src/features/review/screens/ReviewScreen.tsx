@@ -1,92 +1,97 @@
-import type { ReviewItem } from '@constancia/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, type ButtonAction } from '../../../components/Button';
-import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
+import { Notice } from '../../../components/Notice';
 import { NextPageFallback, QueryFallback } from '../../../components/supervision/QueryFallback';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
-import { useHardwareBack } from '../../../hooks/useHardwareBack';
+import { useStableRows, type StableRow } from '../../../hooks/useStableRows';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { createThemedStyles } from '../../../theme/theme';
+import { listCandidates } from '../../../services/supervision/reviewCandidates';
 import type { TabScreenProps } from '../../../types/navigation';
-import { getReviewCardType, ReviewCard } from '../components/ReviewCard';
+import { DecisionButtons } from '../components/DecisionButtons';
 import { ReviewFilterBar } from '../components/ReviewFilterBar';
+import { getReviewEntryKey, ReviewRowList, type ReviewEntry } from '../components/ReviewRowList';
+import { SelectionToggle } from '../components/SelectionToggle';
 import { useReviewDecisions } from '../hooks/useReviewDecisions';
-import { useReviewList, type ReviewFilter } from '../hooks/useReviewQueries';
+import { useReviewGroups, useReviewList } from '../hooks/useReviewQueries';
+import { useReviewSelection } from '../hooks/useReviewSelection';
+
+/** A longer queue opens by group. */
+const MAX_UNGROUPED_COUNT = 50;
 
 const CLEARED_FILTER = {
   reason: undefined,
   courier: undefined,
+  contractor: undefined,
   zone: undefined,
   outOfZone: undefined,
 };
 
-const getVisitId = ({ visit }: ReviewItem): string => visit.id;
-
 export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   const { formatNumber } = useFormatter();
-  const styles = useStyles();
   // The filter is kept in the route, so that a Dashboard count replaces it when it opens this tab.
-  const filter: ReviewFilter = { state: 'pending', ...route.params };
-  const isFiltered = Boolean(filter.reason ?? filter.courier ?? filter.zone ?? filter.outOfZone);
-  const result = useReviewList(filter);
-  const counts = result.data?.counts;
+  const { state = 'pending', ...filter } = route.params ?? {};
+  const { kind, ...conditions } = filter;
+  const isFiltered = Object.values(conditions).some(Boolean);
+  const [prefersGroups, setPrefersGroups] = useState<boolean>();
+  const isGrouped = state === 'pending' && prefersGroups === true;
+  const listKey = hashKey([state, kind, conditions, isGrouped]);
+  const selection = useReviewSelection(listKey);
+  const decisions = useReviewDecisions(selection.endSelection);
+
+  const list = useReviewList({ ...filter, state }, !isGrouped);
+  const needsGroups = isGrouped || (state === 'pending' && list.hasNextPage);
+  const groups = useReviewGroups(filter, needsGroups);
+  const result = isGrouped ? groups : list;
+  // The counts of a decided list cover fewer dates than its rows.
+  const counts = state === 'pending' ? result.data?.counts : undefined;
   const totalCount = counts && counts.delivery + counts.incident;
+  if (prefersGroups === undefined && totalCount !== undefined) {
+    setPrefersGroups(totalCount > MAX_UNGROUPED_COUNT);
+  }
   // The previous filter's items are hidden, so that none of them is decided by mistake.
-  const loadedItems = result.isPlaceholder ? undefined : result.data?.items;
-  const items = loadedItems ?? [];
+  const items = isGrouped || list.isPlaceholder ? undefined : list.data?.items;
+  const groupItems = needsGroups ? groups.data?.items : [];
+  const entries = isGrouped ? groupItems : items;
+  // Decided visits have no buttons, and a new one belongs at the top.
+  const rowsKey = state === 'pending' ? listKey : `${listKey}/${items?.[0]?.visit.id}`;
+  const stableRows = useStableRows<ReviewEntry>(entries, getReviewEntryKey, rowsKey);
+  const candidates = listCandidates(groupItems ?? [], items ?? []);
+  const selectedCandidates = candidates.filter(({ id }) => selection.selectedIds?.has(id));
+  const omittedCount = (isGrouped && groups.data?.omittedCount) || 0;
 
-  const [markedIds, setMarkedIds] = useState<string[] | null>(null);
-  const selectedIds = filter.state === 'pending' && filter.kind === 'incident' ? markedIds : null;
-  const selectedItems = items.filter(({ visit }) => selectedIds?.includes(visit.id));
-  const endSelection = (): void => setMarkedIds(null);
-  const decisions = useReviewDecisions(endSelection);
-  useHardwareBack(useIsFocused() && selectedIds !== null, endSelection);
-  if (markedIds && !selectedIds) endSelection();
+  const listRef = useRef<FlashListRef<StableRow<ReviewEntry>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [route.params]);
 
-  const clearAction = {
-    label: t('filter.clear'),
-    onPress: () => navigation.setParams(CLEARED_FILTER),
-  };
-  const selectAllAction: ButtonAction =
-    selectedItems.length === items.length
-      ? { label: t('selection.selectNone'), onPress: () => setMarkedIds([]) }
-      : {
-          label: t('selection.selectAll', { total: formatNumber(items.length) }),
-          onPress: () => setMarkedIds(items.map(getVisitId)),
-        };
-  const filterAction = isFiltered ? clearAction : undefined;
+  const clearAction = isFiltered
+    ? { label: t('filter.clear'), onPress: () => navigation.setParams(CLEARED_FILTER) }
+    : undefined;
 
-  function startSelection(): void {
-    navigation.setParams({ kind: 'incident' });
-    setMarkedIds([]);
-  }
-
-  function handleItemPress(visitId: string): void {
-    if (!selectedIds) navigation.navigate('ReviewDetail', { visitId });
-    else if (selectedIds.includes(visitId))
-      setMarkedIds(selectedIds.filter((id) => id !== visitId));
-    else setMarkedIds([...selectedIds, visitId]);
-  }
-
-  function renderEmptyState(): ReactElement {
-    if (!loadedItems) return <QueryFallback result={result} errorTitle={t('loadFailed')} />;
-    const variant = isFiltered ? 'filtered' : filter.state;
+  function renderEmptyState(): ReactElement | null {
+    if (!entries) return <QueryFallback result={result} errorTitle={t('loadFailed')} />;
+    if (!isGrouped && list.hasNextPage) return null;
+    const variant = isFiltered ? 'filtered' : state;
     return (
       <EmptyState
         icon={isFiltered ? 'funnel-outline' : 'shield-checkmark-outline'}
         tone={variant === 'pending' ? 'success' : undefined}
         title={t(`empty.${variant}.title`)}
         message={t(`empty.${variant}.message`)}
-        action={filterAction}
+        action={clearAction}
       />
+    );
+  }
+
+  function renderListFooter(): ReactElement | null {
+    if (!isGrouped) return <NextPageFallback result={list} />;
+    if (omittedCount === 0) return null;
+    return (
+      <Notice tone="info" message={t('group.omitted', { total: formatNumber(omittedCount) })} />
     );
   }
 
@@ -95,78 +100,47 @@ export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): R
       title={t('common:tabs.review')}
       subtitle={
         totalCount === undefined
-          ? t(`state.${filter.state}`)
-          : t(`count.${filter.state}`, { count: totalCount, total: formatNumber(totalCount) })
+          ? t(`state.${state}`)
+          : t('pendingCount', { total: formatNumber(totalCount) })
       }
       scrollable={false}
       headerActions={
-        filter.state === 'pending' &&
-        !selectedIds &&
-        (counts?.incident ?? 0) > 1 && (
-          <IconButton
-            icon="checkbox-outline"
-            variant="round"
-            accessibilityLabel={t('selection.start')}
-            onPress={startSelection}
-          />
+        state === 'pending' && (
+          <SelectionToggle variant="round" selection={selection} pendingCount={candidates.length} />
         )
       }
       footer={
-        selectedIds && (
-          <View style={styles.footer}>
-            <Button
-              variant="outlined"
-              label={t('common:actions.cancel')}
-              onPress={endSelection}
-              style={styles.cancel}
-            />
-            <Button
-              label={t('selection.accept', { count: selectedItems.length })}
-              disabled={selectedItems.length === 0}
-              onPress={() => decisions.acceptItems(selectedItems)}
-              style={styles.accept}
-            />
-          </View>
+        selection.selectedIds && (
+          <DecisionButtons
+            visits={selectedCandidates}
+            onDecide={(decision) => decisions.decideCandidates(selectedCandidates, decision)}
+          />
         )
       }
     >
-      <CardList
-        testID="review-list"
-        data={items}
-        keyExtractor={getVisitId}
-        getItemType={getReviewCardType}
-        renderItem={({ item }) => (
-          <ReviewCard
-            item={item}
-            decisions={decisions}
-            isSelected={selectedIds?.includes(item.visit.id)}
-            onPress={() => handleItemPress(item.visit.id)}
+      <ReviewRowList
+        ref={listRef}
+        stableRows={stableRows}
+        result={result}
+        filter={filter}
+        allCandidates={groupItems && candidates}
+        decisions={decisions}
+        selection={selection}
+        header={
+          <ReviewFilterBar
+            filter={{ ...filter, state }}
+            counts={counts}
+            onChange={navigation.setParams}
+            isGrouped={isGrouped}
+            onGroupedChange={setPrefersGroups}
           />
-        )}
-        onEndReached={result.requestNextPage}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <ReviewFilterBar filter={filter} counts={counts} onChange={navigation.setParams} />
-            <ConnectionStatus result={result} />
-            {items.length > 0 && (
-              <SectionLabel
-                label={t(`sortOrder.${filter.state}`)}
-                action={selectedIds ? selectAllAction : filterAction}
-              />
-            )}
-          </View>
         }
-        ListEmptyComponent={result.hasNextPage ? null : renderEmptyState()}
-        ListFooterComponent={<NextPageFallback result={result} />}
+        sortLabel={t(`sortOrder.${isGrouped ? 'grouped' : state}`)}
+        defaultAction={clearAction}
+        onEndReached={isGrouped ? undefined : list.requestNextPage}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={renderListFooter()}
       />
-      {decisions.rejectionDialog}
     </TabScreenLayout>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { gap: 10, paddingBottom: spacing.xs },
-  footer: { flexDirection: 'row', gap: spacing.xs },
-  cancel: { flex: 1 },
-  accept: { flex: 2 },
-}));

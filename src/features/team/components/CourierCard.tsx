@@ -1,5 +1,5 @@
 import type { TeamMember } from '@constancia/domain';
-import { memo } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
@@ -9,7 +9,6 @@ import { Card } from '../../../components/Card';
 import { OutcomeBar } from '../../../components/charts/OutcomeBar';
 import { IconText } from '../../../components/IconText';
 import { SplitRow } from '../../../components/supervision/SplitRow';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';
@@ -18,10 +17,10 @@ import { createThemedStyles } from '../../../theme/theme';
 import {
   formatZoneNames,
   getRouteState,
+  listHelpReasons,
   type RouteState,
+  type TeamClock,
 } from '../../../services/supervision/teamMembers';
-
-const CLOCK_INTERVAL_MS = 30_000;
 
 const ROUTE_STATE_TONES: Record<RouteState, ToneName> = {
   no_orders: 'neutral',
@@ -30,52 +29,98 @@ const ROUTE_STATE_TONES: Record<RouteState, ToneName> = {
   finished: 'success',
 };
 
-interface CourierCardProps {
-  courier: TeamMember;
-  onPress?: (courier: TeamMember) => void;
+type CourierFact = ComponentProps<typeof IconText>;
+
+/** Returns the card's short facts. One that calls for help has a tone. */
+function useCourierFacts(courier: TeamMember, clock: TeamClock): CourierFact[] {
+  const { t } = useTranslation('team');
+  const { formatNumber, formatPercent, formatRelativeTime, formatTime } = useFormatter();
+  const { estimatedFinishAt, lastContactAt, openCount } = courier;
+  const unsentCount = courier.unsentCount ?? 0;
+  const helpReasons = listHelpReasons(courier, clock);
+  const isLate = helpReasons.includes('late_finish');
+  const facts: (CourierFact | false)[] = [
+    !courier.active && {
+      icon: 'swap-horizontal',
+      tone: 'danger',
+      text: t('courier.ordersToMove', { count: openCount, total: formatNumber(openCount) }),
+    },
+    courier.active && {
+      icon: 'flash-outline',
+      text: t('courier.efficiency', { percent: formatPercent(courier.efficiencyPercent) }),
+    },
+    courier.active && {
+      icon: 'flag-outline',
+      text: t('courier.goal', { percent: formatPercent(courier.goalPercent) }),
+    },
+    estimatedFinishAt !== null && {
+      icon: 'timer-outline',
+      tone: isLate ? 'warning' : undefined,
+      text: isLate
+        ? t('courier.lateFinish')
+        : t('courier.finish', { time: formatTime(estimatedFinishAt) }),
+    },
+    {
+      icon: 'cellular-outline',
+      tone: helpReasons.includes('no_contact') ? 'warning' : undefined,
+      text: lastContactAt
+        ? t('courier.lastContact', { time: formatRelativeTime(lastContactAt, clock.nowMs) })
+        : t('courier.noContact'),
+    },
+    unsentCount > 0 && {
+      icon: 'cloud-upload-outline',
+      tone: 'warning',
+      text: t('courier.unsent', { total: formatNumber(unsentCount) }),
+    },
+  ];
+  return facts.filter((fact) => fact !== false);
 }
 
-export const CourierCard = memo(function CourierCard({ courier, onPress }: CourierCardProps) {
+interface CourierCardProps {
+  courier: TeamMember;
+  clock: TeamClock;
+  onPress?: () => void;
+}
+
+export function CourierCard({ courier, clock, onPress }: CourierCardProps): ReactElement {
   const { t } = useTranslation('team');
-  const { formatNumber, formatPercent, formatRelativeTime } = useFormatter();
+  const { formatNumber, formatRelativeTime } = useFormatter();
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
-  const { name, progress, overdueCount, lastActivityAt } = courier;
+  const { active, name, progress, overdueCount, lastActivityAt } = courier;
   const { zones } = useProfile();
-  const routeState = getRouteState(progress);
+  const facts = useCourierFacts(courier, clock);
 
-  const stateText =
-    overdueCount > 0
-      ? t('courier.overdue', { count: overdueCount, total: formatNumber(overdueCount) })
-      : t(`courier.state.${routeState}`);
+  function getState(): { label: string; tone: ToneName } {
+    if (!active) return { label: t('courier.inactive'), tone: 'danger' };
+    if (overdueCount > 0) {
+      const total = formatNumber(overdueCount);
+      return { label: t('courier.overdue', { count: overdueCount, total }), tone: 'danger' };
+    }
+    const routeState = getRouteState(progress);
+    return { label: t(`courier.state.${routeState}`), tone: ROUTE_STATE_TONES[routeState] };
+  }
+
+  const state = getState();
   const deliveredText = t('courier.delivered', {
     part: formatNumber(progress.delivered),
     total: formatNumber(progress.total),
   });
   const activityText = lastActivityAt
-    ? t('courier.lastActivity', { time: formatRelativeTime(lastActivityAt, nowMs) })
+    ? t('courier.lastActivity', { time: formatRelativeTime(lastActivityAt, clock.nowMs) })
     : t('courier.noActivity');
-  const efficiencyText = t('courier.efficiency', {
-    percent: formatPercent(courier.efficiencyPercent),
-  });
-  const goalText = t('courier.goal', { percent: formatPercent(courier.goalPercent) });
-
-  const stateBadge = (
-    <Badge label={stateText} tone={overdueCount > 0 ? 'danger' : ROUTE_STATE_TONES[routeState]} />
-  );
+  const stateBadge = <Badge {...state} />;
   return (
     <Card
       testID="courier-card"
       accessibilityLabel={[
         name,
-        stateText,
+        state.label,
         deliveredText,
-        efficiencyText,
-        goalText,
         activityText,
+        ...facts.map(({ text }) => text),
       ].join(', ')}
-      onPress={onPress && (() => onPress(courier))}
+      onPress={onPress}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -102,13 +147,14 @@ export const CourierCard = memo(function CourierCard({ courier, onPress }: Couri
           </Typography>
         </SplitRow>
         <View style={styles.details}>
-          <IconText icon="flash-outline" text={efficiencyText} />
-          <IconText icon="flag-outline" text={goalText} />
+          {facts.map((fact) => (
+            <IconText key={fact.icon} {...fact} />
+          ))}
         </View>
       </View>
     </Card>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.xs },
@@ -116,5 +162,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   identity: { flex: 1 },
   state: { maxWidth: '40%' },
   figures: { gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
 }));

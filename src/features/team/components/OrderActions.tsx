@@ -1,43 +1,37 @@
-import type { OrderDetail, Priority } from '@constancia/domain';
-import { getEffectiveStatus, isOpenStatus, validateStatusTransition } from '@constancia/domain';
+import type { Order, OrderStatus, Priority } from '@constancia/domain';
+import { isOpenStatus, validateStatusTransition } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
-import { useBusinessDate } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
-import { CertificateButton } from './CertificateButton';
+import { PrioritySheet } from './PrioritySheet';
 import { ReassignAction } from './ReassignAction';
 
-const PRIORITY_OPTIONS = [
-  { value: 'high', icon: 'arrow-up' },
-  { value: 'normal', icon: 'remove' },
-  { value: 'low', icon: 'arrow-down' },
-] as const;
-
-/** The footer of a supervisor's order detail, with the actions that the order's status allows. */
-export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
-  const { t } = useTranslation(['team', 'common']);
+/** The changes that a supervisor can make to an order whose effective status is `status`. */
+export function OrderActions({
+  order,
+  status,
+}: {
+  order: Order;
+  status: OrderStatus;
+}): ReactElement {
+  const { t } = useTranslation('team');
   const styles = useStyles();
-  const session = useUserSession();
+  const { supervision } = useUserSession();
   const submitWrite = useSupervisorWrite();
   const [isPrioritySheetOpen, setIsPrioritySheetOpen] = useState(false);
   const [isReopenDialogOpen, setIsReopenDialogOpen] = useState(false);
-  const status = getEffectiveStatus(order, useBusinessDate());
-  const canReopen = validateStatusTransition(status, 'pending', 'supervisor');
-  const delivery = order.visits.find(
-    ({ kind, outcomeState }) => kind === 'delivery' && outcomeState === 'applied',
-  );
 
   function changePriority(priority: Priority): void {
     if (priority === order.priority) return;
     void submitWrite({
-      enqueue: () => session.supervision.changePriority(order, priority),
-      successTitle: t('priority.done'),
+      enqueue: () => supervision.changePriority(order, priority),
+      sentTitle: t('priority.done'),
+      subject: order.receiptNumber,
       isSensitive: false,
     });
   }
@@ -45,8 +39,9 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
   function reopenOrder(): void {
     setIsReopenDialogOpen(false);
     void submitWrite({
-      enqueue: () => session.supervision.reopenOrder(order),
-      successTitle: t('reopen.done'),
+      enqueue: () => supervision.reopenOrder(order),
+      sentTitle: t('reopen.done'),
+      subject: order.receiptNumber,
       isSensitive: true,
     });
   }
@@ -63,7 +58,7 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
             style={styles.button}
           />
         )}
-        {canReopen && (
+        {validateStatusTransition(status, 'pending', 'supervisor') && (
           <Button
             variant="outlined"
             icon="refresh"
@@ -74,20 +69,8 @@ export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
         )}
       </View>
       {isOpenStatus(status) && <ReassignAction order={order} />}
-      {status === 'delivered' && delivery && (
-        <CertificateButton
-          variant="primary"
-          deliveryId={delivery.id}
-          receiptNumber={order.receiptNumber}
-        />
-      )}
-      <ChoiceSheet
+      <PrioritySheet
         visible={isPrioritySheetOpen}
-        title={t('priority.action')}
-        options={PRIORITY_OPTIONS.map((option) => ({
-          ...option,
-          label: t(`common:priority.${option.value}`),
-        }))}
         value={order.priority}
         onSelect={changePriority}
         onClose={() => setIsPrioritySheetOpen(false)}

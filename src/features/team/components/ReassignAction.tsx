@@ -16,7 +16,7 @@ export function ReassignAction({ order }: { order: Order }): ReactElement {
   const team = useTeam();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
-  const candidates = team.data && listEligibleCouriers(team.data, order);
+  const candidates = team.data && listEligibleCouriers(team.data, [order]);
   const candidate = candidates?.find(({ id }) => id === selectedId);
 
   function closePicker(): void {
@@ -28,7 +28,8 @@ export function ReassignAction({ order }: { order: Order }): ReactElement {
     closePicker();
     void submitWrite({
       enqueue: () => session.supervision.reassignOrder(order, id),
-      successTitle: t('reassign.done', { name }),
+      sentTitle: t('reassign.done', { name }),
+      subject: order.receiptNumber,
       isSensitive: true,
     });
   }

@@ -12,17 +12,12 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { CourierPicker } from '../../../components/supervision/CourierPicker';
 import { QueryFallback } from '../../../components/supervision/QueryFallback';
 import { useTeam } from '../../../hooks/useTeam';
+import { RECIPIENT_KINDS, type AlertDraft } from '../../../services/supervision/supervisorDrafts';
 import { formatZoneNames } from '../../../services/supervision/teamMembers';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 
-export const RECIPIENT_KINDS = ['courier', 'zone'] as const;
-
-export interface Recipient {
-  kind: (typeof RECIPIENT_KINDS)[number];
-  /** Empty until the user chooses one. */
-  id: string;
-}
+type Recipient = AlertDraft['recipient'];
 
 interface RecipientFieldProps {
   value: Recipient;
@@ -36,7 +31,7 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
   const team = useTeam();
   const { zones } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const couriers = team.data;
+  const couriers = team.data?.filter(({ active }) => active);
   if (!couriers) return <QueryFallback result={team} errorTitle={t('loadFailed')} />;
 
   const options =
@@ -86,7 +81,7 @@ export function RecipientField({ value, onChange, isInvalid }: RecipientFieldPro
       {value.kind === 'courier' && isPickerOpen && (
         <CourierPicker
           title={prompt}
-          couriers={team}
+          couriers={{ ...team, data: couriers }}
           optionRole="radio"
           selectedIds={[value.id]}
           onSelect={({ id }) => {

@@ -8,16 +8,17 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Notice } from '../../../components/Notice';
 import { PillButton } from '../../../components/PillButton';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { TextField } from '../../../components/TextField';
 import { useSupervisorWrite } from '../../../hooks/useSupervisorWrite';
-import { useSyncStatus } from '../../../store/sessionHooks';
+import { RECIPIENT_KINDS, type AlertDraft } from '../../../services/supervision/supervisorDrafts';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import type { StackScreenProps } from '../../../types/navigation';
-import { RECIPIENT_KINDS, RecipientField } from '../components/RecipientField';
+import { RecipientField } from '../components/RecipientField';
 
 const TEMPLATE_NAMES = ['call', 'overdue', 'weather', 'base'] as const;
 
@@ -32,16 +33,26 @@ export function SendAlertScreen({
 }: StackScreenProps<'SendAlert'>): ReactElement {
   const { courierId = '', zoneId } = route.params ?? {};
   const { t } = useTranslation(['team', 'common']);
-  const session = useUserSession();
+  const { supervision } = useUserSession();
+  const { drafts } = supervision;
   const submitWrite = useSupervisorWrite();
-  const isOnline = useSyncStatus((status) => status.isOnline);
-  const { control, handleSubmit, setValue } = useForm<z.infer<typeof alertFormSchema>>({
+  const emptyAlert: AlertDraft = {
+    recipient: zoneId ? { kind: 'zone', id: zoneId } : { kind: 'courier', id: courierId },
+    message: '',
+  };
+  const [restoredDraft, setRestoredDraft] = useState(drafts.store.getState().alert);
+  const { control, handleSubmit, reset, setValue, subscribe } = useForm<AlertDraft>({
     resolver: zodResolver(alertFormSchema),
-    defaultValues: {
-      recipient: zoneId ? { kind: 'zone', id: zoneId } : { kind: 'courier', id: courierId },
-      message: '',
-    },
+    defaultValues: restoredDraft ?? emptyAlert,
   });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => drafts.saveAlert({ ...values }),
+      }),
+    [drafts, subscribe],
+  );
   const hasMessage = useWatch({ control, name: 'message' }).trim() !== '';
 
   const [isQueued, setIsQueued] = useState(false);
@@ -55,15 +66,24 @@ export function SendAlertScreen({
   const submitAlert = handleSubmit(async ({ recipient: { kind, id }, message }) => {
     const wasQueued = await submitWrite({
       enqueue: () =>
-        session.supervision.sendAlert({
+        supervision.sendAlert({
           message,
           ...(kind === 'zone' ? { zoneId: id } : { courierId: id }),
         }),
-      successTitle: t(isOnline ? 'alert.done' : 'alert.queued'),
+      sentTitle: t('alert.done'),
+      queuedTitle: t('alert.queued'),
       isSensitive: false,
     });
-    if (wasQueued) setIsQueued(true);
+    if (!wasQueued) return;
+    drafts.saveAlert(null);
+    setIsQueued(true);
   });
+
+  function discardRestoredDraft(): void {
+    setRestoredDraft(null);
+    reset(emptyAlert);
+    drafts.saveAlert(null);
+  }
 
   return (
     <StackScreenLayout
@@ -78,6 +98,14 @@ export function SendAlertScreen({
       }
     >
       <SyncBanner />
+      {restoredDraft && (
+        <Notice
+          tone="info"
+          icon="create-outline"
+          message={t('alert.draftRestored')}
+          action={{ label: t('alert.startOver'), onPress: discardRestoredDraft }}
+        />
+      )}
       <Controller
         control={control}
         name="recipient"
@@ -131,6 +159,7 @@ export function SendAlertScreen({
           cancelLabel={t('alert.keepEditing')}
           onConfirm={() => {
             setBlockedAction(null);
+            drafts.saveAlert(null);
             navigation.dispatch(blockedAction);
           }}
           onCancel={() => setBlockedAction(null)}

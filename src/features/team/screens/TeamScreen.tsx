@@ -1,74 +1,156 @@
-import type { Order, TeamMember } from '@constancia/domain';
-import { useCallback, useState, type ReactElement } from 'react';
+import { getVisitResult, getVisitTime } from '@constancia/domain';
+import type { CertifiedVisit, CustomerBills, Order, TeamMember } from '@constancia/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { OrderRow } from '../../../components/orders/OrderRow';
 import { SearchBox } from '../../../components/SearchBox';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
+import { LinkCard } from '../../../components/supervision/LinkCard';
 import { NextPageFallback, QueryFallback } from '../../../components/supervision/QueryFallback';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useStableRows } from '../../../hooks/useStableRows';
 import { useTeam } from '../../../hooks/useTeam';
-import { useSyncStatus } from '../../../store/sessionHooks';
+import { useUnsentOrderIds } from '../../../hooks/useWriteOverlay';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { getActiveSearch } from '../../../services/orders/orderFilter';
+import {
+  filterCouriersByName,
+  sortCouriersByUrgency,
+} from '../../../services/supervision/teamMembers';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
 import { CourierCard } from '../components/CourierCard';
-import { useTeamOrders } from '../hooks/useOrderQueries';
-import { searchCouriers } from '../../../services/supervision/teamMembers';
+import { CustomerBillList } from '../components/CustomerBillList';
+import { ScopeNotice } from '../components/ScopeNotice';
+import { SendAlertButton } from '../components/SendAlertButton';
+import { useTeamClock } from '../hooks/useTeamClock';
+import { useTeamSearch, type SearchMatches } from '../hooks/useTeamSearch';
 
-type TeamRow = TeamMember | Order;
+type TeamRow = { id: string } & (
+  | { type: 'courier'; courier: TeamMember }
+  | { type: 'certificate'; certified: CertifiedVisit }
+  | { type: 'customer'; customer: CustomerBills }
+  | { type: 'scope' }
+  | { type: 'order'; order: Order }
+);
 
-const isOrderRow = (row: TeamRow): row is Order => 'receiptNumber' in row;
-const getRowType = (row: TeamRow): string => (isOrderRow(row) ? 'order' : 'courier');
-const getRowKey = (row: TeamRow): string => `${getRowType(row)}:${row.id}`;
+/** An order that a customer's bills already list has no row of its own. */
+function listMatchRows({ certifiedVisits, customers, orders }: SearchMatches): TeamRow[] {
+  const billOrderIds = new Set(customers.flatMap(({ bills }) => bills.map((bill) => bill.orderId)));
+  return [
+    ...certifiedVisits.map(
+      (certified) => ({ type: 'certificate', id: certified.visit.id, certified }) as const,
+    ),
+    ...customers.map((customer) => ({ type: 'customer', id: customer.id, customer }) as const),
+    ...orders
+      .filter(({ id }) => !billOrderIds.has(id))
+      .map((order) => ({ type: 'order', id: order.id, order }) as const),
+  ];
+}
 
 export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation(['team', 'common']);
+  const { formatDateTime } = useFormatter();
   const styles = useStyles();
   const team = useTeam();
-  const unsentOrderIds = useSyncStatus((status) => status.unsentOrderIds);
+  const clock = useTeamClock();
+  const unsentOrderIds = useUnsentOrderIds();
   const [searchInput, setSearchInput] = useState('');
-  const search = useDebouncedValue(searchInput.trim());
-  const isSearching = search !== '';
-  const orderSearch = useTeamOrders({ search }, isSearching);
-  const orders = isSearching ? orderSearch.data?.orders : [];
-  const rows = [...searchCouriers(team.data ?? [], search), ...(orders ?? [])];
+  const text = getActiveSearch(searchInput);
+  const isSearching = text !== '';
+  // All dates are costly to search, so the choice holds for one text only.
+  const [allDatesText, setAllDatesText] = useState<string>();
+  const scope = allDatesText === text ? 'all' : 'recent';
+  const search = useTeamSearch(text, scope);
+  const matches = search.data;
+  const isFreeText = matches && matches.customers.length + matches.certifiedVisits.length === 0;
 
-  const openCourier = useCallback(
-    ({ id, name }: TeamMember) => navigation.navigate('TeamOrders', { title: name, courierId: id }),
-    [navigation],
-  );
-  const openOrder = useCallback(
-    (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
-    [navigation],
-  );
+  const couriers = team.data && sortCouriersByUrgency(filterCouriersByName(team.data, text), clock);
+  const courierRows = useStableRows(couriers, ({ id }) => id, text).rows;
+  const rows: TeamRow[] = [
+    ...courierRows
+      .filter(({ isRemoved }) => !isRemoved)
+      .map(({ item }) => ({ type: 'courier', id: item.id, courier: item }) as const),
+    ...(isFreeText && scope === 'recent' ? [{ type: 'scope', id: scope } as const] : []),
+    ...(matches ? listMatchRows(matches) : []),
+  ];
 
-  function renderRow({ item }: { item: TeamRow }): ReactElement {
-    return isOrderRow(item) ? (
-      <OrderRow order={item} isUnsent={unsentOrderIds.has(item.id)} onPress={openOrder} />
-    ) : (
-      <View style={styles.section}>
-        <CourierCard courier={item} onPress={openCourier} />
-      </View>
-    );
+  function renderRow(row: TeamRow): ReactElement {
+    switch (row.type) {
+      case 'courier': {
+        const params = { courierId: row.id, name: row.courier.name };
+        return (
+          <View style={styles.section}>
+            <CourierCard
+              courier={row.courier}
+              clock={clock}
+              onPress={() => navigation.navigate('CourierOrders', params)}
+            />
+          </View>
+        );
+      }
+      case 'certificate': {
+        const { reference, snapshot, visit } = row.certified;
+        return (
+          <LinkCard
+            icon="ribbon-outline"
+            title={t('certificate.match', { reference })}
+            subtitle={`${snapshot.receiptNumber} · ${snapshot.customerName}`}
+            caption={[
+              t(`common:visitKind.${visit.kind}`),
+              formatDateTime(getVisitTime(visit)),
+              t(`common:visitResult.${getVisitResult(visit)}`),
+            ].join(' · ')}
+            onPress={() => navigation.navigate('ReviewDetail', { visitId: visit.id })}
+          />
+        );
+      }
+      case 'customer':
+        return <CustomerBillList customer={row.customer} />;
+      case 'scope':
+        return (
+          <View style={styles.section}>
+            <ScopeNotice
+              isSearch
+              isTruncated={matches?.isTruncated}
+              onShowAll={() => setAllDatesText(text)}
+            />
+          </View>
+        );
+      case 'order':
+        return (
+          <OrderRow
+            order={row.order}
+            isUnsent={unsentOrderIds.has(row.id)}
+            courierName={
+              matches?.courierNames[row.order.courierId] ??
+              team.data?.find(({ id }) => id === row.order.courierId)?.name
+            }
+            onPress={(orderId) => navigation.navigate('OrderDetail', { orderId })}
+          />
+        );
+    }
   }
 
   function renderFooter(): ReactElement | null {
-    if (!isSearching && !team.data)
-      return <QueryFallback result={team} errorTitle={t('loadFailed')} />;
-    if (!orders) return <QueryFallback result={orderSearch} errorTitle={t('orders.loadFailed')} />;
-    if (rows.length > 0) return isSearching ? <NextPageFallback result={orderSearch} /> : null;
-    return isSearching ? (
+    if (!isSearching) {
+      if (!team.data) return <QueryFallback result={team} errorTitle={t('loadFailed')} />;
+      if (rows.length > 0) return null;
+      return (
+        <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')} />
+      );
+    }
+    if (!matches) return <QueryFallback result={search} errorTitle={t('orders.loadFailed')} />;
+    if (rows.length > 0) return <NextPageFallback result={search} />;
+    return (
       <EmptyState
         icon="search-outline"
         title={t('noMatch.title')}
-        message={t('noMatch.message', { search })}
+        message={t('noMatch.message', { search: text })}
       />
-    ) : (
-      <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')} />
     );
   }
 
@@ -79,22 +161,15 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement
         team.data ? t('courierCount', { count: team.data.length }) : t('common:dates.today')
       }
       scrollable={false}
-      headerActions={
-        <IconButton
-          icon="megaphone-outline"
-          variant="round"
-          accessibilityLabel={t('alert.title')}
-          onPress={() => navigation.navigate('SendAlert')}
-        />
-      }
+      headerActions={<SendAlertButton variant="round" />}
     >
       <CardList
         testID="team-list"
         data={rows}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        renderItem={renderRow}
-        onEndReached={isSearching ? orderSearch.requestNextPage : undefined}
+        keyExtractor={({ type, id }) => `${type}:${id}`}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => renderRow(item)}
+        onEndReached={matches && search.requestNextPage}
         ListHeaderComponent={
           <View style={styles.section}>
             <SearchBox

@@ -1,36 +1,41 @@
 import {
   computeBounds,
+  computeDistanceM,
   getCoordinates,
   MAX_CUSTOMER_DISTANCE_M,
   METERS_PER_DEGREE_LATITUDE,
 } from '@constancia/domain';
-import type { Coordinates, MapBounds, ReviewItem } from '@constancia/domain';
-import { memo, type ReactElement } from 'react';
+import type { Coordinates, MapBounds, Visit, VisitSnapshot } from '@constancia/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconText } from '../../../components/IconText';
-import { usePlatform } from '../../../store/PlatformContext';
-import { useProfile } from '../../../store/sessionHooks';
-import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { usePlatform } from '../../store/PlatformContext';
+import { useProfile } from '../../store/sessionHooks';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { IconText } from '../IconText';
 
 const MIN_MARGIN_M = MAX_CUSTOMER_DISTANCE_M * 1.2;
 
 /** The margin grows most with the north-south extent, because a pin is drawn above its point. */
-function computePinBounds(points: Coordinates[], distanceM: number): MapBounds {
-  const { south, north } = computeBounds(points, 0);
+export function computePinBounds(points: Coordinates[]): MapBounds {
+  const { south, west, north, east } = computeBounds(points, 0);
   const heightM = (north - south) * METERS_PER_DEGREE_LATITUDE;
-  return computeBounds(points, Math.max(MIN_MARGIN_M, heightM, distanceM / 3));
+  const diagonalM = computeDistanceM({ lat: south, lng: west }, { lat: north, lng: east });
+  return computeBounds(points, Math.max(MIN_MARGIN_M, heightM, diagonalM / 3));
 }
 
 interface VisitMapProps {
-  item: ReviewItem;
+  /** A visit's snapshot, or the same fields of an order. */
+  destination: Pick<VisitSnapshot, 'address' | 'lat' | 'lng' | 'zoneId'>;
+  visit: Visit;
   height: number;
   showLegend?: boolean;
 }
 
 /** The address, the captured point and the zone. Absent when neither point is known. */
-export const VisitMap = memo(function VisitMap({
-  item: { visit, order },
+export function VisitMap({
+  destination,
+  visit,
   height,
   showLegend = false,
 }: VisitMapProps): ReactElement | null {
@@ -39,7 +44,7 @@ export const VisitMap = memo(function VisitMap({
   const styles = useStyles();
   const { MapView } = usePlatform();
   const { zones } = useProfile();
-  const address = getCoordinates(order.customer);
+  const address = getCoordinates(destination);
   const capturedPoint = getCoordinates(visit);
   const capturedTone = visit.kind === 'delivery' && visit.outOfZone ? 'danger' : 'violet';
   const color = tones[capturedTone].text;
@@ -53,9 +58,9 @@ export const VisitMap = memo(function VisitMap({
     <>
       <View style={{ height }}>
         <MapView
-          accessibilityLabel={t('map.description', { address: order.customer.address })}
-          bounds={computePinBounds(pins, visit.distanceM ?? 0)}
-          zones={zones.filter(({ id }) => id === order.zoneId)}
+          accessibilityLabel={t('map.description', { address: destination.address })}
+          bounds={computePinBounds(pins)}
+          zones={zones.filter(({ id }) => id === destination.zoneId)}
           pins={pins}
           radius={address ? { center: address, radiusM: MAX_CUSTOMER_DISTANCE_M } : undefined}
           connector={
@@ -73,7 +78,7 @@ export const VisitMap = memo(function VisitMap({
       )}
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   legend: {

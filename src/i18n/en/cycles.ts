@@ -1,0 +1,27 @@
+export const cycles = {
+  name: 'Cycle {{cycle}}',
+  choose: 'Billing cycle',
+  older: 'Show older cycles',
+  results: 'Results',
+  result: {
+    delivered_on_time: 'Delivered on time',
+    delivered_late: 'Delivered late',
+    in_review: 'In review',
+    proof_rejected: 'Proof rejected',
+    not_delivered: 'Not delivered',
+    open: 'Open',
+    cancelled: 'Cancelled',
+  },
+  breakdown: { contractor: 'By contractor', zone: 'By zone', courier: 'By courier' },
+  delivered: '{{part}} of {{total}} delivered',
+  onTime: '{{percent}} on time',
+  due: 'Due {{date}}',
+  showMore: 'Show more ({{total}})',
+  noOrders: 'No orders here',
+  loadFailed: 'The cycle could not be loaded',
+  empty: {
+    title: 'No billing cycles yet',
+    message: 'A cycle appears here once the company loads orders that name it.',
+  },
+  export: { action: 'Export CSV', fileName: 'cycle', failed: 'The orders could not be exported' },
+} as const;
