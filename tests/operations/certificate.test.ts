@@ -250,11 +250,14 @@ describe('the rendered certificate', () => {
     const reopening = createStatusRequest({ ...order, version: order.version + 1 }, 'pending');
     await team.supervisor.api.post(`/orders/${order.id}/status`, reopening);
 
+    const heldText = await readCertificate(conflicting.id, 'en', 'held-en');
+    await queryRows("update visits set review_state = 'accepted' where id = $1", [conflicting.id]);
     const reopenedText = await readCertificate(reopened.id, 'en', 'reopened-en');
     const conflictingText = await readCertificate(conflicting.id, 'en', 'not-applied-en');
 
     expectTexts(reopenedText, ['the order was reopened', 'In the mailbox', 'No photos were taken']);
-    expectTexts(conflictingText, ['Delivery waiting for review']);
-    expect(reopenedText + conflictingText).not.toContain('Delivered');
+    expectTexts(heldText, ['Delivery waiting for review']);
+    expectTexts(conflictingText, ['Delivery not applied to the order']);
+    expect(reopenedText + heldText + conflictingText).not.toContain('Delivered');
   });
 });

@@ -47,9 +47,12 @@ it.each([
     await courier.api.post('/photos', createEvidenceForm(PHOTO_PATH, photo));
   }
 
-  for (const [, script, expectedJson] of (await readFile(path, 'utf8')).matchAll(EXAMPLE_PATTERN)) {
+  const examples = [...(await readFile(path, 'utf8')).matchAll(EXAMPLE_PATTERN)];
+  const [, functionDefinition = ''] =
+    examples.find(([, script]) => script.startsWith('api()')) ?? [];
+  for (const [, script, expectedJson] of examples) {
     const { exitCode, stdout, stderr } = await runProgram(
-      ['bash', '-euc', script],
+      ['bash', '-euc', functionDefinition + script],
       variables,
       directory,
     );

@@ -23,7 +23,7 @@ const ENGLISH_TEXT = {
       in_review: 'Visit waiting for review',
       proof_rejected: 'Visit rejected in review',
       not_applied: 'Visit not applied to the order',
-      reopened: 'Visit made; the order was then reopened',
+      reopened: 'Visit made, bill not delivered',
     },
   },
   statusDetail: {
@@ -105,7 +105,7 @@ const SPANISH_TEXT: CertificateText = {
       in_review: 'Visita en espera de revisión',
       proof_rejected: 'Visita rechazada en revisión',
       not_applied: 'Visita no aplicada a la orden',
-      reopened: 'Visita realizada; luego se reabrió la orden',
+      reopened: 'Visita realizada, recibo no entregado',
     },
   },
   statusDetail: {

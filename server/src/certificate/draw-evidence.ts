@@ -1,12 +1,12 @@
 import { buildStrokePath, getEvidenceMimeType, type Signature } from '@constancia/domain';
 import sharp from 'sharp';
-import type { CertificateFile } from './certificate-data';
+import type { CertificateData, CertificateFile } from './certificate-data';
 import type { CertificateText } from './certificate-text';
 import { COLORS, createRowBox, drawText, LABEL_STYLE, TONES, type Box } from './page-layout';
 
 const TILE_GAP = 8;
 const TILE_RADIUS = 6;
-const MAX_TILE_HEIGHT = 164;
+const MAX_TILE_HEIGHT = 190;
 const EMPTY_TILE_HEIGHT = 56;
 const CAPTION_HEIGHT = 22;
 const CHECKSUM_ROW_HEIGHT = 11;
@@ -99,18 +99,18 @@ function drawChecksums(
 /** Draws the signature and the photos as large as `area` allows, above their checksums. */
 export async function drawEvidence(
   document: PDFKit.PDFDocument,
-  files: CertificateFile[],
+  { visit, files }: CertificateData,
   area: Box,
   text: CertificateText,
 ): Promise<void> {
   const signature = files.find((file) => !isPhoto(file));
   const photos = files.filter(isPhoto);
-  const tiles: Tile[] = [
-    { label: text.signature, file: signature, absenceText: text.noSignature },
-    ...(photos.length > 0 ? photos : [undefined]).map((file, index) => {
-      return { label: `${text.photo} ${index + 1}`, file, absenceText: text.noPhotos };
-    }),
-  ];
+  const tiles = (photos.length > 0 ? photos : [undefined]).map((file, index): Tile => {
+    return { label: `${text.photo} ${index + 1}`, file, absenceText: text.noPhotos };
+  });
+  if (visit.kind === 'delivery') {
+    tiles.unshift({ label: text.signature, file: signature, absenceText: text.noSignature });
+  }
   const fileTiles = tiles.filter(({ file }) => file);
   const checksumsHeight = (fileTiles.length + 1) * CHECKSUM_ROW_HEIGHT;
   const hasContent = tiles.some(({ file }) => file?.content);

@@ -169,7 +169,7 @@ export async function renderCertificate(data: CertificateData): Promise<ArrayBuf
   }
   top = drawSection(document, top, section, listVisitFields(data, text));
   top = drawSection(document, top, text.evidenceSection, []);
-  await drawEvidence(document, data.files, createRowBox(top, FOOTER_TOP - top - 8), text);
+  await drawEvidence(document, data, createRowBox(top, FOOTER_TOP - top - 8), text);
   drawFooter(document, data, text);
   document.end();
   return arrayBuffer(document);

@@ -21,7 +21,6 @@ import { createRoute } from '@hono/zod-openapi';
 import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { registerCycleRoutes } from '../cycles/routes';
 import { runTransaction } from '../database/client';
 import type { AppDependencies } from '../dependencies';
 import { decodeUtf8, parseLargeJson } from '../http/parse-json';
@@ -166,7 +165,6 @@ export function registerIntegrationRoutes(app: App, dependencies: AppDependencie
     importBatch: importOrders,
   });
   registerListRoutes(app, dependencies);
-  registerCycleRoutes(app, dependencies);
   app.openapi(eventsRoute, async ({ req, json }) =>
     json(await listEvents(database, req.valid('query')), 200),
   );
