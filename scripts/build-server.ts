@@ -22,7 +22,7 @@ export async function buildServer(outputDirectory: string): Promise<void> {
 
   const { metafile } = await build({
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: [MAIN_ENTRY_PATH, 'server/src/cli.ts'],
+    entryPoints: [MAIN_ENTRY_PATH, 'server/src/cli.ts', 'server/src/certificate-worker.ts'],
     outdir: join(outputDirectory, 'bin'),
     bundle: true,
     external: Object.keys(dependencies),

@@ -46,6 +46,7 @@ export interface LocalNotifications {
   requestPermission(channelName: string): Promise<boolean>;
   /** Replaces a scheduled notification that has the same `id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** Cancels the notification if it is scheduled, and dismisses it if it is visible. */
   cancelNotification(id: string): Promise<void>;
   /** Cancels scheduled notifications and dismisses visible ones. */
   clearNotifications(): Promise<void>;

@@ -9,6 +9,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -68,4 +70,10 @@ it('reports the press that launched the app, then later presses, and clears each
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse({}));
   expect(handler.mock.calls).toEqual([['o1'], [null]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
+});
+
+it('cancels a notification whether it is scheduled or visible', async () => {
+  await createLocalNotifications().cancelNotification('n1');
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('n1');
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('n1');
 });

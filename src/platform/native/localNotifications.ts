@@ -38,7 +38,10 @@ export function createLocalNotifications(): LocalNotifications {
       });
     },
 
-    cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    async cancelNotification(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    },
 
     async clearNotifications() {
       await Notifications.cancelAllScheduledNotificationsAsync();
