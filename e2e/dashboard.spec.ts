@@ -1,12 +1,15 @@
+import { readFile } from 'node:fs/promises';
 import { addCalendarDays, MAX_HEAT_CELL_COUNT } from '@constancia/domain';
 import type { Page } from '@playwright/test';
+import { createApiKeyFixture, createZoneFixture } from '../server/src/testing/fixtures';
 import {
   createDeliveryRequest,
   createIncidentRequest,
   decideReview,
 } from '../server/src/testing/requests';
 import { expect, test } from './testing/fixtures';
-import { getButton, openTab } from './testing/supervisor-steps';
+import { createCycleFixture, CYCLE_ID, getYesterdayTime } from './testing/supervisor-fixtures';
+import { chooseOption, getButton, getVisibleText, openTab } from './testing/supervisor-steps';
 
 /** Scrolls a virtualised list through all of its pages, and counts the distinct customers. */
 async function countListedCustomers(page: Page, listTestId: string) {
@@ -132,4 +135,125 @@ test('the heat map draws thousands of deliveries as cells of the visible region'
   await getButton(page, 'Show the whole area').click();
   await getButton(page, 'Out-of-zone delivery').click();
   await expect(page.getByRole('heading', { name: order.customer.name })).toBeVisible();
+});
+
+test('the heat map counts and reaches three deliveries on one point 2.2 km outside the zone', async ({
+  team,
+  openPhone,
+}) => {
+  const orders = [await team.createOrder(), await team.createOrder(), await team.createOrder()];
+  for (const order of orders) {
+    await team.courier.api.post('/deliveries', createDeliveryRequest(order, { lat: -12.055 }));
+  }
+  const { page } = await openPhone(team.supervisor);
+  const pin = getButton(page, '3 out-of-zone deliveries');
+  await page.getByRole('radio', { name: 'Heat map' }).click();
+  await expect(page.getByText('3 deliveries')).toBeVisible();
+  await expect(pin).toHaveText('3');
+
+  await getButton(page, 'Zoom in').click();
+  await getButton(page, 'Show 3 more').click();
+  await pin.click();
+  for (const { receiptNumber } of orders) await expect(page.getByText(receiptNumber)).toBeVisible();
+  await page.getByText(orders[1].receiptNumber).click();
+  await expect(page.getByTestId('visit-evidence')).toBeVisible();
+});
+
+test("yesterday's bar follows a late upload within a minute", async ({
+  team,
+  server,
+  openPhone,
+}) => {
+  const [firstOrder, secondOrder] = [await team.createOrder(), await team.createOrder()];
+  const deliverOrder = (order) =>
+    team.courier.api.post(
+      '/deliveries',
+      createDeliveryRequest(order, { capturedAt: getYesterdayTime(server) }),
+    );
+  await deliverOrder(firstOrder);
+  const { page } = await openPhone(team.supervisor, { clockTime: Date.now() });
+  const chart = page.getByRole('group', { name: 'Deliveries per day' });
+  await expect(chart.getByLabel(/, 1 delivery/)).toBeAttached();
+  await expect(page.getByText(/^Live/)).toBeVisible();
+
+  await deliverOrder(secondOrder);
+  await page.clock.fastForward(30_000);
+  await expect(chart.getByLabel(/, 2 deliveries/)).toBeAttached();
+});
+
+test("the screens follow a change of the supervisor's zones", async ({
+  team,
+  server,
+  openPhone,
+}) => {
+  const polygon = team.zone.polygon.map(([lat, lng]) => [lat - 0.1, lng]);
+  const newZone = await createZoneFixture(server, { name: 'Chorrillos', polygon });
+  const customer = { lat: -12.185, lng: -77.035 };
+  const order = await team.createOrder({ zoneId: newZone.id, customer });
+  await team.courier.api.post('/deliveries', createDeliveryRequest(order, { lat: -12.18 }));
+  const { page } = await openPhone(team.supervisor);
+  await page.getByRole('radio', { name: 'Heat map' }).click();
+  await expect(page.getByText('0 deliveries')).toBeVisible();
+  await expect(page.getByText(/^Live/)).toBeVisible();
+  await getButton(page, 'Zoom in').click();
+
+  const { id, name, role } = team.supervisor;
+  const { api } = await createApiKeyFixture(server);
+  const items = [{ id, name, role, zoneIds: [newZone.id] }];
+  expect((await api.sendRequest('PUT', '/integration/users', { items })).status).toBe(200);
+  await expect(page.getByText('1 delivery', { exact: true })).toBeVisible();
+  await expect(getButton(page, 'Out-of-zone delivery')).toBeInViewport();
+  await page.getByRole('radio', { name: 'Progress' }).click();
+  await expect(
+    page.getByRole('group', { name: 'Progress by zone' }).getByRole('button'),
+  ).toHaveText([/^Chorrillos/]);
+  await openTab(page, 'Team');
+  await expect(page.getByText('No couriers in your zones')).toBeVisible();
+});
+
+test('reports filter by contractor and courier, and a cycle drills down to its export', async ({
+  team,
+  server,
+  openPhone,
+}) => {
+  const { analyst, orders } = await createCycleFixture(server, team);
+  const { page } = await openPhone(analyst);
+  await expect(getButton(page, /^Delivered: 25 %, 2 of 8/)).toBeVisible();
+  await chooseOption(page, /^Contractor: /, 'Andina');
+  await expect(getButton(page, /^Delivered: 0 %, 0 of 3/)).toBeVisible();
+  await getButton(page, /^Open incidents: 0,/).click();
+  await expect(page.getByText('Nothing for these filters')).toBeVisible();
+  await openTab(page, 'Dashboard');
+  await chooseOption(page, /^Contractor: /, 'All contractors');
+  await chooseOption(page, /^Courier: /, team.courier.name);
+  await expect(getButton(page, /^Delivered: 40 %, 2 of 5/)).toBeVisible();
+  await getButton(page, /^Lince: /).click();
+  await expect(page.getByTestId('order-list')).toContainText('5 orders');
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Cycles' }).click();
+  const contractors = page.getByRole('group', { name: 'By contractor' });
+  await expect(contractors.getByTestId('result-bar')).toHaveCount(2);
+  await expect(getButton(page, 'Andina: 0 % on time, Open 3')).toBeVisible();
+  await expect(getButton(page, 'Open: 4')).toBeVisible();
+  await getButton(
+    page,
+    /^contractor_1: 17 % on time, Delivered on time 1, Delivered late 1, In review 1, Proof rejected 1, Not delivered 1, Open 1, Cancelled 1$/,
+  ).click();
+  await getButton(page, 'Open: 1').click();
+  await expect(getVisibleText(page, `Cycle ${CYCLE_ID} · contractor_1`)).toBeVisible();
+  await expect(page.getByTestId('bill-row')).toHaveText([new RegExp(orders.open.receiptNumber)]);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export CSV').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe(`cycle-${CYCLE_ID}-contractor_1-open.csv`);
+  const lines = (await readFile(await download.path(), 'utf8')).trim().split('\n');
+  expect(lines).toEqual([
+    expect.stringContaining('orderId'),
+    expect.stringContaining(orders.open.id),
+  ]);
+  await page.getByTestId('bill-row').click();
+  await expect(page.getByTestId('order-summary')).toContainText(orders.open.customer.name);
 });

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { users } from '../server/src/database/schema/organization';
+import { deviceStatuses } from '../server/src/database/schema/devices';
 import { generateTestId } from '../server/src/testing/fixtures';
-import { createDeliveryRequest } from '../server/src/testing/requests';
+import { createDeliveryRequest, reassignOrder } from '../server/src/testing/requests';
 import { expect, test } from './testing/fixtures';
 import {
   chooseOption,
@@ -113,7 +114,7 @@ test('a supervisor finds a receipt, shares its certificate and reopens it', asyn
   await setDevice({ biometricResult: 'passed' });
   await getButton(page, 'Reopen').click();
   await confirmDialog(page, 'Reopen this order?', 'Reopen');
-  await expect(page.getByText('Order reopened afterwards')).toBeVisible();
+  await expect(page.getByTestId('visit-evidence')).toContainText('Order reopened');
   await expect(page.getByTestId('order-summary')).toContainText('Pending');
 });
 
@@ -185,4 +186,73 @@ test("default filters apply to a courier's list, and not to a Dashboard figure's
   await openTab(page, 'Dashboard');
   await getButton(page, /^Lince/).click();
   await expect(orderRows).toHaveCount(3);
+});
+
+test('an alert survives the lock, and is reported as queued while the server answers 503', async ({
+  team,
+  openPhone,
+}) => {
+  const phone = await openPhone(team.supervisor);
+  const { page } = phone;
+  const messageField = page.getByRole('textbox', { name: 'Message' });
+  await openTab(page, 'Team');
+  await getButton(page, 'Send alert').click();
+  await chooseOption(page, 'Choose a courier', team.courier.name);
+  await messageField.fill('Av. Arenales is');
+  await phone.advanceIdleTime(15 * 60_000);
+  await phone.signIn(team.supervisor);
+
+  await getButton(page, 'Continue').click();
+  await expect(messageField).toHaveValue('Av. Arenales is');
+  await expect(getButton(page, `Choose a courier: ${team.courier.name}`)).toBeVisible();
+  phone.allowRequestFailures(503);
+  await page.route('**/alerts', (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await getButton(page, 'Send').click();
+  await expect(page.getByTestId('toast')).toContainText('Alert waiting to be sent');
+  await expect(page.getByTestId('sync-banner')).toContainText('1 pending');
+  await expect(page.getByText('You have an unfinished alert')).toHaveCount(0);
+});
+
+test('Team lists first the couriers who need help, and says why', async ({
+  team,
+  server,
+  openPhone,
+}) => {
+  await team.createOrder();
+  await team.createOrders(7, () => ({ courierId: team.otherCourier.id }));
+  await server.queryRows('update users set active = false where id = $1', [team.otherCourier.id]);
+  await server.database.insert(deviceStatuses).values({
+    userId: team.courier.id,
+    deviceId: 'phone-1',
+    lastContactAt: new Date(Date.now() - 20 * 60_000).toISOString(),
+    unsentCount: 12,
+  });
+  // The age of the contact is by the server's clock.
+  const { page } = await openPhone(team.supervisor, { clockTime: Date.now() + 25 * 60_000 });
+  await openTab(page, 'Team');
+  await expect(page.getByTestId('courier-card')).toContainText([
+    /Luis Mendoza.*Inactive.*7 open orders to move/,
+    /Ana Quispe.*Last contact: 2\d min ago.*12 unsent/,
+  ]);
+  await getButton(page, /^Luis Mendoza/).click();
+  await expect(getButton(page, 'Move orders')).toBeVisible();
+});
+
+test("an order's history names both couriers, and its map shows the scan", async ({
+  team,
+  openPhone,
+}) => {
+  const order = await team.createOrder();
+  const { body: movedOrder } = await reassignOrder(team.supervisor, order.id, team.otherCourier.id);
+  await team.otherCourier.api.post(
+    '/deliveries',
+    createDeliveryRequest(movedOrder, { lat: -12.084 }),
+  );
+  const { page } = await openPhone(team.supervisor);
+  await openOrder(page, order.receiptNumber);
+  await expect(page.getByText('From Ana Quispe to Luis Mendoza')).toBeVisible();
+  await expect(page.getByLabel(/^Map of .* and the captured point$/)).toBeVisible();
+  await expect(page.getByTestId('order-summary')).toContainText(/Address.*Captured point/);
 });

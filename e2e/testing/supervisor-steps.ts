@@ -9,6 +9,9 @@ export const getVisibleText = (page: Page, text: string | RegExp) =>
 export const getReviewCards = (page: Page) =>
   page.getByTestId('review-card').filter({ visible: true });
 
+export const getReviewGroups = (page: Page) =>
+  page.getByTestId('review-group').filter({ visible: true });
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
@@ -48,4 +51,15 @@ export async function chooseOption(page: Page, buttonName: string | RegExp, opti
   await getButton(page, buttonName).click();
   await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Holds the page's matching requests until the returned function is called. */
+export async function holdRequests(page: Page, isMatch: (url: URL) => boolean) {
+  let releaseRequests!: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(isMatch, async (route) => {
+    await release;
+    await route.continue();
+  });
+  return releaseRequests;
 }

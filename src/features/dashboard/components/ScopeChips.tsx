@@ -1,9 +1,10 @@
-import { addCalendarDays, MAX_REPORT_RANGE_DAYS, type DateRange } from '@constancia/domain';
+import { addCalendarDays, MAX_REPORT_RANGE_DAYS } from '@constancia/domain';
+import type { DateRange, DateRangePreset } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../../components/PillButton';
 import { ChipRow } from '../../../components/ChipRow';
-import { DateRangeSheet, type DateRangePreset } from '../../../components/DateRangeSheet';
+import { DateRangeSheet } from '../../../components/DateRangeSheet';
 import { displayToast } from '../../../store/toast';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useProfile } from '../../../store/sessionHooks';

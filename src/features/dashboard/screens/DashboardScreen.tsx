@@ -1,6 +1,6 @@
+import { getPresetRange } from '@constancia/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPresetRange } from '../../../components/DateRangeSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabScreenLayout } from '../../../components/TabScreenLayout';

@@ -144,7 +144,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement
       );
     }
     if (!matches) return <QueryFallback result={search} errorTitle={t('orders.loadFailed')} />;
-    if (rows.length > 0) return <NextPageFallback result={search} />;
+    if (rows.some(({ type }) => type !== 'scope')) return <NextPageFallback result={search} />;
     return (
       <EmptyState
         icon="search-outline"
