@@ -51,14 +51,20 @@ describe.each([
   ['the real server', seedRealServer],
   ['the in-memory server', seedInMemoryServer],
 ])('API contract: %s', (_, seedServer) => {
-  let courier: ApiClient, otherCourier: ApiClient, supervisor: ApiClient, stranger: ApiClient;
+  let courier: ApiClient,
+    otherCourier: ApiClient,
+    supervisor: ApiClient,
+    unauthenticatedClient: ApiClient;
   let orders: Order[];
   let order: Order;
 
   beforeEach(async () => {
     const { baseUrl, users } = await seedServer();
-    [courier, otherCourier, supervisor, stranger] = [...users, { token: 'unknown' }].map(
-      ({ token }) => createApiClient(createHttpClient({ baseUrl, token, deviceId: 'test-device' })),
+    [courier, otherCourier, supervisor, unauthenticatedClient] = [
+      ...users,
+      { token: 'unknown' },
+    ].map(({ token }) =>
+      createApiClient(createHttpClient({ baseUrl, token, deviceId: 'test-device' })),
     );
     orders = (await courier.listOrders()).items;
     [order] = orders;
@@ -73,7 +79,9 @@ describe.each([
     });
 
   it('refuses an unknown token, a wrong role, a foreign order and an invalid body', async () => {
-    await expect(stranger.getProfile()).rejects.toMatchObject({ kind: 'unauthorized' });
+    await expect(unauthenticatedClient.getProfile()).rejects.toMatchObject({
+      kind: 'unauthorized',
+    });
     await expect(courier.listTeam()).rejects.toMatchObject({ status: 403, code: 'forbidden' });
     await expect(otherCourier.createDelivery(buildDelivery(order))).rejects.toMatchObject({
       code: 'not_found',
@@ -107,7 +115,7 @@ describe.each([
   it('replays a repeated id whatever its version, and refuses other content', async () => {
     const request = buildDelivery(order);
     const delivery = await courier.createDelivery(request);
-    expect(delivery).toMatchObject({ orderVersion: 2, outOfZone: false, reviewState: 'none' });
+    expect(delivery).toMatchObject({ orderVersion: 2, reviewReasons: [], reviewState: 'none' });
     expect(await courier.createDelivery({ ...request, version: 9 })).toEqual(delivery);
     await expect(courier.createDelivery({ ...request, accuracyM: 1 })).rejects.toMatchObject({
       code: 'idempotency_mismatch',
@@ -156,6 +164,26 @@ describe.each([
     await expect(reassignOrder()).rejects.toMatchObject({ code: 'invalid_transition' });
     await expect(changeStatus(courier, rejected, 'pending')).rejects.toMatchObject({ status: 422 });
     expect(await changeStatus(supervisor, rejected, 'pending')).toMatchObject({ version: 3 });
+  });
+
+  it('refuses an invalid reschedule date, and does not announce an unchanged priority', async () => {
+    const rescheduledTo = addCalendarDays(order.dueDate, 90);
+    await expect(
+      courier.createIncident(buildIncident(order, { outcome: 'rescheduled', rescheduledTo })),
+    ).rejects.toMatchObject({ code: 'invalid_reschedule_date' });
+
+    await supervisor.changePriority(order.id, { id: randomUUID(), priority: order.priority });
+    expect((await courier.listNotifications()).items).toEqual([]);
+  });
+
+  it('withdraws a mistaken delivery, and reopens its order with the rejection', async () => {
+    const { id: visitId } = await courier.createDelivery(buildDelivery(order));
+    await courier.reportMistake({ id: randomUUID(), visitId, reportedAt: order.updatedAt });
+    expect(await readOrder()).toMatchObject({ status: 'delivered', proofIssue: 'in_review' });
+
+    const rejection = { decision: 'rejected', comment: 'Wrong bill', reopen: true } as const;
+    await supervisor.decideReview({ id: randomUUID(), visitId, ...rejection });
+    expect(await readOrder()).toMatchObject({ status: 'pending', proofIssue: null, version: 3 });
   });
 
   it('pages through changes, then reports removals and visits', async () => {

@@ -95,13 +95,18 @@ async function storeDecisions(
   return 0;
 }
 
-export function decideReview(
+export async function decideReview(
   dependencies: AppDependencies,
   caller: Caller,
   request: ReviewRequest,
 ): Promise<Visit> {
   const { visitId, decision, updateCustomerPosition } = request;
-  return runOrderWrite(dependencies, caller, request, async (write) => {
+  // The hash of a stored decision includes its orderId.
+  const [reference] = await dependencies.database
+    .select({ orderId: visits.orderId })
+    .from(visits)
+    .where(eq(visits.id, visitId));
+  return runOrderWrite(dependencies, caller, { ...request, ...reference }, async (write) => {
     const locked = await lockVisits(write, [visitId]);
     const visit = locked.planCommand(visitId, (plan) =>
       planDecision(plan, request, write.commandContext),

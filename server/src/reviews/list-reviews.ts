@@ -1,4 +1,6 @@
 import {
+  addCalendarDays,
+  DECIDED_COUNT_DAYS,
   getVisitTime,
   type ReviewDecisionRecord,
   type ReviewFilter,
@@ -6,8 +8,8 @@ import {
   type ReviewListQuery,
   type ReviewPage,
 } from '@constancia/domain';
-import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { Caller } from '../auth/caller';
+import { and, asc, desc, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { buildZoneCondition, type Caller } from '../auth/caller';
 import { getFirstRow, type QueryExecutor } from '../database/client';
 import { buildIsoString, buildJsonObject, countWhere } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
@@ -136,18 +138,34 @@ export async function listReviews(
   const { condition, timeColumn, direction, operator } = LIST_DEFINITIONS[query.state];
   const position = decodeCursor(query.cursor, visitPositionSchema);
   const orderBy = [direction(timeColumn), direction(visits.id)];
-  const countedCondition = and(condition, buildReviewCondition(caller, query));
-  const pageIds = executor
-    .select({ id: visits.id })
+  const listCondition = and(condition, buildReviewCondition(caller, query));
+  const countedCondition = and(
+    listCondition,
+    query.state === 'decided'
+      ? gte(timeColumn, addCalendarDays(today, -DECIDED_COUNT_DAYS))
+      : undefined,
+  );
+  // An index is ordered by time only within one zone, so each zone contributes a page of its own.
+  const zonePage = executor
+    .select({ id: visits.id, time: timeColumn })
     .from(visits)
     .where(
       and(
-        countedCondition,
+        eq(visits.zoneId, zones.id),
+        listCondition,
         query.kind && eq(visits.kind, query.kind),
         position && sql`(${timeColumn}, ${visits.id}) ${operator} (${position[0]}, ${position[1]})`,
       ),
     )
     .orderBy(...orderBy)
+    .limit(query.limit + 1)
+    .as('zone_page');
+  const pageIds = executor
+    .select({ id: zonePage.id })
+    .from(zones)
+    .crossJoinLateral(zonePage)
+    .where(buildZoneCondition(zones.id, caller, query.zone))
+    .orderBy(direction(zonePage.time), direction(zonePage.id))
     .limit(query.limit + 1);
 
   const [items, counts] = await Promise.all([

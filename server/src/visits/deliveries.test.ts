@@ -151,12 +151,8 @@ describe('POST /deliveries', () => {
   it.each([
     ['a stale version', { version: 3 }, { version: 2 }],
     ['another code', {}, { scannedValue: 'GN-OTHER' }],
-    ['a rejected order', { status: 'rejected' }, {}],
-    [
-      'an order rescheduled to a later date',
-      { status: 'rescheduled', rescheduledTo: '2027-01-08' },
-      {},
-    ],
+    ['a delivered order', { status: 'delivered' }, {}],
+    ['an order rejected meanwhile', { status: 'rejected', version: 2 }, { version: 1 }],
     ['a mailbox without permission', {}, mailbox],
     ['a mailbox on a high-value order', { unattendedAllowed: true, highValue: true }, mailbox],
   ])(

@@ -56,12 +56,14 @@ export interface VisitStatements {
   insertVisit(write: VisitWrite): Promise<boolean>;
 }
 
-/** A parameter of the column's type, which takes its value from the `write` placeholder. */
+/** A parameter that takes its value from the `write` placeholder. */
+function bindParameter(sqlType: string, mapToDriverValue: (write: VisitWrite) => unknown): SQL {
+  const parameter = sql.param<unknown, unknown>(sql.placeholder('write'), { mapToDriverValue });
+  return sql`${parameter}::${sql.raw(sqlType)}`;
+}
+
 function bindValue(column: Column, getValue: (write: VisitWrite) => unknown): SQL {
-  const encoder = {
-    mapToDriverValue: (write: VisitWrite) => column.mapToDriverValue(getValue(write)),
-  };
-  return sql`${sql.param<unknown, unknown>(sql.placeholder('write'), encoder)}::${sql.raw(column.getSQLType())}`;
+  return bindParameter(column.getSQLType(), (write) => column.mapToDriverValue(getValue(write)));
 }
 
 function bindVisitField(field: keyof VisitRow): SQL {
@@ -75,12 +77,14 @@ function bindOrderField(field: keyof typeof ORDER_COLUMNS & keyof StatusStep['ch
   );
 }
 
-function listServerEvents({ row, order }: VisitWrite): ServerEvent[] {
-  const events: ServerEvent[] = [{ type: 'zone_changed', zoneId: row.zoneId }];
-  if (order.courierId !== row.courierId) {
-    events.push({ type: 'user_changed', userId: order.courierId });
-  }
-  return events;
+/** Publishes the event that `getEvent` returns, if any. */
+function buildNotifyCall(getEvent: (write: VisitWrite) => ServerEvent | null): SQL {
+  const payload = bindParameter('text', (write) => {
+    const event = getEvent(write);
+    return event && JSON.stringify(event);
+  });
+  return sql`(select pg_notify(${EVENT_CHANNEL}, payload) from (select ${payload} as payload) as event
+    where payload is not null)`;
 }
 
 function isDuplicateVisitError(error: unknown): boolean {
@@ -158,7 +162,10 @@ export function prepareVisitStatements(database: Database): VisitStatements {
   const insertStatement = database
     .with(updatedOrder, visit, history, audit)
     .select({
-      published: sql`pg_notify(${EVENT_CHANNEL}, unnest(${sql.placeholder('events')}::text[]))`,
+      zoneEvent: buildNotifyCall(({ row }) => ({ type: 'zone_changed', zoneId: row.zoneId })),
+      assigneeEvent: buildNotifyCall(({ row, order: { courierId: userId } }) =>
+        userId === row.courierId ? null : { type: 'user_changed', userId },
+      ),
     })
     .from(sql`visit`)
     .prepare('insert_visit');
@@ -171,7 +178,6 @@ export function prepareVisitStatements(database: Database): VisitStatements {
         write,
         deviceId: write.deviceId,
         transitions: write.step.history.map(({ status }) => status),
-        events: listServerEvents(write).map((event) => JSON.stringify(event)),
       };
       try {
         return (await insertStatement.execute(values)).length > 0;

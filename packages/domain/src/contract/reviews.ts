@@ -64,8 +64,10 @@ export const reviewItemSchema = z.object({
 });
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 
+export const DECIDED_COUNT_DAYS = 30;
+
 export const reviewPageSchema = createPageSchema(reviewItemSchema).extend({
-  /** Counts under every filter except `kind`. */
+  /** Counts under every filter except `kind`; of decisions, those of `DECIDED_COUNT_DAYS`. */
   counts: z.object({ delivery: countSchema, incident: countSchema }),
 });
 export type ReviewPage = z.infer<typeof reviewPageSchema>;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ORDER_STATUSES } from '../model/order';
-import { findVisitConflict } from './order-conflict';
+import { findContentConflict, findWriteConflict } from './order-conflict';
 import {
   getEffectiveStatus,
   getRescheduleRange,
@@ -61,7 +61,9 @@ describe('order status', () => {
   });
 });
 
-describe('findVisitConflict', () => {
+describe('order conflicts', () => {
+  const findVisitConflict = (order, attempt) =>
+    findWriteConflict(order, attempt, attempt.courierId) ?? findContentConflict(order, attempt);
   const order = {
     id: 'o_17',
     courierId: 'u_1',
@@ -74,7 +76,7 @@ describe('findVisitConflict', () => {
   const attempt = {
     courierId: 'u_1',
     version: 4,
-    outcome: 'delivered',
+    kind: 'delivery',
     scannedValue: 'GN1',
     handoverMethod: 'in_person',
   };

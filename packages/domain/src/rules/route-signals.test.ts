@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   convertToCoordinates,
   createRouteSimulation,
-  simulateHonestWork,
+  simulateValidRoute,
   type RouteSimulation,
   type SimulatedDelivery,
 } from '../testing/route-simulation';
@@ -19,7 +19,7 @@ function createDelivery(id: string, seconds: number, eastM: number, values = {})
   return { id, locationCapturedAt, ...position, accuracyM: 10, customer: position, ...values };
 }
 
-function createScansFromOneSpot(addressesEastM: number[], values = {}) {
+function createColocatedScans(addressesEastM: number[], values = {}) {
   return addressesEastM.map((eastM, index) =>
     createDelivery(`d${index}`, index, 0, {
       customer: convertToCoordinates([eastM, 0]),
@@ -57,16 +57,16 @@ describe('repeated_scan_location', () => {
   const streetAddresses = [0, 100, 200, 300, 400, 500, 600, 700];
 
   it('flags every scan of the spot, the one at its own address included', () => {
-    expect(listSignals(createScansFromOneSpot(streetAddresses))).toEqual(
+    expect(listSignals(createColocatedScans(streetAddresses))).toEqual(
       Array(8).fill({ type: 'repeated_scan_location', scanCount: 8, addressSpreadM: 700 }),
     );
   });
 
   it.each([
-    ['fewer than eight scans', createScansFromOneSpot(streetAddresses.slice(1))],
-    ["one cell tower's position", createScansFromOneSpot(streetAddresses, { accuracyM: 900 })],
-    ['wrongly geocoded flats', createScansFromOneSpot([0, 0, 0, 0, 0, 0, 900, -2000, 400])],
-    ['a wrongly geocoded building', createScansFromOneSpot(Array(30).fill(900))],
+    ['fewer than eight scans', createColocatedScans(streetAddresses.slice(1))],
+    ["one cell tower's position", createColocatedScans(streetAddresses, { accuracyM: 900 })],
+    ['wrongly geocoded flats', createColocatedScans([0, 0, 0, 0, 0, 0, 900, -2000, 400])],
+    ['a wrongly geocoded building', createColocatedScans(Array(30).fill(900))],
   ])('ignores %s', (_name, deliveries) => {
     expect(listSignals(deliveries)).toEqual([]);
   });
@@ -98,7 +98,7 @@ function measureFlaggedShare(
 ) {
   const flags = Array.from({ length: ROUTE_COUNT }).flatMap((_, index) => {
     const route = createRouteSimulation(FIRST_SEED + index);
-    simulateHonestWork(route, signalType ? 1 : 5);
+    simulateValidRoute(route, signalType ? 1 : 5);
     const selectedDeliveries = selectDeliveries(route);
     const signalsById = computeRouteSignals(route.deliveries);
     return selectedDeliveries.map((delivery) =>
@@ -115,7 +115,7 @@ function measureFlaggedShare(
 }
 
 describe('simulated routes', () => {
-  it('flags under 1 % of honest deliveries', async ({ annotate }) => {
+  it('flags under 1 % of valid deliveries', async ({ annotate }) => {
     const { share, summary } = measureFlaggedShare((route) => route.deliveries);
 
     await annotate(summary);

@@ -103,7 +103,7 @@ export function createRouteSimulation(seed: number) {
 }
 export type RouteSimulation = ReturnType<typeof createRouteSimulation>;
 
-export function simulateHonestWork(route: RouteSimulation, legCount: number) {
+export function simulateValidRoute(route: RouteSimulation, legCount: number) {
   const { sampleNumber, sampleBoolean } = route;
   for (let legIndex = 0; legIndex < legCount; legIndex += 1) {
     const distanceM = sampleNumber(200, 6000);
