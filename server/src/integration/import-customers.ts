@@ -1,5 +1,6 @@
 import {
   createCoordinateCheck,
+  foldCaseAndAccents,
   getCoordinates,
   type CustomerItem,
   type LocationBatchResult,
@@ -7,19 +8,19 @@ import {
 import { buildAnyCondition } from '../database/expressions';
 import { customers, zones } from '../database/schema/organization';
 import { changeCustomers } from '../orders/customer-orders';
-import { clearVerifiedPositions } from '../reviews/verified-positions';
+import { clearVerifiedPositions, type CustomerRecord } from '../reviews/verified-positions';
 import { checkZoneReferences, getValidItems, type Batch } from './batch';
 import {
   listAxisOrderErrors,
   listCoordinateWarnings,
   type CheckedCustomer,
 } from './check-coordinates';
-import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
+import { listUpdates, lockStoredRows, writeUpserts, type RowUpdate } from './upsert';
 
 /** Checks an item's coordinates, or the stored ones when it omits them. */
 async function checkCoordinates(
   { transaction, entries }: Batch<CustomerItem>,
-  storedById: Map<string, typeof customers.$inferSelect>,
+  storedById: Map<string, CustomerRecord>,
 ): Promise<CheckedCustomer[]> {
   const zoneIds = entries.map(({ item }) => item.zoneId);
   const zoneRows = await transaction
@@ -34,6 +35,15 @@ async function checkCoordinates(
     const findDefect = checkByZoneId.get(zoneId);
     return point && findDefect ? { index, id, zoneId, defect: findDefect(point), ...point } : [];
   });
+}
+
+/** False for discarded coordinates, and for an address that differs in case, accents or spacing. */
+function isRelocation({ stored, changes }: RowUpdate<CustomerRecord>): boolean {
+  const normalizeAddress = (address: string): string =>
+    foldCaseAndAccents(address).replace(/\s+/g, ' ');
+  const isNewAddress =
+    normalizeAddress(changes.address ?? stored.address) !== normalizeAddress(stored.address);
+  return isNewAddress || typeof (changes.lat ?? changes.lng) === 'number';
 }
 
 export async function importCustomers(batch: Batch<CustomerItem>): Promise<LocationBatchResult> {
@@ -54,9 +64,7 @@ export async function importCustomers(batch: Batch<CustomerItem>): Promise<Locat
   const result = await changeCustomers(batch.transaction, updatedIds, () =>
     writeUpserts(batch, customers, { entityName: 'customer', newRows, updates }),
   );
-  const relocatedIds = updates
-    .filter(({ changes }) => changes.address ?? typeof (changes.lat ?? changes.lng) === 'number')
-    .map(({ stored }) => stored.id);
+  const relocatedIds = updates.filter(isRelocation).map(({ stored }) => stored.id);
   await clearVerifiedPositions(batch, relocatedIds, 'customer_changed');
   return { ...result, warnings };
 }

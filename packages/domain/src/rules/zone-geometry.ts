@@ -23,6 +23,10 @@ function parseList(value: unknown, path: number[], elementName: string): unknown
   throw new GeometryError(`Expected a list of ${elementName}`, path);
 }
 
+function isClosed(positions: unknown[]): boolean {
+  return JSON.stringify(positions[0]) === JSON.stringify(positions.at(-1));
+}
+
 /** Returns a closed ring without altitudes. */
 function parseRing(positions: unknown[], path: number[]): Ring {
   const ring = positions.map((position, index): Ring[number] => {
@@ -35,7 +39,7 @@ function parseRing(positions: unknown[], path: number[]): Ring {
   });
   const defect = findPolygonDefect(ring);
   if (defect) throw new GeometryError(defect, path);
-  return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
+  return isClosed(ring) ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
 /** Stops at the first error, where a nested schema would build an issue for every point. */
@@ -44,7 +48,7 @@ function parseParts(type: 'Polygon' | 'MultiPolygon', coordinates: unknown[]): R
   const parsePart = (part: unknown, partPath: number[]): Ring[] =>
     parseList(part, partPath, 'rings').map((ring, index) => {
       const positions = parseList(ring, [...partPath, index], 'points');
-      pointCount += positions.length;
+      pointCount += positions.length - Number(isClosed(positions));
       if (pointCount <= MAX_GEOMETRY_POINTS) return parseRing(positions, [...partPath, index]);
       throw new GeometryError(`Expected at most ${MAX_GEOMETRY_POINTS} points`, []);
     });
