@@ -5,6 +5,7 @@ import { getFirstRow, runTransaction, type Database, type QueryExecutor } from '
 import { readDatabasePosition } from '../database/epoch';
 import { backups } from '../database/schema/operations';
 import type { Clock } from '../dependencies';
+import { markLostFiles } from '../evidence/lost-files';
 import type { ListableStorage, ObjectStorage } from '../storage/object-storage';
 import { writeDatabaseDump } from './database-dump';
 import { backUpEvidence } from './evidence-backup';
@@ -70,6 +71,7 @@ export function createBackup(dependencies: BackupDependencies): Promise<BackupMa
     await runTransaction(database, (transaction) =>
       recordBackup(transaction, manifest, { action: 'backup.created', at: clock.now() }),
     );
+    await markLostFiles(dependencies, manifest.damagedEvidencePaths);
     return manifest;
   });
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { runTransaction, type QueryExecutor } from '../database/client';
 import { migrateDatabase } from '../database/migrate';
+import { markLostFiles } from '../evidence/lost-files';
 import { replayAccessJournal } from '../recovery/access-journal';
 import { revokeRestoredCredentials, startEpoch } from '../recovery/start-epoch';
 import { replaceMarker } from '../recovery/verify-instance';
@@ -57,6 +58,7 @@ export async function restoreBackup(
   const evidenceResult = await runTransaction(database, (transaction) =>
     restoreEvidence(dependencies, transaction),
   );
+  await markLostFiles(dependencies, evidenceResult.damagedEvidencePaths);
 
   await runTransaction(database, async (transaction) => {
     const now = clock.now();

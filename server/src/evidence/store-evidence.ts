@@ -1,9 +1,10 @@
 import type { EvidenceFile } from '@constancia/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import type { Caller } from '../auth/caller';
 import { computeSha256 } from '../checksum';
 import { runTransaction } from '../database/client';
+import { lostEvidenceFiles } from '../database/schema/operations';
 import { EVIDENCE_PATHS, evidenceFiles, visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
@@ -18,9 +19,10 @@ export async function storeEvidence(
   path: string,
   content: Buffer,
 ): Promise<EvidenceFile> {
-  const [visit] = await database
+  const listingVisits = await database
     .select({
       id: visits.id,
+      courierId: visits.courierId,
       zoneId: visits.zoneId,
       reviewState: visits.reviewState,
       receivedAt: visits.receivedAt,
@@ -28,7 +30,9 @@ export async function storeEvidence(
     })
     .from(visits)
     .leftJoin(evidenceFiles, eq(evidenceFiles.path, path))
-    .where(and(sql`${EVIDENCE_PATHS} @> array[${path}]`, eq(visits.courierId, caller.id)));
+    .where(sql`${EVIDENCE_PATHS} @> array[${path}]`);
+  // As a SQL condition, this would make the planner scan the courier's whole history.
+  const visit = listingVisits.find(({ courierId }) => courierId === caller.id);
   if (!visit)
     throw new ProblemError(
       'not_found',
@@ -57,7 +61,10 @@ export async function storeEvidence(
       .insert(evidenceFiles)
       .values({ ...file, visitId: visit.id, uploadedAt: now.toISOString() })
       .onConflictDoNothing();
-    if (rowCount === 0) return;
+    if (rowCount === 0) {
+      await transaction.delete(lostEvidenceFiles).where(eq(lostEvidenceFiles.path, path));
+      return;
+    }
     await recordAudit(transaction, caller, {
       action: 'evidence.uploaded',
       entityId: path,
