@@ -24,10 +24,14 @@ export async function createRouteTeamFixture(server: FixtureServer, seed = 1) {
   const team = await createTeamFixture(server);
   const random = createRandom(seed);
 
-  /** Creates the courier's pending orders, due today, at varied addresses in walking order. */
+  /**
+   * Creates the courier's pending orders, due today, at varied addresses in walking order. Each is a
+   * stop of its own, unless `hasBuildings` lets flats share one.
+   */
   async function createOrders(
     orderCount: number,
     getValues: (index: number, random: Random) => OrderFixtureValues = () => ({}),
+    { hasBuildings = false } = {},
   ) {
     const now = server.clock.now().toISOString();
     const dueDate = getToday(server);
@@ -39,6 +43,7 @@ export async function createRouteTeamFixture(server: FixtureServer, seed = 1) {
         zoneId = team.zone.id,
         ...values
       } = getValues(index, random);
+      if (!hasBuildings) address.address = address.address.replace(/(, Dpto.*)?$/, `-${index + 1}`);
       const customer = { id: generateTestId('c'), ...address, zoneId, ...customerValues };
       const order = {
         id: generateTestId('o'),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -19,6 +19,8 @@ interface OrderFilterBarProps<Sort extends OrderSort>
   onClear: () => void;
   /** Offered while there is nothing to clear. */
   onRestoreDefaults?: () => void;
+  /** Shown between the chips and the result count. */
+  notices?: ReactNode;
 }
 
 /** Search, sort, filter chips and the result count, for a parent that sets their gap. */
@@ -30,6 +32,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
   onSortChange,
   onClear,
   onRestoreDefaults,
+  notices,
   filter,
   onFilterChange,
   zones,
@@ -66,6 +69,7 @@ export function OrderFilterBar<Sort extends OrderSort>({
         zones={zones}
         countOptions={countOptions}
       />
+      {notices}
       <SectionLabel
         label={[countText, t(getActiveSearch(search) ? 'sort.relevance' : sortKey)]
           .filter(Boolean)

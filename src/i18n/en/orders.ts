@@ -46,7 +46,6 @@ export const orders = {
     showList: 'Show list',
     label: 'Map of your remaining stops',
     nextStop: 'Next stop',
-    selectedStop: 'Selected stop',
     showNextStop: 'Go to the next stop',
     showPosition: 'Go to my position',
     noPosition: 'Your position is not available',

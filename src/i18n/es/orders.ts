@@ -48,7 +48,6 @@ export const orders: Translation<typeof english> = {
     showList: 'Ver lista',
     label: 'Mapa de las paradas que te faltan',
     nextStop: 'Siguiente parada',
-    selectedStop: 'Parada elegida',
     showNextStop: 'Ir a la siguiente parada',
     showPosition: 'Ir a mi ubicación',
     noPosition: 'Tu ubicación no está disponible',

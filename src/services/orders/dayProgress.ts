@@ -1,50 +1,99 @@
+import {
+  getBusinessDate,
+  getScheduledDate,
+  hasCountedDelivery,
+  isOverdue,
+} from '@constancia/domain';
 import type { OutcomeCounts } from '@constancia/domain';
-import { getBusinessDate, getScheduledDate, isOverdue } from '@constancia/domain';
+import { createBusinessDateResolver } from './businessDateResolver';
 import type { LocalOrder } from './localOrder';
+import { isDeliverable } from './nextStop';
+import { isSameBuilding } from './routeStops';
 
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
-const UTC_OFFSET_STEP_MS = 15 * 60_000;
-
+/** Each order is in `total` and in one other count. `overdue` is a part of `remaining`. */
 export interface DayProgress extends OutcomeCounts {
   total: number;
-  /** Pending or en route. */
+  /** Orders that wait for a visit. */
   remaining: number;
+  inReview: number;
+  proofRejected: number;
   overdue: number;
 }
 
-// Found once, because converting every order's timestamp through Intl is slow on Hermes.
-function findDayStartMs(date: string, timeZone: string): number {
-  let timeMs = Date.parse(date) - MAX_UTC_OFFSET_MS;
-  while (getBusinessDate(timeMs, timeZone) < date) timeMs += UTC_OFFSET_STEP_MS;
-  return timeMs;
+function getProgressField(order: LocalOrder): keyof DayProgress | null {
+  const { status, proofIssue } = order;
+  if (status === 'cancelled') return null;
+  if (isDeliverable(order)) return 'remaining';
+  if (hasCountedDelivery(order)) return 'delivered';
+  if (status === 'rejected' || status === 'rescheduled') return status;
+  if (proofIssue === null) return null;
+  return proofIssue === 'rejected' ? 'proofRejected' : 'inReview';
 }
 
-/** Counts the orders that are scheduled today, still overdue, or got their outcome today. */
+const hasOutcome = ({ status }: LocalOrder): boolean =>
+  status === 'delivered' || status === 'rejected' || status === 'rescheduled';
+
+/** Counts the orders that are scheduled today, wait since an earlier day, or got their outcome today. */
 export function computeDayProgress(
   orders: readonly LocalOrder[],
   today: string,
   timeZone: string,
 ): DayProgress {
-  const dayStartMs = findDayStartMs(today, timeZone);
-  const progress = {
+  const resolveDate = createBusinessDateResolver(timeZone);
+  const progress: DayProgress = {
     total: 0,
     delivered: 0,
     rejected: 0,
     rescheduled: 0,
     remaining: 0,
+    inReview: 0,
+    proofRejected: 0,
     overdue: 0,
   };
   for (const order of orders) {
-    const { status } = order;
-    if (status === 'cancelled') continue;
-    const group = status === 'pending' || status === 'en_route' ? 'remaining' : status;
-    const isPastDue = isOverdue(order, today);
-    const hasOutcomeToday =
-      group !== 'remaining' && Date.parse(order.statusChangedAt) >= dayStartMs;
-    if (!isPastDue && !hasOutcomeToday && getScheduledDate(order) !== today) continue;
+    const isOfToday = hasOutcome(order)
+      ? getScheduledDate(order) === today || resolveDate(order.statusChangedAt) >= today
+      : getScheduledDate(order) <= today;
+    const field = isOfToday && getProgressField(order);
+    if (!field) continue;
     progress.total += 1;
-    progress[group] += 1;
-    if (isPastDue) progress.overdue += 1;
+    progress[field] += 1;
+    if (field === 'remaining' && isOverdue(order, today)) progress.overdue += 1;
   }
   return progress;
+}
+
+/** Returns the numbered order that the courier visited last today. */
+export function findLastVisitedOrder(
+  orders: readonly LocalOrder[],
+  today: string,
+  timeZone: string,
+): LocalOrder | null {
+  let lastOrder: LocalOrder | null = null;
+  let lastTimeMs = -Infinity;
+  for (const order of orders) {
+    if (!hasOutcome(order) || order.routeSequence === null) continue;
+    const timeMs = Date.parse(order.statusChangedAt);
+    if (timeMs >= lastTimeMs) [lastOrder, lastTimeMs] = [order, timeMs];
+  }
+  return lastOrder && getBusinessDate(lastTimeMs, timeZone) >= today ? lastOrder : null;
+}
+
+/** Returns the unvisited orders, due by `today`, that precede `lastOrder` in the route. */
+export function listSkippedOrders(
+  orders: readonly LocalOrder[],
+  lastOrder: LocalOrder | null,
+  today: string,
+): LocalOrder[] {
+  if (!lastOrder) return [];
+  const lastSequence = lastOrder.routeSequence ?? 0;
+  return orders.filter(
+    (order) =>
+      (order.routeSequence ?? Infinity) < lastSequence &&
+      order.zoneId === lastOrder.zoneId &&
+      isDeliverable(order) &&
+      getScheduledDate(order) <= today &&
+      // A building's flats are served in any order.
+      !isSameBuilding(order, lastOrder),
+  );
 }

@@ -1,8 +1,11 @@
-import type { Coordinates } from '@constancia/domain';
+import { computeDistanceM, type Coordinates } from '@constancia/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { LocationAccess } from '../../../platform/location';
 import { useCapture } from '../../../store/captureHooks';
+
+// A smaller change is GPS noise, which must not reorder the list.
+const MIN_MOVE_M = 15;
 
 export interface SortOrigin {
   origin: Coordinates | null;
@@ -25,7 +28,9 @@ export function useSortOrigin(isEnabled: boolean): SortOrigin {
     setFailedAccess(null);
     void location.checkAccess().then(async (access) => {
       const fix = access === 'granted' ? await location.acquireLocationFix(() => {}) : null;
-      setOrigin(fix);
+      setOrigin((previous) =>
+        previous && fix && computeDistanceM(previous, fix) < MIN_MOVE_M ? previous : fix,
+      );
       setFailedAccess(fix ? null : access);
     });
   }, [isEnabled, location]);
