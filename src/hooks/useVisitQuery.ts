@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { HistoryService } from '../services/visits/historyService';
 import { useVisitsRevision } from '../store/sessionHooks';
 import { useUserSession } from '../store/UserSessionProvider';
@@ -13,12 +14,17 @@ export function useVisitQuery<Result>(
   readResult: (history: HistoryService) => Promise<Result>,
 ): UseQueryResult<Result> {
   const { history } = useUserSession();
-  return useQuery({
-    queryKey: ['local', ...queryKey, useVisitsRevision()],
+  const latestRevision = useVisitsRevision();
+  const [revision, setRevision] = useState(latestRevision);
+  const result = useQuery({
+    queryKey: ['local', ...queryKey, revision],
     queryFn: () => readResult(history),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     staleTime: 'static',
     gcTime: 0,
   });
+  // Lets each read finish, since a download can store pages faster than they are read.
+  if (revision !== latestRevision && !result.isFetching) setRevision(latestRevision);
+  return result;
 }

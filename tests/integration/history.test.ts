@@ -1,12 +1,8 @@
 import { addCalendarDays } from '@constancia/domain';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { getToday } from '../../server/src/dependencies';
-import { backdateChanges } from '../../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
-import { readHistoryCoverage } from '../../src/services/visits/historyCoverage';
-
-import { countVisits, listHistoryDays } from '../../src/services/visits/historyQueries';
 import { startSyncedPhone } from './testing/server-phone';
 
 const { server, team } = setUpServerSuite({}, { time: null });
@@ -20,15 +16,13 @@ it('completes the history of a new phone, and resumes after an interrupted page'
       createDeliveryRequest(await team.createOrder(), { capturedAt }),
     );
   }
-  await backdateChanges(server, team.courier.id);
   const { session, stop } = await startSyncedPhone(server, team.courier.id);
   onTestFinished(stop);
   const range = { from: getPastDate(29), to: getPastDate(0) };
-  const readLocalHistory = () =>
-    session.data.database.read(async (db) => ({
-      visitCount: countVisits(await listHistoryDays(db, { range, search: '' })),
-      completeSince: (await readHistoryCoverage(db, range)).completeSince,
-    }));
+  const readLocalHistory = async () => ({
+    visitCount: (await session.history.readListing({ range, search: '' }, 1)).visitCount,
+    completeSince: (await session.history.readCoverage(range)).completeSince,
+  });
   expect(await readLocalHistory()).toEqual({ visitCount: 1, completeSince: getPastDate(6) });
 
   // The first page ends between the two visits of one day, which must not count as complete.
@@ -48,4 +42,13 @@ it('completes the history of a new phone, and resumes after an interrupted page'
   listHistorySpy.mockClear();
   await session.history.downloadMissingDays(range);
   expect(listHistorySpy).not.toHaveBeenCalled();
+
+  listHistorySpy.mockRestore();
+  const allDates = { range: null, search: 'arequipa' };
+  expect((await session.history.readListing(allDates, 1)).visitCount).toBe(5);
+  expect(await session.history.downloadMatches(allDates.search)).toBe(true);
+  expect(await session.history.planExport(allDates)).toMatchObject({
+    rowCount: 6,
+    hasMissingDays: false,
+  });
 });

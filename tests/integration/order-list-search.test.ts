@@ -54,7 +54,9 @@ it("ranks an order first for its own address, in Orders, History and a superviso
         searchServer(team.supervisor, '/orders', { search, scope }),
         searchServer(team.courier, '/history', { search }),
       ]);
+      const listing = await phone.session.history.readListing({ range: null, search }, 1);
       const firstAddresses = [
+        listing.items[0]?.entry.address,
         searchOrders(localOrders, search)[0]?.customer.address,
         orderPage.items[0]?.customer.address,
         historyPage.items[0]?.address,

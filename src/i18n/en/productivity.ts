@@ -28,6 +28,7 @@ export const productivity = {
     bar_one: '{{day}}: {{count}} delivery',
     bar_other: '{{day}}: {{count}} deliveries',
   },
+  downloading: 'Your work is still downloading, so these figures may rise.',
   notDownloaded: 'Your work has not downloaded yet, so these figures may be incomplete.',
   loadFailed: 'Your figures could not be read',
 } as const;

@@ -31,6 +31,7 @@ export const productivity: Translation<typeof english> = {
     bar_one: '{{day}}: {{count}} entrega',
     bar_other: '{{day}}: {{count}} entregas',
   },
+  downloading: 'Tu trabajo aún se está descargando, así que estas cifras pueden subir.',
   notDownloaded:
     'Tu trabajo aún no se ha descargado, así que estas cifras pueden estar incompletas.',
   loadFailed: 'No se pudieron leer tus cifras',

@@ -8,7 +8,10 @@ export interface OrdersApi {
     signal?: AbortSignal,
   ): Promise<domain.OrderPage>;
   getOrder(orderId: string): Promise<domain.OrderDetail>;
-  listHistory(query?: Partial<domain.HistoryQuery>): Promise<domain.Page<domain.HistoryEntry>>;
+  listHistory(
+    query?: Partial<domain.HistoryQuery>,
+    signal?: AbortSignal,
+  ): Promise<domain.Page<domain.HistoryEntry>>;
   downloadEvidence(path: string): Promise<Uint8Array>;
 }
 
@@ -20,7 +23,7 @@ export function createOrdersApi({ getJson, requestBytes }: HttpClient): OrdersAp
   return {
     listOrders: (query, signal) => getJson(domain.orderPageSchema, '/orders', query, signal),
     getOrder: (orderId) => getJson(domain.orderDetailSchema, buildOrderUrl(orderId)),
-    listHistory: (query) => getJson(domain.historyPageSchema, '/history', query),
+    listHistory: (query, signal) => getJson(domain.historyPageSchema, '/history', query, signal),
     downloadEvidence: (path) =>
       requestBytes(domain.getEvidenceMimeType(path), {
         url: `/photos/${path}`,

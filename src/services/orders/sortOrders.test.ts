@@ -30,3 +30,9 @@ it.each([
   const ids = sortOrders(orders, sort, sortOrigin).map(({ id }) => id);
   expect(ids).toEqual([...expectedIds, 'later', 'finished']);
 });
+
+it('sorts a rescheduled order among the others by the date that its row shows', () => {
+  const laterOrder = createLocalOrder('e', { dueDate: '2027-01-12' });
+  const ids = sortOrders([laterOrder, ...orders], 'due_date').map(({ id }) => id);
+  expect(ids.slice(-3)).toEqual(['later', 'e', 'finished']);
+});

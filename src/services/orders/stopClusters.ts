@@ -1,5 +1,5 @@
 import { getCoordinates, type Coordinates, type MapBounds, type Order } from '@constancia/domain';
-import Supercluster from 'supercluster';
+import Supercluster, { type PointFeature } from 'supercluster';
 import type { RouteStop } from './routeStops';
 
 const TILE_SIZE = 256;
@@ -18,7 +18,7 @@ export function clusterStops<Item extends Order>(
   zoom: number,
 ): (bounds: MapBounds) => StopCluster<Item>[] {
   const level = Math.max(0, Math.min(MAX_ZOOM, Math.floor(zoom)));
-  const points: Supercluster.PointFeature<{ stop: RouteStop<Item> }>[] = [];
+  const points: PointFeature<{ stop: RouteStop<Item> }>[] = [];
   for (const stop of stops) {
     const point = getCoordinates(stop[0].customer);
     if (!point) continue;

@@ -18,7 +18,7 @@ describe('listDailyOutcomes', () => {
     expect(days.map(({ delivered }) => delivered)).toEqual([1, 0, 0, 0, 0, 0, 0]);
   });
 
-  it('counts each order once a day, and skips conflicting and reopened visits', async () => {
+  it('counts each visit that History counts, and skips conflicting and reopened visits', async () => {
     const visit = { orderId: 'order-1' };
     const session = await openSessionWithVisits([
       createHistoryEntry('rescheduled', '2027-01-06T15:00:00Z', { visit }),
@@ -33,7 +33,7 @@ describe('listDailyOutcomes', () => {
     ]);
     expect((await readDays(session, '2027-01-07')).slice(-2)).toEqual([
       { date: '2027-01-06', delivered: 0, rejected: 0, rescheduled: 1 },
-      { date: '2027-01-07', delivered: 1, rejected: 0, rescheduled: 0 },
+      { date: '2027-01-07', delivered: 1, rejected: 1, rescheduled: 0 },
     ]);
   });
 

@@ -1,5 +1,13 @@
 import type { CsvValue, HistoryEntry, Language, Visit } from '@constancia/domain';
-import { formatCsv, getVisitOutcome, getVisitTime, getZonedTime } from '@constancia/domain';
+import {
+  formatCsv,
+  formatSpreadsheetCode,
+  getVisitOutcome,
+  getVisitResult,
+  getVisitTime,
+  getZonedTime,
+  isVisitCounted,
+} from '@constancia/domain';
 import { RESOURCES } from '../../i18n/resources';
 
 type Column = keyof typeof RESOURCES.en.history.csv.columns;
@@ -9,8 +17,12 @@ const COLUMNS = Object.keys(RESOURCES.en.history.csv.columns) as Column[];
 
 const roundMeters = (meters: number | null): number | null => meters && Math.round(meters);
 
+function formatBoolean(value: boolean | undefined, language: Language): string | null {
+  return value === undefined ? null : RESOURCES[language].history.csv[value ? 'yes' : 'no'];
+}
+
 function buildKindCells(visit: Visit, language: Language): Cells {
-  const { common, history } = RESOURCES[language];
+  const { common } = RESOURCES[language];
   if (visit.kind === 'incident') {
     const { reason, note, rescheduledTo } = visit;
     return { reason: common.incidentReason[reason], note, rescheduledTo };
@@ -20,8 +32,10 @@ function buildKindCells(visit: Visit, language: Language): Cells {
     receiverName: visit.receiverName,
     receiverRelation: visit.receiverRelation && common.relation[visit.receiverRelation],
     scanMethod: common.scanMethod[visit.scanMethod ?? 'none'],
-    outOfZone: visit.outOfZone ? history.csv.yes : history.csv.no,
-    signature: visit.signaturePath ? history.csv.yes : history.csv.no,
+    outOfZone: formatBoolean(visit.outOfZone, language),
+    signature: formatBoolean(visit.signaturePath !== null, language),
+    // `onTime` is absent from a visit that was stored before version 2.0.
+    onTime: formatBoolean(isVisitCounted(visit) && visit.onTime, language),
   };
 }
 
@@ -34,14 +48,18 @@ export function buildHistoryCsv(
   const { common, history } = RESOURCES[language];
   const rows = entries.map(({ visit, receiptNumber, customerName, address, zoneName }) => {
     const { date, hour, minute, second } = getZonedTime(getVisitTime(visit), timeZone);
+    const result = getVisitResult(visit);
     const cells: Cells = {
       date,
       time: [hour, minute, second].map((field) => String(field).padStart(2, '0')).join(':'),
-      receiptNumber,
+      receiptNumber: formatSpreadsheetCode(receiptNumber),
       customerName,
       address,
       zoneName,
-      outcome: common.status[getVisitOutcome(visit)],
+      outcome:
+        result === 'counted' ? common.status[getVisitOutcome(visit)] : common.visitResult[result],
+      kind: common.visitKind[visit.kind],
+      isCounted: formatBoolean(result === 'counted', language),
       lat: visit.lat,
       lng: visit.lng,
       accuracyM: roundMeters(visit.accuracyM),

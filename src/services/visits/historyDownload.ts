@@ -1,10 +1,13 @@
 import type { DateRange, Profile } from '@constancia/domain';
-import { addCalendarDays, getBusinessDate, getVisitTime, MAX_PAGE_SIZE } from '@constancia/domain';
+import { addCalendarDays, getBusinessDate, getVisitTime } from '@constancia/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { OrdersApi } from '../api/ordersApi';
 import type { LocalDatabase } from '../storage/localDatabase';
 import { extendHistoryCoverage, readHistoryCoverage } from './historyCoverage';
 import type { VisitRepository } from './visitRepository';
+
+// A page is one transaction, for which every other screen's read waits.
+const PAGE_SIZE = 250;
 
 export interface HistoryDownloadDependencies {
   api: OrdersApi;
@@ -24,7 +27,7 @@ async function downloadRange(
     const { items, nextCursor } = await api.listHistory({
       ...range,
       cursor,
-      limit: MAX_PAGE_SIZE,
+      limit: PAGE_SIZE,
     });
     await database.write((transaction) => visits.storeMissingVisits(transaction, items));
 
@@ -53,4 +56,22 @@ export async function downloadMissingHistory(
   for (const missingRange of missingRanges.reverse()) {
     await downloadRange(dependencies, missingRange, signal);
   }
+}
+
+/** Downloads the best `maxCount` matches of `search` at any date, and returns whether those are all. */
+export async function downloadHistoryMatches(
+  { api, database, visits }: HistoryDownloadDependencies,
+  search: string,
+  maxCount: number,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  let cursor: string | undefined;
+  for (let count = 0; count < maxCount; count += PAGE_SIZE) {
+    const limit = Math.min(PAGE_SIZE, maxCount - count);
+    const { items, nextCursor } = await api.listHistory({ search, cursor, limit }, signal);
+    await database.write((transaction) => visits.storeMissingVisits(transaction, items));
+    if (nextCursor === null) return true;
+    cursor = nextCursor;
+  }
+  return false;
 }

@@ -55,6 +55,49 @@ describe('createHistoryExport', () => {
     },
   );
 
+  it.each([
+    ['000123456789012345', '="000123456789012345"'],
+    ['123456789012345678', '="123456789012345678"'],
+    ['12-2026', '="12-2026"'],
+    ['48213', '48213'],
+    ['S001-0048213', 'S001-0048213'],
+    ['="1"&A1', `'="1"&A1`],
+  ])('keeps the receipt number %s intact in a spreadsheet', async (receiptNumber, expectedCell) => {
+    const [record] = await exportRecords([
+      createHistoryEntry('delivered', VISIT_TIME, { receiptNumber }),
+    ]);
+    expect(record['Receipt number']).toBe(expectedCell);
+  });
+
+  it('counts the same deliveries as History and Productivity, and says why another does not count', async () => {
+    const session = await openSessionWithVisits(
+      [
+        { onTime: true },
+        { onTime: undefined },
+        { onTime: true, outcomeState: 'reopened' },
+        { onTime: true, outcomeState: 'applied', reviewState: 'rejected' },
+        { onTime: true, outcomeState: 'not_applied', reviewState: 'pending' },
+      ].map((visit, index) =>
+        createHistoryEntry('delivered', `2027-01-07T15:0${9 - index}:00Z`, { visit }),
+      ),
+    );
+    const records = parseCsv(await session.history.createExport(filter, 'en'));
+
+    expect(records.map((record) => [record.Outcome, record.Counts, record['On time']])).toEqual([
+      ['Delivered', 'Yes', 'Yes'],
+      ['Delivered', 'Yes', ''],
+      ['Order reopened', 'No', 'No'],
+      ['Proof rejected', 'No', 'No'],
+      ['Waiting for review', 'No', 'No'],
+    ]);
+    expect((await session.history.readListing(filter, 1)).items[0]).toMatchObject({
+      visitCount: 5,
+      deliveredCount: 2,
+      incidentCount: 0,
+    });
+    expect((await session.history.listDailyOutcomes('2027-01-07')).at(-1).delivered).toBe(2);
+  });
+
   it("translates headers and values, and uses the company's time", async () => {
     expect(await exportRecords([createHistoryEntry('delivered', VISIT_TIME)], 'es')).toMatchObject([
       { Fecha: '2027-01-07', Hora: '10:04:05', Resultado: 'Entregada', Relación: 'Titular' },

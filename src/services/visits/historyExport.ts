@@ -1,18 +1,15 @@
-import { MAX_EXPORT_ROW_COUNT, type Language, type Profile } from '@constancia/domain';
-import type { StoreApi } from 'zustand/vanilla';
+import { MAX_EXPORT_ROW_COUNT, type Language } from '@constancia/domain';
 import { RESOURCES } from '../../i18n/resources';
 import { ApiError } from '../api/apiError';
 import type { RecordAudit } from '../outbox/deviceAudit';
-import type { LocalDatabase } from '../storage/localDatabase';
 import { readHistoryCoverage } from './historyCoverage';
 import { buildHistoryCsv } from './historyCsv';
-import { downloadMissingHistory, type HistoryDownloadDependencies } from './historyDownload';
 import {
-  countVisits,
-  listHistoryDays,
-  listHistoryRows,
-  type HistoryFilter,
-} from './historyQueries';
+  downloadHistoryMatches,
+  downloadMissingHistory,
+  type HistoryDownloadDependencies,
+} from './historyDownload';
+import type { HistoryFilter, ReadHistoryListing } from './historyQueries';
 
 export interface ExportPlan {
   filter: HistoryFilter;
@@ -22,44 +19,55 @@ export interface ExportPlan {
   hasMissingDays: boolean;
 }
 
-/** Downloads what it can of the range, and reports what an export would leave out. */
-export async function planHistoryExport(
-  dependencies: HistoryDownloadDependencies,
-  filter: HistoryFilter,
-): Promise<ExportPlan> {
-  await downloadMissingHistory(dependencies, filter.range).catch((error: unknown) => {
-    // A failed request is reported through `hasMissingDays`.
-    if (!(error instanceof ApiError)) throw error;
-  });
-  return dependencies.database.read(async (db) => {
-    const matchCount = countVisits(await listHistoryDays(db, filter));
-    const { missingRanges } = await readHistoryCoverage(db, filter.range);
-    return {
-      filter,
-      matchCount,
-      rowCount: Math.min(matchCount, MAX_EXPORT_ROW_COUNT),
-      hasMissingDays: missingRanges.length > 0,
-    };
-  });
+export interface HistoryExportDependencies extends HistoryDownloadDependencies {
+  readListing: ReadHistoryListing;
+  recordAudit: RecordAudit;
 }
 
-export interface HistoryExportDependencies {
-  database: LocalDatabase;
-  profile: StoreApi<Profile>;
-  recordAudit: RecordAudit;
+/** Converts a failed request to false, and throws any other `error` again. */
+function ignoreApiError(error: unknown): false {
+  if (error instanceof ApiError) return false;
+  throw error;
+}
+
+/** Returns whether the phone then holds every visit of the filter. */
+async function downloadVisits(
+  dependencies: HistoryDownloadDependencies,
+  { range, search }: HistoryFilter,
+): Promise<boolean> {
+  if (!range)
+    return downloadHistoryMatches(dependencies, search, MAX_EXPORT_ROW_COUNT).catch(ignoreApiError);
+  await downloadMissingHistory(dependencies, range).catch(ignoreApiError);
+  const coverage = await dependencies.database.read((db) => readHistoryCoverage(db, range));
+  return coverage.missingRanges.length === 0;
+}
+
+/** Downloads what it can of `filter`, and reports what an export would leave out. */
+export async function planHistoryExport(
+  dependencies: HistoryExportDependencies,
+  filter: HistoryFilter,
+): Promise<ExportPlan> {
+  const isComplete = await downloadVisits(dependencies, filter);
+  const { visitCount } = await dependencies.readListing(filter, 1);
+  return {
+    filter,
+    matchCount: visitCount,
+    rowCount: Math.min(visitCount, MAX_EXPORT_ROW_COUNT),
+    hasMissingDays: !isComplete,
+  };
 }
 
 /** The audit entry is stored before the caller can hand the file to another app. */
 export async function createHistoryExport(
-  { database, profile, recordAudit }: HistoryExportDependencies,
+  { readListing, profile, recordAudit }: HistoryExportDependencies,
   filter: HistoryFilter,
   language: Language,
 ): Promise<{ fileName: string; content: string }> {
   const { id: userId, businessTimeZone } = profile.getState();
-  const rows = await database.read((db) => listHistoryRows(db, filter, MAX_EXPORT_ROW_COUNT));
-  const entries = rows.map(({ entry }) => entry);
+  const { items } = await readListing(filter, MAX_EXPORT_ROW_COUNT);
+  const entries = items.flatMap((item) => ('entry' in item ? item.entry : []));
   const content = buildHistoryCsv(entries, language, businessTimeZone);
   await recordAudit('history.exported', userId);
-  const { from, to } = filter.range;
-  return { fileName: `${RESOURCES[language].history.export.fileName}_${from}_${to}.csv`, content };
+  const suffix = filter.range ? `_${filter.range.from}_${filter.range.to}` : '';
+  return { fileName: `${RESOURCES[language].history.export.fileName}${suffix}.csv`, content };
 }

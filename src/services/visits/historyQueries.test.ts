@@ -18,8 +18,8 @@ async function readListing({ search = '', limit = 10 }) {
   return { visitCount, items: items.map((item) => item.entry?.receiptNumber ?? item) };
 }
 
-describe('readHistoryListing', () => {
-  const newestDay = { date: '2027-01-07', visitCount: 2, deliveredCount: 1 };
+describe('readListing', () => {
+  const newestDay = { date: '2027-01-07', visitCount: 2, deliveredCount: 1, incidentCount: 1 };
 
   it("groups the range's visits under their day, newest first", async () => {
     expect(await readListing({})).toEqual({
@@ -28,7 +28,7 @@ describe('readHistoryListing', () => {
         newestDay,
         'R4',
         'R3',
-        { date: '2027-01-06', visitCount: 1, deliveredCount: 0 },
+        { date: '2027-01-06', visitCount: 1, deliveredCount: 0, incidentCount: 1 },
         'R2',
       ],
     });
@@ -47,5 +47,20 @@ describe('readHistoryListing', () => {
     ["' or 1=1 --", 0],
   ])('matches search=%j literally, in %i visits', async (search, expectedCount) => {
     expect((await readListing({ search })).visitCount).toBe(expectedCount);
+  });
+
+  it('finds a visit that was stored after the previous search', async () => {
+    const { history, data } = await openSessionWithVisits(entries);
+    const filter = { range: null, search: 'junin' };
+    expect((await history.readListing(filter, 10)).visitCount).toBe(1);
+
+    const entry = createHistoryEntry('delivered', '2026-03-01T15:00:00Z', {
+      address: 'Jr. Junín 2',
+    });
+    await data.database.write((transaction) =>
+      data.visits.storeMissingVisits(transaction, [entry]),
+    );
+
+    expect((await history.readListing(filter, 10)).visitCount).toBe(2);
   });
 });

@@ -1,7 +1,18 @@
 import type { HistoryEntry, Visit } from '@constancia/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../storage/localDatabase';
 import { visits } from '../storage/schema';
+
+export function selectEntryField<Value>(path: string): SQL<Value> {
+  return sql`json_extract(${visits.entry}, ${sql.raw(`'$.${path}'`)})`;
+}
+
+/** The argument of `getVisitResult`. */
+export const VISIT_STATE_COLUMNS = {
+  kind: sql<Visit['kind']>`iif(${visits.outcome} = 'delivered', 'delivery', 'incident')`,
+  outcomeState: visits.outcomeState,
+  reviewState: selectEntryField<Visit['reviewState']>('visit.reviewState'),
+};
 
 /** Returns the courier's own visits to an order, oldest first, including queued ones. */
 export async function listOrderVisits(db: Queryable, orderId: string): Promise<Visit[]> {

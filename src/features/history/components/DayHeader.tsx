@@ -6,15 +6,23 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { HistoryDay } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 
-export function DayHeader({ date, visitCount, deliveredCount }: HistoryDay): ReactElement {
+export function DayHeader({
+  date,
+  visitCount,
+  deliveredCount,
+  incidentCount,
+}: HistoryDay): ReactElement {
   const { t } = useTranslation('history');
   const { formatDayWithDate, formatNumber } = useFormatter();
   const styles = useStyles();
-  const formatTotal = (key: 'deliveredCount' | 'incidentCount', count: number): string | false =>
-    count > 0 && t(key, { count, total: formatNumber(count) });
+  const formatTotal = (
+    key: 'deliveredCount' | 'incidentCount' | 'uncountedCount',
+    count: number,
+  ): string | false => count > 0 && t(key, { count, total: formatNumber(count) });
   const totals = [
     formatTotal('deliveredCount', deliveredCount),
-    formatTotal('incidentCount', visitCount - deliveredCount),
+    formatTotal('incidentCount', incidentCount),
+    formatTotal('uncountedCount', visitCount - deliveredCount - incidentCount),
   ];
 
   return (

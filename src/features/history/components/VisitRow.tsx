@@ -1,32 +1,37 @@
-import { getVisitOutcome, getVisitTime, type HistoryEntry } from '@constancia/domain';
+import { getVisitTime, isVisitCounted, type HistoryEntry } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { REVIEW_STATE_ICONS } from '../../../components/evidence/ReviewResult';
-import { UnsentBadge } from '../../../components/orders/OrderBadges';
 import { IconText } from '../../../components/IconText';
+import { UnsentBadge } from '../../../components/orders/OrderBadges';
 import { StripedRow } from '../../../components/orders/StripedRow';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { REVIEW_STATE_TONES, STATUS_TONES } from '../../../theme/theme';
+import { REVIEW_STATE_TONES } from '../../../theme/theme';
+import { useVisitStatus } from '../hooks/useVisitStatus';
 
 interface VisitRowProps {
   entry: HistoryEntry;
   isUnsent: boolean;
+  /** For a row that no day's header precedes. */
+  hasDate: boolean;
   onPress: (visitId: string) => void;
 }
 
-export function VisitRow({ entry, isUnsent, onPress }: VisitRowProps): ReactElement {
-  const { t } = useTranslation(['common', 'orders']);
-  const { formatTime } = useFormatter();
+export function VisitRow({ entry, isUnsent, hasDate, onPress }: VisitRowProps): ReactElement {
+  const { t } = useTranslation(['common', 'orders', 'history']);
+  const { formatDateTime, formatTime } = useFormatter();
   const { visit, customerName, address, receiptNumber } = entry;
-  const { reviewState } = visit;
-  const outcome = getVisitOutcome(visit);
-  const timeText = formatTime(getVisitTime(visit));
+  const status = useVisitStatus(visit);
+  const isCounted = isVisitCounted(visit);
+  const reviewState = isCounted ? visit.reviewState : 'none';
+  const timeText = (hasDate ? formatDateTime : formatTime)(getVisitTime(visit));
   const reasonText = visit.kind === 'incident' && t(`incidentReason.${visit.reason}`);
   const labelParts = [
     customerName,
     address,
-    t(`status.${outcome}`),
+    status.label,
+    !isCounted && t('history:notCounted'),
     timeText,
     receiptNumber,
     reasonText,
@@ -37,8 +42,8 @@ export function VisitRow({ entry, isUnsent, onPress }: VisitRowProps): ReactElem
   return (
     <StripedRow
       testID="history-row"
-      tone={STATUS_TONES[outcome]}
-      statusLabel={t(`status.${outcome}`)}
+      tone={status.tone}
+      statusLabel={status.label}
       customerName={customerName}
       address={address}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
@@ -46,7 +51,10 @@ export function VisitRow({ entry, isUnsent, onPress }: VisitRowProps): ReactElem
     >
       <IconText icon="time-outline" text={timeText} />
       <IconText icon="receipt-outline" text={receiptNumber} />
-      {reasonText && <IconText icon="alert-circle-outline" text={reasonText} />}
+      {reasonText !== false && <IconText icon="alert-circle-outline" text={reasonText} />}
+      {!isCounted && (
+        <IconText icon="remove-circle-outline" text={t('history:notCounted')} tone="neutral" />
+      )}
       {isUnsent && <UnsentBadge />}
       {!isUnsent && reviewState !== 'none' && (
         <Badge

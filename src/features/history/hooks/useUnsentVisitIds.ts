@@ -1,17 +1,10 @@
-import { useMemo } from 'react';
 import { isUnsent } from '../../../services/outbox/outboxItem';
 import { useOutboxItems } from '../../../store/sessionHooks';
 
 /** Contains the id of each visit whose record, or one of whose files, is still to be uploaded. */
 export function useUnsentVisitIds(): ReadonlySet<string> {
   const items = useOutboxItems();
-  return useMemo(
-    () =>
-      new Set(
-        items
-          .filter(isUnsent)
-          .map((item) => (item.kind === 'photo' ? item.payload.visitId : item.id)),
-      ),
-    [items],
+  return new Set(
+    items.filter(isUnsent).map((item) => (item.kind === 'photo' ? item.payload.visitId : item.id)),
   );
 }

@@ -1,15 +1,11 @@
-import type { DateRange } from '@constancia/domain';
+import { getPresetRange, type DateRange, type DateRangePreset } from '@constancia/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CardList } from '../../../components/CardList';
-import {
-  DateRangeSheet,
-  getPresetRange,
-  type DateRangePreset,
-} from '../../../components/DateRangeSheet';
+import { DateRangeSheet } from '../../../components/DateRangeSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { SearchBox } from '../../../components/SearchBox';
@@ -18,10 +14,11 @@ import { TabScreenLayout } from '../../../components/TabScreenLayout';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useVisitQuery } from '../../../hooks/useVisitQuery';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { getActiveSearch } from '../../../services/orders/orderFilter';
 import { type HistoryListing } from '../../../services/visits/historyQueries';
 import { createThemedStyles } from '../../../theme/theme';
 import type { TabScreenProps } from '../../../types/navigation';
-import { CoverageNotice } from '../components/CoverageNotice';
+import { AllDatesNotice, CoverageNotice } from '../components/CoverageNotice';
 import { DayHeader } from '../components/DayHeader';
 import { ExportButton } from '../components/ExportButton';
 import { VisitRow } from '../components/VisitRow';
@@ -32,7 +29,7 @@ type HistoryItem = HistoryListing['items'][number];
 const DATE_RANGE_SHORTCUTS = ['today', 'yesterday', 'last7Days', 'last30Days'] as const;
 // A bounded default, because a new phone downloads the whole period.
 const DEFAULT_PERIOD = 'last30Days';
-const INITIAL_ROW_LIMIT = 40;
+const INITIAL_ROW_LIMIT = 30;
 // On a narrower screen, the period and the export button share a line only without their icons.
 const MIN_WIDTH_WITH_ICONS = 360;
 
@@ -47,8 +44,8 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const refreshProps = useSyncRefresh();
   const unsentVisitIds = useUnsentVisitIds();
-  const [search, setSearch] = useState('');
-  const [period, setPeriod] = useState<DateRangePreset | DateRange>(DEFAULT_PERIOD);
+  const [searchInput, setSearchInput] = useState('');
+  const [period, setPeriod] = useState<DateRangePreset | DateRange | null>(DEFAULT_PERIOD);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
@@ -56,7 +53,9 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
 
   const isPreset = typeof period === 'string';
   const range = isPreset ? getPresetRange(period, today) : period;
-  const periodText = isPreset ? t(`common:dates.${period}`) : formatDateRange(period);
+  const rangeText = range ? formatDateRange(range) : t('allDates.label');
+  const periodText = isPreset ? t(`common:dates.${period}`) : rangeText;
+  const search = getActiveSearch(searchInput);
   const filter = { range, search };
   const {
     data: listing,
@@ -75,6 +74,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
       <VisitRow
         entry={item.entry}
         isUnsent={unsentVisitIds.has(item.entry.visit.id)}
+        hasDate={search !== ''}
         onPress={openVisit}
       />
     ) : (
@@ -99,7 +99,11 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         icon={search ? 'search-outline' : 'time-outline'}
         title={t(search ? 'noMatchTitle' : 'emptyTitle')}
         message={t(search ? 'noMatchMessage' : 'emptyMessage')}
-        action={{ label: t('changePeriod'), onPress: () => setIsPeriodSheetOpen(true) }}
+        action={
+          search && range
+            ? { label: t('allDates.action'), onPress: () => setPeriod(null) }
+            : { label: t('changePeriod'), onPress: () => setIsPeriodSheetOpen(true) }
+        }
       />
     );
   }
@@ -107,10 +111,10 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const header = (
     <View style={styles.header}>
       <SearchBox
-        value={search}
+        value={searchInput}
         placeholder={t('searchPlaceholder')}
         onChangeText={(text) => {
-          setSearch(text);
+          setSearchInput(text);
           setRowLimit(INITIAL_ROW_LIMIT);
         }}
       />
@@ -125,7 +129,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         />
         <ExportButton filter={filter} disabled={visitCount === 0} hasIcon={hasIcons} />
       </View>
-      <CoverageNotice {...range} />
+      {range ? <CoverageNotice {...range} /> : <AllDatesNotice search={search} />}
     </View>
   );
 
@@ -157,9 +161,10 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         title={t('period')}
         presets={DATE_RANGE_SHORTCUTS}
         value={range}
+        allDatesLabel={t('allDates.label')}
         maximumDate={today}
         onApply={(chosenRange, preset) => {
-          setPeriod(preset ?? chosenRange ?? DEFAULT_PERIOD);
+          setPeriod(preset ?? chosenRange);
           setRowLimit(INITIAL_ROW_LIMIT);
         }}
         onClose={() => setIsPeriodSheetOpen(false)}

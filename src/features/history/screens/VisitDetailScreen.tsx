@@ -1,13 +1,14 @@
-import { getVisitOutcome } from '@constancia/domain';
+import type { Visit } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { VisitEvidenceCard } from '../../../components/evidence/VisitEvidenceCard';
 import { IconText } from '../../../components/IconText';
-import { OrderStatusBadge, UnsentBadge } from '../../../components/orders/OrderBadges';
+import { UnsentBadge } from '../../../components/orders/OrderBadges';
 import { SkeletonList } from '../../../components/Skeleton';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { Typography } from '../../../components/Typography';
@@ -16,6 +17,11 @@ import { useOrder } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import type { StackScreenProps } from '../../../types/navigation';
 import { useUnsentVisitIds } from '../hooks/useUnsentVisitIds';
+import { useVisitStatus } from '../hooks/useVisitStatus';
+
+function VisitStatusBadge({ visit }: { visit: Visit }): ReactElement {
+  return <Badge {...useVisitStatus(visit)} />;
+}
 
 export function VisitDetailScreen({
   navigation,
@@ -59,7 +65,7 @@ export function VisitDetailScreen({
         <>
           <Card style={styles.summary}>
             <View style={styles.badges}>
-              <OrderStatusBadge status={getVisitOutcome(entry.visit)} />
+              <VisitStatusBadge visit={entry.visit} />
               {isUnsent && <UnsentBadge />}
             </View>
             <Typography role="heading" variant="title">

@@ -43,7 +43,7 @@ export function TodayMetrics({ counts, efficiencyPercent }: TodayMetricsProps): 
           label={t('pending.label')}
           value={formatNumber(remaining)}
           caption={
-            overdue > 0 && remaining > 0
+            overdue > 0
               ? t('orders:progress.overdue', getCountValues(overdue))
               : t('pending.caption')
           }

@@ -36,11 +36,14 @@ export function ProductivityScreen(): ReactElement {
       );
     }
     const counts = days?.at(-1);
-    if (!days || !counts || firstDownload === 'loading') return <SkeletonList rowCount={4} />;
+    if (!days || !counts) return <SkeletonList rowCount={4} />;
 
     const { efficiencyPercent, goalPercent } = computeProductivity(counts, dailyGoal);
     return (
       <>
+        {firstDownload === 'loading' && (
+          <Notice tone="info" icon="cloud-download-outline" message={t('downloading')} />
+        )}
         {firstDownload === 'failed' && (
           <Notice icon="cloud-offline-outline" message={t('notDownloaded')} />
         )}
