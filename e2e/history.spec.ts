@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@constancia/domain';
 import { parse } from 'csv-parse/sync';
-import { backdateChanges } from '../server/src/testing/fixtures';
 import { expect, test } from './testing/fixtures';
 import { createPastDeliveries } from './testing/history-fixture';
 
@@ -50,7 +49,6 @@ test('History warns before an incomplete export, then completes itself online', 
     (_, index) => Date.now() - (index < 3 ? 0 : 20 * DAY_MS) - index * 1000,
   );
   const orders = await createPastDeliveries(server, team, timesMs);
-  await backdateChanges(server, team.courier.id);
   const phone = await openPhone(team.courier);
   const { page } = phone;
   await phone.waitForOrders(3);
@@ -72,4 +70,23 @@ test('History warns before an incomplete export, then completes itself online', 
     await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
     expect(await list.textContent()).toContain(orders.at(-1).receiptNumber);
   }).toPass();
+});
+
+test('History searches all dates, and says when it cannot', async ({ server, team, openPhone }) => {
+  const [, order] = await createPastDeliveries(server, team, [
+    Date.now(),
+    Date.now() - 300 * DAY_MS,
+  ]);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByText('1 visit', { exact: true })).toBeVisible();
+  await phone.setDevice({ isOffline: true });
+  await page.getByRole('searchbox').fill(order.customer.address);
+  await page.getByRole('button', { name: 'Search all dates' }).click();
+  await expect(page.getByText('Older visits were not searched')).toBeVisible();
+
+  await phone.setDevice({ isOffline: false });
+  await expect(page.getByText('All your visits were searched.')).toBeVisible();
+  await expect(page.getByTestId('history-row')).toContainText(order.receiptNumber);
 });

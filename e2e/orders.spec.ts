@@ -30,11 +30,11 @@ test('acceptance 2: status filter', async ({ team, openPhone }) => {
 });
 
 test('the scroll position survives a delivery and a sync', async ({ team, openPhone }) => {
-  const orders = await team.createOrders(60, (index) => ({ customer: { name: `Stop ${index}` } }));
+  const orders = await team.createOrders(60, (index) => ({ customer: { name: `Door ${index}` } }));
   const phone = await openPhone(team.courier, { viewport: { width: 320, height: 568 } });
   const { page } = phone;
   const list = page.getByTestId('order-list');
-  const getRow = (index) => list.getByRole('button', { name: `Stop ${index},` });
+  const getRow = (index) => list.getByRole('button', { name: `Door ${index},` });
   const readScrollOffset = () => list.evaluate((element) => element.scrollTop);
   await expect(getRow(0)).toBeInViewport({ ratio: 1 });
 
@@ -62,20 +62,20 @@ test('scrolling reaches the last order, and returns to the same search', async (
 }) => {
   await team.createOrders(130, (index) => ({
     priority: index % 4 === 0 ? 'high' : 'normal',
-    customer: { name: `${index < 120 ? 'Stop' : 'Other'} ${index}` },
+    customer: { name: `${index < 120 ? 'Door' : 'Other'} ${index}` },
   }));
   const { page } = await openPhone(team.courier);
   const list = page.getByTestId('order-list');
-  await page.getByRole('searchbox').pressSequentially('stop');
+  await page.getByRole('searchbox').pressSequentially('door');
   await expect(list.getByRole('heading')).toContainText('120 orders');
 
   await expect(async () => {
     await list.evaluate((element) => element.scrollBy(0, 4000));
-    await expect(list.getByRole('button', { name: 'Stop 119,' })).toBeInViewport({ timeout: 200 });
+    await expect(list.getByRole('button', { name: 'Door 119,' })).toBeInViewport({ timeout: 200 });
   }).toPass();
   await page.getByRole('tab', { name: 'Orders' }).click();
-  await expect(list.getByRole('button', { name: 'Stop 0,' })).toBeInViewport();
-  await expect(page.getByRole('searchbox')).toHaveValue('stop');
+  await expect(list.getByRole('button', { name: 'Door 0,' })).toBeInViewport();
+  await expect(page.getByRole('searchbox')).toHaveValue('door');
   await page.getByRole('button', { name: 'Priority', exact: true }).click();
   await expect(page.getByRole('checkbox', { name: 'High 30' })).toBeVisible();
 });
@@ -84,7 +84,7 @@ test('rows fill the screen in order, at any height, scrolled or not', async ({
   team,
   openPhone,
 }) => {
-  await team.createOrders(40, (index) => ({ customer: { name: `Stop ${index}` } }));
+  await team.createOrders(40, (index) => ({ customer: { name: `Door ${index}` } }));
   const { page } = await openPhone(team.courier);
   const list = page.getByTestId('order-list');
   const expectFilledScreen = () =>
@@ -100,7 +100,7 @@ test('rows fill the screen in order, at any height, scrolled or not', async ({
       // A screen reader scrolls on only if the last row is not entirely visible.
       expect(rows.at(-1).bottom).toBeGreaterThan(listBox.y + listBox.height);
       for (const [index, { label, top }] of rows.entries()) {
-        expect(label).toContain(`Stop ${index},`);
+        expect(label).toContain(`Door ${index},`);
         if (index > 0) expect(top - rows[index - 1].bottom).toBe(10);
       }
     }).toPass({ timeout: 5000 });

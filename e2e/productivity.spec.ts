@@ -36,3 +36,28 @@ test('acceptance 11: productivity', async ({ server, team, openPhone }) => {
     page.getByTestId('history-row').filter({ hasText: order.receiptNumber }),
   ).toContainText(/19:3\d/);
 });
+
+test("Productivity shows the phone's figures while downloads are running", async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  await createPastDeliveries(server, team, [Date.now()]);
+  const phone = await openPhone(null);
+  const { page } = phone;
+  let releaseDownload;
+  const release = new Promise((resolve) => (releaseDownload = resolve));
+  await page.route('**/orders/changes*', (route) => release.then(() => route.continue()));
+  await page.route('**/history?*', () => {});
+  await phone.signIn(team.courier);
+  await page.getByRole('tab', { name: 'Productivity' }).click();
+  await expect(page.getByText('Your work is still downloading')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Completed: 0,' })).toBeVisible();
+
+  releaseDownload();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByTestId('history-row')).toBeVisible();
+  await expect(page.getByText('Downloading earlier visits…')).toBeVisible();
+  await page.getByRole('tab', { name: 'Productivity' }).click();
+  await expect(page.getByRole('group', { name: 'Completed: 1,' })).toBeVisible();
+});

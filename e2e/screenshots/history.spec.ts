@@ -1,4 +1,6 @@
+import { DAY_MS } from '@constancia/domain';
 import { createDeliveryRequest } from '../../server/src/testing/requests';
+import { createPastDeliveries } from '../testing/history-fixture';
 import { captureScreen, expect, test } from './fixtures';
 
 test('history', async ({ seed, openPhone }) => {
@@ -38,4 +40,25 @@ test('history without visits, and a visit without its files', async ({ team, ope
   await page.getByTestId('history-row').click();
   await expect(page.getByText('Not uploaded yet')).toHaveCount(2);
   await captureScreen(page, 'visit-not-uploaded');
+});
+
+test('history with visits that do not count, and a search of all dates', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const timesMs = [0, 1000, 2000, 200 * DAY_MS].map((ageMs) => Date.now() - ageMs);
+  const orders = await createPastDeliveries(server, team, timesMs);
+  const statement = 'update visits set outcome_state = $1, review_state = $2 where order_id = $3';
+  await server.queryRows(statement, ['reopened', 'none', orders[1].id]);
+  await server.queryRows(statement, ['not_applied', 'rejected', orders[2].id]);
+  const { page } = await openPhone(team.courier);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByText('3 visits').waitFor();
+  await captureScreen(page, 'history-not-counted');
+
+  await page.getByRole('searchbox').fill(orders[3].customer.name);
+  await page.getByRole('button', { name: 'Search all dates' }).click();
+  await page.getByText('All your visits were searched.').waitFor();
+  await captureScreen(page, 'history-all-dates');
 });
