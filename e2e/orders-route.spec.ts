@@ -1,6 +1,6 @@
 import { addCalendarDays, DAY_MS } from '@constancia/domain';
 import { getToday } from '../server/src/dependencies';
-import { deliverOrder } from './testing/delivery-steps';
+import { confirmDelivery, deliverOrder } from './testing/delivery-steps';
 import { expect, test } from './testing/fixtures';
 import { createPastDeliveries } from './testing/history-fixture';
 import { chooseOrderDates, listRowLabels } from './testing/orders-steps';
@@ -76,8 +76,11 @@ test('a stop starts one proof for its receipts', async ({ team, openPhone }) => 
   const { page } = phone;
   await clickButton(page, 'Deliver all at Av. Lima 9');
   for (const { qrValue } of orders) await phone.sendRingCode(qrValue);
+  await page.getByTestId('relation-doorman').click();
+  await page.getByTestId('receiver-name').fill('Julio Portero');
+  await confirmDelivery(phone);
 
-  await expect(page.getByTestId('confirm-delivery')).toContainText('2');
+  await expect(page.getByTestId('day-progress')).toContainText('2 of 2 delivered');
 });
 
 test('dates before the sync window come from the server, and every chip stays in view', async ({
@@ -99,7 +102,7 @@ test('dates before the sync window come from the server, and every chip stays in
 
   await phone.setDevice({ isOffline: false });
   await expect(page.getByRole('heading', { name: '3 orders' })).toBeVisible();
-  await page.getByRole('searchbox').fill(order.receiptNumber.slice(-4));
+  await page.getByRole('searchbox').fill(order.receiptNumber.replace('-', ''));
   await expect(page.getByTestId('order-row')).toHaveCount(1);
   await page.getByTestId('order-row').click();
   await expect(page.getByTestId('visit-evidence')).toContainText(order.customer.name);

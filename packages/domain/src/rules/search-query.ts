@@ -68,8 +68,12 @@ export function buildCodePattern(compactValue: string): string {
 function buildReceiptPattern(compactValue: string): string | null {
   const isNumber = /^\d+$/.test(compactValue);
   if (compactValue.length < (isNumber ? MIN_RECEIPT_SUFFIX_LENGTH : 2)) return null;
-  const isSuffix = isNumber && compactValue.length === MIN_RECEIPT_SUFFIX_LENGTH;
-  return buildCodePattern(compactValue) + (isSuffix ? '$' : '');
+  const pattern = buildCodePattern(compactValue);
+  if (!isNumber) return pattern;
+  // Inside the receipt number, digits must be adjacent: "1004" would match every "S001-004…".
+  return compactValue.length === MIN_RECEIPT_SUFFIX_LENGTH
+    ? `${pattern}$`
+    : `^${pattern}|${compactValue}|${pattern}$`;
 }
 
 /** A number or a single letter matches a whole word; other text matches any part of one. */

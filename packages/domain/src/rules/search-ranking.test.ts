@@ -28,6 +28,7 @@ it.each([
   ['315', 'c'],
   ['9315', 'ca'],
   ['15', ''],
+  ['1004', ''],
   ['Ccori, Elena', 'ca'],
   ['elena ccori', 'ac'],
   ['ccori juan', 'ac'],
