@@ -1,6 +1,6 @@
-import { users, zones } from '../../server/src/database/schema/organization';
 import { parseConfig } from '../../server/src/config';
 import type { Database } from '../../server/src/database/client';
+import { users, zones } from '../../server/src/database/schema/organization';
 import {
   startServer,
   type DependencyOverrides,
@@ -38,9 +38,15 @@ export interface Backend extends RunningServer {
 async function listAccounts(database: Database): Promise<TestAccount[]> {
   const zoneRows = await database.select().from(zones);
   const userRows = await database.select().from(users).orderBy(users.role, users.name);
-  const accounts = userRows.map(({ id, name, role, zoneIds }) => {
+  const accounts = userRows.map(({ id, name, role, zoneIds, contractorId, readOnly, active }) => {
     const zoneNames = zoneRows.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name);
-    return { id, name, role, description: zoneNames.join(', ') };
+    const details = [
+      zoneNames.join(', '),
+      contractorId,
+      readOnly && 'read-only',
+      !active && 'inactive',
+    ];
+    return { id, name, role, description: details.filter(Boolean).join(' · ') };
   });
   return [...accounts, ACCOUNT_WITHOUT_ROLE];
 }
@@ -68,6 +74,7 @@ export async function startBackend(
     const config = parseConfig({
       LOG_LEVEL: 'warn',
       BACKUP_URL: 'disabled',
+      COMPANY_NAME: 'Gas del Pacífico (sample)',
       BUSINESS_TIME_ZONE,
       ...environment,
       DATABASE_URL: options.databaseUrl,

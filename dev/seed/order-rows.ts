@@ -1,177 +1,236 @@
 import {
   buildOrderSearchText,
+  buildStatusStep,
+  buildVisitStep,
+  createOrderPlan,
+  extendPlan,
   getEffectiveStatus,
-  planVisitTransitions,
+  listOrderNotifications,
+  planDecision,
+  planMistakeReport,
+  planReassignment,
+  type CommandContext,
+  type OrderPlan,
   type OrderStatus,
+  type PlanStep,
   type StatusHistoryEvent,
+  type VisitSnapshot,
 } from '@constancia/domain';
 import type { auditEntries } from '../../server/src/database/schema/audit';
 import type { orders, statusHistory } from '../../server/src/database/schema/orders';
 import type { customers } from '../../server/src/database/schema/organization';
 import type { VisitRow } from '../../server/src/visits/serialize-visit';
-import { formatTimestamp, getBusinessTimeMs } from './business-time';
-import { COURIERS, SUPERVISORS } from './organization';
-import { getOrderId, type PlannedOrder, type PlannedReview, type PlannedVisit } from './plan';
+import { BUSINESS_TIME_ZONE, formatTimestamp, getBusinessTimeMs } from './business-time';
+import type { PlannedNotification } from './notification-rows';
+import { COURIERS, INACTIVE_COURIER, SUPERVISORS } from './organization';
+import { getOrderId, type PlannedOrder, type PlannedVisit } from './plan';
 import type { PlanContext } from './plan-routes';
 import { simulateUpload } from './visit-uploads';
 
 export interface OrderRows {
   customer: typeof customers.$inferInsert;
-  order: Omit<typeof orders.$inferSelect, 'scheduledDate' | 'changeXid'>;
+  order: typeof orders.$inferInsert;
   statusHistory: (typeof statusHistory.$inferInsert)[];
   visits: VisitRow[];
   auditEntries: (typeof auditEntries.$inferInsert)[];
+  notifications: PlannedNotification[];
 }
 
-function createAssignedOrder(plan: PlannedOrder): OrderRows {
-  const {
-    customer: { premises, ...customer },
-    zone,
-    assignedAtMs,
-    reassignment,
-    visits,
-    routeStartedAtMs,
-    ...values
-  } = plan;
-  const id = getOrderId(plan);
-  const customerId = `c_${plan.receiptNumber}`;
-  const assignedAt = formatTimestamp(assignedAtMs);
+const getCustomerId = ({ accountNumber }: PlannedOrder): string => `c_${accountNumber}`;
+
+function buildSnapshot(plan: PlannedOrder, courierId: string): VisitSnapshot {
+  const { receiptNumber, accountNumber, dueDate, highValue, zone } = plan;
+  const { name: customerName, address, lat, lng } = plan.customer;
   return {
-    customer: { ...customer, id: customerId, zoneId: zone.id },
-    order: {
-      ...values,
-      id,
-      customerId,
-      zoneId: zone.id,
-      formerCourierIds: [],
-      requiredProof: [],
-      cycle: null,
-      proofIssue: null,
-      frozenCustomer: null,
-      createdAt: assignedAt,
-      revisedAt: null,
-      status: 'pending',
-      rescheduledTo: null,
-      searchText: buildOrderSearchText(plan.receiptNumber, customer),
-      statusChangedAt: assignedAt,
-      updatedAt: assignedAt,
-      version: 1,
-    },
-    statusHistory: [{ orderId: id, event: 'assigned', status: 'pending', occurredAt: assignedAt }],
-    visits: [],
-    auditEntries: [],
+    receiptNumber,
+    customerId: getCustomerId(plan),
+    customerName,
+    accountNumber,
+    address,
+    lat,
+    lng,
+    dueDate,
+    highValue,
+    zoneId: zone.id,
+    zoneName: zone.name,
+    contractorId: zone.contractorId,
+    courierName:
+      [...Object.values(COURIERS), INACTIVE_COURIER].find(({ id }) => id === courierId)?.name ??
+      courierId,
+    isReconstructed: false,
   };
 }
 
-/** Replays the plan of one order, and returns the rows that the server would hold after it. */
+/** Replays one order through the domain's commands, and returns the rows that a server would hold. */
 export function buildOrderRows({ random, today }: PlanContext, plan: PlannedOrder): OrderRows {
-  const rows = createAssignedOrder(plan);
-  const { order } = rows;
+  const { receiptNumber, qrValue, dueDate, highValue, unattendedAllowed, cycle } = plan;
+  const { requiredProof = [], accountNumber, accessNote, reassignment, cancellation } = plan;
+  const { premises, ...address } = plan.customer;
+  const [id, customerId, zoneId] = [getOrderId(plan), getCustomerId(plan), plan.zone.id];
+  const createdAt = formatTimestamp(plan.assignedAtMs);
+  const importedFields = {
+    qrValue,
+    customerId,
+    dueDate,
+    highValue,
+    unattendedAllowed,
+    requiredProof,
+    cycle,
+    createdAt,
+  };
+  const rows: Omit<OrderRows, 'order'> = {
+    customer: { ...address, id: customerId, zoneId, accountNumber, accessNote },
+    statusHistory: [{ orderId: id, event: 'assigned', status: 'pending', occurredAt: createdAt }],
+    visits: [],
+    auditEntries: [],
+    notifications: [],
+  };
+  let updatedAt = createdAt;
+  let state = createOrderPlan(
+    {
+      id,
+      receiptNumber,
+      zoneId,
+      courierId: plan.courierId,
+      formerCourierIds: [],
+      priority: plan.priority,
+      routeSequence: plan.routeSequence,
+      status: 'pending',
+      statusChangedAt: createdAt,
+      rescheduledTo: null,
+      proofIssue: null,
+      version: 1,
+      customer: address,
+    },
+    [],
+  );
 
-  function recordStatus(
-    event: StatusHistoryEvent,
-    status: OrderStatus,
+  /** `userId` is null for the company's systems. */
+  function runCommand(
     timeMs: number,
     userId: string | null,
+    command: (context: CommandContext) => OrderPlan,
   ): void {
+    const at = (updatedAt = formatTimestamp(timeMs));
+    const role = userId === SUPERVISORS.sofia.id ? 'supervisor' : 'courier';
+    const actor = { id: userId ?? '', role, contractorId: null, readOnly: false };
+    const result = command({ actor, now: at, timeZone: BUSINESS_TIME_ZONE });
+    const deviceId = userId && `phone-${userId}`;
+    rows.statusHistory.push(...result.history.map((entry) => ({ ...entry, orderId: id })));
+    rows.auditEntries.push(
+      ...result.auditEvents.map((event) => ({ ...event, at, userId, deviceId })),
+    );
+    rows.notifications.push(
+      ...result.notifications.map((notification) => ({ ...notification, timeMs })),
+    );
+    state = createOrderPlan(result.order, result.visits);
+  }
+
+  const runStep = (timeMs: number, userId: string | null, step: PlanStep, action: string): void =>
+    runCommand(timeMs, userId, () =>
+      extendPlan(state, {
+        ...step,
+        auditEvents: [{ action, entityId: step.visit?.id ?? id, details: {} }],
+      }),
+    );
+
+  function setStatus(timeMs: number, event: StatusHistoryEvent, status: OrderStatus): void {
     const occurredAt = formatTimestamp(timeMs);
-    if (status !== order.status) order.statusChangedAt = occurredAt;
-    Object.assign(order, { status, updatedAt: occurredAt });
-    rows.statusHistory.push({ orderId: order.id, event, status, occurredAt, userId });
+    const history = [{ event, status, occurredAt, userId: null }];
+    runStep(
+      timeMs,
+      null,
+      { changes: { status, statusChangedAt: occurredAt }, history },
+      `order.${event}`,
+    );
   }
 
-  function recordAudit(
-    action: string,
-    entityId: string,
-    timeMs: number,
-    userId: string | null,
-  ): void {
-    rows.auditEntries.push({
-      action,
-      entityId,
-      at: formatTimestamp(timeMs),
-      userId,
-      deviceId: userId && `phone-${userId}`,
+  function recordVisit(plannedVisit: PlannedVisit): void {
+    const { review, timeMs, mistakeReportedAtMs, uploadValues } = plannedVisit;
+    const courierId = uploadValues?.courierId ?? plan.courierId;
+    const { visit, row } = simulateUpload(random, plan, plannedVisit, {
+      ...state.order,
+      ...importedFields,
+      polygon: plan.zone.polygon,
+      snapshot: buildSnapshot(plan, courierId),
     });
-  }
-
-  function returnToPendingIfDue(): void {
-    if (!order.rescheduledTo || getEffectiveStatus(order, today) === order.status) return;
-    const timeMs = getBusinessTimeMs(order.rescheduledTo, 0);
-    recordStatus('returned_to_pending', 'pending', timeMs, null);
-    recordAudit('order.returned_to_pending', order.id, timeMs, null);
-  }
-
-  function applyOutcome(row: VisitRow, timeMs: number): void {
-    for (const status of planVisitTransitions(order.status, row.outcome) ?? []) {
-      recordStatus('status_changed', status, timeMs, row.courierId);
+    if (plannedVisit.areFilesMissing) {
+      Object.assign(visit, { reviewState: 'pending', reviewReasons: ['evidence_missing'] });
     }
-    row.outcomeState = 'applied';
-    order.rescheduledTo = row.rescheduledTo ?? order.rescheduledTo;
-    order.version++;
-  }
-
-  function recordReview(
-    row: VisitRow,
-    { decision, timeMs, comment, reopensOrder }: PlannedReview,
-  ): void {
-    const reviewerId = SUPERVISORS.sofia.id;
-    row.reviewState = decision;
-    row.reviewComment = comment ?? null;
-    row.reviewedBy = reviewerId;
-    row.reviewedAt = formatTimestamp(timeMs);
-    recordAudit(`review.${decision}`, row.id, timeMs, reviewerId);
-    if (!reopensOrder) return;
-    row.outcomeState = 'reopened';
-    order.version++;
-    recordStatus('reopened', 'pending', timeMs, reviewerId);
-    recordAudit('order.reopened', order.id, timeMs, reviewerId);
-  }
-
-  function recordVisit(visit: PlannedVisit): void {
-    const { review, timeMs } = visit;
-    const { customer, zone } = plan;
-    const snapshot = {
-      receiptNumber: order.receiptNumber,
-      customerId: order.customerId,
-      customerName: customer.name,
-      accountNumber: null,
-      address: customer.address,
-      lat: customer.lat,
-      lng: customer.lng,
-      dueDate: order.dueDate,
-      highValue: order.highValue,
-      zoneId: zone.id,
-      zoneName: zone.name,
-      contractorId: zone.contractorId,
-      courierName:
-        Object.values(COURIERS).find(({ id }) => id === plan.courierId)?.name ?? plan.courierId,
-      isReconstructed: false,
-    };
-    const visitedOrder = { ...order, snapshot, polygon: zone.polygon };
-    const { row, conflict } = simulateUpload(random, plan, visit, visitedOrder);
     rows.visits.push(row);
-    recordAudit(`${row.kind}.recorded`, row.id, timeMs, row.courierId);
-    if (!conflict || review?.decision === 'accepted') applyOutcome(row, timeMs);
-    if (review) recordReview(row, review);
-    returnToPendingIfDue();
+    runStep(
+      timeMs,
+      courierId,
+      { visit, ...buildVisitStep(state.order, visit) },
+      `${visit.kind}.recorded`,
+    );
+    const visitId = visit.id;
+    if (mistakeReportedAtMs) {
+      runCommand(mistakeReportedAtMs, courierId, (context) =>
+        planMistakeReport(state, { id: visitId, visitId, reportedAt: context.now }, context),
+      );
+    }
+    if (review) {
+      const { decision, comment = '', reopensOrder: reopen } = review;
+      runCommand(review.timeMs, SUPERVISORS.sofia.id, (context) =>
+        planDecision(state, { visitId, decision, comment, reopen }, context),
+      );
+      row.reviewedBy = SUPERVISORS.sofia.id;
+    }
+    if (review?.verifiesPosition) {
+      Object.assign(rows.customer, {
+        verifiedLat: visit.lat,
+        verifiedLng: visit.lng,
+        verifiedVisitId: visitId,
+      });
+    }
+    const { rescheduledTo, status } = state.order;
+    if (rescheduledTo && getEffectiveStatus(state.order, today) !== status) {
+      setStatus(getBusinessTimeMs(rescheduledTo, 0), 'returned_to_pending', 'pending');
+    }
   }
 
-  if (plan.reassignment) {
-    const { courierId, timeMs, userId } = plan.reassignment;
-    Object.assign(order, {
+  if (reassignment) {
+    const { courierId, timeMs, userId } = reassignment;
+    const { changes, historyEntry } = planReassignment(
+      state.order,
       courierId,
-      formerCourierIds: [plan.courierId],
-      version: order.version + 1,
-    });
-    recordStatus('reassigned', 'pending', timeMs, userId);
-    recordAudit('order.reassigned', order.id, timeMs, userId);
+      formatTimestamp(timeMs),
+    );
+    const notifications = userId
+      ? listOrderNotifications({ ...state.order, courierId }, state.order)
+      : [];
+    runStep(
+      timeMs,
+      userId,
+      { changes, history: [{ ...historyEntry, userId }], notifications },
+      'order.reassigned',
+    );
   }
+  if (cancellation) setStatus(cancellation.timeMs, 'cancelled', 'cancelled');
+  if (cancellation?.restoredAtMs) setStatus(cancellation.restoredAtMs, 'restored', 'pending');
   plan.visits.forEach(recordVisit);
   if (plan.routeStartedAtMs) {
-    order.version++;
-    recordStatus('status_changed', 'en_route', plan.routeStartedAtMs, order.courierId);
-    recordAudit('order.route_started', order.id, plan.routeStartedAtMs, order.courierId);
+    const { courierId } = state.order;
+    const change = {
+      status: 'en_route',
+      occurredAt: formatTimestamp(plan.routeStartedAtMs),
+    } as const;
+    runStep(
+      plan.routeStartedAtMs,
+      courierId,
+      buildStatusStep(state.order, change, courierId),
+      'order.route_started',
+    );
   }
-  return rows;
+
+  const searchText = buildOrderSearchText(receiptNumber, address);
+  return {
+    ...rows,
+    order: { ...state.order, ...importedFields, searchText, updatedAt },
+    visits: rows.visits.map((row) => ({
+      ...row,
+      ...state.visits.find((visit) => visit.id === row.id),
+    })),
+  };
 }

@@ -2,21 +2,26 @@ import type { Zone } from '@constancia/domain';
 import type { RouteArea } from './route-addresses';
 import { convertToCoordinates } from './street-grid';
 
-function createZone(id: string, name: string, corners: [column: number, row: number][]): Zone {
+function createZone(
+  id: string,
+  name: string,
+  contractorId: string,
+  corners: [column: number, row: number][],
+): Zone {
   const polygon = corners.map(([column, row]): [number, number] => {
     const { lat, lng } = convertToCoordinates({ column, row });
     return [lat, lng];
   });
-  return { id, name, polygon, contractorId: 'reparto-andino' };
+  return { id, name, polygon, contractorId };
 }
 
 // prettier-ignore
 export const ZONES = {
-  lince: createZone('lince', 'Lince',
+  lince: createZone('lince', 'Lince', 'reparto-andino',
     [[9.5, 2.5], [12.5, -0.5], [21.5, -0.5], [21.5, 10.5], [9.5, 10.5]]),
-  jesusMaria: createZone('jesus-maria', 'Jesús María',
+  jesusMaria: createZone('jesus-maria', 'Jesús María', 'reparto-andino',
     [[9.5, 10.5], [21.5, 10.5], [21.5, 20.5], [17.5, 23.5], [9.5, 23.5]]),
-  puebloLibre: createZone('pueblo-libre', 'Pueblo Libre',
+  puebloLibre: createZone('pueblo-libre', 'Pueblo Libre', 'mensajeria-sur',
     [[0.5, 9.5], [3.5, 6.5], [9.5, 6.5], [9.5, 21.5], [0.5, 21.5]]),
 };
 
@@ -71,7 +76,21 @@ export const COURIERS = {
   },
 } satisfies Record<string, SeedCourier>;
 
+/** Left the company while holding open orders. */
+// prettier-ignore
+export const INACTIVE_COURIER: SeedCourier = {
+  id: 'pedro', name: 'Pedro Cárdenas', zone: ZONES.puebloLibre, backupZones: [],
+  area: { firstColumn: 2, lastColumn: 7, firstRow: 19, rowCount: 2 },
+  dailyGoal: 30, todayStopCount: 28, todayProgress: 0,
+};
+
 export const SUPERVISORS = {
   sofia: { id: 'sofia', name: 'Sofía Vargas', zones: Object.values(ZONES) },
-  ricardo: { id: 'ricardo', name: 'Ricardo Montoya', zones: [ZONES.puebloLibre] },
+  ricardo: {
+    id: 'ricardo',
+    name: 'Ricardo Montoya',
+    zones: [ZONES.puebloLibre],
+    contractorId: ZONES.puebloLibre.contractorId,
+  },
+  teresa: { id: 'teresa', name: 'Teresa Linares', zones: Object.values(ZONES), readOnly: true },
 };

@@ -1,13 +1,13 @@
-import { MINUTE_MS } from './business-time';
+import { HOUR_MS, MINUTE_MS } from './business-time';
 import { getCyclicItem } from './cyclic-item';
-import { COURIERS, ZONES, type SeedCourier } from './organization';
+import { COURIERS, INACTIVE_COURIER, ZONES, type SeedCourier } from './organization';
 import type { PlannedOrder } from './plan';
 import { moveOutsideZone } from './plan-review-cases';
 import { getAssignmentTimeMs, moveDueDate, planOrders, type PlanContext } from './plan-routes';
 
-/** Gives today's routes their started, overdue, high-value, future and reassigned orders. */
+/** Gives today's routes their open orders of every kind. */
 export function planOpenOrders(context: PlanContext): void {
-  const { ana, diego, luis, valeria } = COURIERS;
+  const { ana, diego, luis, mateo, valeria } = COURIERS;
   const { today, nowMs } = context;
   const todayOrders = context.orders.filter(({ dueDate }) => dueDate === today);
   const listUnvisitedOrders = ({ id }: SeedCourier): PlannedOrder[] =>
@@ -24,7 +24,24 @@ export function planOpenOrders(context: PlanContext): void {
   moveDueDate(getAnaOrder(1), -2);
   getAnaOrder(2).highValue = true;
   getAnaOrder(3).priority = 'low';
+  getAnaOrder(1).accessNote = 'Reja verde, detrás del mercado. Tocar el segundo timbre.';
+  getAnaOrder(6).requiredProof = ['signature', 'photo', 'receiver_document'];
   moveDueDate(getAnaOrder(9), -1);
+
+  const timeMs = getAssignmentTimeMs(today) + 2 * HOUR_MS;
+  for (const order of [getAnaOrder(-1), ...listUnvisitedOrders(luis).slice(-3)])
+    order.cancellation = { timeMs };
+  getCyclicItem(listUnvisitedOrders(valeria), -1).cancellation = {
+    timeMs,
+    restoredAtMs: timeMs + HOUR_MS,
+  };
+
+  // Mateo skipped two stops.
+  const mateoOrders = todayOrders.filter(
+    ({ courierId, visits }) => courierId === mateo.id && visits.length > 0,
+  );
+  getCyclicItem(listUnvisitedOrders(mateo), 1).accessNote = 'Buzón dentro de la quinta, al fondo.';
+  for (const order of mateoOrders.slice(-5, -3)) order.visits = [];
 
   const area = { firstColumn: 17, lastColumn: 20, firstRow: 11, rowCount: 1 };
   for (const order of planOrders(
@@ -50,4 +67,10 @@ export function planOpenOrders(context: PlanContext): void {
     .flatMap((order) => (order.courierId === luis.id ? order.visits : []))
     .findLast(({ incident }) => !incident);
   if (delivery) delivery.position = moveOutsideZone(delivery.position);
+
+  planOrders(context, INACTIVE_COURIER, {
+    date: today,
+    area: INACTIVE_COURIER.area,
+    orderCount: INACTIVE_COURIER.todayStopCount,
+  });
 }

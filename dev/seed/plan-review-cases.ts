@@ -1,7 +1,7 @@
-import { addCalendarDays, INCIDENT_REASONS, type Coordinates } from '@constancia/domain';
-import { getBusinessTimeMs, MINUTE_MS } from './business-time';
+import { addCalendarDays, DAY_MS, INCIDENT_REASONS, type Coordinates } from '@constancia/domain';
+import { formatTimestamp, getBusinessTimeMs, MINUTE_MS } from './business-time';
 import { getCyclicItem } from './cyclic-item';
-import { COURIERS, SUPERVISORS, type SeedCourier } from './organization';
+import { COURIERS, INACTIVE_COURIER, SUPERVISORS, type SeedCourier } from './organization';
 import type { PlannedOrder, PlannedVisit } from './plan';
 import { addGpsNoise, planIncident, REVIEW_HOUR, type PlanContext } from './plan-routes';
 import { sampleRouteAddresses } from './route-addresses';
@@ -21,7 +21,7 @@ function moveEast(position: Coordinates, blockCount: number): Coordinates {
 
 /** Turns deliveries of the last working day, which is complete at any hour, into review cases. */
 export function planReviewCases({ random, today, workingDates, orders }: PlanContext): void {
-  const { ana, carla, diego, luis, valeria } = COURIERS;
+  const { ana, carla, diego, luis, mateo, valeria } = COURIERS;
   const date = getCyclicItem(workingDates, -2);
   const reviewTimeMs = getBusinessTimeMs(date, REVIEW_HOUR + 0.25);
 
@@ -47,7 +47,11 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
 
   for (const [index, review] of [
     [12, undefined],
-    [20, { decision: 'accepted', timeMs: reviewTimeMs }],
+    [20, { decision: 'accepted', timeMs: reviewTimeMs, verifiesPosition: true }],
+    [
+      24,
+      { decision: 'rejected', timeMs: reviewTimeMs, comment: 'El cliente dice que no lo recibió.' },
+    ],
     [
       28,
       {
@@ -90,7 +94,7 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
   distant.visit.position = addGpsNoise(random, distant.order.customer);
   distant.visit.timeMs = getStop(carla, -2).visit.timeMs + 8000;
 
-  // The last scans cover a whole street and are all made at one spot.
+  // The last scans cover a whole street and are all made at one position.
   const street = sampleRouteAddresses(random, { ...diego.area, firstRow: 14, rowCount: 1 }, 40);
   const lastScanTimeMs = getStop(diego, -1).visit.timeMs;
   for (let index = 0; index < 8; index++) {
@@ -99,6 +103,53 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
     visit.position = addGpsNoise(random, getCyclicItem(street, 20));
     visit.timeMs = lastScanTimeMs - index * 25_000;
   }
+
+  // The company's coordinates of a few customers are wrong.
+  for (let index = 0; index < 7; index++) {
+    const { order, visit } = getStop(mateo, 5 + index * 15);
+    Object.assign(order.customer, moveEast(order.customer, 2.5));
+    visit.photoCount = index % 2;
+  }
+
+  const captureDeadline = formatTimestamp(getBusinessTimeMs(date, 0));
+  const weakProofs: Partial<PlannedVisit>[] = [
+    { requestValues: { accuracyM: 480 } },
+    { requestValues: { scannedValue: null, scanMethod: null }, photoCount: 1 },
+    { requestValues: { confirmedAt: formatTimestamp(reviewTimeMs) } },
+    { areFilesMissing: true, photoCount: 1 },
+    { mistakeReportedAtMs: reviewTimeMs },
+    { uploadValues: { uploadGrant: { isActiveCourier: false, captureDeadline } } },
+    { uploadValues: { courierId: INACTIVE_COURIER.id }, requestValues: { isResent: true } },
+  ];
+  weakProofs.forEach((values, index) => Object.assign(getStop(luis, 34 + index * 3).visit, values));
+
+  const incomplete = getStop(carla, 30);
+  incomplete.order.requiredProof = ['receiver_document'];
+
+  const backdated = getStop(carla, 34);
+  backdated.visit.requestValues = {
+    capturedAt: formatTimestamp(backdated.order.assignedAtMs - DAY_MS),
+    scannedValue: null,
+    scanMethod: null,
+  };
+  backdated.visit.photoCount = 1;
+
+  Object.assign(getStop(valeria, 38).visit, {
+    incident: planIncident('address_not_found', today),
+    review: {
+      decision: 'rejected',
+      timeMs: reviewTimeMs,
+      comment: 'La dirección existe: es la puerta junto a la bodega.',
+      reopensOrder: true,
+    },
+  });
+
+  const secondVisit = getStop(valeria, 34);
+  secondVisit.order.visits.unshift({
+    ...secondVisit.visit,
+    timeMs: secondVisit.visit.timeMs - MINUTE_MS,
+    incident: planIncident('customer_absent', addCalendarDays(today, 1)),
+  });
 
   INCIDENT_REASONS.forEach((reason, index) => {
     const { visit } = getStop(getCyclicItem([ana, luis, diego], index), 15 + index);

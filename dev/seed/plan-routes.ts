@@ -14,6 +14,7 @@ import { sampleReceiptCodes, sampleRouteAddresses, type RouteArea } from './rout
 
 const HISTORY_DAY_COUNT = 14;
 const FIRST_SERIAL_NUMBER = 43_000;
+const FIRST_ACCOUNT_NUMBER = 7_100_000;
 const ASSIGNMENT_HOUR = 17.1;
 export const REVIEW_HOUR = 18;
 const WALKING_MS_PER_METER = 800;
@@ -86,6 +87,8 @@ export function planOrders(
       priority: random.sampleBoolean(0.75) ? 'normal' : random.sampleItem(['low', 'high']),
       highValue,
       unattendedAllowed,
+      cycle: `${date.slice(0, 7)}-P0${Math.ceil(Number(date.slice(8)) / 7)}`,
+      accountNumber: String(FIRST_ACCOUNT_NUMBER + orders.length),
       visits: [],
     };
     orders.push(order);
@@ -159,7 +162,7 @@ export function planRoutes(context: PlanContext, courier: SeedCourier): void {
         timeMs: getBusinessTimeMs(date, REVIEW_HOUR),
       } as const;
       const position = addGpsNoise(random, order.customer);
-      // Skipped after its draws, so that the hour of seeding does not change the other routes.
+      // Skipped after its samples, so that the hour of seeding does not change the other routes.
       if (timeMs === null) continue;
       order.visits.push({
         timeMs,

@@ -1,4 +1,12 @@
-import type { Coordinates, IncidentReason, Priority, Zone } from '@constancia/domain';
+import type {
+  Coordinates,
+  DeliveryRequest,
+  IncidentReason,
+  Priority,
+  ProofKind,
+  Zone,
+} from '@constancia/domain';
+import type { VisitUpload } from '../../server/src/visits/plan-visit';
 import type { RouteAddress } from './route-addresses';
 
 export interface PlannedIncident {
@@ -12,6 +20,7 @@ export interface PlannedReview {
   timeMs: number;
   comment?: string;
   reopensOrder?: boolean;
+  verifiesPosition?: boolean;
 }
 
 export interface PlannedVisit {
@@ -24,6 +33,11 @@ export interface PlannedVisit {
   isBiometricUnavailable?: boolean;
   isLocationMocked?: boolean;
   clockSkewMs?: number;
+  /** Replace what the phone would send, and what the server would know of the upload. */
+  requestValues?: Partial<DeliveryRequest>;
+  uploadValues?: Partial<VisitUpload>;
+  areFilesMissing?: boolean;
+  mistakeReportedAtMs?: number;
 }
 
 /** What happens to one order. `buildOrderRows` derives its rows by the server's rules. */
@@ -40,6 +54,12 @@ export interface PlannedOrder {
   priority: Priority;
   highValue: boolean;
   unattendedAllowed: boolean;
+  requiredProof?: ProofKind[];
+  cycle: string | null;
+  /** Orders with the same account share one customer. */
+  accountNumber: string;
+  accessNote?: string;
+  cancellation?: { timeMs: number; restoredAtMs?: number };
   /** Precedes the visits, which therefore conflict. `userId` is null for the company's systems. */
   reassignment?: { courierId: string; timeMs: number; userId: string | null };
   visits: PlannedVisit[];

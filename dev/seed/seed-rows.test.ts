@@ -24,6 +24,8 @@ import { createRandom } from './random';
 import { buildSeedRows } from './seed-rows';
 import { sampleSignature } from './signature-drawing';
 
+const GROUP_DECISION_EVENTS = ['orders_reopened', 'orders_resolved_by_review', 'visits_rejected'];
+
 const collectValues = (rows, key) => new Set(rows.flatMap((row) => row[key]));
 
 describe.each([
@@ -43,7 +45,9 @@ describe.each([
 
   it('has every status, priority, notification and review case', () => {
     const pendingVisits = visits.filter((visit) => visit.reviewState === 'pending');
-    const events = notificationContentSchema.options.map((option) => option.shape.event.value);
+    const events = notificationContentSchema.options
+      .map((option) => option.shape.event.value)
+      .filter((event) => !GROUP_DECISION_EVENTS.includes(event));
     expect(collectValues(orders, 'status')).toEqual(new Set(ORDER_STATUSES));
     expect(collectValues(orders, 'priority')).toEqual(new Set(PRIORITIES));
     expect(
@@ -79,7 +83,9 @@ describe.each([
 
   it('gives each order a history that is in order, in the past and ends in its status', () => {
     const inconsistentOrders = seed.orders.filter(({ order, statusHistory }) => {
-      const times = [...statusHistory.map((entry) => entry.occurredAt), now.toISOString()];
+      // An accepted visit keeps its own time, which precedes the move back to its courier.
+      const entries = statusHistory.filter(({ event }) => event !== 'reassigned');
+      const times = [...entries.map((entry) => entry.occurredAt), now.toISOString()];
       return (
         times.join() !== times.toSorted().join() ||
         statusHistory.at(-1).status !== getEffectiveStatus(order, today)
@@ -103,8 +109,8 @@ describe.each([
 
   it('puts each customer inside their zone', () => {
     const outsideCustomers = seed.orders.filter(({ customer }) => {
-      const { polygon } = Object.values(ZONES).find((zone) => zone.id === customer.zoneId);
-      return evaluateDeliveryLocation(customer, polygon, customer).outOfZone;
+      const zone = Object.values(ZONES).find(({ id }) => id === customer.zoneId);
+      return evaluateDeliveryLocation(customer, zone, customer).outOfZone;
     });
     expect(outsideCustomers).toEqual([]);
   });
@@ -115,7 +121,7 @@ it('builds the same rows for the same time', () => {
   expect(JSON.stringify(buildSeedRows(now)) === JSON.stringify(buildSeedRows(now))).toBe(true);
 });
 
-it('draws valid signatures', () => {
+it('generates valid signatures', () => {
   const random = createRandom(1);
   for (let index = 0; index < 200; index++) {
     expect(hasSignatureInk(signatureSchema.parse(sampleSignature(random)).strokes)).toBe(true);

@@ -4,6 +4,7 @@ import { buildNotificationRows, type NotificationRow } from './notification-rows
 import { buildOrderRows, type OrderRows } from './order-rows';
 import { COURIERS } from './organization';
 import { planOpenOrders } from './plan-open-orders';
+import { planPastBills } from './plan-past-bills';
 import { planReviewCases } from './plan-review-cases';
 import { createPlanContext, planRoutes } from './plan-routes';
 import { createRandom } from './random';
@@ -47,7 +48,14 @@ export function buildSeedRows(now: Date): SeedRows {
   for (const courier of Object.values(COURIERS)) planRoutes(context, courier);
   planReviewCases(context);
   planOpenOrders(context);
+  planPastBills(context);
   const orders = context.orders.map((plan) => buildOrderRows(context, plan));
   addRouteSignals(orders);
-  return { orders, notifications: buildNotificationRows(context) };
+  return {
+    orders,
+    notifications: buildNotificationRows(
+      context,
+      orders.flatMap((rows) => rows.notifications),
+    ),
+  };
 }

@@ -84,6 +84,7 @@ function sampleRequest(
     locationMocked: visit.isLocationMocked ?? false,
     signaturePath: isSigned ? `${id}.json` : null,
     biometricPassed: order.highValue && !visit.isBiometricUnavailable ? true : null,
+    ...visit.requestValues,
   };
 }
 
@@ -103,6 +104,7 @@ export function simulateUpload(
     deviceTime: formatTimestamp(uploadTimeMs + (visit.clockSkewMs ?? 0)),
     serverTime: new Date(uploadTimeMs),
     timeZone: BUSINESS_TIME_ZONE,
+    ...visit.uploadValues,
   };
   return planVisit(upload, order);
 }

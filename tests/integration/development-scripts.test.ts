@@ -6,6 +6,7 @@ import { createServer } from 'node:net';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { assertPortFree, findFreePort, LOOPBACK_ADDRESS } from '../../dev/scripts/ports';
 import { readDevSettings } from '../../dev/scripts/settings';
+import { createDatabase } from '../../server/src/database/client';
 import { createApiClient } from '../../server/src/testing/api-client';
 import { createTestDatabase } from '../../server/src/testing/test-database';
 
