@@ -9,7 +9,7 @@ import { createSessionFixture } from '../../../server/src/testing/fixtures';
 import { getStorageName } from '../../../src/services/storage/storageName';
 import { createTestPhone } from '../../../src/services/testing/testPhone';
 import { createInstallation } from '../../operations/testing/installation';
-import { createTemporaryDirectory } from '../../operations/testing/operator';
+import { createDatabaseUrl, createTemporaryDirectory } from '../../operations/testing/operator';
 
 /** Written by release 1.0.2 itself. Each order's id names the state in which it was left. */
 const FIXTURE_DIRECTORY = fileURLToPath(new URL('../fixtures/1.0.2', import.meta.url));
@@ -52,7 +52,10 @@ async function createReleasedPhone(serverUrl: string) {
 export async function upgradeInstallation() {
   const backupDirectory = await createTemporaryDirectory();
   await cp(join(FIXTURE_DIRECTORY, 'backup'), backupDirectory, { recursive: true });
-  const installation = await createInstallation('directory', backupDirectory);
+  const installation = await createInstallation('directory', {
+    DATABASE_URL: await createDatabaseUrl({ migrate: false }),
+    BACKUP_URL: backupDirectory,
+  });
   expect(await restoreBackup(installation)).toMatchObject({
     evidenceFileCount: 4,
     damagedEvidencePaths: [],
