@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PhotoCameraHost } from './src/components/camera/PhotoCameraHost';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ThemedStatusBar } from './src/components/ThemedStatusBar';
 import { AuthGate } from './src/features/auth/components/AuthGate';
@@ -22,7 +23,7 @@ export function App({
   ...observers
 }: { platform: Platform } & AppObservers): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // The system font is better than an app that never opens.
+  // On fontError, renders with the system font.
   if (!areFontsLoaded && !fontError) return null;
 
   return (
@@ -39,6 +40,7 @@ export function App({
                   <ErrorBoundary>
                     <RootNavigator {...observers} />
                   </ErrorBoundary>
+                  <PhotoCameraHost />
                 </UserPreferencesProvider>
               </AuthGate>
             </ErrorBoundary>

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { Easing, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Easing, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
-import { createThemedStyles, useTheme } from '../theme/theme';
-import { Typography, COMPACT_FONT_SCALE, CompactTextScope } from './Typography';
-import { Card } from './Card';
+import { createThemedStyles } from '../theme/theme';
+import { COMPACT_FONT_SCALE, CompactTextScope } from './Typography';
 import { Icon } from './Icon';
+import { MessageCard } from './MessageCard';
 import { hideToast } from '../store/toast';
 import type { ToastContent } from '../store/toast';
 
@@ -20,89 +20,58 @@ const ANIMATION_CONFIG = {
   exit: { type: 'timing', duration: 0 },
 } as const;
 
-const TONE_ICONS = {
-  success: 'checkmark-circle',
-  danger: 'alert-circle',
-  warning: 'warning',
-  info: 'information-circle',
-} as const;
-
-function ToastCard({ tone, title, message, onPress }: ToastContent): ReactElement {
-  const styles = useStyles();
-  return (
-    <View role="alert" testID="toast" style={styles.container}>
-      <Card
-        tone={tone}
-        onPress={() => {
-          hideToast();
-          onPress?.();
-        }}
-        style={styles.card}
-      >
-        <Icon name={TONE_ICONS[tone]} size={26} color={tone} />
-        <View style={styles.text}>
-          <Typography variant="button" weight="extrabold">
-            {title}
-          </Typography>
-          {message !== undefined && (
-            <Typography variant="footnote" numberOfLines={3}>
-              {message}
-            </Typography>
-          )}
-        </View>
-        {onPress && <Icon name="chevron-forward" size={18} color={tone} />}
-      </Card>
-    </View>
-  );
-}
-
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
     isVisible && (
-      <CompactTextScope>
-        <ToastCard {...props} />
-      </CompactTextScope>
+      <MessageCard
+        {...props}
+        testID="toast"
+        maxMessageLines={3}
+        accessory={props.onPress && <Icon name="chevron-forward" size={18} color={props.tone} />}
+        onPress={() => {
+          hideToast();
+          props.onPress?.();
+        }}
+      />
     ),
 };
 
-/** Mount once, inside the signed-in tree, so that a lock removes a toast that shows user data. */
-export function ToastHost(): ReactElement {
-  const { spacing } = useTheme();
+/**
+ * Mount once, inside the signed-in tree, so that a lock removes a toast that shows user data.
+ * `children` are lasting messages, which a toast appears below and never replaces.
+ */
+export function ToastHost({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const headerScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
   const top = useSafeAreaInsets().top + HEADER_CONTROLS_BOTTOM * headerScale;
   return (
     <View style={[styles.layer, { top }]}>
-      <Toast
-        type="card"
-        config={TOAST_CONFIG}
-        animationConfig={ANIMATION_CONFIG}
-        topOffset={spacing.xxs}
-      />
+      <CompactTextScope>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.lastingMessages}
+        >
+          {children}
+        </ScrollView>
+        <View style={styles.toastArea}>
+          <Toast
+            type="card"
+            config={TOAST_CONFIG}
+            animationConfig={ANIMATION_CONFIG}
+            topOffset={0}
+          />
+        </View>
+      </CompactTextScope>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ shadows, spacing }) => ({
+const useStyles = createThemedStyles(() => ({
+  layer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  lastingMessages: { flexGrow: 0 },
   // Clipped, so that a toast does not cross the header's controls while it slides in either.
-  layer: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
-  container: { alignSelf: 'stretch', marginHorizontal: spacing.sm },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: spacing.sm,
-    borderRadius: 12,
-    boxShadow: shadows.overlay,
-  },
-  text: { flex: 1 },
+  toastArea: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
 }));

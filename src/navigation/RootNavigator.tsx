@@ -4,11 +4,14 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { SheetProvider } from '../components/SheetProvider';
 import { ToastHost } from '../components/ToastHost';
+import { LockWarning } from '../features/auth/components/LockWarning';
+import { PinnedAlert } from '../features/notifications/components/PinnedAlert';
 import { useNotificationAlerts } from '../features/notifications/hooks/useNotificationAlerts';
+import { UpdateRequest } from '../features/sync/components/UpdateRequest';
 import { useOutboxToasts } from '../features/sync/hooks/useOutboxToasts';
 import type { UserSession } from '../services/session/userSession';
 import { useRecordActivity } from '../store/ActivityContext';
@@ -46,7 +49,7 @@ export function RootNavigator({ onSessionChange, onRouteChange }: AppObservers):
   const theme = useTheme();
   const recordActivity = useRecordActivity();
   const navigationRef = useNavigationContainerRef();
-  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const navigationTheme = buildNavigationTheme(theme);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -72,7 +75,11 @@ export function RootNavigator({ onSessionChange, onRouteChange }: AppObservers):
       <SheetProvider>
         {role === 'courier' ? <CourierNavigator /> : <SupervisorNavigator />}
       </SheetProvider>
-      <ToastHost />
+      <ToastHost>
+        <LockWarning />
+        <PinnedAlert />
+        <UpdateRequest />
+      </ToastHost>
       {/* A notification that launched the app navigates as soon as its handler subscribes. */}
       {isReady && <SessionAlerts />}
     </NavigationContainer>

@@ -1,11 +1,13 @@
 import { createContext, useContext } from 'react';
 
 export interface AuthActions {
-  /** Gets a token after an offline unlock, so that stored work can upload. */
+  /** Gets a token after an offline unlock, so that orders can be downloaded again. */
   signIn: () => void;
-  /** Unsent items stay on the phone for this user's next sign-in. */
+  /** Unsent items stay on the phone until the server has them. */
   signOut: () => void;
+  choosePin: (pin: string) => Promise<void>;
   isSigningIn: boolean;
+  isLockImminent: boolean;
 }
 
 export const AuthContext = createContext<AuthActions | null>(null);

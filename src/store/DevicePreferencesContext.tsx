@@ -1,23 +1,15 @@
-import { LANGUAGES } from '@constancia/domain';
 import type { Language } from '@constancia/domain';
 import { useLocales } from 'expo-localization';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import type { ColorScheme } from '../theme/colors';
+import { useStore } from 'zustand';
 import { AppearanceProvider } from './AppearanceProvider';
+import {
+  getDefaultLanguage,
+  openDevicePreferences,
+  type SignedOutAppearance,
+} from './devicePreferences';
 import { usePlatform } from './PlatformContext';
-
-interface SignedOutAppearance {
-  language: Language | null;
-  themePreference: ColorScheme | 'system';
-}
-
-interface StoredPreferences extends SignedOutAppearance {
-  /** Chosen on the sign-in screen. Unlike `language`, it never comes from a user's settings. */
-  selectedLanguage: Language | null;
-}
 
 interface DevicePreferences {
   /** The language of the signed-out screens. */
@@ -29,12 +21,6 @@ interface DevicePreferences {
   setSignedOutAppearance: (appearance: SignedOutAppearance) => void;
 }
 
-const DEFAULT_PREFERENCES: StoredPreferences = {
-  selectedLanguage: null,
-  language: null,
-  themePreference: 'system',
-};
-
 const DevicePreferencesContext = createContext<DevicePreferences | null>(null);
 
 /** Renders nothing until the stored preferences are read, so that the language does not flicker. */
@@ -44,49 +30,24 @@ export function DevicePreferencesProvider({
   children: ReactNode;
 }): ReactElement | null {
   const { keyValueStorage, setSystemTheme } = usePlatform();
-  const [store] = useState(() =>
-    createStore<StoredPreferences>()(
-      persist(() => DEFAULT_PREFERENCES, {
-        name: 'device-preferences',
-        storage: createJSONStorage(() => ({
-          getItem: (key) => keyValueStorage.getItem(key),
-          removeItem: (key) => keyValueStorage.removeItem(key),
-          // On a full disk the preferences still apply until the app restarts.
-          setItem: (key, value) => keyValueStorage.setItem(key, value).catch(() => {}),
-        })),
-        skipHydration: true,
-      }),
-    ),
-  );
+  const [{ store, hydration }] = useState(() => openDevicePreferences(keyValueStorage));
   const [isHydrated, setIsHydrated] = useState(false);
-  useEffect(() => {
-    // `rehydrate` also resolves when the storage is unreadable, leaving the defaults.
-    void Promise.resolve(store.persist.rehydrate()).then(() => setIsHydrated(true));
-  }, [store]);
+  useEffect(() => void hydration.then(() => setIsHydrated(true)), [hydration]);
 
   const stored = useStore(store);
   useEffect(() => {
     setSystemTheme(stored.themePreference);
   }, [setSystemTheme, stored.themePreference]);
 
-  const systemLanguage = useLocales()
-    .map(({ languageCode }) => LANGUAGES.find((language) => language === languageCode))
-    .find(Boolean);
-  const defaultLanguage = stored.selectedLanguage ?? systemLanguage ?? 'en';
+  const defaultLanguage = getDefaultLanguage(stored, useLocales());
   const language = stored.language ?? defaultLanguage;
-
-  const actions = useMemo(
-    () => ({
-      setLanguage: (selectedLanguage: Language) =>
-        void store.setState({ selectedLanguage, language: null }),
-      setSignedOutAppearance: (appearance: SignedOutAppearance) => void store.setState(appearance),
-    }),
-    [store],
-  );
-  const preferences = useMemo(
-    () => ({ language, defaultLanguage, ...actions }),
-    [language, defaultLanguage, actions],
-  );
+  // `setSignedOutAppearance` keeps its identity, because an effect that calls it depends on it.
+  const preferences: DevicePreferences = {
+    language,
+    defaultLanguage,
+    setLanguage: (selectedLanguage) => store.setState({ selectedLanguage, language: null }),
+    setSignedOutAppearance: store.setState,
+  };
 
   if (!isHydrated) return null;
   return (

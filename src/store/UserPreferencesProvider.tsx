@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { createFormatter } from '../i18n/formatter';
 import { FormatterContext } from '../i18n/useFormatter';
@@ -14,10 +14,7 @@ export function UserPreferencesProvider({ children }: { children: ReactNode }): 
   const themePreference = useSettings((settings) => settings.theme);
   const today = useBusinessDate();
   const language = savedLanguage ?? defaultLanguage;
-  const formatter = useMemo(
-    () => createFormatter({ language, timeZone, today }),
-    [language, timeZone, today],
-  );
+  const formatter = createFormatter({ language, timeZone, today });
 
   useEffect(() => {
     setSignedOutAppearance({ language: savedLanguage, themePreference });

@@ -140,7 +140,7 @@ it('answers an altered cursor of any list without a server error', async () => {
   );
   expect(pagedRoutes).not.toEqual([]);
   for (const route of pagedRoutes) {
-    const { scenario, sendRequest } = await prepareRoute(route);
+    const { scenario, validRequest, sendRequest } = await prepareRoute(route);
     const { courier, supervisor, order, zone } = scenario;
     await courier.api.post('/incidents', createIncidentRequest(order));
     await supervisor.api.post('/alerts', {
@@ -148,9 +148,11 @@ it('answers an altered cursor of any list without a server error', async () => {
       zoneId: zone.id,
       message: 'a',
     });
-    const { nextCursor } = JSON.parse((await sendRequest({ query: { limit: 1 } })).text);
+    const { nextCursor } = JSON.parse(
+      (await sendRequest({ ...validRequest, query: { limit: 1 } })).text,
+    );
     for (const cursor of listAlteredCursors(nextCursor)) {
-      const response = await sendRequest({ query: { cursor, limit: 1 } });
+      const response = await sendRequest({ ...validRequest, query: { cursor, limit: 1 } });
       const content = Buffer.from(cursor, 'base64url').toString();
       expect.soft(response.status, describeCase([route, content], response)).toBeLessThan(500);
     }

@@ -24,7 +24,8 @@ describe('push', () => {
   it('announces an assignment once, and downloads its order', async () => {
     const { phone, server, channel, reassignOrder } = await startWithPush(OTHER_COURIER);
     await reassignOrder('o1', OTHER_COURIER);
-    channel.emitMessage({ type: 'notification', notification: server.notifications[0] });
+    const notification = server.notifications.find(({ userId }) => userId === 'courier-2');
+    channel.emitMessage({ type: 'notification', notification });
     await waitUntil(() => phone.getOrder('o1'));
     await phone.session.sync.syncNow();
 

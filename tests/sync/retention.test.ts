@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { outbox, visits } from '../../src/services/storage/schema';
+import { notifications, orders, outbox, visits } from '../../src/services/storage/schema';
 import { interceptRoute, respondWithProblem } from '../../src/services/testing/faultProxy';
 import { SIGNATURE_FIXTURE } from '../../src/services/testing/fixtures';
-import { startScenario } from './testing/in-memory-scenario';
+import { readHistoryCoverage } from '../../src/services/visits/historyCoverage';
+import { OTHER_COURIER, startScenario } from './testing/in-memory-scenario';
 
 async function syncAfterDays(phone, dayCount) {
   await phone.waitUntilIdle();
@@ -44,7 +45,51 @@ describe('deleteExpiredData', () => {
     expect(phone.listOrders()).toMatchObject([{ id: 'o2', isUnsent: true }]);
   });
 
-  it('stops listing a superseded write after a week, but not a held visit', async () => {
+  it('deletes an acknowledged visit after 35 days, and reports its day as missing', async () => {
+    const { phone, network } = await startScenario();
+    const { database } = phone.session.data;
+    const date = phone.session.stores.businessDate.getState();
+    await phone.deliverOrder('o1');
+    await phone.waitUntilUploaded();
+    network.interceptor = interceptRoute('POST /deliveries', respondWithProblem('forbidden'));
+    const { id } = await phone.deliverOrder('o2');
+
+    await syncAfterDays(phone, 35);
+    expect(await database.read((db) => db.select().from(visits))).toHaveLength(2);
+    await syncAfterDays(phone, 1);
+    expect(await database.read((db) => db.select().from(visits))).toMatchObject([{ id }]);
+    const range = { from: date, to: date };
+    const coverage = await database.read((db) => readHistoryCoverage(db, range));
+    expect(coverage.missingRanges).toEqual([range]);
+  });
+
+  it('deletes an order that left the courier at the second daily cleanup', async () => {
+    const { phone, reassignOrder } = await startScenario();
+    const listRows = () => phone.session.data.database.read((db) => db.select().from(orders));
+    await reassignOrder('o1', OTHER_COURIER);
+    await syncAfterDays(phone, 1);
+    expect(await listRows()).toHaveLength(2);
+    await syncAfterDays(phone, 1);
+    expect(await listRows()).toMatchObject([{ id: 'o2' }]);
+  });
+
+  it('keeps only the newest 100 of the notifications that are over 30 days old', async () => {
+    const { phone } = await startScenario();
+    const { database } = phone.session.data;
+    const rows = Array.from({ length: 150 }, (_, index) => ({
+      id: `n${index}`,
+      receivedAt: new Date(Date.now() - index).toISOString(),
+      readState: 'read',
+      content: {},
+    }));
+    await database.write((db) => db.insert(notifications).values(rows));
+    await syncAfterDays(phone, 31);
+    expect(await database.read((db) => db.select().from(notifications))).toEqual(
+      rows.slice(0, 100),
+    );
+  });
+
+  it('stops listing a superseded route start after a week, but not a held visit', async () => {
     const { phone, server } = await startScenario();
     server.failureMode = 'conflict';
     await phone.session.commands.startRoute('o1');

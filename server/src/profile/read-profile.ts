@@ -9,6 +9,7 @@ export async function readProfile(
   executor: QueryExecutor,
   config: Config,
   userId: string,
+  { includeZones = true } = {},
 ): Promise<Profile> {
   const { id, name, role, zoneIds, language, dailyGoal, biometricEnabled, readOnly } = users;
   const user = getFirstRow(
@@ -33,7 +34,7 @@ export async function readProfile(
     zones: await executor
       .select({ id: zones.id, name: zones.name, polygon, geometry, contractorId })
       .from(zones)
-      .where(inArray(zones.id, user.zoneIds))
+      .where(inArray(zones.id, includeZones ? user.zoneIds : []))
       .orderBy(zones.name, zones.id),
     businessTimeZone: config.BUSINESS_TIME_ZONE,
     databaseEpoch: (await readDatabasePosition(executor)).epoch,

@@ -1,4 +1,4 @@
-import { profileSchema, profileUpdateSchema, ROLES } from '@constancia/domain';
+import { profileQuerySchema, profileSchema, profileUpdateSchema, ROLES } from '@constancia/domain';
 import { createRoute } from '@hono/zod-openapi';
 import { eq } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
@@ -12,7 +12,6 @@ import {
   PROBLEM_RESPONSES,
   type App,
 } from '../http/route';
-import { registerUploadRoutes } from '../uploads/routes';
 import { readProfile } from './read-profile';
 
 const tags = ['Profile'];
@@ -21,10 +20,10 @@ const responses = {
   ...PROBLEM_RESPONSES,
 };
 
-export function registerProfileRoutes(app: App, dependencies: AppDependencies): void {
-  const { config, database, clock } = dependencies;
-  registerUploadRoutes(app, dependencies);
-
+export function registerProfileRoutes(
+  app: App,
+  { config, database, clock }: AppDependencies,
+): void {
   app.openapi(
     createRoute({
       method: 'get',
@@ -32,10 +31,11 @@ export function registerProfileRoutes(app: App, dependencies: AppDependencies): 
       tags,
       summary: "Read the caller's profile",
       ...allowCallers([...ROLES]),
+      request: { query: profileQuerySchema },
       responses,
     }),
-    async (context) =>
-      context.json(await readProfile(database, config, context.get('caller').id), 200),
+    async ({ req, json, get }) =>
+      json(await readProfile(database, config, get('caller').id, req.valid('query')), 200),
   );
 
   app.openapi(

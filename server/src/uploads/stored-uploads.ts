@@ -5,8 +5,9 @@ import {
   type DailyUploadDigest,
   type UploadList,
 } from '@constancia/domain';
-import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/client';
+import { lostEvidenceFiles } from '../database/schema/operations';
 import { evidenceFiles, visits } from '../database/schema/visits';
 
 function buildPeriodCondition(courierId: string, from: string, dayCount: number): SQL | undefined {
@@ -17,6 +18,15 @@ function buildPeriodCondition(courierId: string, from: string, dayCount: number)
   );
 }
 
+/** Leaves out a file whose row outlived its object, so that the phone sends it again. */
+function buildStoredFileCondition(executor: QueryExecutor): SQL | undefined {
+  const lostFile = executor
+    .select()
+    .from(lostEvidenceFiles)
+    .where(eq(lostEvidenceFiles.path, evidenceFiles.path));
+  return and(eq(evidenceFiles.visitId, visits.id), notExists(lostFile));
+}
+
 /** Summarises the courier's stored visits and files of `UPLOAD_RETENTION_DAYS` days from `from`. */
 export function computeUploadDigest(
   executor: QueryExecutor,
@@ -24,7 +34,7 @@ export function computeUploadDigest(
   from: string,
 ): Promise<DailyUploadDigest[]> {
   const { occurredAt } = visits;
-  const fileCount = executor.$count(evidenceFiles, eq(evidenceFiles.visitId, visits.id));
+  const fileCount = executor.$count(evidenceFiles, buildStoredFileCondition(executor));
   const uploads = executor
     .select({
       date: sql<string>`to_char(${occurredAt} at time zone 'UTC', 'YYYY-MM-DD')`.as('visit_date'),
@@ -55,7 +65,7 @@ export async function listUploads(
   const rows = await executor
     .select({ visitId: visits.id, path: evidenceFiles.path })
     .from(visits)
-    .leftJoin(evidenceFiles, eq(evidenceFiles.visitId, visits.id))
+    .leftJoin(evidenceFiles, buildStoredFileCondition(executor))
     .where(buildPeriodCondition(courierId, date, 1));
   return {
     visitIds: [...new Set(rows.map(({ visitId }) => visitId))],

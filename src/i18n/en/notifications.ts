@@ -9,5 +9,13 @@ export const notifications = {
   markAllRead: 'Mark all as read',
   emptyTitle: 'No notifications',
   emptyMessage: 'New orders, priority changes and alerts appear here.',
+  acknowledge: 'Got it',
+  moreAlerts_one: '{{count}} more alert',
+  moreAlerts_other: '{{count}} more alerts',
+  background: {
+    title_one: 'You have {{count}} unread message',
+    title_other: 'You have {{count}} unread messages',
+    body: 'Open Constancia to see what has changed.',
+  },
   channelName: 'Orders and alerts',
 } as const;

@@ -50,8 +50,5 @@ export const settings = {
     label: 'Sign out',
     title: 'Sign out?',
     message: 'You will need a connection to sign in again.',
-    unsent_one: '{{count}} order has not been uploaded yet',
-    unsent_other: '{{count}} orders have not been uploaded yet',
-    unsentMessage: 'Your work stays safe on this phone and uploads when you next sign in on it.',
   },
 } as const;

@@ -12,5 +12,13 @@ export const notifications: Translation<typeof english> = {
   markAllRead: 'Marcar como leídas',
   emptyTitle: 'No hay notificaciones',
   emptyMessage: 'Aquí verás las órdenes nuevas, los cambios de prioridad y las alertas.',
+  acknowledge: 'Entendido',
+  moreAlerts_one: '{{count}} alerta más',
+  moreAlerts_other: '{{count}} alertas más',
+  background: {
+    title_one: 'Tienes {{count}} mensaje sin leer',
+    title_other: 'Tienes {{count}} mensajes sin leer',
+    body: 'Abre Constancia para ver qué cambió.',
+  },
   channelName: 'Órdenes y alertas',
 };

@@ -54,9 +54,5 @@ export const settings: Translation<typeof english> = {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message: 'Necesitarás conexión para volver a iniciar sesión.',
-    unsent_one: 'Falta enviar {{count}} orden',
-    unsent_other: 'Falta enviar {{count}} órdenes',
-    unsentMessage:
-      'Tu trabajo queda a salvo en este teléfono y se enviará cuando vuelvas a iniciar sesión en él.',
   },
 };

@@ -7,7 +7,10 @@ const SIGN_IN_TIMEOUT_MS = 10_000;
 
 export interface AccountApi {
   endSession(reason: domain.SessionEndReason): Promise<void>;
-  getProfile(): Promise<domain.Profile>;
+  createUploadToken(): Promise<domain.UploadTokenResponse>;
+  revokeUploadToken(): Promise<void>;
+  /** With `includeZones=false`, `zones` is empty. */
+  getProfile(query?: { includeZones: boolean }): Promise<domain.Profile>;
   updateProfile(update: domain.ProfileUpdate): Promise<domain.Profile>;
 }
 
@@ -43,7 +46,12 @@ export function createAccountApi({ requestJson, getJson }: HttpClient): AccountA
         timeout: SIGN_IN_TIMEOUT_MS,
       });
     },
-    getProfile: () => getJson(domain.profileSchema, '/me'),
+    createUploadToken: () =>
+      requestJson(domain.uploadTokenResponseSchema, { method: 'POST', url: '/auth/upload-token' }),
+    revokeUploadToken: async () => {
+      await requestJson(z.literal(''), { method: 'DELETE', url: '/auth/upload-token' });
+    },
+    getProfile: (query) => getJson(domain.profileSchema, '/me', query),
     updateProfile: (data) =>
       requestJson(domain.profileSchema, { method: 'PATCH', url: '/me', data }),
   };

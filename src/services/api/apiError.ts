@@ -1,12 +1,13 @@
-import { problemSchema, type Problem } from '@constancia/domain';
+import { problemSchema, visitAcknowledgementSchema, type Problem } from '@constancia/domain';
+import { getTolerantSchema } from './tolerantSchema';
 
-/** `network` and `server` failures are transient. `refused` is the API's own 4xx answer. */
+/** `network` and `server` failures are transient. `refused` is a final 4xx answer. */
 export type ApiErrorKind = 'network' | 'server' | 'unauthorized' | 'refused' | 'cancelled';
 
 export class ApiError extends Error {
   override name = 'ApiError';
   readonly kind: ApiErrorKind;
-  /** A `ProblemCode`, `network_error`, `invalid_response` or `cancelled`. */
+  /** A `ProblemCode`, `network_error`, `invalid_response`, `unsupported_response` or `cancelled`. */
   readonly code: string;
   readonly status: number | null;
   readonly problem: Problem | null;
@@ -20,13 +21,19 @@ export class ApiError extends Error {
   }
 }
 
+const receivedProblemSchema = getTolerantSchema(
+  problemSchema.extend({ visit: visitAcknowledgementSchema.optional() }),
+);
+
 export function classifyErrorResponse(status: number, body: unknown): ApiError {
-  const problem = problemSchema.safeParse(body).data;
-  if (status === 401) return new ApiError('unauthorized', 'unauthenticated', status, problem);
+  const problem = receivedProblemSchema.safeParse(body).data;
   if (status >= 500 || status === 408 || status === 429) {
     return new ApiError('server', problem?.code ?? 'service_unavailable', status, problem);
   }
-  if (problem) return new ApiError('refused', problem.code, status, problem);
-  // A proxy or a captive portal answered, so the API has not judged the request.
+  if (problem) {
+    return new ApiError(status === 401 ? 'unauthorized' : 'refused', problem.code, status, problem);
+  }
+  // Without problem details, a proxy or a captive portal answered. Only its size limit is final.
+  if (status === 413) return new ApiError('refused', 'payload_too_large', status);
   return new ApiError('network', 'invalid_response', status);
 }

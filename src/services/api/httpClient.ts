@@ -4,31 +4,33 @@ import {
   DEVICE_TIME_HEADER,
   SERVER_TIME_HEADER,
 } from '@constancia/domain';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { ApiError, classifyErrorResponse } from './apiError';
+import { runControlledRequest, type RequestConfig } from './requestControl';
+import { getTolerantSchema } from './tolerantSchema';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-// A 200 KB photo takes about a minute on a 2G connection.
+// Buffers can hold a whole 200 KB photo, which a 2G link then sends for a minute with no event.
 export const TRANSFER_TIMEOUT_MS = 90_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
   deviceId: string;
-  appVersion?: string;
+  appVersion: string;
   /** Called before each request. Its result receives the response's `X-Server-Time`. */
   startContact?: () => (serverTime: string) => void;
   /** Omitted before sign-in. With null, after an offline unlock, no request is sent. */
   token?: string | null;
   signal?: AbortSignal;
   /** Called with each request's error, or with null on success. Never called after `signal` aborts. */
-  onRequestSettled?: (error: ApiError | null) => void;
+  onRequestSettled?: (error: ApiError | null, request: RequestConfig) => void;
 }
 
 export interface HttpClient {
   requestJson<Schema extends z.ZodType>(
     schema: Schema,
-    config: AxiosRequestConfig,
+    config: RequestConfig,
   ): Promise<z.output<Schema>>;
   getJson<Output>(
     schema: z.ZodType<Output>,
@@ -37,9 +39,7 @@ export interface HttpClient {
     signal?: AbortSignal,
   ): Promise<Output>;
   postJson<Output>(schema: z.ZodType<Output>, url: string, data: object): Promise<Output>;
-  requestBytes(mimeType: string, config: AxiosRequestConfig): Promise<Uint8Array>;
-  /** True when a HEAD request finds content of `mimeType`. Any failure gives false. */
-  probeResource(mimeType: string, config: AxiosRequestConfig): Promise<boolean>;
+  requestBytes(mimeType: string, config: RequestConfig): Promise<Uint8Array>;
 }
 
 function readErrorBody({ config, data }: AxiosResponse): unknown {
@@ -53,6 +53,13 @@ function readErrorBody({ config, data }: AxiosResponse): unknown {
 
 function hasContentType({ headers }: AxiosResponse, mimeType: string): boolean {
   return String(headers['content-type']).startsWith(mimeType);
+}
+
+/** A JSON object comes from an incompatible server, and anything else from a proxy or a portal. */
+function classifyUnreadableResponse(response: AxiosResponse): ApiError {
+  return hasContentType(response, 'application/json') && typeof response.data === 'object'
+    ? new ApiError('server', 'unsupported_response', response.status)
+    : new ApiError('network', 'invalid_response', response.status);
 }
 
 function convertToApiError(error: unknown): ApiError {
@@ -78,31 +85,28 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   });
 
   async function sendRequest<Result>(
-    config: AxiosRequestConfig,
+    config: RequestConfig,
     parseResponse: (response: AxiosResponse) => Result | undefined,
   ): Promise<Result> {
     if (token === null) throw new ApiError('network', 'network_error');
     const recordServerTime = options.startContact?.();
     let outcome: Result | ApiError;
     try {
-      const response = await instance.request({
-        ...config,
-        headers: { ...config.headers, [DEVICE_TIME_HEADER]: new Date().toISOString() },
-      });
+      const headers = { ...config.headers, [DEVICE_TIME_HEADER]: new Date().toISOString() };
+      const response = await runControlledRequest({ ...config, headers }, signal, instance.request);
       recordServerTime?.(String(response.headers[SERVER_TIME_HEADER.toLowerCase()]));
-      outcome =
-        parseResponse(response) ?? new ApiError('network', 'invalid_response', response.status);
+      outcome = parseResponse(response) ?? classifyUnreadableResponse(response);
     } catch (error) {
       outcome = convertToApiError(error);
     }
     if (signal?.aborted || config.signal?.aborted) throw new ApiError('cancelled', 'cancelled');
-    onRequestSettled?.(outcome instanceof ApiError ? outcome : null);
+    onRequestSettled?.(outcome instanceof ApiError ? outcome : null, config);
     if (outcome instanceof ApiError) throw outcome;
     return outcome;
   }
 
   const requestJson: HttpClient['requestJson'] = (schema, config) =>
-    sendRequest(config, ({ data }) => schema.safeParse(data).data);
+    sendRequest(config, ({ data }) => getTolerantSchema(schema).safeParse(data).data);
 
   return {
     requestJson,
@@ -111,12 +115,6 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     requestBytes: (mimeType, config) =>
       sendRequest({ ...config, responseType: 'arraybuffer' }, (response) =>
         hasContentType(response, mimeType) ? new Uint8Array(response.data) : undefined,
-      ),
-    probeResource: async (mimeType, config) =>
-      token !== null &&
-      instance.request({ ...config, method: 'HEAD' }).then(
-        (response) => hasContentType(response, mimeType),
-        () => false,
       ),
   };
 }

@@ -22,8 +22,10 @@ export interface SyncApi {
   createIncident(request: domain.IncidentRequest): Promise<domain.VisitAcknowledgement>;
   /** `formData` has the text field `path` and the part `file`. */
   uploadEvidence(formData: FormData, signal?: AbortSignal): Promise<domain.EvidenceFile>;
-  /** False also when the request fails. */
-  hasEvidence(path: string, signal?: AbortSignal): Promise<boolean>;
+  getUploadDigest(from: string): Promise<{ items: domain.DailyUploadDigest[] }>;
+  listUploads(date: string): Promise<domain.UploadList>;
+  reportDeviceStatus(status: domain.DeviceStatus): Promise<domain.DeviceStatus>;
+  countUnreadNotifications(): Promise<{ unreadCount: number }>;
   markNotificationsRead(ids: string[]): Promise<{ updatedCount: number }>;
   uploadAuditEntries(items: domain.DeviceAuditEntry[]): Promise<{ storedCount: number }>;
   sendAlert(request: domain.AlertRequest): Promise<{ recipientCount: number }>;
@@ -34,18 +36,13 @@ export interface SyncApi {
   decideReviews(request: domain.BulkReviewRequest): Promise<domain.BulkWriteResult>;
 }
 
-export function createSyncApi({
-  requestJson,
-  getJson,
-  postJson,
-  probeResource,
-}: HttpClient): SyncApi {
+export function createSyncApi({ requestJson, getJson, postJson }: HttpClient): SyncApi {
   return {
     listOrderChanges: (params) =>
       requestJson(domain.orderChangesSchema, {
         url: '/orders/changes',
         params,
-        timeout: TRANSFER_TIMEOUT_MS,
+        stallTimeoutMs: TRANSFER_TIMEOUT_MS,
       }),
     listNotifications: (query) => getJson(domain.notificationPageSchema, '/notifications', query),
     changeStatus: (orderId, request) =>
@@ -66,10 +63,19 @@ export function createSyncApi({
         data,
         signal,
         headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: TRANSFER_TIMEOUT_MS,
+        stallTimeoutMs: TRANSFER_TIMEOUT_MS,
       }),
-    hasEvidence: (path, signal) =>
-      probeResource(domain.getEvidenceMimeType(path), { url: `/photos/${path}`, signal }),
+    getUploadDigest: (from) => getJson(domain.uploadDigestSchema, '/uploads/digest', { from }),
+    listUploads: (date) =>
+      requestJson(domain.uploadListSchema, {
+        url: '/uploads',
+        params: { date },
+        stallTimeoutMs: TRANSFER_TIMEOUT_MS,
+      }),
+    reportDeviceStatus: (data) =>
+      requestJson(domain.deviceStatusSchema, { method: 'PUT', url: '/me/device-status', data }),
+    countUnreadNotifications: () =>
+      getJson(domain.unreadCountSchema, '/notifications/unread-count'),
     markNotificationsRead: (ids) =>
       postJson(domain.notificationReadResponseSchema, '/notifications/read', { ids }),
     uploadAuditEntries: (items) =>

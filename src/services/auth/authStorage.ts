@@ -1,14 +1,16 @@
 import { profileSchema } from '@constancia/domain';
 import { z } from 'zod';
 import type { Platform } from '../../platform/platform';
+import { getTolerantSchema } from '../api/tolerantSchema';
 import { clockReadingSchema, readClocks, type ClockReading } from '../clock/clockReading';
 
 const DEVICE_ID_KEY = 'auth/device-id';
 const SIGN_IN_KEY = 'auth/sign-in';
 const LAST_ACTIVITY_KEY = 'auth/last-activity';
+export const SESSION_TOKEN_KEY = 'session-token';
 
 const signInRecordSchema = z.object({
-  profile: profileSchema,
+  profile: getTolerantSchema(profileSchema),
   signedInAtMs: z.number(),
   status: z.enum(['signed_in', 'locked', 'unlocked_offline']),
 });
@@ -24,13 +26,15 @@ export interface AuthStorage {
   getDeviceId(): Promise<string>;
   readRecord(): Promise<SignInRecord | null>;
   writeRecord(record: SignInRecord | null): Promise<void>;
+  readToken(): Promise<string | null>;
+  writeToken(token: string | null): Promise<void>;
   /** `wallTimeMs` is 0 when no activity is stored. */
   readLastActivity(): Promise<ClockReading>;
   writeLastActivity(reading: ClockReading): Promise<void>;
 }
 
 export function createAuthStorage(
-  platform: Pick<Platform, 'keyValueStorage' | 'generateId' | 'idleClock'>,
+  platform: Pick<Platform, 'keyValueStorage' | 'secureStorage' | 'generateId' | 'idleClock'>,
 ): AuthStorage {
   const storage = platform.keyValueStorage;
   return {
@@ -49,6 +53,11 @@ export function createAuthStorage(
       record
         ? storage.setItem(SIGN_IN_KEY, JSON.stringify(record))
         : storage.removeItem(SIGN_IN_KEY),
+    readToken: () => platform.secureStorage.getItem(SESSION_TOKEN_KEY),
+    writeToken: (token) =>
+      token
+        ? platform.secureStorage.setItem(SESSION_TOKEN_KEY, token)
+        : platform.secureStorage.removeItem(SESSION_TOKEN_KEY),
     async readLastActivity() {
       const value: unknown = JSON.parse((await storage.getItem(LAST_ACTIVITY_KEY)) ?? 'null');
       const reading = clockReadingSchema.safeParse(value).data;

@@ -1,38 +1,37 @@
-import type { DeviceAuditAction, SessionEndReason } from '@constancia/domain';
+import type { Profile } from '@constancia/domain';
 import { Mutex } from 'async-mutex';
 import type { Platform } from '../../platform/platform';
 import { readClocks } from '../clock/clockReading';
-import { insertAuditEntry } from '../outbox/deviceAudit';
-import type { SessionPlatform } from '../session/createUserSession';
-import { createUserSession } from '../session/createUserSession';
+import { storeAuditEntry } from '../outbox/deviceAudit';
+import { createUserSession, type SessionPlatform } from '../session/createUserSession';
 import type { UserSession } from '../session/userSession';
-import { openLocalDatabase } from '../storage/localDatabase';
 import { getStorageName } from '../storage/storageName';
-import { readUnsentCount } from '../sync/unsentCount';
+import type { LocalData } from '../sync/localData';
+import { hasUploadToken } from '../sync/outboxRegistry';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
 import type { AuthEvent, AuthPhase } from './authStatus';
-import type { AuthStorage, SignInRecord } from './authStorage';
+import type { SignInRecord } from './authStorage';
 import {
   computeRemainingMs,
   startInactivityMonitor,
   type InactivityMonitor,
 } from './inactivityMonitor';
-import type { TokenRevoker } from './tokenRevoker';
+import { hasPin } from './offlinePin';
+import { getPhoneServices } from './phoneServices';
+import { startUploadTokenRenewal } from './uploadTokenRenewal';
 
 export type AuthPlatform = SessionPlatform &
   Pick<
     Platform,
-    'tokenStorage' | 'signInBrowser' | 'biometrics' | 'idleClock' | 'localNotifications'
+    'secureStorage' | 'signInBrowser' | 'biometrics' | 'idleClock' | 'localNotifications'
   >;
 
-export type SessionEndCause = SessionEndReason | 'unauthorized';
-
-interface SessionLifecycleOptions {
-  platform: AuthPlatform;
-  storage: AuthStorage;
-  tokenRevoker: TokenRevoker;
-  dispatch(event: AuthEvent): void;
-}
+const STATUS_BY_END_CAUSE = {
+  sign_out: 'signed_out',
+  lock: 'locked',
+  unauthorized: 'expired',
+} as const;
+type SessionEndCause = keyof typeof STATUS_BY_END_CAUSE;
 
 export interface SessionLifecycle {
   /** Enters the phase that the previous process left, without waiting for the network. */
@@ -41,7 +40,7 @@ export interface SessionLifecycle {
   beginSession(record: SignInRecord, token: string | null): Promise<void>;
   /** The phase changes before this returns. It never rejects. */
   endSession(cause: SessionEndCause): Promise<void>;
-  /** Releases the open session's resources and leaves it stored, as the end of the process does. */
+  /** Stops uploads and closes the session but leaves it stored, as the end of the process does. */
   suspendSession(): Promise<void>;
   /** Resolves once the storage reflects every phase entered so far. */
   waitForStorage(): Promise<void>;
@@ -49,7 +48,7 @@ export interface SessionLifecycle {
 }
 
 interface OpenSession {
-  session: UserSession;
+  session: UserSession & { data: LocalData };
   token: string | null;
   monitor: InactivityMonitor;
   getRecord(): SignInRecord;
@@ -57,20 +56,40 @@ interface OpenSession {
 }
 
 /** Opens and closes one user's session at a time, and keeps the device's storage in step. */
-export function createSessionLifecycle(options: SessionLifecycleOptions): SessionLifecycle {
-  const { platform, storage, tokenRevoker, dispatch } = options;
-  const { tokenStorage, idleClock } = platform;
+export function createSessionLifecycle(
+  platform: AuthPlatform,
+  dispatch: (event: AuthEvent) => void,
+): SessionLifecycle {
+  const services = getPhoneServices(platform);
+  const { storage, tokenRevoker, registry, uploader } = services;
+  const { idleClock } = platform;
   const mutex = new Mutex();
   const enterPhase = (phase: AuthPhase): void => dispatch({ type: 'phase_entered', phase });
   let current: OpenSession | null = null;
 
+  async function isPinRequired({ id, role, offlineUnlockHours }: Profile): Promise<boolean> {
+    if (role !== 'courier' || offlineUnlockHours === 0) return false;
+    // An unreadable keychain could not store a new PIN either.
+    return !(await hasPin(platform, id).catch(() => true));
+  }
+
   async function attachSession(record: SignInRecord, token: string | null): Promise<void> {
+    const { id: userId, role } = record.profile;
     const lastActivity = await storage.readLastActivity();
-    const session = await createUserSession(platform, record.profile, token, {
-      deviceId: await storage.getDeviceId(),
-      onUnauthorized: () => void endSession('unauthorized'),
+    const needsPin = token !== null && (await isPinRequired(record.profile));
+    const sendsCourierWrites = token !== null && role === 'courier';
+    const { session } = await uploader.attachSession(record.profile, async () => {
+      const session = await createUserSession(platform, record.profile, token, {
+        deviceId: await storage.getDeviceId(),
+        onUnauthorized: () => void endSession('unauthorized'),
+        hasUploadToken: () => hasUploadToken(registry.findSummary(getStorageName(userId))),
+      });
+      // Timers stop in the background, so a background run can precede an overdue lock.
+      const flushOutbox = (): Promise<void> =>
+        current?.monitor.getRemainingMs() === 0 ? endSession('lock') : session.sync.flushOutbox();
+      return { session, data: session.data, sendsCourierWrites, flushOutbox };
     });
-    const { profile, settings } = session.stores;
+    const { profile, settings, syncStatus } = session.stores;
     // The setting applies at once, whereas the profile has it only after an upload.
     const getRecord = (): SignInRecord => ({
       ...record,
@@ -93,81 +112,62 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
         if (biometricEnabled !== previous.biometricEnabled) saveRecord();
       }),
     ];
+    if (sendsCourierWrites) {
+      subscriptions.push(startUploadTokenRenewal(services, record, session.api, syncStatus));
+    }
     current = { session, token, monitor, getRecord, subscriptions };
-    enterPhase({ status: 'signed_in', session });
+    enterPhase({ status: 'signed_in', session, needsPin });
   }
 
-  function detachSession(): OpenSession | null {
-    const detached = current;
+  function takeCurrentSession(): OpenSession | null {
+    const openSession = current;
     current = null;
-    detached?.subscriptions.forEach((unsubscribe) => unsubscribe());
-    return detached;
+    openSession?.subscriptions.forEach((unsubscribe) => unsubscribe());
+    return openSession;
   }
 
   /** Either storage write alone prevents a restore, so a failure of one does not skip the other. */
-  async function clearCredentials(lockedRecord: SignInRecord | null): Promise<void> {
+  async function clearCredentials(
+    lockedRecord: SignInRecord | null,
+    validToken: string | null | undefined,
+  ): Promise<void> {
+    if (validToken) {
+      const reason = lockedRecord ? 'lock' : 'sign_out';
+      await tokenRevoker.storeRevocation(validToken, reason).catch(reportUnexpectedError);
+    }
     const operations = [
       storage.writeRecord(lockedRecord && { ...lockedRecord, status: 'locked' }),
-      tokenStorage.deleteToken(),
+      storage.writeToken(null),
       // Notifications in the system tray can hold addresses.
       platform.localNotifications.clearNotifications(),
     ];
     await Promise.all(operations.map((operation) => operation.catch(reportUnexpectedError)));
   }
 
-  async function revokeToken(token: string | null, reason: SessionEndReason): Promise<boolean> {
-    if (!token) return false;
-    return tokenRevoker.revokeToken({ token, reason, deviceId: await storage.getDeviceId() });
-  }
-
-  /** Stores the entry in the user's own database, from which it uploads when they return. */
-  function recordSessionEvent(record: SignInRecord, action: DeviceAuditAction): Promise<void> {
-    const userId = record.profile.id;
-    return mutex.runExclusive(async () => {
-      if (current?.getRecord().profile.id === userId) {
-        return current.session.sync.recordAudit(action, userId);
-      }
-      const connection = await platform.openSqliteConnection(getStorageName(userId));
-      const database = await openLocalDatabase(connection);
-      await database
-        .write((transaction) =>
-          insertAuditEntry(transaction, platform.generateId(), action, userId),
-        )
-        .finally(() => database.close());
-    });
-  }
-
-  async function reportSessionEnd(
-    record: SignInRecord,
-    token: string | null,
-    reason: SessionEndReason,
-  ): Promise<void> {
-    if (reason === 'lock') {
-      await Promise.all([revokeToken(token, reason), recordSessionEvent(record, 'session.locked')]);
-    } else if (!(await revokeToken(token, reason))) {
-      await recordSessionEvent(record, 'session.signed_out_offline');
-    }
-  }
-
   async function endSession(cause: SessionEndCause): Promise<void> {
-    const ended = detachSession();
-    if (!ended) return;
-    const record = ended.getRecord();
-    const closing = mutex.runExclusive(async () => {
-      await clearCredentials(cause === 'lock' ? record : null);
-      await ended.session.dispose().catch(reportUnexpectedError);
+    const endedSession = takeCurrentSession();
+    if (!endedSession) return;
+    const { session, token } = endedSession;
+    const record = endedSession.getRecord();
+    const closePromise = mutex.runExclusive(async () => {
+      await clearCredentials(
+        cause === 'lock' ? record : null,
+        cause === 'unauthorized' ? null : token,
+      );
+      async function closeSession(): Promise<void> {
+        // The server audits an online sign-out itself, when it revokes the token.
+        const isOffline = !session.stores.syncStatus.getState().isOnline;
+        if (cause === 'lock' || (cause === 'sign_out' && isOffline)) {
+          const action = cause === 'lock' ? 'session.locked' : 'session.signed_out_offline';
+          await storeAuditEntry(session.data, action).catch(reportUnexpectedError);
+        }
+        await session.dispose().catch(reportUnexpectedError);
+      }
+      await uploader.detachSession(closeSession, { isSignedOut: cause === 'sign_out' });
     });
-    if (cause === 'sign_out') {
-      enterPhase({ status: 'signed_out' });
-    } else {
-      enterPhase({
-        status: cause === 'lock' ? 'locked' : 'expired',
-        role: record.profile.role,
-        unsentCount: ended.session.stores.syncStatus.getState().pendingCount,
-      });
-    }
-    await closing;
-    if (cause !== 'unauthorized') runInBackground(reportSessionEnd(record, ended.token, cause));
+    enterPhase({ status: STATUS_BY_END_CAUSE[cause] });
+    await closePromise.catch(reportUnexpectedError);
+    runInBackground(tokenRevoker.sendRevocations());
   }
 
   async function restoreSession(): Promise<void> {
@@ -175,10 +175,9 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
     await storage.getDeviceId();
     const record = await storage.readRecord();
     // An unreadable keychain leaves local work open, and uploads wait for a sign-in or a restart.
-    const token = await tokenStorage.readToken().catch(() => undefined);
+    const token = await storage.readToken().catch(() => undefined);
     if (!record) {
-      await clearCredentials(null);
-      runInBackground(revokeToken(token ?? null, 'sign_out'));
+      await clearCredentials(null, token);
       return enterPhase({ status: 'signed_out' });
     }
 
@@ -190,45 +189,47 @@ export function createSessionLifecycle(options: SessionLifecycleOptions): Sessio
       }
     }
 
-    await clearCredentials(record);
+    await clearCredentials(record, token);
+    await uploader.registerLockedOwner(record.profile).catch(reportUnexpectedError);
     if (record.status !== 'locked') {
-      runInBackground(reportSessionEnd(record, token ?? null, 'lock'));
+      runInBackground(uploader.recordAudit(record.profile.id, 'session.locked'));
     }
-    const { id, role } = record.profile;
-    enterPhase({ status: 'locked', role, unsentCount: await readUnsentCount(platform, id) });
+    enterPhase({ status: 'locked' });
   }
 
-  async function suspendSession(): Promise<void> {
-    const suspended = detachSession();
+  async function closeCurrentSession(): Promise<void> {
+    const openSession = takeCurrentSession();
     enterPhase({ status: 'restoring' });
-    await suspended?.session.dispose();
+    if (openSession) await uploader.detachSession(openSession.session.dispose);
   }
 
   async function beginSession(record: SignInRecord, token: string | null): Promise<void> {
     try {
-      if (current) await suspendSession();
+      if (current) await closeCurrentSession();
       if (token) {
         // In this order, no crash can pair one user's record with another user's token.
         await storage.writeRecord(null);
-        await tokenStorage.writeToken(token);
+        await storage.writeToken(token);
       }
       await storage.writeLastActivity(readClocks(idleClock));
       await storage.writeRecord(record);
       await attachSession(record, token);
-      if (!token) runInBackground(recordSessionEvent(record, 'session.unlocked_offline'));
+      if (!token)
+        runInBackground(uploader.recordAudit(record.profile.id, 'session.unlocked_offline'));
     } catch (error) {
       // A failed offline unlock stays locked, so that it can be tried again without a connection.
-      await clearCredentials(token ? null : record);
+      await clearCredentials(token ? null : record, token);
       if (token) enterPhase({ status: 'signed_out' });
-      runInBackground(revokeToken(token, 'sign_out'));
       throw error;
     }
   }
 
   return {
-    restoreSession: () => mutex.runExclusive(restoreSession),
+    restoreSession: () =>
+      mutex.runExclusive(() => restoreSession().finally(() => uploader.start())),
     beginSession: (record, token) => mutex.runExclusive(() => beginSession(record, token)),
-    suspendSession: () => mutex.runExclusive(suspendSession),
+    suspendSession: () =>
+      mutex.runExclusive(() => closeCurrentSession().finally(() => uploader.stop())),
     endSession,
     waitForStorage: () => mutex.waitForUnlock(),
     getMonitor: () => current?.monitor,

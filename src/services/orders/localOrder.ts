@@ -1,12 +1,13 @@
 import {
   getEffectiveStatus,
+  hasCountedDelivery,
   listApprovalReasons,
   planStatusChange,
   type StatusChange,
   type SyncedOrder,
-  type User,
 } from '@constancia/domain';
 import { isUnsent, type OutboxItem } from '../outbox/outboxItem';
+import type { OutboxOwner } from '../outbox/outboxOwner';
 
 /** An order as the courier sees it: queued changes are applied, and `status` is the effective one. */
 export interface LocalOrder extends SyncedOrder {
@@ -41,7 +42,7 @@ function getStatusChange(item: StatusChangingItem): StatusChange {
 export function applyStatusChange(
   order: SyncedOrder,
   item: StatusChangingItem,
-  user: User,
+  user: OutboxOwner,
 ): SyncedOrder {
   const change = getStatusChange(item);
   // After a lost response, a download can bring the entry while the item is still queued.
@@ -59,7 +60,7 @@ export function applyStatusChange(
 export function buildLocalOrder(
   stored: { content: SyncedOrder; searchText: string },
   items: readonly OutboxItem[],
-  user: User,
+  user: OutboxOwner,
   businessDate: string,
 ): LocalOrder {
   const unsentItems = items.filter(isUnsent);
@@ -74,8 +75,11 @@ export function buildLocalOrder(
       ? { ...order, proofIssue: 'in_review' }
       : applyStatusChange({ ...order, status }, item, user);
   }
-  if (unsentItems.some(({ kind }) => kind === 'mistake'))
-    order = { ...order, proofIssue: 'in_review' };
+  const hasHeldDelivery = items.some(({ kind, state }) => kind === 'delivery' && state === 'held');
+  const isInReview =
+    unsentItems.some(({ kind }) => kind === 'mistake') ||
+    (hasHeldDelivery && !hasCountedDelivery(order));
+  if (isInReview) order = { ...order, proofIssue: 'in_review' };
   return {
     ...order,
     status: getEffectiveStatus(order, businessDate),

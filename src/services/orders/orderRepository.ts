@@ -3,17 +3,19 @@ import {
   buildOrderSearchText,
   canonicalizeCode,
   getBusinessDate,
+  hasCountedDelivery,
   isOpenStatus,
   SYNC_WINDOW_DAYS,
-  type Profile,
   type SyncedOrder,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OwnerSource } from '../outbox/outboxOwner';
 import type { OutboxRepository } from '../outbox/outboxRepository';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
 import type { Queryable, Transaction } from '../storage/localDatabase';
 import { drafts, orders } from '../storage/schema';
+import { readSyncState, writeSyncState } from '../storage/syncState';
 import { buildLocalOrder, type LocalOrder } from './localOrder';
 
 /** Reads the latest orders, and is replaced whenever they change. */
@@ -53,7 +55,7 @@ export class OrderRepository {
 
   constructor(
     private readonly outbox: OutboxRepository,
-    private readonly profile: StoreApi<Profile>,
+    private readonly profile: OwnerSource,
     private readonly businessDate: StoreApi<string>,
   ) {
     outbox.onOrdersChange((orderIds) => this.publishOrders(orderIds));
@@ -111,27 +113,56 @@ export class OrderRepository {
   ): Promise<void> {
     const stored = await this.findRow(transaction, orderId);
     if (!stored || stored.content.version >= version) return;
-    const row = buildStoredOrder({ ...updateOrder(stored.content), version }, stored.isHidden);
-    await upsertRows(transaction, orders, [row]);
-    if (!row.isHidden) this.indexAfterCommit(transaction, [row], []);
+    await this.replaceContent(transaction, stored, { ...updateOrder(stored.content), version });
   }
 
-  /** Deletes finished orders outside the sync window that no draft or outbox item refers to. */
+  /** Covers the time between a mistake report's acknowledgement and the next download. */
+  async storeReportedMistake(transaction: Transaction, orderId: string): Promise<void> {
+    const stored = await this.findRow(transaction, orderId);
+    if (!stored || !hasCountedDelivery(stored.content)) return;
+    await this.replaceContent(transaction, stored, { ...stored.content, proofIssue: 'in_review' });
+  }
+
+  /**
+   * Deletes finished orders outside the sync window, and orders that had already left the courier
+   * at the previous call, unless a draft or an outbox item refers to them.
+   */
   async deleteExpiredOrders(transaction: Transaction): Promise<void> {
     const { businessTimeZone } = this.profile.getState();
     const firstDate = addCalendarDays(this.businessDate.getState(), -SYNC_WINDOW_DAYS);
     const latestExpiryBound = addCalendarDays(firstDate, 2);
-    const draftRows = await transaction.select({ orderId: drafts.orderId }).from(drafts);
-    const draftOrderIds = new Set(draftRows.map(({ orderId }) => orderId));
+    // A draft with several receipts names its other orders only in its content.
+    const draftsJson = JSON.stringify(await transaction.select().from(drafts));
     const expiredIds = [...this.orderById.values()]
-      .filter(({ id, status }) => !isOpenStatus(status) && !draftOrderIds.has(id))
-      .filter(({ id }) => this.outbox.listOrderItems(id).length === 0)
+      .filter(({ status }) => !isOpenStatus(status))
       // Skips the time zone conversion for most orders, because it is slow on Hermes.
       .filter((order) => order.statusChangedAt < latestExpiryBound)
       .filter((order) => getBusinessDate(order.statusChangedAt, businessTimeZone) < firstDate)
-      .map(({ id }) => id);
+      .map(({ id }) => id)
+      .concat(await this.listDepartedOrderIds(transaction))
+      .filter((id) => !draftsJson.includes(JSON.stringify(id)))
+      .filter((id) => this.outbox.listOrderItems(id).length === 0);
     await transaction.delete(orders).where(matchAnyValue(orders.id, expiredIds));
     this.indexAfterCommit(transaction, [], expiredIds);
+  }
+
+  private async replaceContent(
+    transaction: Transaction,
+    { isHidden }: StoredOrder,
+    content: SyncedOrder,
+  ): Promise<void> {
+    const row = buildStoredOrder(content, isHidden);
+    await upsertRows(transaction, orders, [row]);
+    if (!isHidden) this.indexAfterCommit(transaction, [row], []);
+  }
+
+  /** A form can still be open on an order that has only just left, so that one is not listed yet. */
+  private async listDepartedOrderIds(db: Queryable): Promise<string[]> {
+    const previousIds = new Set(JSON.parse((await readSyncState(db, 'departedOrderIds')) ?? '[]'));
+    const rows = await db.select({ id: orders.id }).from(orders).where(eq(orders.isHidden, true));
+    const hiddenIds = rows.map(({ id }) => id);
+    await writeSyncState(db, 'departedOrderIds', JSON.stringify(hiddenIds));
+    return hiddenIds.filter((id) => previousIds.has(id));
   }
 
   /** Applies a new business date, which can return a rescheduled order to pending. */

@@ -8,18 +8,25 @@ import type { SyncApi } from '../api/syncApi';
 import { matchAnyValue } from '../storage/batchStatements';
 import type { LocalDatabase, Queryable } from '../storage/localDatabase';
 import { auditEntries } from '../storage/schema';
+import type { OwnerSource } from './outboxOwner';
 
 export type RecordAudit = (action: DeviceAuditAction, entityId: string) => Promise<void>;
 
-export async function insertAuditEntry(
-  db: Queryable,
-  id: string,
+/** Without `entityId`, the entry is about the database's owner. */
+export async function storeAuditEntry(
+  data: { database: LocalDatabase; profile: OwnerSource; generateId(): string },
   action: DeviceAuditAction,
-  entityId: string,
+  entityId = data.profile.getState().id,
 ): Promise<void> {
   // Validated here because the server would refuse every batch that contains an invalid entry.
   const at = new Date().toISOString();
-  await db.insert(auditEntries).values(deviceAuditEntrySchema.parse({ id, action, entityId, at }));
+  const entry = deviceAuditEntrySchema.parse({ id: data.generateId(), action, entityId, at });
+  await data.database.write((db) => db.insert(auditEntries).values(entry));
+}
+
+export async function hasUnsentAuditEntries(db: Queryable): Promise<boolean> {
+  const rows = await db.select().from(auditEntries).where(isNull(auditEntries.uploadedAt)).limit(1);
+  return rows.length > 0;
 }
 
 export async function uploadAuditEntries(database: LocalDatabase, api: SyncApi): Promise<void> {

@@ -70,7 +70,7 @@ export interface OutboxProgress {
   nextAttemptAtMs: number | null;
   /** An `ApiError.code`, `file_missing` or `approval_required`. Never a response's text. */
   lastError: string | null;
-  /** When the server gave its final answer. It remains when a restore queues the item again. */
+  /** When the server gave its final answer, or when a restore found the item unsent. */
   completedAt: string | null;
   /** The records that a bulk write left unchanged. */
   skippedRecords: BulkWriteResult['skipped'] | null;
@@ -103,6 +103,24 @@ export function isVisit(item: OutboxItem): item is VisitItem {
 export function isCourierWrite(item: OutboxItem): boolean {
   if (item.kind === 'status') return item.payload.status !== 'pending';
   return isVisit(item) || item.kind === 'photo' || item.kind === 'mistake';
+}
+
+/** For an unsent item: true when the server may have lost it, or a write on which it depends. */
+export function isResent({ completedAt }: OutboxItem): boolean {
+  return completedAt !== null;
+}
+
+/** A visit, a file or a mistake report can never be removed while it is unsent. */
+export function isDismissible(item: OutboxItem): boolean {
+  if (item.state === 'superseded') return true;
+  return hasFailed(item) && (!isCourierWrite(item) || (item.kind === 'status' && isResent(item)));
+}
+
+export function buildFinalProgress(
+  state: OutboxItemState,
+  lastError: string | null,
+): Partial<OutboxProgress> {
+  return { state, lastError, nextAttemptAtMs: null, completedAt: new Date().toISOString() };
 }
 
 /** True from an enqueueing with `delayMs` until the first attempt starts. */

@@ -160,10 +160,15 @@ export class OutboxRepository {
     this.indexAfterCommit(transaction, rows);
   }
 
-  /** A decided conflict leaves nothing to explain about the route start that preceded it. */
-  dismissSupersededPredecessors(transaction: Transaction, item: OutboxItem): Promise<void> {
-    const itemIds = this.listOrderItems(getGroupKey(item))
-      .filter(({ state, sequence }) => state === 'superseded' && sequence < item.sequence)
+  /** Removes the route starts in `state` that precede a visit, which has made them irrelevant. */
+  dismissRouteStarts(
+    transaction: Transaction,
+    visitItem: OutboxItem,
+    state: OutboxItem['state'],
+  ): Promise<void> {
+    const itemIds = this.listOrderItems(getGroupKey(visitItem))
+      .filter((item) => item.kind === 'status' && item.state === state)
+      .filter(({ sequence }) => sequence < visitItem.sequence)
       .map(({ id }) => id);
     return this.updateItems(transaction, itemIds, { state: 'dismissed' });
   }

@@ -40,6 +40,7 @@ export interface UserSessionOptions {
   deviceId: string;
   /** Called at most once, and never after `dispose`. */
   onUnauthorized(): void;
+  hasUploadToken?(): boolean;
 }
 
 /** Opens the user's local data and starts syncing. It never waits for the network. */
@@ -47,7 +48,7 @@ export async function createUserSession(
   platform: SessionPlatform,
   initialProfile: Profile,
   token: string | null,
-  { deviceId, onUnauthorized }: UserSessionOptions,
+  { deviceId, onUnauthorized, hasUploadToken = () => false }: UserSessionOptions,
 ): Promise<UserSession & { data: LocalData; api: ApiClient }> {
   const { appLifecycle, generateId, keyValueStorage } = platform;
   const abortController = new AbortController();
@@ -83,8 +84,10 @@ export async function createUserSession(
       deviceId,
       token,
       signal,
-      onRequestSettled: (error) =>
-        error?.kind === 'unauthorized' ? handleUnauthorized() : reachability.recordRequest(error),
+      onRequestSettled: (error, request) =>
+        error?.kind === 'unauthorized'
+          ? handleUnauthorized()
+          : reachability.recordRequest(error, request),
     });
     const api = createApiClient(http);
     const queryClient = createQueryClient();
@@ -102,6 +105,7 @@ export async function createUserSession(
       businessDate,
       status,
       signal,
+      hasUploadToken,
     });
     const { commitWrite, recordAudit } = sync;
     const settings = await openSettingsService({ api, keyValueStorage, profile, recordAudit });

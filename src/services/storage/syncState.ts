@@ -9,8 +9,9 @@ export type SyncStateKey =
   | 'lastSyncAt'
   | 'queryCache'
   | 'supervisorDrafts'
-  | 'verifiedDigests'
-  | 'cleanupDate';
+  | 'departedOrderIds'
+  | 'newestNotificationId'
+  | 'fullVerificationDate';
 
 export async function readSyncState(db: Queryable, key: SyncStateKey): Promise<string | null> {
   const [row] = await db.select().from(syncState).where(eq(syncState.key, key));

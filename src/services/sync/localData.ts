@@ -4,47 +4,79 @@ import type { Platform } from '../../platform/platform';
 import type { EvidenceFiles } from '../../platform/storage';
 import { OrderRepository } from '../orders/orderRepository';
 import { ZoneRepository } from '../orders/zoneRepository';
+import type { OwnerSource } from '../outbox/outboxOwner';
 import { OutboxRepository } from '../outbox/outboxRepository';
 import { openLocalDatabase, type LocalDatabase } from '../storage/localDatabase';
 import { getStorageName } from '../storage/storageName';
 import { EvidenceJournal } from '../visits/evidenceJournal';
 import { VisitRepository } from '../visits/visitRepository';
 
-/** One user's stored data, which uploads and downloads update. */
-export interface LocalData {
-  profile: StoreApi<Profile>;
+export type StoragePlatform = Pick<
+  Platform,
+  'openSqliteConnection' | 'openEvidenceFiles' | 'systemClock' | 'generateId'
+>;
+
+/** An outbox, its files, and the tables that its uploads update. No order is loaded in memory. */
+export interface OutboxData {
+  profile: OwnerSource;
   database: LocalDatabase;
   evidenceFiles: EvidenceFiles;
   evidenceJournal: EvidenceJournal;
   outbox: OutboxRepository;
   orders: OrderRepository;
   visits: VisitRepository;
+  generateId(): string;
+}
+
+/** A signed-in user's stored data, which uploads and downloads update. */
+export interface LocalData extends OutboxData {
+  profile: StoreApi<Profile>;
   zones: ZoneRepository;
 }
 
-export async function openLocalData(
-  platform: Pick<Platform, 'openSqliteConnection' | 'openEvidenceFiles' | 'systemClock'>,
-  profile: StoreApi<Profile>,
-  businessDate: StoreApi<string>,
-): Promise<LocalData> {
-  const storageName = getStorageName(profile.getState().id);
-  const evidenceFiles = platform.openEvidenceFiles(storageName);
-  const database = await openLocalDatabase(await platform.openSqliteConnection(storageName));
-  const evidenceJournal = new EvidenceJournal(database, evidenceFiles);
-  const outbox = new OutboxRepository(platform.systemClock);
-  const orders = new OrderRepository(outbox, profile, businessDate);
-  const visits = new VisitRepository(profile);
-  const zones = new ZoneRepository(profile);
+async function closeOnFailure(database: LocalDatabase, operation: Promise<void>): Promise<void> {
   try {
-    await evidenceJournal.restoreFiles();
-    await database.write(async (transaction) => {
-      await outbox.loadItems(transaction);
-      await orders.loadOrders(transaction);
-      await zones.loadZones(transaction);
-    });
+    await operation;
   } catch (error) {
     await database.close();
     throw error;
   }
-  return { profile, database, evidenceFiles, evidenceJournal, outbox, orders, visits, zones };
+}
+
+export async function openOutboxData(
+  platform: StoragePlatform,
+  storageName: string,
+  profile: OwnerSource,
+  businessDate: StoreApi<string>,
+): Promise<OutboxData> {
+  const evidenceFiles = platform.openEvidenceFiles(storageName);
+  const database = await openLocalDatabase(await platform.openSqliteConnection(storageName));
+  const evidenceJournal = new EvidenceJournal(database, evidenceFiles);
+  const outbox = new OutboxRepository(platform.systemClock);
+  await closeOnFailure(
+    database,
+    evidenceJournal.restoreFiles().then(() => database.write((db) => outbox.loadItems(db))),
+  );
+  const orders = new OrderRepository(outbox, profile, businessDate);
+  const visits = new VisitRepository(profile);
+  const { generateId } = platform;
+  return { profile, database, evidenceFiles, evidenceJournal, outbox, orders, visits, generateId };
+}
+
+export async function openLocalData(
+  platform: StoragePlatform,
+  profile: StoreApi<Profile>,
+  businessDate: StoreApi<string>,
+): Promise<LocalData> {
+  const storageName = getStorageName(profile.getState().id);
+  const data = await openOutboxData(platform, storageName, profile, businessDate);
+  const zones = new ZoneRepository(profile);
+  await closeOnFailure(
+    data.database,
+    data.database.write(async (transaction) => {
+      await data.orders.loadOrders(transaction);
+      await zones.loadZones(transaction);
+    }),
+  );
+  return { ...data, profile, zones };
 }

@@ -1,15 +1,16 @@
-import { MAX_UPLOAD_BATCH_SIZE, type Notification } from '@constancia/domain';
-import { and, desc, eq } from 'drizzle-orm';
+import { DAY_MS, INBOX_SIZE, MAX_UPLOAD_BATCH_SIZE, type Notification } from '@constancia/domain';
+import { and, desc, eq, inArray, lt, ne, notInArray, or, type SQLWrapper } from 'drizzle-orm';
 import type { StoreApi } from 'zustand/vanilla';
 import type { SyncApi } from '../api/syncApi';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
-import type { LocalDatabase, Transaction } from '../storage/localDatabase';
+import type { LocalDatabase, Queryable, Transaction } from '../storage/localDatabase';
 import { notifications } from '../storage/schema';
+import { readSyncState, writeSyncState } from '../storage/syncState';
 import type { SyncEvents } from './syncEvents';
 
-/** The inbox shows this many of the newest notifications. */
-const INBOX_SIZE = 100;
-/** After a long time offline, only the newest notifications interrupt the user. */
+/** A download stops at the page that reaches this far before the newest notification. */
+const MAX_CATCH_UP_MS = 14 * DAY_MS;
+/** After a long time offline, only alerts and the newest notifications interrupt the user. */
 const MAX_ANNOUNCEMENT_COUNT = 3;
 
 export interface Inbox {
@@ -19,12 +20,31 @@ export interface Inbox {
   events: SyncEvents;
 }
 
+function selectNewestIds(db: Queryable): SQLWrapper {
+  const { id, receivedAt } = notifications;
+  return db.select({ id }).from(notifications).orderBy(desc(receivedAt)).limit(INBOX_SIZE);
+}
+
+export async function deleteNotificationsBefore(db: Queryable, cutoff: string): Promise<void> {
+  const { id, receivedAt, readState } = notifications;
+  await db
+    .delete(notifications)
+    .where(
+      and(
+        lt(receivedAt, cutoff),
+        ne(readState, 'read_locally'),
+        notInArray(id, selectNewestIds(db)),
+      ),
+    );
+}
+
 export async function loadNotifications({ store }: Inbox, transaction: Transaction): Promise<void> {
+  const { id, receivedAt, readState } = notifications;
   const rows = await transaction
     .select()
     .from(notifications)
-    .orderBy(desc(notifications.receivedAt))
-    .limit(INBOX_SIZE);
+    .where(or(eq(readState, 'unread'), inArray(id, selectNewestIds(transaction))))
+    .orderBy(desc(receivedAt));
   const inbox = rows.map((row) => ({ ...row.content, read: row.readState !== 'unread' }));
   transaction.afterCommit(() => store.setState(inbox, true));
 }
@@ -56,7 +76,9 @@ export function storeNotifications(
     await upsertRows(transaction, notifications, rows);
     await loadNotifications(inbox, transaction);
     if (!shouldAnnounce) return;
-    const announced = changed.filter(({ read }) => !read).slice(0, MAX_ANNOUNCEMENT_COUNT);
+    const announced = changed
+      .filter(({ read }) => !read)
+      .filter(({ type }, index) => type === 'alert' || index < MAX_ANNOUNCEMENT_COUNT);
     for (const notification of announced.reverse()) {
       transaction.afterCommit(() =>
         inbox.events.emitEvent({ type: 'notification_received', notification }),
@@ -65,13 +87,28 @@ export function storeNotifications(
   });
 }
 
+/** Reads pages until it reaches the newest notification of the previous download. */
 export async function downloadNotifications(
   inbox: Inbox,
   api: SyncApi,
   { shouldAnnounce }: { shouldAnnounce: boolean },
 ): Promise<void> {
-  const { items } = await api.listNotifications({ limit: INBOX_SIZE });
-  if (items.length > 0) await storeNotifications(inbox, items, { shouldAnnounce });
+  const { database } = inbox;
+  let page = await api.listNotifications({ limit: INBOX_SIZE });
+  const [newest] = page.items;
+  if (!newest) return;
+  const knownId = await database.read((db) => readSyncState(db, 'newestNotificationId'));
+  const oldestTimeMs = Date.parse(newest.receivedAt) - MAX_CATCH_UP_MS;
+  const endsDownload = ({ id, receivedAt }: Notification): boolean =>
+    id === knownId || Date.parse(receivedAt) < oldestTimeMs;
+  const received = [...page.items];
+  while (page.nextCursor && !page.items.some(endsDownload)) {
+    page = await api.listNotifications({ limit: INBOX_SIZE, cursor: page.nextCursor });
+    received.push(...page.items);
+  }
+  await storeNotifications(inbox, received, { shouldAnnounce });
+  if (newest.id === knownId) return;
+  await database.write((db) => writeSyncState(db, 'newestNotificationId', newest.id));
 }
 
 export function markNotificationsRead(inbox: Inbox, ids: string[]): Promise<void> {

@@ -34,7 +34,7 @@ async function storePage(
     if (visit.reviewState === 'pending') continue;
     const item = outbox.listOrderItems(visit.orderId).find(({ id }) => id === visit.id);
     if (item?.state !== 'held') continue;
-    await outbox.dismissSupersededPredecessors(transaction, item);
+    await outbox.dismissRouteStarts(transaction, item, 'superseded');
     await outbox.updateItems(transaction, [item.id], { state: 'sent', lastError: null });
   }
 }

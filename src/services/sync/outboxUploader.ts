@@ -1,90 +1,59 @@
-import { isDelayed, isUnsent, type OutboxItem } from '../outbox/outboxItem';
-import { getGroupKey, OutboxRepository, REQUEUED_PROGRESS } from '../outbox/outboxRepository';
+import { isCourierWrite, isDelayed, isUnsent, type OutboxItem } from '../outbox/outboxItem';
+import { getGroupKey, REQUEUED_PROGRESS, type OutboxRepository } from '../outbox/outboxRepository';
 import type { LocalDatabase } from '../storage/localDatabase';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
-import type { Reachability } from './reachability';
-import { sendItem, type SendResult, type Transport } from './sendItem';
+import { findDueFile, findDueRecord, findDueSupervisorWrite } from './dueItems';
+import { sendItem, type CompletedResult, type Transport } from './sendItem';
 
 const MAX_CONCURRENT_UPLOADS = 5;
 // Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
 const MAX_CONSECUTIVE_FAILURES = 5;
+/** As many photos share the link as it can carry in this time. */
+const TARGET_PHOTO_DURATION_MS = 15_000;
 
 /** The request in flight for each group key, oldest first. */
 type ActiveUploads = Map<string, AbortController>;
 
-interface CompletedUpload {
-  item: OutboxItem;
-  result: Exclude<SendResult, { type: 'interrupted' }>;
-}
+export type ItemPredicate = (item: OutboxItem) => boolean;
 
-export interface UploaderDependencies extends Transport {
+export const isTransientFailure: ItemPredicate = ({ state }) => state !== 'refused';
+
+const isPhoto: ItemPredicate = (item) =>
+  item.kind === 'photo' && item.payload.path.endsWith('.jpg');
+
+export interface UploaderOptions extends Transport {
   database: LocalDatabase;
   outbox: OutboxRepository;
-  reachability: Pick<Reachability, 'isDisconnected'>;
+  /** Stops the uploader. It must also cancel the requests of `api`. */
   signal: AbortSignal;
-}
-
-export interface UploaderHandlers {
-  storeResult(upload: CompletedUpload): Promise<void>;
-  /** When given, the answered writes of a flush are stored after one shared call. */
-  beforeStoringResults?: () => Promise<void>;
-  onActivityChange(): void;
+  /** False for the items that the token of `api` must not send. */
+  canSend: ItemPredicate;
+  storeResult(item: OutboxItem, result: CompletedResult): Promise<void>;
+  /** While it returns true, a failure consumes no attempt. */
+  isDisconnected?(): boolean;
+  onActivityChange?(): void;
   /** The server has answered one or more records, and no other record is in flight. */
-  onRecordsAnswered(): void;
+  onRecordsAnswered?(): void;
 }
 
-function isDue(item: OutboxItem, outbox: OutboxRepository): boolean {
-  return item.state === 'queued' && outbox.getRemainingDelayMs(item) === 0;
-}
-
-/** A record waits for the earlier records of its order, except those that the server refused. */
-function findDueRecord(
-  group: readonly OutboxItem[],
-  outbox: OutboxRepository,
-): OutboxItem | undefined {
-  const record = group.find(
-    ({ kind, state }) => kind !== 'photo' && (state === 'queued' || state === 'flagged'),
-  );
-  return record && isDue(record, outbox) ? record : undefined;
-}
-
-/** A file waits only until the server has stored its visit. */
-function findDueFile(
-  group: readonly OutboxItem[],
-  outbox: OutboxRepository,
-): OutboxItem | undefined {
-  return group.find(
-    (item) =>
-      item.kind === 'photo' &&
-      isDue(item, outbox) &&
-      !group.some((other) => other.id === item.payload.visitId && isUnsent(other)),
-  );
-}
-
-/** Schedules the outbox's requests. It stops when `dependencies.signal` aborts. */
+/** Schedules the requests of one outbox. */
 export class OutboxUploader {
   private readonly recordUploads: ActiveUploads = new Map();
   private readonly fileUploads: ActiveUploads = new Map();
-  /** Answered writes by group key, until `storeDeferredResults` stores them. */
-  private readonly deferredUploads = new Map<string, CompletedUpload>();
   private readonly idleCallbacks: (() => void)[] = [];
+  private activePhotoCount = 0;
+  /** Starts at 1, because the speed of the link is unknown until a photo has been sent. */
+  private maxPhotoCount = 1;
   private consecutiveFailureCount = 0;
   private hasAnsweredRecords = false;
-  private isStoringDeferredResults = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(
-    private readonly dependencies: UploaderDependencies,
-    private readonly handlers: UploaderHandlers,
-  ) {
-    dependencies.signal.addEventListener('abort', () => {
-      clearTimeout(this.retryTimer);
-      for (const upload of this.fileUploads.values()) upload.abort();
-    });
+  constructor(private readonly options: UploaderOptions) {
+    options.signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
   }
 
   isUploading(): boolean {
-    return this.countActiveUploads() > 0 || this.deferredUploads.size > 0;
+    return this.countActiveUploads() > 0;
   }
 
   /** Sends the items that are due, and resolves when no request is in flight. */
@@ -96,13 +65,13 @@ export class OutboxUploader {
     });
   }
 
-  /** Restarts the retry schedule of the unsent items that match, and flushes the outbox. */
-  async retryItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
-    const { database, outbox } = this.dependencies;
+  /** Restarts the retry schedule of the failed items that match, and flushes the outbox. */
+  async retryItems(predicate: ItemPredicate): Promise<void> {
+    const { database, outbox, canSend } = this.options;
     const listItemIds = (): string[] =>
       outbox
         .listItems()
-        .filter((item) => isUnsent(item) && item.attempts > 0 && predicate(item))
+        .filter((item) => isUnsent(item) && item.attempts > 0 && canSend(item) && predicate(item))
         .map(({ id }) => id);
     // An upload's failure can be waiting to be stored, so the list is read again in the transaction.
     if (this.isUploading() || listItemIds().length > 0) {
@@ -118,112 +87,99 @@ export class OutboxUploader {
   }
 
   private dispatchUploads(): void {
-    const { outbox } = this.dependencies;
-    const isActive = !this.dependencies.signal.aborted;
-    if (isActive && this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) {
-      this.preemptFileUpload(outbox);
-      this.startUploads(this.recordUploads, findDueRecord, outbox);
-      this.startUploads(this.fileUploads, findDueFile, outbox);
-    }
-    if (isActive) this.scheduleRetry(outbox);
-    if (
-      this.deferredUploads.size > 0 &&
-      this.recordUploads.size === 0 &&
-      !this.isStoringDeferredResults
-    ) {
-      runInBackground(this.storeDeferredResults());
+    if (!this.options.signal.aborted) {
+      // In this order, an item that becomes due between the two calls is missed by neither.
+      this.scheduleRetry();
+      if (this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) this.startDueUploads();
     }
     if (this.hasAnsweredRecords && this.recordUploads.size === 0) {
       this.hasAnsweredRecords = false;
-      this.handlers.onRecordsAnswered();
+      this.options.onRecordsAnswered?.();
     }
-    this.handlers.onActivityChange();
+    this.options.onActivityChange?.();
     if (this.isUploading()) return;
     for (const callback of this.idleCallbacks.splice(0)) callback();
   }
 
-  /** Slow photos never delay a record: when they hold every slot, the newest one is cancelled. */
-  private preemptFileUpload(outbox: OutboxRepository): void {
-    if (this.fileUploads.size < MAX_CONCURRENT_UPLOADS) return;
-    const groups = [...this.dependencies.outbox.listGroups()];
-    if (groups.some((group) => findDueRecord(group, outbox))) {
-      [...this.fileUploads.values()].pop()?.abort();
+  private startDueUploads(): void {
+    const { recordUploads, fileUploads } = this;
+    const { outbox, canSend } = this.options;
+    const hasCapacity = (): boolean => this.countActiveUploads() < MAX_CONCURRENT_UPLOADS;
+    const canSendFile: ItemPredicate = (item) =>
+      canSend(item) && (!isPhoto(item) || this.activePhotoCount < this.maxPhotoCount);
+
+    const supervisorWrite = recordUploads.size === 0 && findDueSupervisorWrite(outbox);
+    if (supervisorWrite && canSend(supervisorWrite))
+      this.startUpload(recordUploads, supervisorWrite);
+
+    for (const group of outbox.listGroups()) {
+      const record = findDueRecord(outbox, group);
+      if (!record || !isCourierWrite(record) || !canSend(record)) continue;
+      // Slow files never delay a record: when they hold every slot, the newest one is cancelled.
+      if (fileUploads.size >= MAX_CONCURRENT_UPLOADS) [...fileUploads.values()].pop()?.abort();
+      if (!hasCapacity()) return;
+      this.startUpload(recordUploads, record);
+    }
+
+    for (const group of outbox.listGroups()) {
+      if (!hasCapacity()) return;
+      const file = findDueFile(outbox, group, canSendFile);
+      if (file) this.startUpload(fileUploads, file);
     }
   }
 
-  private startUploads(
-    uploads: ActiveUploads,
-    findDueItem: typeof findDueRecord,
-    outbox: OutboxRepository,
-  ): void {
-    for (const group of this.dependencies.outbox.listGroups()) {
-      if (this.countActiveUploads() >= MAX_CONCURRENT_UPLOADS) return;
-      const item = findDueItem(group, outbox);
-      if (!item || uploads.has(getGroupKey(item))) continue;
-      if (this.deferredUploads.has(getGroupKey(item))) continue;
-      const controller = new AbortController();
-      uploads.set(getGroupKey(item), controller);
-      runInBackground(
-        this.uploadItem(item, controller.signal).finally(() => {
-          uploads.delete(getGroupKey(item));
+  private startUpload(uploads: ActiveUploads, item: OutboxItem): void {
+    const groupKey = getGroupKey(item);
+    if (uploads.has(groupKey)) return;
+    const controller = new AbortController();
+    uploads.set(groupKey, controller);
+    if (isPhoto(item)) this.activePhotoCount += 1;
+    runInBackground(
+      this.uploadItem(item, controller.signal)
+        .catch((error: unknown) => {
+          // The item is still due, as on a full disk, so continuing would send it in a tight loop.
+          this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
+          reportUnexpectedError(error);
+        })
+        .then(() => {
+          uploads.delete(groupKey);
+          if (isPhoto(item)) this.activePhotoCount -= 1;
           this.dispatchUploads();
         }),
-      );
-    }
+    );
+  }
+
+  /** Ends the time in which the item can be withdrawn. Returns false if a withdrawal came first. */
+  private async releaseDelayedItem(item: OutboxItem): Promise<boolean> {
+    const { database, outbox } = this.options;
+    await database.write((db) => outbox.updateItems(db, [item.id], { nextAttemptAtMs: null }));
+    return outbox.listOrderItems(getGroupKey(item)).some(({ id }) => id === item.id);
   }
 
   private async uploadItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
-    const { dependencies } = this;
-    if (isDelayed(item)) {
-      const { database, outbox } = dependencies;
-      await database.write((db) => outbox.updateItems(db, [item.id], { nextAttemptAtMs: null }));
-      if (!outbox.listItems().some(({ id }) => id === item.id)) return;
-    }
-    const result = await sendItem(dependencies, item, signal);
+    if (isDelayed(item) && !(await this.releaseDelayedItem(item))) return;
+    const startedAtMs = Date.now();
+    const result = await sendItem(this.options, item, signal);
     if (result.type === 'interrupted') return;
     const hasFailed = result.type === 'failed';
-    if (hasFailed && dependencies.reachability.isDisconnected) {
-      // Time without a connection consumes no attempts.
+    if (isPhoto(item)) this.adaptPhotoConcurrency(hasFailed ? Infinity : Date.now() - startedAtMs);
+    if (hasFailed && this.options.isDisconnected?.()) {
       this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
       return;
     }
-    if (!hasFailed && this.handlers.beforeStoringResults) {
-      this.consecutiveFailureCount = 0;
-      this.deferredUploads.set(getGroupKey(item), { item, result });
-    } else {
-      await this.storeResult({ item, result });
-    }
+    await this.options.storeResult(item, result);
+    this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
+    if (!hasFailed && item.kind !== 'photo') this.hasAnsweredRecords = true;
   }
 
-  /** After a crash before their results are stored, the writes are replayed. */
-  private async storeDeferredResults(): Promise<void> {
-    this.isStoringDeferredResults = true;
-    const uploads = [...this.deferredUploads];
-    await this.handlers.beforeStoringResults?.().catch(reportUnexpectedError);
-    for (const [groupKey, upload] of uploads) {
-      await this.storeResult(upload);
-      this.deferredUploads.delete(groupKey);
-    }
-    this.isStoringDeferredResults = false;
-    this.dispatchUploads();
+  private adaptPhotoConcurrency(durationMs: number): void {
+    const photosPerMs = this.activePhotoCount / Math.max(durationMs, 1);
+    this.maxPhotoCount = Math.max(1, Math.floor(photosPerMs * TARGET_PHOTO_DURATION_MS));
   }
 
-  private async storeResult({ item, result }: CompletedUpload): Promise<void> {
-    const hasFailed = result.type === 'failed';
-    try {
-      await this.handlers.storeResult({ item, result });
-      this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
-      if (!hasFailed && item.kind !== 'photo') this.hasAnsweredRecords = true;
-    } catch (error) {
-      // The item is still due, as on a full disk, so continuing would send it in a tight loop.
-      this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
-      reportUnexpectedError(error);
-    }
-  }
-
-  private scheduleRetry(outbox: OutboxRepository): void {
+  private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
-    const delayMs = outbox.getNextDelayMs();
+    const delayMs = this.options.outbox.getNextDelayMs();
     if (delayMs === Infinity) return;
     this.retryTimer = setTimeout(() => runInBackground(this.flushOutbox()), delayMs);
   }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiError } from '../api/apiError';
+import type { RequestConfig } from '../api/requestControl';
 import type { SyncStatus } from './syncStatus';
 
 /** Combines the device's connectivity report, which can be wrong, with the results of requests. */
@@ -22,12 +23,16 @@ export class Reachability {
     this.publishOnlineState(isConnected);
   }
 
-  /** A 5xx alone is no outage: one item can fail while the server accepts every other request. */
-  recordRequest(error: ApiError | null): void {
+  /**
+   * Only a request with no response at all starts an outage, and never that of a file. Any other
+   * failure can be specific to one item, which each later success would then send again.
+   */
+  recordRequest(error: ApiError | null, { data }: RequestConfig): void {
+    if (error && data instanceof FormData) return;
     const hasResponse = error?.kind !== 'network';
     this.publishOnlineState(hasResponse);
     if (hasResponse) this.isDisconnected = false;
-    else this.recordOutage();
+    if (error?.status === null) this.recordOutage();
     if (error || !this.hasOutage) return;
     this.hasOutage = false;
     this.recoveryHandler?.();

@@ -7,7 +7,7 @@ import type {
 import type { EvidenceFiles } from '../../platform/storage';
 import { ApiError } from '../api/apiError';
 import type { SyncApi } from '../api/syncApi';
-import type { OutboxItem } from '../outbox/outboxItem';
+import { isResent, isVisit, type OutboxItem } from '../outbox/outboxItem';
 
 export interface Transport {
   api: SyncApi;
@@ -28,6 +28,9 @@ export type SendResult =
   | { type: 'failed'; errorCode: string }
   /** The session ended, or a record took the file's slot. The item is unchanged. */
   | { type: 'interrupted' };
+
+export type CompletedResult = Exclude<SendResult, { type: 'interrupted' }>;
+export type ResultOf<Type> = Extract<SendResult, { type: Type }>;
 
 async function sendFile(
   transport: Transport,
@@ -50,6 +53,7 @@ async function sendRequest(
   signal?: AbortSignal,
 ): Promise<SendResult> {
   const { api } = transport;
+  const resendFields = isResent(item) && { isResent: true };
   const acceptOrder = (order: OrderAcknowledgement): SendResult => ({
     type: 'accepted',
     orderVersion: order.version,
@@ -64,24 +68,22 @@ async function sendRequest(
       : { type: 'accepted' };
   switch (item.kind) {
     case 'delivery':
-      return acceptVisit(await api.createDelivery(item.payload));
+      return acceptVisit(await api.createDelivery({ ...item.payload, ...resendFields }));
     case 'incident':
-      return acceptVisit(await api.createIncident(item.payload));
+      return acceptVisit(await api.createIncident({ ...item.payload, ...resendFields }));
     case 'status':
-      return acceptOrder(await api.changeStatus(item.orderId, item.payload));
+      return acceptOrder(
+        await api.changeStatus(item.orderId, { ...item.payload, ...resendFields }),
+      );
     case 'assignment':
       return acceptOrder(await api.assignOrder(item.orderId, item.payload));
     case 'photo':
-      // After a restore from backup, the server still has most of a month's photos.
-      if (item.completedAt && (await api.hasEvidence(item.payload.path, signal))) {
-        return { type: 'accepted' };
-      }
       return sendFile(transport, item.payload.path, signal);
     case 'priority':
       await api.changePriority(item.orderId, item.payload);
       return { type: 'accepted' };
     case 'review':
-      await api.decideReview(item.payload);
+      await api.decideReview({ ...item.payload, ...resendFields });
       return { type: 'accepted' };
     case 'position_reset':
       await api.resetPosition(item.orderId, item.payload);
@@ -93,7 +95,7 @@ async function sendRequest(
     case 'bulk_priority':
       return acceptBulkWrite(await api.changePriorities(item.payload));
     case 'bulk_review':
-      return acceptBulkWrite(await api.decideReviews(item.payload));
+      return acceptBulkWrite(await api.decideReviews({ ...item.payload, ...resendFields }));
     case 'alert':
       await api.sendAlert(item.payload);
       return { type: 'accepted' };
@@ -114,8 +116,7 @@ export async function sendItem(
     const { kind, code: errorCode, problem } = error;
     if (kind === 'cancelled' || kind === 'unauthorized') return { type: 'interrupted' };
     if (kind !== 'refused') return { type: 'failed', errorCode };
-    const isVisit = item.kind === 'delivery' || item.kind === 'incident';
-    if (isVisit && errorCode === 'order_conflict' && problem?.visit) {
+    if (isVisit(item) && errorCode === 'order_conflict' && problem?.visit) {
       return { type: 'held', visit: problem.visit };
     }
     return { type: 'refused', errorCode, currentOrder: problem?.order };

@@ -1,13 +1,14 @@
 import type { Notification } from '@constancia/domain';
 import type { OutboxItem } from '../outbox/outboxItem';
 
-export type SyncEvent =
+export type OutboxEvent =
   /** A courier's write received a 409. */
   | { type: 'order_reassigned'; item: OutboxItem }
   /** A write without evidence was refused; `item.lastError` says why. */
   | { type: 'write_superseded'; item: OutboxItem }
-  | { type: 'review_already_decided'; item: OutboxItem }
-  | { type: 'notification_received'; notification: Notification };
+  | { type: 'review_already_decided'; item: OutboxItem };
+
+export type SyncEvent = OutboxEvent | { type: 'notification_received'; notification: Notification };
 
 export type SyncEventHandler = (event: SyncEvent) => void;
 

@@ -1,28 +1,24 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../../platform/platform';
-import type { SyncApi } from '../api/syncApi';
 import { uploadAuditEntries } from '../outbox/deviceAudit';
+import { isCourierWrite } from '../outbox/outboxItem';
 import { getGroupKey } from '../outbox/outboxRepository';
-import type { SettingsService } from '../settings/settingsService';
-import { writeSyncState } from '../storage/syncState';
 import { coalesceRuns } from '../tasks/coalesceRuns';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
-import type { LocalData } from './localData';
+import { createDownloads, type DownloadDependencies } from './downloads';
 import {
   downloadNotifications,
   storeNotifications,
   uploadReadReceipts,
   type Inbox,
 } from './notificationInbox';
-import { downloadOrderChanges } from './orderDownload';
-import { OutboxUploader } from './outboxUploader';
+import {
+  isTransientFailure,
+  OutboxUploader,
+  type ItemPredicate,
+  type UploaderOptions,
+} from './outboxUploader';
 import { subscribeToPush, type PushCredentials } from './pushSubscription';
-import { refreshQueries } from './queryCache';
-import type { Reachability } from './reachability';
-import { deleteExpiredData } from './retention';
-import { storeUploadResult } from './storeUploadResult';
-import type { SyncStatus } from './syncStatus';
+import { isAwaitingLostWrite } from './storeRefusal';
 
 export const SYNC_INTERVAL_MS = 5 * 60_000;
 
@@ -31,132 +27,113 @@ export interface SyncScheduler {
   requestUpload(): void;
   /** The same for profile fields, read receipts and audit entries. */
   requestMetadataUpload(): void;
+  /** Sends every item that was not refused, without waiting for its retry time. */
+  flushOutbox(): Promise<void>;
   retryItem(itemId: string): Promise<void>;
   syncNow(): Promise<void>;
 }
 
-export interface SchedulerDependencies {
+export interface SchedulerDependencies extends DownloadDependencies {
   platform: Pick<Platform, 'appLifecycle' | 'connectivity' | 'createPushChannel'>;
-  api: SyncApi;
-  data: LocalData;
   inbox: Inbox;
-  settings: SettingsService;
-  queryClient: QueryClient;
-  reachability: Reachability;
-  businessDate: StoreApi<string>;
-  status: StoreApi<SyncStatus>;
   signal: AbortSignal;
+  storeResult: UploaderOptions['storeResult'];
+  /** True when the phone's uploader can send what a promoted courier recorded before. */
+  hasUploadToken(): boolean;
+  /** With true, uploads wait for the first verification, so that lost records go first. */
+  isNewEpoch: boolean;
 }
 
-/** Decides when to upload and download. It runs until `signal` aborts. */
+/** Decides when a session uploads and downloads. It runs until `signal` aborts. */
 export function startSyncScheduler(
   dependencies: SchedulerDependencies,
   pushCredentials: PushCredentials,
 ): SyncScheduler {
-  const { api, businessDate, data, inbox, platform, queryClient } = dependencies;
-  const { reachability, settings, signal, status } = dependencies;
-  const { database, profile } = data;
-  const isCourier = profile.getState().role === 'courier';
-  let activeSyncCount = 0;
-  let cleanupDate: string | null = null;
+  const { api, data, inbox, platform, reachability, settings, signal, status } = dependencies;
+  const isCourier = data.profile.getState().role === 'courier';
+  let areUploadsPaused = dependencies.isNewEpoch && isCourier;
+  let activeTaskCount = 0;
+  let reportedUnsentCount: number | null = null;
 
   function publishActivity(): void {
-    const isSyncing = activeSyncCount > 0 || uploader.isUploading();
-    if (isSyncing !== status.getState().isSyncing) {
-      status.setState({ isSyncing });
-    }
+    const isSyncing = activeTaskCount > 0 || uploader.isUploading();
+    if (isSyncing !== status.getState().isSyncing) status.setState({ isSyncing });
   }
 
-  async function recordDownload(download: Promise<void>): Promise<void> {
-    const isFirstDownload = status.getState().firstDownload !== 'done';
-    if (isFirstDownload) status.setState({ firstDownload: 'loading' });
-    try {
-      await download;
-    } catch (error) {
-      if (isFirstDownload) status.setState({ firstDownload: 'failed' });
-      reachability.recordOutage();
-      throw error;
-    }
-    const lastSyncAt = new Date().toISOString();
-    status.setState({ lastSyncAt, firstDownload: 'done' });
-    await database.write((db) => writeSyncState(db, 'lastSyncAt', lastSyncAt));
-    // Only after a download has confirmed that the server was not restored from a backup.
-    if (cleanupDate === businessDate.getState()) return;
-    cleanupDate = businessDate.getState();
-    await deleteExpiredData(data);
+  async function trackActivity(task: Promise<unknown>): Promise<void> {
+    activeTaskCount += 1;
+    publishActivity();
+    await task.catch(reportUnexpectedError);
+    activeTaskCount -= 1;
+    publishActivity();
   }
 
-  const refreshData = coalesceRuns(async () => {
-    if (isCourier)
-      await recordDownload(
-        downloadOrderChanges({ ...data, api, businessDate, status }, requestUpload),
-      );
-    await refreshQueries(queryClient);
-  });
+  const retryItems = (predicate: ItemPredicate): Promise<void> =>
+    trackActivity(uploader.retryItems((item) => predicate(item) || isAwaitingLostWrite(item)));
+  const flushOutbox = (): Promise<void> => retryItems(isTransientFailure);
+  const downloads = createDownloads(dependencies, () => void flushOutbox());
   // On a new phone, the backlog fills the inbox without a toast for each entry.
   const refreshNotifications = coalesceRuns(() =>
     downloadNotifications(inbox, api, { shouldAnnounce: status.getState().lastSyncAt !== null }),
   );
-  const syncProfile = coalesceRuns(async () => {
-    const previousProfile = profile.getState();
-    // A supervisor has no order download, so the profile request marks the last sync.
-    await (isCourier ? settings.syncProfile() : recordDownload(settings.syncProfile()));
-    if (profile.getState() === previousProfile) return;
-    await database.write((transaction) => data.zones.loadZones(transaction));
-  });
   const syncReadReceipts = coalesceRuns(() => uploadReadReceipts(inbox, api));
-  const syncAuditEntries = coalesceRuns(() => uploadAuditEntries(database, api));
+  const syncAuditEntries = coalesceRuns(() => uploadAuditEntries(data.database, api));
+  const reportUnsentCount = coalesceRuns(async () => {
+    if (!isCourier) return;
+    reportedUnsentCount = status.getState().pendingCount;
+    await api.reportDeviceStatus({ unsentCount: reportedUnsentCount });
+  });
 
-  const uploader = new OutboxUploader(
-    { ...data, api, reachability, signal },
-    {
-      storeResult: ({ item, result }) => storeUploadResult(data, inbox.events, item, result),
-      // Screens overlay a supervisor's queued writes, which must stay queued until the refetch ends.
-      beforeStoringResults: isCourier ? undefined : () => refreshQueries(queryClient),
-      onActivityChange: publishActivity,
-      onRecordsAnswered: () => {
-        if (isCourier) runInBackground(refreshData());
-      },
+  const uploader = new OutboxUploader({
+    ...data,
+    api,
+    signal,
+    storeResult: dependencies.storeResult,
+    canSend: (item) =>
+      isCourier ? !areUploadsPaused : !isCourierWrite(item) || !dependencies.hasUploadToken(),
+    isDisconnected: () => reachability.isDisconnected,
+    onRecordsAnswered: () => void downloads.refreshData(),
+    onActivityChange() {
+      // Between syncs, only the end of a reported backlog is sent, so a delivery adds no request.
+      if (reportedUnsentCount && status.getState().pendingCount === 0) void reportUnsentCount();
+      publishActivity();
     },
-  );
+  });
 
-  async function syncAll(upload: Promise<void>): Promise<void> {
-    activeSyncCount += 1;
-    publishActivity();
+  async function resumeUploads(): Promise<void> {
+    if (!areUploadsPaused) return;
+    areUploadsPaused = false;
+    await uploader.flushOutbox();
+  }
+
+  function syncAll(shouldRetry: ItemPredicate): Promise<void> {
     push.ensureRegistered();
-    await Promise.all([
-      upload.catch(reportUnexpectedError),
-      refreshData(),
-      refreshNotifications(),
-      syncProfile(),
-      syncReadReceipts(),
-      syncAuditEntries(),
-    ]);
-    activeSyncCount -= 1;
-    publishActivity();
+    return trackActivity(
+      Promise.all([
+        retryItems(shouldRetry),
+        downloads.refreshAndVerify().then(resumeUploads),
+        refreshNotifications(),
+        downloads.syncProfile(),
+        syncReadReceipts(),
+        syncAuditEntries(),
+        reportUnsentCount(),
+      ]),
+    );
   }
 
-  function requestUpload(): void {
-    if (!reachability.isDisconnected) runInBackground(uploader.flushOutbox());
-  }
-
-  const retryAllItems = (): Promise<void> => uploader.retryItems(() => true);
-  const retryTransientFailures = (): Promise<void> =>
-    uploader.retryItems(({ state }) => state !== 'refused');
+  const syncNow = (): Promise<void> => syncAll(() => true);
   // These attempts are made whatever the connectivity report says, because it can be wrong.
-  const syncOnSchedule = (): void => runInBackground(syncAll(uploader.flushOutbox()));
+  const syncOnSchedule = (): void => void syncAll(() => false);
 
   const push = subscribeToPush(dependencies, pushCredentials, {
-    onDataChanged: () => runInBackground(refreshData()),
+    onDataChanged: () => void downloads.refreshData(),
     onNotification: (notification) =>
       runInBackground(storeNotifications(inbox, [notification], { shouldAnnounce: true })),
     onConnected: () =>
-      runInBackground(
-        Promise.all([retryTransientFailures(), refreshData(), refreshNotifications()]),
-      ),
+      void Promise.all([flushOutbox(), downloads.refreshData(), refreshNotifications()]),
   });
 
-  reachability.onRecovery(() => runInBackground(retryTransientFailures()));
+  reachability.onRecovery(() => void flushOutbox());
   const interval = setInterval(syncOnSchedule, SYNC_INTERVAL_MS);
   const removeForegroundHandler = platform.appLifecycle.onForegroundChange((isForeground) => {
     if (!isForeground) return;
@@ -169,7 +146,7 @@ export function startSyncScheduler(
     reachability.recordConnectivity(isConnected);
     if (!isReconnection) return;
     push.reconnect();
-    runInBackground(syncAll(retryTransientFailures()));
+    void syncAll(isTransientFailure);
   });
   signal.addEventListener('abort', () => {
     clearInterval(interval);
@@ -177,19 +154,24 @@ export function startSyncScheduler(
     removeConnectionHandler();
   });
 
-  runInBackground(syncAll(retryAllItems()));
+  void syncNow();
 
   return {
-    requestUpload,
+    flushOutbox,
+    syncNow,
+    requestUpload() {
+      if (reachability.isDisconnected) return;
+      // A supervisor's new write waits behind any failed one, so that one is tried again at once.
+      runInBackground(isCourier ? uploader.flushOutbox() : uploader.retryItems(isTransientFailure));
+    },
     requestMetadataUpload() {
       if (reachability.isDisconnected) return;
-      if (settings.hasUnsentProfileUpdate()) runInBackground(syncProfile());
-      runInBackground(Promise.all([syncReadReceipts(), syncAuditEntries()]));
+      if (settings.hasUnsentProfileUpdate()) void downloads.syncProfile();
+      void Promise.all([syncReadReceipts(), syncAuditEntries()]);
     },
     async retryItem(itemId) {
       const item = data.outbox.listItems().find(({ id }) => id === itemId);
       if (item) await uploader.retryItems((other) => getGroupKey(other) === getGroupKey(item));
     },
-    syncNow: () => syncAll(retryAllItems()),
   };
 }

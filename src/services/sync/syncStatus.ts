@@ -6,6 +6,8 @@ export interface SyncStatus extends OutboxCounts {
   isSyncing: boolean;
   firstDownload: 'loading' | 'failed' | 'done';
   lastSyncAt: string | null;
+  /** The error code of the latest download, if it failed. */
+  downloadError: string | null;
   isPushConnected: boolean;
 }
 
@@ -19,6 +21,7 @@ export function createSyncStatusStore(
     isSyncing: false,
     firstDownload: hasToken ? 'loading' : 'failed',
     lastSyncAt: null,
+    downloadError: null,
     isPushConnected: false,
   }));
   outboxCounts.subscribe((counts) => store.setState(counts));

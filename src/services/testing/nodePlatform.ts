@@ -107,7 +107,6 @@ export function createNodePlatform(overrides: Partial<SessionPlatform> = {}) {
     biometrics: { isAvailable: async () => false, authenticate: async () => 'unavailable' },
     photoCapture: {
       capturePhoto: async () => ({ type: 'denied' }),
-      recoverPendingPhoto: async () => null,
     },
     ...overrides,
   };

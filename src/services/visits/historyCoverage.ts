@@ -28,6 +28,13 @@ export async function extendHistoryCoverage(db: Queryable, range: DateRange): Pr
   await writeSyncState(db, 'historyRanges', JSON.stringify(ranges));
 }
 
+export async function trimHistoryCoverage(db: Queryable, firstDate: string): Promise<void> {
+  const ranges = (await readCoveredRanges(db))
+    .filter(({ to }) => to >= firstDate)
+    .map(({ from, to }) => ({ from: from < firstDate ? firstDate : from, to }));
+  await writeSyncState(db, 'historyRanges', JSON.stringify(ranges));
+}
+
 export async function readHistoryCoverage(
   db: Queryable,
   range: DateRange,

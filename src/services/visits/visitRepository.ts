@@ -3,23 +3,25 @@ import {
   getBusinessDate,
   getVisitOutcome,
   getVisitTime,
+  VISIT_KINDS,
   type HistoryEntry,
-  type Profile,
   type Visit,
   type VisitAcknowledgement,
 } from '@constancia/domain';
-import { eq } from 'drizzle-orm';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { and, eq, lt, notInArray } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
+import type { OwnerSource } from '../outbox/outboxOwner';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
 import type { Transaction } from '../storage/localDatabase';
-import { visits } from '../storage/schema';
+import { outbox, visits } from '../storage/schema';
+import { trimHistoryCoverage } from './historyCoverage';
 
 /** Writes the visits table. */
 export class VisitRepository {
   /** Increases when the table changes. */
   readonly revision = createStore(() => 0);
 
-  constructor(private readonly profile: StoreApi<Profile>) {}
+  constructor(private readonly profile: OwnerSource) {}
 
   async storeVisits(
     transaction: Transaction,
@@ -27,7 +29,10 @@ export class VisitRepository {
     { isDownloaded }: { isDownloaded: boolean },
   ): Promise<void> {
     if (entries.length === 0) return;
-    const rows = entries.map((entry) => this.buildRow(entry, isDownloaded));
+    // A newer server can send a kind of visit that this version cannot show.
+    const rows = entries
+      .filter(({ visit }) => VISIT_KINDS.includes(visit.kind))
+      .map((entry) => this.buildRow(entry, isDownloaded));
     await upsertRows(transaction, visits, rows);
     this.publishAfterCommit(transaction);
   }
@@ -46,6 +51,18 @@ export class VisitRepository {
 
   async deleteProvisionalVisit(transaction: Transaction, visitId: string): Promise<void> {
     await transaction.delete(visits).where(eq(visits.id, visitId));
+    this.publishAfterCommit(transaction);
+  }
+
+  /** Keeps a visit while its outbox item exists, because it may then still have to be sent. */
+  async deleteVisitsBefore(transaction: Transaction, businessDate: string): Promise<void> {
+    const itemIds = transaction.select({ id: outbox.id }).from(outbox);
+    const deletedRows = await transaction
+      .delete(visits)
+      .where(and(lt(visits.businessDate, businessDate), notInArray(visits.id, itemIds)))
+      .returning({ id: visits.id });
+    if (deletedRows.length === 0) return;
+    await trimHistoryCoverage(transaction, businessDate);
     this.publishAfterCommit(transaction);
   }
 

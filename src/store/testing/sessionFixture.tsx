@@ -34,6 +34,7 @@ export function createSessionFixture({ platform = {}, profile = createProfileFix
     settings: { updateSettings: async (changes) => stores.settings.setState(changes) },
     sync: {
       onEvent,
+      getNextAttemptTimeMs: (item) => item.nextAttemptAtMs,
       markNotificationsRead: jest.fn(async () => {}),
       retryOutboxItem: jest.fn(async () => {}),
       dismissOutboxItem: jest.fn(async () => {}),

@@ -4,6 +4,9 @@ import { createTeamFixture } from '../../../server/src/testing/fixtures';
 import { createAuthController } from '../../../src/services/auth/authController';
 import { createAuthStorage } from '../../../src/services/auth/authStorage';
 import { createAuthPlatform, MINUTE_MS } from '../../../src/services/auth/testing/authPlatform';
+import { getStorageName } from '../../../src/services/storage/storageName';
+import { hasUploadToken } from '../../../src/services/sync/outboxRegistry';
+import { waitUntil } from '../../../src/services/testing/waitUntil';
 import { createDeliveryInput } from '../../../src/services/testing/fixtures';
 import {
   createSignInAttempt,
@@ -34,13 +37,16 @@ function interceptRequests() {
 
 async function startDevice(environment: SignInEnvironment) {
   const team = await createTeamFixture(environment.server);
-  for (const { id } of [team.courier, team.otherCourier]) environment.addAccount({ id });
+  const accounts = [team.courier, team.otherCourier].map(({ id }) =>
+    environment.addAccount({ id }),
+  );
   const network = interceptRequests();
   const platform = createAuthPlatform({ apiBaseUrl: environment.server.url });
   const getState = () => device.controller.store.getState();
 
   const device = {
     team,
+    accounts,
     network,
     platform,
     controller: createAuthController(platform),
@@ -50,6 +56,25 @@ async function startDevice(environment: SignInEnvironment) {
       const { phase } = getState();
       if (phase.status !== 'signed_in') throw new Error(`No session with status=${phase.status}`);
       return phase.session;
+    },
+    /** The summary of the first courier's outbox. */
+    getSummary: () =>
+      device.controller.outboxSummaries
+        .getState()
+        .find(({ storageName }) => storageName === getStorageName(team.courier.id)),
+    /** Goes online, and resolves to the function that releases the next response to `url`. */
+    holdNextResponse: (url: string) =>
+      new Promise<() => void>((resolve) => {
+        network.responseDelayByUrl.set(url, () => {
+          network.responseDelayByUrl.delete(url);
+          return new Promise(resolve);
+        });
+        device.setOnline(true);
+      }),
+    async lockApp() {
+      device.advanceIdleMinutes(15);
+      // The simulated storage works in microtasks, so the session has closed after one macrotask.
+      await new Promise(setImmediate);
     },
     setOnline(isOnline: boolean) {
       network.isOnline = isOnline;
@@ -116,6 +141,7 @@ export function setUpDeviceSuite(variables?: Record<string, string>) {
     async startSignedInDevice() {
       const device = await startDevice(environment);
       await device.signIn();
+      await waitUntil(() => hasUploadToken(device.getSummary()));
       return device;
     },
   };

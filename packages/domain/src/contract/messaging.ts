@@ -12,7 +12,7 @@ import { createPageSchema, createPagingFields } from './http';
 
 export const MAX_ALERT_LENGTH = 300;
 export const MAX_UPLOAD_BATCH_SIZE = 500;
-/** The inbox shows this many of the newest notifications, and every unread alert. */
+/** The inbox shows this many of the newest notifications, and every unread one. */
 export const INBOX_SIZE = 100;
 
 /** `GET /notifications`, newest first. */

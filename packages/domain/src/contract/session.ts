@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES, userSchema, zoneSchema } from '../model/organization';
 import { clientIdSchema, timestampSchema } from '../model/primitives';
+import { booleanParameterSchema } from './http';
 
 /** `GET /auth/authorize`. The redirect back carries `state` and either `code` or `error`. */
 export const authorizeQuerySchema = z.object({
@@ -27,6 +28,18 @@ export const profileSchema = userSchema.extend({
   minAppVersion: z.string().nullable().default(null),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** `GET /me`. With `includeZones=false`, `zones` is empty. */
+export const profileQuerySchema = z.object({ includeZones: booleanParameterSchema });
+
+/** Compares `major.minor.patch`, and ignores any suffix. */
+export function isUpdateRequired(appVersion: string, minAppVersion: string): boolean {
+  const appParts = appVersion.split('.');
+  const differences = minAppVersion
+    .split('.')
+    .map((part, index) => parseInt(part, 10) - parseInt(appParts[index] ?? '0', 10));
+  return (differences.find((difference) => difference !== 0) ?? 0) > 0;
+}
 
 export const profileUpdateSchema = userSchema
   .pick({ language: true, biometricEnabled: true })

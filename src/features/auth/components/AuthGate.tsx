@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createAuthController } from '../../../services/auth/authController';
+import { OutboxSummariesContext } from '../../../store/OutboxSummariesContext';
 import { usePlatform } from '../../../store/PlatformContext';
+import { useUnsentReminder } from '../../../hooks/useUnsentReminder';
+import { ChoosePinScreen } from '../screens/ChoosePinScreen';
 import { LockScreen } from '../screens/LockScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { NightCityBackground } from './NightCityBackground';
@@ -13,26 +16,34 @@ export function AuthGate({ children }: { children: ReactNode }): ReactElement {
   const platform = usePlatform();
   const [controller] = useState(() => createAuthController(platform));
   const phase = useStore(controller.store, (state) => state.phase);
+  useUnsentReminder(controller.outboxSummaries);
 
   useEffect(() => {
     void controller.start();
     return () => void controller.stop();
   }, [controller]);
 
-  switch (phase.status) {
-    case 'restoring':
-      return <NightCityBackground />;
-    case 'signed_out':
-      return <SignInScreen controller={controller} />;
-    case 'expired':
-      return <SignInScreen controller={controller} expiredSession={phase} />;
-    case 'locked':
-      return <LockScreen controller={controller} lockedSession={phase} />;
-    case 'signed_in':
-      return (
-        <SignedInProvider controller={controller} session={phase.session}>
-          {children}
-        </SignedInProvider>
-      );
+  function renderPhase(): ReactElement {
+    switch (phase.status) {
+      case 'restoring':
+        return <NightCityBackground />;
+      case 'signed_out':
+      case 'expired':
+        return <SignInScreen controller={controller} />;
+      case 'locked':
+        return <LockScreen controller={controller} />;
+      case 'signed_in':
+        return (
+          <SignedInProvider controller={controller} session={phase.session}>
+            {phase.needsPin ? <ChoosePinScreen onClose={controller.finishPinSetup} /> : children}
+          </SignedInProvider>
+        );
+    }
   }
+
+  return (
+    <OutboxSummariesContext value={controller.outboxSummaries}>
+      {renderPhase()}
+    </OutboxSummariesContext>
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from '../../../components/Typography';
 import { usePlatform } from '../../../store/PlatformContext';
@@ -27,33 +27,37 @@ export function AuthScreenLayout({
   const insets = useSafeAreaInsets();
   return (
     <NightCityBackground>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <RouteArtwork bottom={theme.sizes.touchTarget} />
-        <View style={styles.body}>
-          <View style={styles.card}>
-            <View style={styles.header}>{header}</View>
-            <Typography color="secondary" align="center" style={styles.description}>
-              {description}
-            </Typography>
-            {children}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <RouteArtwork bottom={theme.sizes.touchTarget} />
+          <View style={styles.body}>
+            <View style={styles.card}>
+              <View style={styles.header}>{header}</View>
+              <Typography color="secondary" align="center" style={styles.description}>
+                {description}
+              </Typography>
+              {children}
+            </View>
           </View>
-        </View>
-        <View style={styles.footer}>
-          <LanguageSwitch />
-          <Typography variant="footnote" color={theme.signIn.textSecondary}>
-            {t('version', { version: appVersion })}
-          </Typography>
-        </View>
-      </ScrollView>
+          <View style={styles.footer}>
+            <LanguageSwitch />
+            <Typography variant="footnote" color={theme.signIn.textSecondary}>
+              {t('version', { version: appVersion })}
+            </Typography>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </NightCityBackground>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  keyboardArea: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   body: {
     flexGrow: 1,

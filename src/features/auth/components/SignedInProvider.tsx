@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,20 +33,20 @@ export function SignedInProvider({
   const { t } = useTranslation('auth');
   const language = useLanguage();
   const isSigningIn = useStore(controller.store, (state) => state.pendingAttempt === 'sign_in');
+  const isLockImminent = useStore(controller.store, (state) => state.isLockImminent);
   useLockWarning(controller, session);
 
-  const actions = useMemo<AuthActions>(
-    () => ({
-      isSigningIn,
-      signOut: () => void controller.signOut(),
-      signIn: () =>
-        void controller.signIn(language).then(() => {
-          const { failure } = controller.store.getState();
-          if (failure) displayToast({ tone: 'danger', title: t(`failure.${failure}`) });
-        }),
-    }),
-    [controller, isSigningIn, language, t],
-  );
+  const actions: AuthActions = {
+    isSigningIn,
+    isLockImminent,
+    choosePin: controller.choosePin,
+    signOut: () => void controller.signOut(),
+    signIn: () =>
+      void controller.signIn(language).then(() => {
+        const { failure } = controller.store.getState();
+        if (failure) displayToast({ tone: 'danger', title: t(`failure.${failure}`) });
+      }),
+  };
 
   return (
     <AuthContext value={actions}>

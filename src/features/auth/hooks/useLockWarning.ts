@@ -1,18 +1,20 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { createFormatter } from '../../../i18n/formatter';
+import { useLanguage } from '../../../i18n/i18n';
 import type { AuthController } from '../../../services/auth/authController';
 import { LOCK_WARNING_LEAD_MS } from '../../../services/auth/inactivityMonitor';
 import type { UserSession } from '../../../services/session/userSession';
 import { runInBackground } from '../../../services/tasks/failureLog';
 import { usePlatform } from '../../../store/PlatformContext';
-import { displayToast, hideToast } from '../../../store/toast';
 
 const NOTIFICATION_ID = 'lock-warning';
 
-/** Warns before the lock: by a toast in the foreground, and by a notification in the background. */
+/** Warns before the lock: by a sound in the foreground, and by a notification in the background. */
 export function useLockWarning(controller: AuthController, session: UserSession): void {
   const { t } = useTranslation('auth');
+  const language = useLanguage();
   const { appLifecycle, feedback, localNotifications } = usePlatform();
   const isForeground = useSyncExternalStore(
     appLifecycle.onForegroundChange,
@@ -24,27 +26,25 @@ export function useLockWarning(controller: AuthController, session: UserSession)
     if (!isLockImminent || !isForeground) return;
     const withSound = session.stores.settings.getState().soundEnabled;
     feedback.playFeedback('warning', { withSound });
-    displayToast({
-      tone: 'warning',
-      title: t('warning.title'),
-      message: t('warning.toastMessage'),
-      durationMs: LOCK_WARNING_LEAD_MS,
-      // A screen reader's activation is not a touch.
-      onPress: controller.recordActivity,
-    });
-    return hideToast;
-  }, [controller, feedback, isForeground, isLockImminent, session, t]);
+  }, [feedback, isForeground, isLockImminent, session]);
 
   useEffect(() => {
+    function formatTime(timeMs: number): string {
+      const timeZone = session.stores.profile.getState().businessTimeZone;
+      const today = session.stores.businessDate.getState();
+      return createFormatter({ language, timeZone, today }).formatTime(timeMs);
+    }
     // Timers stop in the background, so the system has to deliver the warning.
     function updateNotification(isInForeground: boolean): void {
-      const delayMs = controller.getRemainingMs() - LOCK_WARNING_LEAD_MS;
+      const remainingMs = controller.getRemainingMs();
+      const delayMs = remainingMs - LOCK_WARNING_LEAD_MS;
       runInBackground(
         isInForeground || delayMs <= 0
           ? localNotifications.cancelNotification(NOTIFICATION_ID)
           : localNotifications.scheduleNotification({
               id: NOTIFICATION_ID,
-              title: t('warning.title'),
+              // Names the time, because Android can deliver the notification late.
+              title: t('warning.notificationTitle', { time: formatTime(Date.now() + remainingMs) }),
               body: t('warning.notificationBody'),
               showAtMs: Date.now() + delayMs,
             }),
@@ -52,5 +52,5 @@ export function useLockWarning(controller: AuthController, session: UserSession)
     }
     updateNotification(appLifecycle.isForeground());
     return appLifecycle.onForegroundChange(updateNotification);
-  }, [appLifecycle, controller, localNotifications, t]);
+  }, [appLifecycle, controller, language, localNotifications, session, t]);
 }

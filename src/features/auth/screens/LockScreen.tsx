@@ -1,49 +1,60 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Typography } from '../../../components/Typography';
 import { Button } from '../../../components/Button';
-import { IconCircle } from '../../../components/IconCircle';
+import { PinField } from '../../../components/PinField';
 import { useLanguage } from '../../../i18n/i18n';
 import type { AuthController } from '../../../services/auth/authController';
-import type { EndedSession } from '../../../services/auth/authStatus';
+import { PIN_LENGTH } from '../../../services/auth/offlinePin';
+import { AuthHeading } from '../components/AuthHeading';
 import { AuthNotices } from '../components/AuthNotices';
 import { AuthScreenLayout } from '../components/AuthScreenLayout';
 
-interface LockScreenProps {
-  controller: AuthController;
-  lockedSession: EndedSession;
+function PinUnlockField({ controller }: { controller: AuthController }): ReactElement {
+  const { t } = useTranslation('auth');
+  const count = useStore(controller.store, (state) => state.remainingPinAttemptCount);
+  const [pin, setPin] = useState('');
+
+  function handleChange(text: string): void {
+    setPin(text);
+    if (text.length === PIN_LENGTH) void controller.unlockWithPin(text).then(() => setPin(''));
+  }
+
+  return (
+    <PinField
+      label={t('pin.label')}
+      value={pin}
+      error={count ? t('pin.errors.wrong', { count }) : undefined}
+      onChangeText={handleChange}
+      testID="unlock-pin"
+    />
+  );
 }
 
-export function LockScreen({ controller, lockedSession }: LockScreenProps): ReactElement {
+export function LockScreen({ controller }: { controller: AuthController }): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const language = useLanguage();
   const state = useStore(controller.store);
-  const { canUnlockOffline, pendingAttempt } = state;
+  const { unlockMethods, pendingAttempt } = state;
+  const canUnlockOffline = unlockMethods.length > 0;
   const biometricLabels = {
     promptMessage: t('common:identityCheck.prompt'),
     cancelLabel: t('common:actions.cancel'),
   };
   return (
     <AuthScreenLayout
-      description={t('lock.description')}
-      header={
-        <>
-          <IconCircle icon="lock-closed-outline" size={72} />
-          <Typography role="heading" variant="title" align="center">
-            {t('lock.title')}
-          </Typography>
-        </>
-      }
+      description={t(canUnlockOffline ? 'lock.offlineDescription' : 'lock.description')}
+      header={<AuthHeading icon="lock-closed-outline" title={t('lock.title')} />}
     >
-      <AuthNotices state={state} endedSession={lockedSession} />
-      {canUnlockOffline && (
+      {unlockMethods.includes('pin') && <PinUnlockField controller={controller} />}
+      <AuthNotices state={state} />
+      {unlockMethods.includes('biometrics') && (
         <Button
           label={t('lock.unlockOffline')}
           icon="finger-print-outline"
-          loading={pendingAttempt === 'offline_unlock'}
+          loading={pendingAttempt === 'biometrics'}
           disabled={pendingAttempt === 'sign_in'}
-          onPress={() => void controller.unlockOffline(biometricLabels)}
+          onPress={() => void controller.unlockWithBiometrics(biometricLabels)}
           testID="offline-unlock-button"
         />
       )}
@@ -52,7 +63,7 @@ export function LockScreen({ controller, lockedSession }: LockScreenProps): Reac
         icon="log-in-outline"
         variant={canUnlockOffline ? 'outlined' : 'primary'}
         loading={pendingAttempt === 'sign_in'}
-        disabled={pendingAttempt === 'offline_unlock'}
+        disabled={pendingAttempt === 'biometrics'}
         onPress={() => void controller.signIn(language)}
         testID="sign-in-button"
       />

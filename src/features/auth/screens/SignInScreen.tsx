@@ -7,22 +7,18 @@ import { Button } from '../../../components/Button';
 import { Logo } from '../../../components/Logo';
 import { useLanguage } from '../../../i18n/i18n';
 import type { AuthController } from '../../../services/auth/authController';
-import type { EndedSession } from '../../../services/auth/authStatus';
 import { AuthNotices } from '../components/AuthNotices';
 import { AuthScreenLayout } from '../components/AuthScreenLayout';
 
-interface SignInScreenProps {
-  controller: AuthController;
-  expiredSession?: EndedSession;
-}
-
-export function SignInScreen({ controller, expiredSession }: SignInScreenProps): ReactElement {
+export function SignInScreen({ controller }: { controller: AuthController }): ReactElement {
   const { t } = useTranslation(['auth', 'common', 'errors']);
   const language = useLanguage();
   const state = useStore(controller.store);
   return (
     <AuthScreenLayout
-      description={expiredSession ? t('errors:unauthenticated') : t('signIn.description')}
+      description={t(
+        state.phase.status === 'expired' ? 'errors:unauthenticated' : 'signIn.description',
+      )}
       header={
         <>
           <Logo />
@@ -42,7 +38,7 @@ export function SignInScreen({ controller, expiredSession }: SignInScreenProps):
         </>
       }
     >
-      <AuthNotices state={state} endedSession={expiredSession} />
+      <AuthNotices state={state} />
       <Button
         label={t('signIn.action')}
         icon="business-outline"

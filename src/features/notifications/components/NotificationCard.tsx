@@ -1,4 +1,3 @@
-import { formatNotification } from '@constancia/domain';
 import type { Notification, NotificationType } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +10,15 @@ import { IconCircle } from '../../../components/IconCircle';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
+import { getNotificationText } from '../notificationText';
 
 const TYPE_ICONS: Record<NotificationType, { icon: IconName; tone: ToneName }> = {
   assignment: { icon: 'receipt-outline', tone: 'info' },
   priority_change: { icon: 'flag-outline', tone: 'violet' },
   alert: { icon: 'megaphone-outline', tone: 'warning' },
 };
+
+const UNKNOWN_TYPE_ICON = { icon: 'notifications-outline', tone: 'neutral' } as const;
 
 interface NotificationCardProps {
   notification: Notification;
@@ -25,21 +27,22 @@ interface NotificationCardProps {
 }
 
 export function NotificationCard({
-  notification: { content, read, receivedAt },
+  notification,
   onPress,
   opensOrder,
 }: NotificationCardProps): ReactElement {
   const { t } = useTranslation('notifications');
   const { language, formatDateTime } = useFormatter();
   const styles = useStyles();
-  const { type, title, body } = formatNotification(content, language);
+  const { read, receivedAt } = notification;
+  const { type, title, body } = getNotificationText(notification, language);
   return (
     <Card
       testID="notification-card"
       onPress={onPress}
       style={[styles.card, !read && styles.unreadCard]}
     >
-      <IconCircle {...TYPE_ICONS[type]} size={40} />
+      <IconCircle {...(TYPE_ICONS[type] ?? UNKNOWN_TYPE_ICON)} size={40} />
       <View style={styles.text}>
         <Typography variant="cardTitle" weight={read ? 'semibold' : 'extrabold'}>
           {title}

@@ -14,7 +14,11 @@ const NOTIFICATION = {
   content: { event: 'order_assigned', receiptNumber: 'S001-1', address: 'Jr. Risso 318' },
 };
 
-function receiveNotification({ isForeground, localOrderIds = ['order-1'] }) {
+function receiveNotification({
+  isForeground,
+  localOrderIds = ['order-1'],
+  notification = NOTIFICATION,
+}) {
   const localNotifications = {
     requestPermission: async () => true,
     scheduleNotification: jest.fn(async () => {}),
@@ -30,7 +34,7 @@ function receiveNotification({ isForeground, localOrderIds = ['order-1'] }) {
   stores.orders.setState({ orderById: new Map(localOrderIds.map((id) => [id, { id }])) });
   stores.notifications.setState([NOTIFICATION], true);
   renderHook(useNotificationAlerts, { wrapper });
-  emitEvent({ type: 'notification_received', notification: NOTIFICATION });
+  emitEvent({ type: 'notification_received', notification });
   return { session, localNotifications };
 }
 
@@ -63,4 +67,10 @@ it('opens the inbox when the order has left the courier', () => {
   receiveNotification({ isForeground: true, localOrderIds: [] });
   jest.mocked(displayToast).mock.lastCall[0].onPress();
   expect(mockNavigation.navigate).toHaveBeenCalledWith('Notifications');
+});
+
+it("shows the server's own text for a notification that this version does not know", () => {
+  const notification = { ...NOTIFICATION, body: 'Lee el medidor', content: { event: 'reading' } };
+  receiveNotification({ isForeground: true, notification });
+  expect(jest.mocked(displayToast).mock.lastCall[0].message).toBe('Lee el medidor');
 });

@@ -1,6 +1,5 @@
-import { formatNotification } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -11,6 +10,7 @@ import { useSyncEvent } from '../../../store/sessionHooks';
 import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { canOpenOrder } from '../notificationTarget';
+import { getNotificationText, needsAcknowledgement } from '../notificationText';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -24,23 +24,20 @@ export function useNotificationAlerts(): void {
   const playFeedback = useFeedback();
   const showErrorToast = useErrorToast();
 
-  const openOrderOrInbox = useCallback(
-    (orderId: string | null) => {
-      const { notifications, orders, profile } = session.stores;
-      if (!canOpenOrder(orderId, profile.getState().role, orders.getState().orderById)) {
-        navigation.navigate('Notifications');
-        return;
-      }
-      const orderNotifications = notifications
-        .getState()
-        .filter((notification) => notification.orderId === orderId);
-      session.sync
-        .markNotificationsRead(orderNotifications.map(({ id }) => id))
-        .catch(showErrorToast);
-      navigation.navigate('OrderDetail', { orderId });
-    },
-    [navigation, session, showErrorToast],
-  );
+  function openOrderOrInbox(orderId: string | null): void {
+    const { notifications, orders, profile } = session.stores;
+    if (!canOpenOrder(orderId, profile.getState().role, orders.getState().orderById)) {
+      navigation.navigate('Notifications');
+      return;
+    }
+    const orderNotifications = notifications
+      .getState()
+      .filter((notification) => notification.orderId === orderId);
+    session.sync
+      .markNotificationsRead(orderNotifications.map(({ id }) => id))
+      .catch(showErrorToast);
+    navigation.navigate('OrderDetail', { orderId });
+  }
 
   // A change of language must not ask for the permission again.
   const requestPermission = useEffectEvent(() =>
@@ -48,20 +45,22 @@ export function useNotificationAlerts(): void {
   );
   useEffect(() => runInBackground(requestPermission()), []);
 
+  const handlePress = useEffectEvent(openOrderOrInbox);
   useEffect(
-    () => localNotifications.onNotificationPress(openOrderOrInbox),
-    [localNotifications, openOrderOrInbox],
+    () => localNotifications.onNotificationPress((orderId) => handlePress(orderId)),
+    [localNotifications],
   );
 
   useSyncEvent((event) => {
     if (event.type !== 'notification_received') return;
-    const { id, orderId, content } = event.notification;
-    const { type, title, body } = formatNotification(content, language);
+    const { id, orderId } = event.notification;
+    const { type, title, body } = getNotificationText(event.notification, language);
     if (!appLifecycle.isForeground()) {
       runInBackground(localNotifications.scheduleNotification({ id, title, body, orderId }));
       return;
     }
     playFeedback('warning');
+    if (needsAcknowledgement(event.notification)) return;
     displayToast({
       tone: type === 'alert' ? 'warning' : 'info',
       title,

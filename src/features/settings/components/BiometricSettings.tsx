@@ -6,6 +6,7 @@ import { useIdentityCheck } from '../../../hooks/useSensitiveOperationGuard';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useProfile, useSettings } from '../../../store/sessionHooks';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
+import { PinSettingsRow } from './PinSettingsRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SwitchRow } from './SettingsRow';
 
@@ -39,6 +40,7 @@ export function BiometricSettings(): ReactElement {
         value={isEnabled}
         onValueChange={(value) => void changeOption(value).catch(showErrorToast)}
       />
+      {offlineUnlockHours > 0 && role === 'courier' && <PinSettingsRow />}
     </SettingsGroup>
   );
 }

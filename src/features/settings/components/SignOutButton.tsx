@@ -4,13 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
+import { UnsentWorkNotice } from '../../../components/UnsentWorkNotice';
 import { useAuthActions } from '../../../store/AuthContext';
-import { useSyncStatus } from '../../../store/sessionHooks';
+import { useDrafts } from '../../../store/captureHooks';
+import { useOutboxSummaries } from '../../../store/OutboxSummariesContext';
+
+function UnfinishedWorkNotices(): ReactElement {
+  const { t } = useTranslation('sync');
+  const summary = useOutboxSummaries().find(({ isSignedOut }) => !isSignedOut);
+  const count = useDrafts(({ drafts }) => drafts.length);
+  return (
+    <>
+      {summary && <UnsentWorkNotice summary={summary} isOwn />}
+      {count > 0 && (
+        <Notice
+          icon="create-outline"
+          title={t('drafts.title', { count })}
+          message={t('drafts.message', { count })}
+        />
+      )}
+    </>
+  );
+}
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('settings');
   const { signOut } = useAuthActions();
-  const pendingCount = useSyncStatus((status) => status.pendingCount);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
@@ -30,13 +49,7 @@ export function SignOutButton(): ReactElement {
         onConfirm={signOut}
         onCancel={() => setIsDialogOpen(false)}
       >
-        {pendingCount > 0 && (
-          <Notice
-            icon="cloud-upload-outline"
-            title={t('signOut.unsent', { count: pendingCount })}
-            message={t('signOut.unsentMessage')}
-          />
-        )}
+        <UnfinishedWorkNotices />
       </ConfirmDialog>
     </>
   );

@@ -77,11 +77,34 @@ it('never shows an unknown error code', () => {
 
 it('allows dismissing a superseded route start, but not beside a held delivery', () => {
   const routeStart = createItemFixture({ kind: 'status', state: 'superseded' });
-  renderGroup([routeStart, createItemFixture({ id: 'item-2', state: 'held' })]);
+  renderGroup([
+    routeStart,
+    createItemFixture({ id: 'item-2', state: 'held', lastError: 'order_conflict' }),
+  ]);
   expect(screen.getByText('Order reassigned, waiting for review')).toBeVisible();
   expect(screen.queryByRole('button')).toBeNull();
 
   const session = renderGroup([routeStart]);
   fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
   expect(session.sync.dismissOutboxItem).toHaveBeenCalledWith('item-1');
+});
+
+it('does not call a delivery that needs approval reassigned', () => {
+  renderGroup([createItemFixture({ state: 'held', lastError: 'approval_required' })]);
+  expect(screen.getByText('Uploaded. It counts once a supervisor accepts it.')).toBeVisible();
+});
+
+it("lists a bulk write's skipped receipts by cause", () => {
+  const skippedRecords = Array.from({ length: 8 }, (_, index) => ({
+    id: `o${index}`,
+    receiptNumber: `R${index}`,
+    cause: index < 7 ? 'order_conflict' : 'invalid_transition',
+  }));
+  renderGroup([
+    createItemFixture({ kind: 'bulk_assignment', state: 'superseded', skippedRecords }),
+  ]);
+  expect(screen.getByText(/^7 left unchanged · The order was reassigned/)).toBeVisible();
+  expect(screen.queryByText(/R6/)).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Show all receipts' }));
+  expect(screen.getByText(/R5, R6$/)).toBeVisible();
 });

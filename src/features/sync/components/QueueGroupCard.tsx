@@ -9,12 +9,15 @@ import { Typography } from '../../../components/Typography';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useErrorText } from '../../../i18n/errorText';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { isDismissible } from '../../../services/outbox/outboxItem';
+import { useOrder } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import type { ToneName } from '../../../theme/colors';
 import { useToneStyles } from '../../../theme/colorStyles';
 import { createThemedStyles } from '../../../theme/theme';
 import type { QueueGroup, QueueState } from '../queueGroups';
 import { countItemsByLabel, getQueueState } from '../queueGroups';
+import { SkippedRecords } from './SkippedRecords';
 
 const STATE_TONES: Record<QueueState, ToneName> = {
   refused: 'danger',
@@ -22,7 +25,7 @@ const STATE_TONES: Record<QueueState, ToneName> = {
   retrying: 'orange',
   held: 'violet',
   queued: 'warning',
-  superseded: 'neutral',
+  superseded: 'warning',
 };
 
 const ITEM_ICONS = {
@@ -56,11 +59,19 @@ export function QueueGroupCard({
   const showErrorToast = useErrorToast();
   const session = useUserSession();
 
-  const { id, subject, attempts, nextAttemptAtMs, lastError, createdAt } = primaryItem;
+  const { id, subject, attempts, lastError, createdAt, skippedRecords } = primaryItem;
+  const isCancelled = useOrder(primaryItem.orderId ?? undefined)?.status === 'cancelled';
+  const nextAttemptAtMs = session.sync.getNextAttemptTimeMs(primaryItem);
   const state = getQueueState(primaryItem);
   const tone = STATE_TONES[state];
   const hasStopped = state === 'flagged' || state === 'refused';
   const canRetry = hasStopped || state === 'retrying';
+
+  function getExplanation(): string {
+    if (state !== 'held') return getErrorText(lastError);
+    if (lastError !== 'order_conflict') return t('explanation.needsApproval');
+    return t(isCancelled ? 'explanation.cancelled' : 'explanation.held');
+  }
 
   return (
     <Card testID="queue-card" stripeTone={tone} style={styles.card}>
@@ -92,9 +103,13 @@ export function QueueGroupCard({
       </ChipGroup>
       {state !== 'queued' && (
         <View style={[styles.explanation, toneStyles[tone].fill]}>
-          <Typography variant="label" color={tone}>
-            {state === 'held' ? t('explanation.held') : getErrorText(lastError)}
-          </Typography>
+          {state === 'superseded' && skippedRecords ? (
+            <SkippedRecords key={id} records={skippedRecords} />
+          ) : (
+            <Typography variant="label" color={tone}>
+              {getExplanation()}
+            </Typography>
+          )}
           {hasStopped && (
             <Typography variant="footnote" color={tone}>
               {t(`explanation.${state}`)}
@@ -125,11 +140,11 @@ export function QueueGroupCard({
           />
         </View>
       )}
-      {state === 'superseded' && (
+      {isDismissible(primaryItem) && (
         <Button
           compact
-          variant="outlined"
-          label={t('dismiss')}
+          variant={state === 'superseded' ? 'outlined' : 'danger'}
+          label={state === 'superseded' ? t('dismiss') : t('actions.discard', { ns: 'common' })}
           onPress={() =>
             void Promise.all(items.map((item) => session.sync.dismissOutboxItem(item.id))).catch(
               showErrorToast,

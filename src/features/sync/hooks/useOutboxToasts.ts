@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { displayToast } from '../../../store/toast';
 import { useErrorText } from '../../../i18n/errorText';
 import { useSyncEvent } from '../../../store/sessionHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 
 const TITLE_KEYS = {
   order_reassigned: 'toast.reassigned',
@@ -17,14 +18,23 @@ export function useOutboxToasts(): void {
   const { t } = useTranslation('sync');
   const getErrorText = useErrorText();
   const navigation = useNavigation();
+  const { stores } = useUserSession();
   useSyncEvent((event) => {
     if (event.type === 'notification_received') return;
-    const { subject, state, lastError } = event.item;
+    const { orderId, subject, state, lastError } = event.item;
+    const { notAppliedCount } = stores.syncStatus.getState();
+    const isCancelled =
+      stores.orders.getState().orderById.get(orderId ?? '')?.status === 'cancelled';
     const reason = state === 'held' ? t('toast.proofHeld') : getErrorText(lastError);
     displayToast({
       tone: 'warning',
-      title: t(TITLE_KEYS[event.type]),
-      message: subject ? `${subject.receiptNumber} · ${reason}` : reason,
+      // Each toast replaces the last, so one that follows other refusals stands for them all.
+      ...(event.type !== 'order_reassigned' && notAppliedCount > 1
+        ? { title: t('summary.notApplied', { count: notAppliedCount }) }
+        : {
+            title: t(isCancelled ? 'toast.cancelled' : TITLE_KEYS[event.type]),
+            message: subject ? `${subject.receiptNumber} · ${reason}` : reason,
+          }),
       durationMs: TOAST_DURATION_MS,
       onPress: () => navigation.navigate('SyncQueue'),
     });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -10,9 +9,13 @@ import { IconCircle } from '../../../components/IconCircle';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { Typography } from '../../../components/Typography';
+import { UnsentWorkNotice } from '../../../components/UnsentWorkNotice';
 import { useSyncSummary } from '../../../components/useSyncSummary';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useErrorText } from '../../../i18n/errorText';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAuthActions } from '../../../store/AuthContext';
+import { useHasUploadToken, useOutboxSummaries } from '../../../store/OutboxSummariesContext';
 import { useOutboxItems, useSyncStatus } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
@@ -48,11 +51,12 @@ function SyncButton(): ReactElement {
   const session = useUserSession();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
   const { signIn, isSigningIn } = useAuthActions();
+  const hasUploadToken = useHasUploadToken();
   if (!session.hasToken) {
     return (
       <Button
         icon="log-in-outline"
-        label={t('signInToUpload')}
+        label={t(hasUploadToken ? 'signInToUpdate' : 'signInToUpload')}
         loading={isSigningIn}
         onPress={signIn}
       />
@@ -68,22 +72,54 @@ function SyncButton(): ReactElement {
   );
 }
 
+function EmptyQueue(): ReactElement {
+  const { t } = useTranslation('sync');
+  const getErrorText = useErrorText();
+  const downloadError = useSyncStatus((status) => status.downloadError);
+  return downloadError ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('failedTitle')}
+      message={`${getErrorText(downloadError)} ${t('nothingToUpload')}`}
+    />
+  ) : (
+    <EmptyState icon="checkmark-done-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+  );
+}
+
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
+  const { sync } = useUserSession();
+  const showErrorToast = useErrorToast();
   const items = useOutboxItems();
-  const groups = useMemo(() => groupOutboxItems(items), [items]);
+  const groups = groupOutboxItems(items);
   const isEmpty = groups.length === 0;
+  const supersededItems = groups.flatMap((group) =>
+    group.primaryItem.state === 'superseded' ? group.items : [],
+  );
+  const otherSummaries = useOutboxSummaries().filter(
+    ({ isSignedOut, work }) => isSignedOut && work.totalCount > 0,
+  );
+  const otherUsersWork = otherSummaries.length > 0 && (
+    <>
+      <SectionLabel label={t('otherUsers')} />
+      {otherSummaries.map((summary) => (
+        <UnsentWorkNotice key={summary.storageName} summary={summary} />
+      ))}
+    </>
+  );
+
+  function dismissAll(): void {
+    Promise.all(supersededItems.map(({ id }) => sync.dismissOutboxItem(id))).catch(showErrorToast);
+  }
+
   return (
     <StackScreenLayout title={t('title')} scrollable={isEmpty} footer={<SyncButton />}>
       {isEmpty ? (
         <>
           <SyncStatusCard />
-          <EmptyState
-            icon="checkmark-done-outline"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-          />
+          {otherUsersWork || <EmptyQueue />}
         </>
       ) : (
         <CardList
@@ -93,7 +129,15 @@ export function SyncQueueScreen(): ReactElement {
           ListHeaderComponent={
             <View style={styles.listHeader}>
               <SyncStatusCard />
-              <SectionLabel label={t('safeOnPhone')} />
+              {otherUsersWork}
+              <SectionLabel
+                label={t('safeOnPhone')}
+                action={
+                  supersededItems.length > 1
+                    ? { label: t('dismissAll'), onPress: dismissAll }
+                    : undefined
+                }
+              />
             </View>
           }
         />

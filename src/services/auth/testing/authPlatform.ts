@@ -1,6 +1,7 @@
 import type { AuthorizationResult, BiometricResult } from '../../../platform/device';
 import { createNodePlatform } from '../../testing/nodePlatform';
 import type { SessionPlatform } from '../../session/createUserSession';
+import { SESSION_TOKEN_KEY } from '../authStorage';
 
 export const MINUTE_MS = 60_000;
 
@@ -28,18 +29,22 @@ function createManualIdleClock() {
 
 /** A simulated phone with the devices that sign-in needs. Tests read and set `deviceState`. */
 export function createAuthPlatform(overrides: Partial<SessionPlatform> = {}) {
+  const secrets = new Map<string, string>();
   const deviceState = {
-    token: null as string | null,
+    secrets,
+    get token() {
+      return secrets.get(SESSION_TOKEN_KEY) ?? null;
+    },
     biometricResult: 'passed' as BiometricResult,
     visibleNotificationCount: 0,
   };
   return Object.assign(createNodePlatform(overrides), {
     deviceState,
     idleClock: createManualIdleClock(),
-    tokenStorage: {
-      readToken: async () => deviceState.token,
-      writeToken: async (token: string) => void (deviceState.token = token),
-      deleteToken: async () => void (deviceState.token = null),
+    secureStorage: {
+      getItem: async (key: string) => secrets.get(key) ?? null,
+      setItem: async (key: string, value: string) => void secrets.set(key, value),
+      removeItem: async (key: string) => void secrets.delete(key),
     },
     biometrics: {
       isAvailable: async () => deviceState.biometricResult !== 'unavailable',
@@ -47,6 +52,7 @@ export function createAuthPlatform(overrides: Partial<SessionPlatform> = {}) {
     },
     signInBrowser: {
       requestAuthorization: async (): Promise<AuthorizationResult> => ({ type: 'cancelled' }),
+      resumeAuthorization: async (): Promise<AuthorizationResult | null> => null,
     },
     localNotifications: {
       requestPermission: async () => true,

@@ -1,0 +1,130 @@
+import { addCalendarDays, type Profile } from '@constancia/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+import type { AccountApi } from '../api/accountApi';
+import { ApiError } from '../api/apiError';
+import type { SyncApi } from '../api/syncApi';
+import type { SettingsService } from '../settings/settingsService';
+import { readSyncState, writeSyncState } from '../storage/syncState';
+import { coalesceRuns } from '../tasks/coalesceRuns';
+import { adoptDatabaseEpoch } from './databaseEpoch';
+import type { LocalData } from './localData';
+import { downloadOrderChanges } from './orderDownload';
+import { refreshQueries } from './queryCache';
+import type { Reachability } from './reachability';
+import { deleteExpiredData } from './retention';
+import type { SyncStatus } from './syncStatus';
+import { createUploadVerifier } from './uploadVerification';
+
+export interface DownloadDependencies {
+  api: SyncApi & Pick<AccountApi, 'getProfile'>;
+  data: LocalData;
+  settings: Pick<SettingsService, 'syncProfile' | 'hasUnsentProfileUpdate'>;
+  queryClient: QueryClient;
+  reachability: Reachability;
+  businessDate: StoreApi<string>;
+  status: StoreApi<SyncStatus>;
+}
+
+/** No function rejects: a failure appears in the sync status. */
+export interface Downloads {
+  /** Downloads what a change on the server can have affected. */
+  refreshData(): Promise<void>;
+  /** Also verifies that the server still holds the uploads that it acknowledged. */
+  refreshAndVerify(): Promise<void>;
+  syncProfile(): Promise<void>;
+}
+
+const formatAccess = ({ zoneIds, contractorId, readOnly, databaseEpoch }: Profile): string =>
+  JSON.stringify([zoneIds, contractorId, readOnly, databaseEpoch]);
+
+/** `onWritesRequeued` is called when writes that the server lost are in the outbox again. */
+export function createDownloads(
+  dependencies: DownloadDependencies,
+  onWritesRequeued: () => void,
+): Downloads {
+  const { api, businessDate, data, queryClient, reachability, settings, status } = dependencies;
+  const { database, profile } = data;
+  const isCourier = profile.getState().role === 'courier';
+  const verifyUploads = createUploadVerifier(data, api);
+  let isVerificationRequested = false;
+
+  async function recordDownload<Result>(download: Promise<Result>): Promise<Result> {
+    const isFirstDownload = status.getState().firstDownload !== 'done';
+    if (isFirstDownload) status.setState({ firstDownload: 'loading' });
+    const result = await download.catch((error: unknown) => {
+      if (isFirstDownload) status.setState({ firstDownload: 'failed' });
+      status.setState({ downloadError: error instanceof ApiError ? error.code : 'unknown' });
+      reachability.recordOutage();
+      throw error;
+    });
+    const lastSyncAt = new Date().toISOString();
+    status.setState({ lastSyncAt, firstDownload: 'done', downloadError: null });
+    await database.write((db) => writeSyncState(db, 'lastSyncAt', lastSyncAt));
+    return result;
+  }
+
+  /** Once a day it verifies every retained upload, and only then deletes the expired ones. */
+  async function maintainLocalData(): Promise<void> {
+    const today = businessDate.getState();
+    const isDue =
+      (await database.read((db) => readSyncState(db, 'fullVerificationDate'))) !== today;
+    const shouldVerify = isCourier && (isDue || isVerificationRequested);
+    isVerificationRequested = false;
+    if (shouldVerify && (await verifyUploads(isDue ? undefined : addCalendarDays(today, -1)))) {
+      onWritesRequeued();
+    }
+    if (!isDue) return;
+    await deleteExpiredData(data, today);
+    await database.write((db) => writeSyncState(db, 'fullVerificationDate', today));
+  }
+
+  async function downloadOrders(): Promise<void> {
+    let isNewEpoch = false;
+    try {
+      await recordDownload(
+        downloadOrderChanges({ ...data, api, businessDate, status }, () => (isNewEpoch = true)),
+      );
+      await maintainLocalData();
+    } finally {
+      if (isNewEpoch) onWritesRequeued();
+    }
+  }
+
+  /** A supervisor has no order download, so her profile carries the epoch and marks the last sync. */
+  async function downloadSupervisorProfile(): Promise<void> {
+    await recordDownload(settings.syncProfile());
+    const { databaseEpoch } = profile.getState();
+    if (await database.write((db) => adoptDatabaseEpoch(data.outbox, db, databaseEpoch))) {
+      onWritesRequeued();
+    }
+    await maintainLocalData();
+  }
+
+  const syncProfile = coalesceRuns(async () => {
+    const previousProfile = profile.getState();
+    await (isCourier ? settings.syncProfile() : downloadSupervisorProfile());
+    if (profile.getState() === previousProfile) return;
+    await database.write((transaction) => data.zones.loadZones(transaction));
+  });
+
+  /** Runs on every change in her zones, so it downloads their polygons only after a difference. */
+  async function checkSupervisorAccess(): Promise<void> {
+    const current = await recordDownload(api.getProfile({ includeZones: false }));
+    if (formatAccess(current) !== formatAccess(profile.getState())) await syncProfile();
+  }
+
+  const refreshData = coalesceRuns(async () => {
+    if (isCourier) await downloadOrders();
+    await Promise.all([refreshQueries(queryClient), isCourier || checkSupervisorAccess()]);
+  });
+
+  return {
+    refreshData,
+    syncProfile,
+    refreshAndVerify() {
+      isVerificationRequested = true;
+      return refreshData();
+    },
+  };
+}
