@@ -52,6 +52,19 @@ describe('createBackup', () => {
     });
   });
 
+  it('writes its dump and manifest when the evidence storage fails', async () => {
+    const source = await createSource();
+    const evidenceStorage = { readObject: () => Promise.reject(new Error('Permission denied')) };
+
+    const manifest = await createBackup({ ...source, evidenceStorage });
+
+    expect(manifest).toMatchObject({
+      damagedEvidencePaths: [source.photoPath],
+      copyError: 'Permission denied',
+    });
+    expect(await listBackupIds(source.backupStorage)).toEqual([manifest.id]);
+  });
+
   it('records nothing when the destination is full, pg_dump fails or the job is aborted', async () => {
     const source = await createSource();
     const backupStorage = createFullStorage(source.backupStorage);

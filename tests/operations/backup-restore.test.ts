@@ -4,23 +4,17 @@ import { restoreBackup } from '../../server/src/backup/restore-backup';
 import { computeSha256 } from '../../server/src/checksum';
 import { createFeedReader } from '../../server/src/integration/testing/feed-reader';
 import { createApiClient } from '../../server/src/testing/api-client';
-import {
-  createApiKeyFixture,
-  createSessionFixture,
-  createTeamFixture,
-  TEST_DEVICE_ID,
-} from '../../server/src/testing/fixtures';
+import { createApiKeyFixture, createTeamFixture } from '../../server/src/testing/fixtures';
 import { createJpegFixture } from '../../server/src/testing/requests';
-import { createUserSession } from '../../src/services/session/createUserSession';
-import { createDeliveryInput } from '../../src/services/testing/fixtures';
-import { createNodePlatform } from '../../src/services/testing/nodePlatform';
-import { createInstallation, deliverWithPhoto } from './testing/installation';
+import { createInstallation, deliverWithPhoto, startPhone } from './testing/installation';
 import { runCli, STORAGE_KINDS } from './testing/operator';
 
 const WAIT_OPTIONS = { timeout: 60_000 };
-const TABLES_CHANGED_BY_RESTORE = [
+/** The restore, or a phone's own reporting, changes these. */
+const VOLATILE_TABLE_NAMES = [
   'backups',
   'database_state',
+  'device_statuses',
   'instance_marker',
   'past_epochs',
   'sessions',
@@ -31,7 +25,7 @@ const TABLES_CHANGED_BY_RESTORE = [
 async function readRows({ queryRows }): Promise<{ content: string; transactionId: string }[]> {
   const tables = await queryRows("select tablename from pg_tables where schemaname = 'public'");
   const queries = tables
-    .filter(({ tablename }) => !TABLES_CHANGED_BY_RESTORE.includes(tablename))
+    .filter(({ tablename }) => !VOLATILE_TABLE_NAMES.includes(tablename))
     .map(
       ({ tablename }) => `
         select concat('${tablename}', to_jsonb(record)) as content,
@@ -43,18 +37,6 @@ async function readRows({ queryRows }): Promise<{ content: string; transactionId
 
 const listContents = (rows: { content: string }[]) =>
   rows.map(({ content }) => content).filter((content) => !content.includes('"backup.'));
-
-async function signInOnPhone(platform, server, userId: string) {
-  const { token, api } = await createSessionFixture(server, userId);
-  platform.apiBaseUrl = server.url;
-  const options = { deviceId: TEST_DEVICE_ID, onUnauthorized() {} };
-  const session = await createUserSession(platform, (await api.get('/me')).body, token, options);
-  onTestFinished(session.dispose);
-  return { session, api };
-}
-
-const waitForUploads = ({ stores }) =>
-  vi.waitUntil(() => stores.syncStatus.getState().pendingCount === 0, WAIT_OPTIONS);
 
 describe.each(STORAGE_KINDS)('backup and restore with a %s', (storageKind) => {
   it('restores the rows and files of one instant, taken under write load', async () => {
@@ -100,27 +82,23 @@ describe.each(STORAGE_KINDS)('backup and restore with a %s', (storageKind) => {
     const team = await createTeamFixture(sourceServer);
     const apiKey = await createApiKeyFixture(sourceServer);
     const orders = [await team.createOrder(), await team.createOrder()];
-    const platform = createNodePlatform();
-    const { session } = await signInOnPhone(platform, sourceServer, team.courier.id);
-    await session.sync.syncNow();
+    const phone = await startPhone(sourceServer, team.courier.id);
     const photo = await createJpegFixture();
-    async function deliverOnPhone(order, id: string) {
-      await session.data.evidenceFiles.writeFile(`${id}.jpg`, photo);
-      await session.commands.confirmDelivery([
-        createDeliveryInput(order, { id, photoPaths: [`${id}.jpg`] }),
-      ]);
-      await waitForUploads(session);
+    async function deliverOnPhone({ id }) {
+      const delivery = await phone.deliverOrder(id, { photos: [photo] });
+      await phone.waitUntilUploaded();
+      return { id: delivery.id, photoPath: delivery.photoPaths[0] };
     }
-    await deliverOnPhone(orders[0], 'before');
+    const earlierDelivery = await deliverOnPhone(orders[0]);
     const expectedContents = listContents(await readRows(source));
     expect(await runCli(['create-backup'], source.config)).toMatchObject({
       exitCode: 0,
       stderr: '',
     });
-    await deliverOnPhone(orders[1], 'after');
-    await session.dispose();
+    const laterDelivery = await deliverOnPhone(orders[1]);
+    await phone.session.dispose();
     const sourceReader = createFeedReader(apiKey.api);
-    await sourceReader.waitForEvent(({ data }) => data.entityId === 'after.jpg');
+    await sourceReader.waitForEvent(({ data }) => data.entityId === laterDelivery.photoPath);
 
     const target = await source.createRestoreTarget();
     expect(await runCli(['restore-backup'], target.config)).toMatchObject({
@@ -130,17 +108,17 @@ describe.each(STORAGE_KINDS)('backup and restore with a %s', (storageKind) => {
     expect(listContents(await readRows(target))).toEqual(expectedContents);
     const server = await target.startServer();
     expect((await createApiClient(server.url, team.courier.token).get('/me')).status).toBe(401);
-    const phone = await signInOnPhone(platform, server, team.courier.id);
-    await waitForUploads(phone.session);
+    await phone.signIn(server);
+    await phone.waitUntilUploaded();
 
-    expect(await target.queryRows('select id, outcome_state from visits order by id')).toEqual([
-      { id: 'after', outcome_state: 'applied' },
-      { id: 'before', outcome_state: 'applied' },
-    ]);
-    expect((await phone.api.get('/photos/after.jpg')).body).toEqual(photo);
+    expect(
+      await target.queryRows('select id, outcome_state from visits order by received_at'),
+    ).toEqual([earlierDelivery, laterDelivery].map(({ id }) => ({ id, outcome_state: 'applied' })));
+    const api = createApiClient(server.url, apiKey.token);
+    expect((await api.get(`/photos/${laterDelivery.photoPath}`)).body).toEqual(photo);
     const { cursor, events: earlierEvents } = sourceReader;
-    const reader = createFeedReader(createApiClient(server.url, apiKey.token), { cursor });
-    await reader.waitForEvent(({ id }) => id === 'delivery:after');
+    const reader = createFeedReader(api, { cursor });
+    await reader.waitForEvent(({ id }) => id === `delivery:${laterDelivery.id}`);
     const restoreEvent = reader.events.find(({ data }) => data.action === 'backup.restored');
     expect(earlierEvents.map(({ id }) => id)).not.toContain(restoreEvent.id);
   });

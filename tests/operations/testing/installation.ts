@@ -60,6 +60,7 @@ export async function startPhone(server, userId: string) {
     server = nextServer;
     await phone.openSession(await signInUser(server, userId));
     await phone.session.sync.syncNow();
+    await phone.waitUntilIdle();
   }
   await signIn(server);
   return Object.assign(phone, { signIn });
