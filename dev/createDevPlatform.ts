@@ -24,7 +24,6 @@ import { onRingCode } from './fakes/ringScanner';
 import { secureStorage } from './fakes/secureStorage';
 import { openSqliteConnection } from './fakes/sqliteConnection';
 import { StreetMap } from './fakes/StreetMap';
-import { tokenStorage } from './fakes/tokenStorage';
 import { SIGN_IN_REDIRECT_PATH } from './signInRedirect';
 
 /** Returns the real adapters that work in a browser, and stand-ins for the rest. Call it once. */
@@ -46,7 +45,6 @@ export function createDevPlatform(): Platform {
       secureStorage,
       redirectUri: window.location.origin + SIGN_IN_REDIRECT_PATH,
     }),
-    tokenStorage,
     secureStorage,
     openEvidenceFiles,
     createPushChannel,

@@ -2,8 +2,10 @@ import '@expo/metro-runtime';
 import './panel/base.css';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { runBackgroundUpload } from '../src/features/sync/backgroundUpload';
 import { createDevPlatform } from './createDevPlatform';
 import { DevApp } from './DevApp';
+import { defineBackgroundTask } from './fakes/backgroundTask';
 import { simulateFontScale } from './fakes/fontScale';
 import { simulator } from './fakes/simulator';
 import { SimulatorPage } from './panel/SimulatorPage';
@@ -14,6 +16,7 @@ const isFramed = window.parent !== window;
 
 function mountApp(): void {
   const platform = createDevPlatform();
+  defineBackgroundTask((signal) => runBackgroundUpload(platform, signal));
   window.simulator = simulator;
   simulateFontScale();
   document.body.classList.add('dev-app-window');

@@ -14,13 +14,7 @@ import type {
 import type { InAppCamera } from './inAppCamera';
 import type { LocationProvider } from './location';
 import type { PushChannel, PushChannelOptions } from './push';
-import type {
-  EvidenceFiles,
-  KeyValueStorage,
-  SecureStorage,
-  SqliteConnection,
-  TokenStorage,
-} from './storage';
+import type { EvidenceFiles, KeyValueStorage, SecureStorage, SqliteConnection } from './storage';
 import type { DatePickerProps, MapViewProps } from './views';
 
 /** Everything that differs between a phone, a browser and a test. The entry point supplies it. */
@@ -28,7 +22,6 @@ export interface Platform {
   apiBaseUrl: string;
   appVersion: string;
   generateId(): string;
-  tokenStorage: TokenStorage;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   /** `storageName` contains only lower-case letters, digits, `_` and `-`. */

@@ -1,10 +1,3 @@
-/** Secure storage for the session token, and nothing else. */
-export interface TokenStorage {
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  deleteToken(): Promise<void>;
-}
-
 /** The subset of AsyncStorage that holds settings and filters. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

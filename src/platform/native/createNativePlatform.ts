@@ -23,7 +23,6 @@ import { secureStorage } from './secureStorage';
 import { createSignInBrowser } from './signInBrowser';
 import { openSqliteConnection } from './sqliteConnection';
 import { createSystemClock } from './systemClock';
-import { createTokenStorage } from './tokenStorage';
 
 interface NativePlatformOptions {
   /** For Android without a Google Maps key or Play services, which the native map needs. */
@@ -44,7 +43,6 @@ export function createNativePlatform({ FallbackMapView }: NativePlatformOptions)
     generateId,
     systemClock,
     idleClock: systemClock,
-    tokenStorage: createTokenStorage(),
     secureStorage,
     keyValueStorage,
     openSqliteConnection,
