@@ -127,14 +127,17 @@ describe.each([
     const [path, photo] = [`${randomUUID()}.jpg`, await createJpegFixture()];
     const uploadFile = (content) => courier.uploadEvidence(createEvidenceForm(path, content));
     await expect(uploadFile(photo)).rejects.toMatchObject({ code: 'not_found' });
-    await courier.createDelivery(buildDelivery(order, { photoPaths: [path] }));
+    const request = buildDelivery(order, { photoPaths: [path] });
+    const listStoredPaths = async () =>
+      (await courier.listUploads(request.capturedAt.slice(0, 10))).paths;
+    await courier.createDelivery(request);
     await expect(courier.downloadEvidence(path)).rejects.toMatchObject({ code: 'not_found' });
-    expect(await courier.hasEvidence(path)).toBe(false);
+    expect(await listStoredPaths()).toEqual([]);
 
     const sha256 = createHash('sha256').update(photo).digest('hex');
     expect(await uploadFile(photo)).toEqual({ path, sha256, byteCount: photo.length });
     expect(await uploadFile(photo)).toMatchObject({ sha256 });
-    expect(await courier.hasEvidence(path)).toBe(true);
+    expect(await listStoredPaths()).toEqual([path]);
     expect(Buffer.from(await supervisor.downloadEvidence(path))).toEqual(photo);
     await expect(uploadFile(await createJpegFixture('red'))).rejects.toMatchObject({ status: 422 });
   });

@@ -12,7 +12,11 @@ import { orders } from '../database/schema/orders';
 import { zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { buildOverdueCondition } from '../orders/order-expressions';
-import { IS_COUNTED_DELIVERY, IS_PENDING_REVIEW } from '../visits/visit-expressions';
+import {
+  IS_COUNTED_DELIVERY,
+  IS_COUNTED_VISIT,
+  IS_PENDING_REVIEW,
+} from '../visits/visit-expressions';
 import { countProgress } from './progress';
 import { resolveReportScope, type ReportScope } from './report-scope';
 
@@ -61,7 +65,7 @@ export async function buildReport(
     executor
       .select({ reason: sql<IncidentReason>`${visits.reason}`, count: count() })
       .from(visits)
-      .where(and(periodVisitCondition, sql`${visits.kind} = 'incident'`))
+      .where(and(periodVisitCondition, IS_COUNTED_VISIT, sql`${visits.kind} = 'incident'`))
       .groupBy(visits.reason)
       .orderBy(desc(count()), visits.reason),
     executor

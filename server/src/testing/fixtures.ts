@@ -135,14 +135,3 @@ export async function createTeamFixture(server: FixtureServer) {
   return { zone, courier, otherCourier, supervisor, createOrder };
 }
 export type TeamFixture = Awaited<ReturnType<typeof createTeamFixture>>;
-
-/**
- * Makes a courier's rows look written long ago. Otherwise a delta repeats them whenever an older
- * transaction, of any database in the cluster, is still open.
- */
-export async function backdateChanges(server: FixtureServer, courierId: string) {
-  for (const tableName of ['orders', 'visits']) {
-    const statement = `update ${tableName} set change_xid = '3' where courier_id = $1`;
-    await server.database.$client.query(statement, [courierId]);
-  }
-}

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { EVENT_CHANNEL } from '../notifications/events';
 import { createUserFixture, generateTestId } from '../testing/fixtures';
 import {
   createDeliveryRequest,
@@ -82,6 +83,27 @@ describe('a delivery that the rules cannot apply', () => {
 
     await decideReview(team.supervisor, delivery.id, 'rejected', 'Wrong door');
     expect(await downloadChanges()).toMatchObject([{ version: 2, proofIssue: null }]);
+  });
+
+  it("asks the substitute's phone to refresh", async ({ onTestFinished }) => {
+    const order = await team.createOrder({
+      courierId: team.otherCourier.id,
+      formerCourierIds: [team.courier.id],
+    });
+    const listener = await server.database.$client.connect();
+    onTestFinished(() => listener.release(true));
+    const events = [];
+    listener.on('notification', ({ payload }) => events.push(JSON.parse(payload)));
+    await listener.query(`listen ${EVENT_CHANNEL}`);
+
+    await deliverOrder(order);
+
+    await expect
+      .poll(() => events, { timeout: 30_000 })
+      .toEqual([
+        { type: 'zone_changed', zoneId: team.zone.id },
+        { type: 'user_changed', userId: team.otherCourier.id },
+      ]);
   });
 
   it('leaves a counted delivery of the same order counting', async () => {
@@ -264,6 +286,21 @@ describe('work that is resent after a restore', () => {
     expect((await getBody('/history', courier)).items).toMatchObject([
       { receiptNumber: order.receiptNumber },
     ]);
+  });
+
+  it('shows a wrong code to the analyst alone, also after a rejection', async () => {
+    const { otherCourier: courier } = team;
+    const order = await team.createOrder();
+    const visit = await deliverOrder(order, { scannedValue: 'GN-OTHER', isResent: true }, courier);
+
+    const { body } = await decideReview(team.supervisor, visit.id, 'rejected', 'Not your bill');
+
+    expect(visit.reviewReasons).toEqual(['assignment_unknown']);
+    expect(body.reviewReasons).toEqual(['order_conflict', 'assignment_unknown']);
+    expect((await getBody('/notifications', courier)).items).toMatchObject([
+      { body: `${order.id}: Not your bill` },
+    ]);
+    expect((await getBody('/history', courier)).items).toEqual([]);
   });
 
   it("takes a supervisor's rejection and reopening once their visit has arrived", async () => {

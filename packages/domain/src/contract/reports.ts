@@ -50,7 +50,7 @@ export type Progress = z.infer<typeof progressSchema>;
 export const reportSchema = z.object({
   from: dateSchema,
   to: dateSchema,
-  /** Equals `GET /orders?from&to`, by status. */
+  /** Equals `GET /orders?from&to`, by status and `proofIssue`. */
   progress: progressSchema,
   zones: z.array(z.object({ id: entityIdSchema, name: z.string(), progress: progressSchema })),
   /** Equals `GET /orders?overdue=true`, whatever the period. */
@@ -64,7 +64,7 @@ export const reportSchema = z.object({
   /** Counted deliveries captured in the period, and those on or before their due date. */
   deliveryCount: countSchema,
   onTimeCount: countSchema,
-  /** Hours, days and reasons with a count of zero are omitted. */
+  /** Of counted visits. Hours, days and reasons with a count of zero are omitted. */
   deliveriesByHour: z.array(z.object({ hour: countSchema, count: countSchema })),
   deliveriesByDay: z.array(z.object({ date: dateSchema, count: countSchema })),
   incidentsByReason: z.array(z.object({ reason: z.enum(INCIDENT_REASONS), count: countSchema })),

@@ -127,10 +127,7 @@ const decisionSchema = z
     message: 'Required with decision=rejected',
   });
 
-/**
- * `POST /reviews`. The response is the visit with its new review state, or a 202 with null when a
- * resent decision waits for its visit.
- */
+/** `POST /reviews`. The response is the visit with its new review state. */
 export const reviewRequestSchema = decisionSchema
   .safeExtend({
     visitId: clientIdSchema,

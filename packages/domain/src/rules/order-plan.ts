@@ -101,12 +101,13 @@ export function getPlannedVisit({ visits }: OrderPlan, visitId: string): Visit {
 /** Marks each visit that `isUndone` selects as `reopened`, which no later decision reverses. */
 export function undoVisits(plan: OrderPlan, isUndone: (visit: Visit) => boolean): OrderPlan {
   const details = { orderId: plan.order.id, outcomeState: 'reopened' } as const;
-  return plan.visits.filter(isUndone).reduce(
-    (result, visit) =>
-      extendPlan(result, {
-        visit: { ...visit, outcomeState: details.outcomeState },
-        auditEvents: [{ action: 'review.outcome_changed', entityId: visit.id, details }],
-      }),
-    plan,
-  );
+  return plan.visits.filter(isUndone).reduce((result, visit) => {
+    const isDateSource =
+      visit.kind === 'incident' && visit.rescheduledTo === result.order.rescheduledTo;
+    return extendPlan(result, {
+      changes: isDateSource ? { rescheduledTo: null } : undefined,
+      visit: { ...visit, outcomeState: details.outcomeState },
+      auditEvents: [{ action: 'review.outcome_changed', entityId: visit.id, details }],
+    });
+  }, plan);
 }

@@ -22,16 +22,3 @@ export function computeProductivity(counts: OutcomeCounts, dailyGoal: number): P
     goalPercent: computePercent(counts.delivered, dailyGoal),
   };
 }
-
-/** Counts each order once, by its latest outcome among one courier's visits of one day. */
-export function countLatestOutcomes(
-  visits: { orderId: string; outcome: VisitOutcome; occurredAt: string }[],
-): OutcomeCounts {
-  const oldestFirst = [...visits].sort(
-    (left, right) => Date.parse(left.occurredAt) - Date.parse(right.occurredAt),
-  );
-  const outcomeByOrderId = new Map(oldestFirst.map((visit) => [visit.orderId, visit.outcome]));
-  const counts: OutcomeCounts = { delivered: 0, rejected: 0, rescheduled: 0 };
-  for (const outcome of outcomeByOrderId.values()) counts[outcome] += 1;
-  return counts;
-}

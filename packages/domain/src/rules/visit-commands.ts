@@ -16,7 +16,7 @@ import {
 import { getRescheduleRange } from './order-status';
 import { canAcceptVisit, isAnalyst } from './review-policy';
 import { isAppliedOnAcceptance, isOutcomeInForce } from './visit-effect';
-import { getVisitResult, hasCountedDelivery } from './visit-result';
+import { getVisitResult, hasCountedDelivery, isOrderHiddenFromCourier } from './visit-result';
 
 export function assertRescheduleDateValid(request: VisitRequest, timeZone: string): void {
   if (request.kind === 'delivery' || request.rescheduledTo === null) return;
@@ -152,7 +152,8 @@ export function planDecision(
       ? applyAcceptedVisit(auditedPlan, decided, context)
       : extendPlan(auditedPlan, { visit: decided });
   }
-  const content = { event: 'visit_rejected', receiptNumber: order.receiptNumber, comment } as const;
+  const receiptNumber = isOrderHiddenFromCourier(visit) ? order.id : order.receiptNumber;
+  const content = { event: 'visit_rejected', receiptNumber, comment } as const;
   const rejectedPlan = extendPlan(auditedPlan, {
     visit: withdrawDelivery(decided),
     notifications: [{ userId: visit.courierId, orderId: order.id, content }],

@@ -48,9 +48,8 @@ function findConflict(
   request: VisitRequest,
   { order, courierId, isAssignmentUnknown }: VisitContext,
 ): string | null {
-  // A conflict's cause would disclose the order to a courier who may never have held it.
-  if (isAssignmentUnknown) return null;
-  return findWriteConflict(order, request, courierId) ?? findContentConflict(order, request);
+  const writeConflict = isAssignmentUnknown ? null : findWriteConflict(order, request, courierId);
+  return writeConflict ?? findContentConflict(order, request);
 }
 
 /** Returns the reasons to doubt that the courier was entitled to make the visit. */
