@@ -1,6 +1,5 @@
 import type { Handover, IncidentReason, ReceiverRelation, VisitRequest } from '@constancia/domain';
-import { planVisit, type VisitPlan } from '../../server/src/visits/plan-visit';
-import type { VisitedOrder } from '../../server/src/visits/visit-statements';
+import { planVisit, type VisitedOrder, type VisitPlan } from '../../server/src/visits/plan-visit';
 import { BUSINESS_TIME_ZONE, formatTimestamp } from './business-time';
 import { samplePersonName, sampleRelativeName } from './names';
 import { getOrderId, type PlannedOrder, type PlannedVisit } from './plan';

@@ -48,6 +48,7 @@ DROP INDEX "orders_former_courier_index";--> statement-breakpoint
 DROP INDEX "orders_customer_index";--> statement-breakpoint
 DROP INDEX "orders_progress_index";--> statement-breakpoint
 DROP INDEX "orders_open_index";--> statement-breakpoint
+DROP INDEX "visits_incident_report_index";--> statement-breakpoint
 ALTER TABLE "audit_entries" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
 ALTER TABLE "orders" ALTER COLUMN "change_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
 ALTER TABLE "status_history" ALTER COLUMN "created_xid" SET DEFAULT offset_transaction_id(pg_current_xact_id());--> statement-breakpoint
@@ -163,4 +164,5 @@ CREATE INDEX "visits_declared_evidence_index" ON "visits" USING btree ("received
 CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id","due_date");--> statement-breakpoint
 CREATE INDEX "orders_progress_index" ON "orders" USING btree ("zone_id","scheduled_date","courier_id","status","proof_issue");--> statement-breakpoint
 CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WHERE status in ('pending', 'en_route', 'rescheduled');--> statement-breakpoint
+CREATE INDEX "visits_incident_report_index" ON "visits" USING btree ("zone_id","business_date","reason") WHERE kind = 'incident' and outcome_state = 'applied';--> statement-breakpoint
 ANALYZE orders, visits;

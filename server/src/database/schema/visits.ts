@@ -127,7 +127,7 @@ export const visits = pgTable(
       .where(sql`outcome_state = 'applied' and outcome = 'delivered'`),
     index('visits_incident_report_index')
       .on(table.zoneId, table.businessDate, table.reason)
-      .where(sql`kind = 'incident'`),
+      .where(sql`kind = 'incident' and outcome_state = 'applied'`),
     index('visits_out_of_zone_index')
       .on(table.zoneId, table.businessDate)
       .where(sql`out_of_zone`),
