@@ -149,7 +149,7 @@ CREATE INDEX "audit_entries_position_index" ON "audit_entries" USING btree ("cre
 CREATE INDEX "audit_entries_revocation_index" ON "audit_entries" USING btree ("at") WHERE action = 'session.revoked';--> statement-breakpoint
 CREATE INDEX "audit_entries_decision_index" ON "audit_entries" USING btree ("entity_id") WHERE action in ('review.accepted', 'review.rejected');--> statement-breakpoint
 CREATE INDEX "orders_receipt_index" ON "orders" USING btree ("receipt_number");--> statement-breakpoint
-CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle","zone_id","receipt_number") WHERE cycle is not null;--> statement-breakpoint
+CREATE INDEX "orders_cycle_index" ON "orders" USING btree ("cycle","zone_id","receipt_number","id") WHERE cycle is not null;--> statement-breakpoint
 CREATE INDEX "orders_unfrozen_customer_index" ON "orders" USING btree ("customer_id") WHERE frozen_customer is null;--> statement-breakpoint
 CREATE INDEX "orders_courier_download_index" ON "orders" USING btree ("courier_id",(case when status in ('pending', 'en_route', 'rescheduled') then 'infinity' else status_changed_at end));--> statement-breakpoint
 CREATE INDEX "orders_rejected_proof_index" ON "orders" USING btree ("zone_id") WHERE proof_issue = 'rejected';--> statement-breakpoint

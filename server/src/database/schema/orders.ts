@@ -77,7 +77,7 @@ export const orders = pgTable(
     index('orders_courier_schedule_index').on(table.courierId, table.scheduledDate),
     index('orders_receipt_index').on(table.receiptNumber),
     index('orders_cycle_index')
-      .on(table.cycle, table.zoneId, table.receiptNumber)
+      .on(table.cycle, table.zoneId, table.receiptNumber, table.id)
       .where(sql`cycle is not null`),
     index('orders_customer_index').on(table.customerId, table.dueDate),
     index('orders_unfrozen_customer_index')
