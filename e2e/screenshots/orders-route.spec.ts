@@ -12,7 +12,7 @@ test('route with stops, skipped stops and finished work', async ({ server, team,
       cycle: '2027-01-P07',
       customer: { accessNote: 'Portón verde, detrás del mercado', accountNumber: '4410-2281' },
     },
-    { status: 'delivered', proofIssue: 'rejected' },
+    { status: 'delivered', proofIssue: 'rejected', customer: { address: 'Jr. Risso 318' } },
     ...[101, 202, 301].map((flat) => ({
       customer: { address: `Av. Arequipa 2450, Dpto. ${flat}`, lat: -12.085, lng: -77.035 },
     })),

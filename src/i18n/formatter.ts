@@ -116,8 +116,11 @@ export function createFormatter({
     formatDayWithDate: (date) =>
       `${getRelativeDayName(date) ?? formatWeekday(date)}, ${formatDate(date)}`,
     formatLongDate: (date) => formatPattern(date, longDate, longYear),
-    formatDateRange: ({ from, to }) =>
-      from === to ? formatDay(from) : `${formatDate(from)} – ${formatDate(to)}`,
+    formatDateRange({ from, to }) {
+      if (from === to) return formatDay(from);
+      const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+      return `${isSameYear ? formatPattern(from, 'd MMM') : formatDate(from)} – ${formatDate(to)}`;
+    },
     formatPercent: (percent) => (percent === null ? '–' : `${Math.round(percent)} %`),
     formatDistance: (distanceM) =>
       Math.round(distanceM) < 1000

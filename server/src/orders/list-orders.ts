@@ -91,6 +91,11 @@ function buildFilterCondition(
   );
 }
 
+/** PostgreSQL reads an OR as a bitmap, which visits each page of the table once. */
+function buildRecentCondition(windowStart: string): SQL {
+  return sql`(${OPEN_UNTIL} = 'infinity' or (${OPEN_UNTIL} >= ${windowStart} and ${OPEN_UNTIL} < 'infinity'))`;
+}
+
 async function countOrders(
   executor: QueryExecutor,
   baseCondition: SQL | undefined,
@@ -139,20 +144,20 @@ export async function listOrders(
   today: string,
 ): Promise<OrderPage> {
   const position = decodeCursor(query.cursor, positionSchema);
-  const { scope } = query;
   const filterCondition = buildFilterCondition(caller, query, today);
-  const windowStart = `${addCalendarDays(today, -SYNC_WINDOW_DAYS)}T00:00:00Z`;
-  const scopeCondition = scope === 'recent' ? gte(OPEN_UNTIL, windowStart) : undefined;
+  const windowStart =
+    query.scope === 'recent' ? `${addCalendarDays(today, -SYNC_WINDOW_DAYS)}T00:00:00Z` : null;
   const searchQuery = parseSearch(query.search);
   const search =
     searchQuery &&
     (await planOrderSearch(executor, {
       query: searchQuery,
-      scope,
       filterCondition,
-      scopeCondition,
+      windowStart,
     }));
-  const baseCondition = search?.condition ?? and(filterCondition, scopeCondition);
+  const baseCondition =
+    search?.condition ??
+    and(filterCondition, windowStart ? buildRecentCondition(windowStart) : undefined);
   const sortKey = buildSortKey(query.sort, search?.rank ?? sql`0`, today);
   // The page keeps the table's name, so that the joins and the JSON are computed for its rows only.
   const page = executor

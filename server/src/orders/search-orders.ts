@@ -1,5 +1,5 @@
-import { MAX_RECENT_MATCH_COUNT, type OrderListScope, type SearchQuery } from '@constancia/domain';
-import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { MAX_RECENT_MATCH_COUNT, type SearchQuery } from '@constancia/domain';
+import { and, eq, gte, inArray, like, sql, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/client';
 import { buildAnyCondition } from '../database/expressions';
@@ -25,15 +25,14 @@ const SEARCH_COLUMNS: SearchColumns = {
 
 interface OrderSearchOptions {
   query: SearchQuery;
-  scope: OrderListScope;
   /** Applies to every match. */
   filterCondition: SQL | undefined;
-  /** Does not apply to an order that has the exact code. */
-  scopeCondition: SQL | undefined;
+  /** An order closed before this time matches only by an exact code. Null for no limit. */
+  windowStart: string | null;
 }
 
 export interface OrderSearch {
-  /** Selects the matches, and includes both conditions of the options. */
+  /** Selects the matches, and includes `filterCondition`. */
   condition: SQL;
   rank: SQL<number>;
   isTruncated: boolean;
@@ -41,7 +40,7 @@ export interface OrderSearch {
 
 export async function planOrderSearch(
   executor: QueryExecutor,
-  { query, scope, filterCondition, scopeCondition }: OrderSearchOptions,
+  { query, filterCondition, windowStart }: OrderSearchOptions,
 ): Promise<OrderSearch> {
   const selectIds = (...conditions: (SQL | undefined)[]) =>
     executor
@@ -63,7 +62,7 @@ export async function planOrderSearch(
   const termsCondition = buildTermsCondition(query, SEARCH_COLUMNS);
   const rank = buildSearchRank(query, SEARCH_COLUMNS, isExactCode);
 
-  if (scope === 'all') {
+  if (windowStart === null) {
     const trigramConditions = query.terms
       .filter(({ compactValue }) => compactValue.length >= TRIGRAM_LENGTH)
       .map(({ compactValue }) => like(buildCompactText(orders.searchText), `%${compactValue}%`));
@@ -71,9 +70,15 @@ export async function planOrderSearch(
     return { condition: inArray(orders.id, matchIds), rank, isTruncated: false };
   }
 
-  // Omits the trigram index, whose entries for common trigrams grow with the table.
-  const textRows = await selectIds(scopeCondition, termsCondition)
-    .orderBy(desc(OPEN_UNTIL))
+  // OFFSET keeps the scan in index order, so that it stops at the limit. The trigram index is not
+  // used, because its entries for common trigrams grow with the table.
+  const textRows = await executor
+    .select({ id: sql<string>`id` })
+    .from(
+      sql`(select * from ${orders} where ${and(filterCondition, gte(OPEN_UNTIL, windowStart))}
+        order by ${OPEN_UNTIL} desc offset 0) as orders`,
+    )
+    .where(termsCondition)
     .limit(MAX_RECENT_MATCH_COUNT + 1);
   const textIds = textRows.slice(0, MAX_RECENT_MATCH_COUNT).map(({ id }) => id);
   return {

@@ -11,6 +11,8 @@ import {
 import { and, desc, eq, gte, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { QueryExecutor } from '../database/client';
+import { buildAnyCondition } from '../database/expressions';
+import { orders } from '../database/schema/orders';
 import { visits } from '../database/schema/visits';
 import { createPage, decodeCursor } from '../http/cursor';
 import {
@@ -35,6 +37,9 @@ const SEARCH_COLUMNS: SearchColumns = {
 const SNAPSHOT_SEARCH_TEXT = sql`lower(regexp_replace(
   normalize(concat_ws(' ', ${SEARCH_COLUMNS.receiptNumber}, snapshot ->> 'customerName', ${SEARCH_COLUMNS.address}), NFD),
   '[\\u0300-\\u036f]', '', 'g')) as search_text`;
+
+// A shorter code can also be a house number or the end of another receipt number.
+const MIN_UNAMBIGUOUS_CODE_LENGTH = 8;
 
 const NEWEST_FIRST = [desc(visits.occurredAt), desc(visits.id)];
 
@@ -66,13 +71,43 @@ function buildDateCondition({ from, to }: HistoryQuery): SQL | undefined {
   );
 }
 
-function buildSearch(query: SearchQuery): { condition: SQL | undefined; rank: SQL<number> } {
-  const isExactCode = sql`(${buildExactReceiptCondition(query, SEARCH_COLUMNS.receiptNumber)}
+function buildExactCodeCondition(query: SearchQuery): SQL {
+  return sql`(${buildExactReceiptCondition(query, SEARCH_COLUMNS.receiptNumber)}
     or ${query.code} in (${visits.scannedValue}, snapshot ->> 'accountNumber', snapshot ->> 'customerId'))`;
+}
+
+function buildSearch(query: SearchQuery): { condition: SQL | undefined; rank: SQL<number> } {
+  const isExactCode = buildExactCodeCondition(query);
   return {
     condition: or(buildTermsCondition(query, SEARCH_COLUMNS), isExactCode),
     rank: buildSearchRank(query, SEARCH_COLUMNS, isExactCode),
   };
+}
+
+/** Limits a search for a whole receipt number or QR value to that order's visits, by index. */
+async function buildCodeCondition(
+  executor: QueryExecutor,
+  courierId: string,
+  query: SearchQuery,
+): Promise<SQL | undefined> {
+  if (query.compactCode.length < MIN_UNAMBIGUOUS_CODE_LENGTH) return undefined;
+  const rows = await executor
+    .select({ id: visits.id })
+    .from(orders)
+    .innerJoin(visits, eq(visits.orderId, orders.id))
+    .where(
+      and(
+        or(buildExactReceiptCondition(query, orders.receiptNumber), eq(orders.qrValue, query.code)),
+        eq(visits.courierId, courierId),
+        buildExactCodeCondition(query),
+      ),
+    );
+  return rows.length > 0
+    ? buildAnyCondition(
+        visits.id,
+        rows.map(({ id }) => id),
+      )
+    : undefined;
 }
 
 export async function listHistory(
@@ -83,6 +118,7 @@ export async function listHistory(
   const position = decodeCursor(query.cursor, rankedPositionSchema);
   const searchQuery = parseSearch(query.search);
   const search = searchQuery && buildSearch(searchQuery);
+  const codeCondition = searchQuery && (await buildCodeCondition(executor, courierId, searchQuery));
   const isOlder =
     position && sql`(${visits.occurredAt}, ${visits.id}) < (${position[0]}, ${position[1]})`;
   const selection = executor
@@ -95,7 +131,7 @@ export async function listHistory(
         eq(visits.courierId, courierId),
         IS_SNAPSHOT_VISIBLE_TO_COURIER,
         buildDateCondition(query),
-        search?.condition,
+        codeCondition ?? search?.condition,
         search && position ? sql`(${search.rank}, ${isOlder}) > (${position[2]}, false)` : isOlder,
       ),
     )

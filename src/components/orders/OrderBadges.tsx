@@ -1,7 +1,6 @@
 import type { OrderStatus, Priority, ProofIssue } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextStyle } from 'react-native';
 import { PRIORITY_TONES, STATUS_TONES } from '../../theme/theme';
 import { Badge } from '../Badge';
 
@@ -20,20 +19,13 @@ export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactElem
   return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-export function PriorityBadge({
-  priority,
-  style,
-}: {
-  priority: Priority;
-  style?: TextStyle;
-}): ReactElement {
+export function PriorityBadge({ priority }: { priority: Priority }): ReactElement {
   const { t } = useTranslation();
   return (
     <Badge
       label={t(`priority.${priority}`)}
       tone={PRIORITY_TONES[priority]}
       icon={priority === 'high' ? 'arrow-up' : undefined}
-      style={style}
     />
   );
 }

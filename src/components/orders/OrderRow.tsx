@@ -1,7 +1,7 @@
 import { getEffectiveStatus, isOpenStatus, isOverdue, type Order } from '@constancia/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { STATUS_TONES } from '../../theme/theme';
 import { IconText } from '../IconText';
@@ -75,6 +75,7 @@ export function OrderRow({
       prefix={<StopNumber value={routeSequence} />}
       customerName={customer.name}
       address={customer.address}
+      badge={<PriorityBadge priority={order.priority} />}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(order.id)}
       style={style}
@@ -87,9 +88,6 @@ export function OrderRow({
       {proofIssue !== null && <ProofIssueBadge issue={proofIssue} />}
       {order.highValue && <HighValueBadge />}
       {isUnsent && <UnsentBadge />}
-      <PriorityBadge priority={order.priority} style={styles.priority} />
     </StripedRow>
   );
 }
-
-const styles = StyleSheet.create({ priority: { marginLeft: 'auto' } });

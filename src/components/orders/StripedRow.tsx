@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import type { ToneName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/theme';
@@ -14,6 +14,8 @@ interface StripedRowProps {
   prefix?: ReactNode;
   customerName: string;
   address: string;
+  /** Follows `address`. */
+  badge?: ReactNode;
   /** `IconText`s and badges. They wrap on a narrow screen. */
   children: ReactNode;
   accessibilityLabel: string;
@@ -22,51 +24,55 @@ interface StripedRowProps {
   testID: string;
 }
 
-/**
- * The layout that an order and a past visit share in a list. A search keystroke can replace every
- * row on screen, so the lines come from wrapping and not from nested views.
- */
+/** The layout that an order and a past visit share in a list. */
 export function StripedRow({
   tone = 'neutral',
   statusLabel,
   prefix,
   customerName,
   address,
+  badge,
   children,
   style,
   ...cardProps
 }: StripedRowProps): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const title = (
+    <Typography variant="cardTitle" style={!isTextLarge && styles.text}>
+      {customerName}
+    </Typography>
+  );
   return (
     <Card {...cardProps} stripeTone={tone} style={[styles.card, style]}>
-      {prefix}
-      {isTextLarge && <Badge label={statusLabel} tone={tone} />}
-      <Typography variant="cardTitle" style={isTextLarge ? styles.fullLine : styles.title}>
-        {customerName}
-      </Typography>
-      {!isTextLarge && <Badge label={statusLabel} tone={tone} />}
-      <Typography variant="small" style={styles.fullLine}>
-        {address}
-      </Typography>
-      {children}
+      <View style={isTextLarge ? styles.marks : styles.line}>
+        {prefix}
+        {!isTextLarge && title}
+        <Badge label={statusLabel} tone={tone} style={isTextLarge ? undefined : styles.status} />
+        {isTextLarge && badge}
+      </View>
+      {isTextLarge && title}
+      <View style={styles.line}>
+        <Typography variant="small" style={styles.text}>
+          {address}
+        </Typography>
+        {!isTextLarge && badge}
+      </View>
+      <View style={styles.marks}>{children}</View>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: {
+  card: { gap: spacing.xxs, marginBottom: 10, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.xs },
+  marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: 10,
     rowGap: spacing.xxs,
-    minHeight: 98,
-    marginBottom: 10,
-    paddingVertical: spacing.sm,
   },
-  // A badge that leaves the name less than this width moves to a line of its own.
-  title: { flexGrow: 1, width: '38%' },
-  fullLine: { width: '100%' },
+  text: { flex: 1 },
+  status: { maxWidth: '50%' },
 }));
