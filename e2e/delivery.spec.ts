@@ -12,7 +12,10 @@ import { expect, test } from './testing/fixtures';
 
 test('acceptance 3: Wrong code', async ({ team, server, openPhone }) => {
   const order = await team.createOrder({ status: 'en_route', routeSequence: 1 });
-  const otherOrder = await team.createOrder({ routeSequence: 2 });
+  const otherOrder = await team.createOrder({
+    routeSequence: 2,
+    customer: { address: 'Jr. Risso 120' },
+  });
   const phone = await openPhone(team.courier);
   const { page } = phone;
   await pressOrderAction(phone, 'Deliver');
@@ -42,8 +45,8 @@ test('acceptance 4: Ring delivery', async ({ team, server, openPhone }) => {
 
   const beforeScanMs = Date.now();
   await phone.sendRingCode(order.qrValue);
-  const afterScanMs = Date.now();
   await page.getByRole('button', { name: 'Confirm delivery' }).click();
+  const afterScanMs = Date.now();
   await expect(page.getByText('Enter a name of 2 to 80 characters')).toBeVisible();
   await expect(page.getByText('Choose who received it')).toBeVisible();
   await page.getByLabel("Receiver's name").fill('Inés Huamán');
@@ -51,6 +54,7 @@ test('acceptance 4: Ring delivery', async ({ team, server, openPhone }) => {
   await sampleSignature(phone);
   await page.getByRole('button', { name: 'Confirm delivery' }).dblclick();
   await expect(page.getByTestId('order-row')).toContainText('Delivered');
+  await expect(page.getByRole('heading', { name: 'Scan the receipt' })).toHaveCount(0);
 
   const [visit] = await waitForVisits(server, team.courier, 1);
   expect(visit).toMatchObject({
@@ -200,9 +204,9 @@ test('a delivery recovers from denied permissions, no GPS signal and a full disk
   const { page } = phone;
   await pressOrderAction(phone, 'Deliver');
   await expect(page.getByText('Location access is off')).toBeVisible();
-  await expect(page.getByTestId('ring-scanner-input')).toHaveCount(0);
+  await phone.sendRingCode(order.qrValue);
+  await expect(page.getByTestId('scan-result')).toContainText('Not recorded');
   await phone.setDevice({ location: 'none' });
-  await page.getByRole('button', { name: 'Check again' }).click();
   await page.getByRole('button', { name: 'Use the ring scanner' }).click();
   await phone.sendRingCode(order.qrValue);
   await page.getByRole('radio', { name: 'Holder' }).click();
@@ -211,7 +215,6 @@ test('a delivery recovers from denied permissions, no GPS signal and a full disk
   await expect(page.getByText('No GPS signal')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Confirm delivery' })).toBeDisabled();
   await phone.setDevice({ location: 'at_address', isStorageFull: true });
-  await page.getByRole('button', { name: 'Retry' }).click();
   await sampleSignature(phone);
   await page.getByRole('button', { name: 'Confirm delivery' }).click();
   await expect(page.getByTestId('proof-notice')).toContainText('out of space');

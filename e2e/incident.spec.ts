@@ -1,5 +1,10 @@
 import { addCalendarDays } from '@constancia/domain';
-import { addPhotos, pressOrderAction, waitForVisits } from './testing/delivery-steps';
+import {
+  addPhotos,
+  pressOrderAction,
+  waitForDoubleTapInterval,
+  waitForVisits,
+} from './testing/delivery-steps';
 import { expect, test } from './testing/fixtures';
 
 test('acceptance 7: Incident', async ({ team, server, openPhone }) => {
@@ -41,8 +46,10 @@ test("an incident's note survives a restart, and leaving asks first", async ({
   const noteField = page.getByLabel('Note (required)');
   await pressOrderAction(phone, 'Deliver');
   await page.getByRole('button', { name: "Can't read the code" }).click();
+  await page.getByRole('button', { name: 'Report an incident' }).click();
   await expect(noteField).toHaveValue('The QR code on the receipt cannot be read.');
   await noteField.clear();
+  await waitForDoubleTapInterval(phone);
   await page.getByRole('button', { name: 'Save incident' }).click();
   await expect(page.getByText('Describe what happened')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -44,6 +44,17 @@ export async function confirmDelivery(phone: Phone) {
   const confirmButton = phone.getAppFrame().getByTestId('confirm-delivery');
   await confirmButton.click();
   await expect(confirmButton).toHaveCount(0);
+  await waitForDoubleTapInterval(phone);
+}
+
+/** The app ignores a second tap on the position of Confirm or Save within 400 ms. */
+export const waitForDoubleTapInterval = ({ page }: Phone) => page.waitForTimeout(400);
+
+/** Opens Scan from the centre tab, and selects each of its named options. */
+export async function openScan({ page }: Phone, ...optionNames: string[]) {
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  for (const name of optionNames) await page.getByRole('radio', { name }).click();
+  await page.getByText(/GPS ±/).waitFor();
 }
 
 /** Delivers to the holder, from any tab and in either language, and ends on Orders. */

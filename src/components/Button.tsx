@@ -6,7 +6,7 @@ import { createThemedStyles, resolveColor, useTheme } from '../theme/theme';
 import { Typography } from './Typography';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type DoubleTapProps } from './Touchable';
 
 const VARIANTS = {
   primary: { shape: 'filled', color: 'onAccent' },
@@ -25,7 +25,7 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
-interface ButtonProps extends ButtonAction {
+interface ButtonProps extends ButtonAction, DoubleTapProps {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   /** Shows a spinner in place of the icon, and ignores presses. */
@@ -46,6 +46,7 @@ export function Button({
   loading = false,
   disabled = false,
   compact = false,
+  consumesDoubleTap,
   style,
   accessibilityLabel,
   testID,
@@ -58,6 +59,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
       disabled={disabled || loading}
+      consumesDoubleTap={consumesDoubleTap}
       onPress={() => onPress()}
       testID={testID}
       style={[

@@ -7,6 +7,7 @@ import { createThemedStyles } from '../theme/theme';
 import { Typography } from './Typography';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { RingScannerInput } from './scanner/RingScannerInput';
 
 export interface DialogProps {
   visible: boolean;
@@ -71,6 +72,7 @@ export function Dialog({
             {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
           </View>
         </ScrollView>
+        <RingScannerInput />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,15 +1,10 @@
 import { MAX_PHOTO_COUNT } from '@constancia/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { logFailure } from '../services/tasks/failureLog';
-import { useCapture } from '../store/captureHooks';
-import { usePlatform } from '../store/PlatformContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { PhotoTile } from './evidence/PhotoTile';
-import { FieldError } from './FieldError';
 import { Icon } from './Icon';
-import { Notice } from './Notice';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -17,55 +12,40 @@ import { Typography } from './Typography';
 const TILE_SIZE = 76;
 
 interface DraftPhotosProps {
-  draftId: string;
   photoPaths: string[];
-  /** True from the tap until the photo is stored. The form must not be submitted meanwhile. */
   isCapturing: boolean;
-  onCapturingChange: (isCapturing: boolean) => void;
+  isRequired?: boolean;
+  onAdd: () => void;
+  onRemove: (path: string) => void;
 }
 
 export function DraftPhotos({
-  draftId,
   photoPaths,
   isCapturing,
-  onCapturingChange,
+  isRequired,
+  onAdd,
+  onRemove,
 }: DraftPhotosProps): ReactElement {
-  const { t } = useTranslation(['delivery', 'common']);
+  const { t } = useTranslation('delivery');
   const { colors, scanner } = useTheme();
   const styles = useStyles();
-  const capture = useCapture();
-  const { externalLinks } = usePlatform();
-  const [failure, setFailure] = useState<'denied' | 'failed' | null>(null);
-  // The draft lists a new photo before its row is written, and a visible photo must survive a crash.
-  const [pathsBeforeCapture, setPathsBeforeCapture] = useState<string[] | null>(null);
-  const storedPaths = photoPaths.filter((path) => pathsBeforeCapture?.includes(path) ?? true);
-
-  async function takePhoto(): Promise<void> {
-    onCapturingChange(true);
-    setPathsBeforeCapture(photoPaths);
-    try {
-      setFailure((await capture.addPhoto(draftId)) === 'denied' ? 'denied' : null);
-    } catch (error) {
-      logFailure(`addPhoto with draftId=${draftId}`, error);
-      setFailure('failed');
-    }
-    setPathsBeforeCapture(null);
-    onCapturingChange(false);
-  }
-
   return (
     <View style={styles.section}>
       <SectionLabel
-        label={t('photos.label', { photoCount: storedPaths.length, maxCount: MAX_PHOTO_COUNT })}
+        label={t(isRequired ? 'photos.requiredLabel' : 'photos.label', {
+          photoCount: photoPaths.length,
+          maxCount: MAX_PHOTO_COUNT,
+        })}
       />
       <View style={styles.tiles}>
-        {storedPaths.map((path, index) => (
+        {photoPaths.map((path, index) => (
           <View key={path}>
-            <PhotoTile paths={storedPaths} index={index} size={TILE_SIZE} />
+            <PhotoTile paths={photoPaths} index={index} size={TILE_SIZE} />
             <Touchable
               testID="remove-photo"
               aria-label={t('photos.remove', { position: index + 1 })}
-              onPress={() => void capture.removePhoto(draftId, path)}
+              consumesDoubleTap
+              onPress={() => onRemove(path)}
               style={styles.removeTarget}
             >
               <View style={styles.removeBadge}>
@@ -74,13 +54,13 @@ export function DraftPhotos({
             </Touchable>
           </View>
         ))}
-        {storedPaths.length < MAX_PHOTO_COUNT && (
+        {photoPaths.length < MAX_PHOTO_COUNT && (
           <Touchable
             testID="add-photo"
             aria-label={t('photos.addLabel')}
             aria-busy={isCapturing}
             disabled={isCapturing}
-            onPress={() => void takePhoto()}
+            onPress={() => onAdd()}
             style={styles.addTile}
           >
             {isCapturing ? (
@@ -94,17 +74,6 @@ export function DraftPhotos({
           </Touchable>
         )}
       </View>
-      {failure === 'failed' && <FieldError message={t('photos.failed')} />}
-      {failure === 'denied' && (
-        <Notice
-          icon="camera-outline"
-          message={t('photos.denied')}
-          action={{
-            label: t('common:actions.openSettings'),
-            onPress: () => void externalLinks.openAppSettings(),
-          }}
-        />
-      )}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type DoubleTapProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends DoubleTapProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
@@ -25,6 +25,7 @@ export function IconButton({
   variant = 'square',
   selected = false,
   disabled,
+  consumesDoubleTap,
   style,
   testID,
 }: IconButtonProps): ReactElement {
@@ -42,6 +43,7 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={disabled}
+      consumesDoubleTap={consumesDoubleTap}
       onPress={() => onPress()}
       testID={testID}
       style={[

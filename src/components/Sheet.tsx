@@ -5,6 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import { memo, useContext, useDeferredValue, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -141,6 +142,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }, [isOpen, registerOpenSheet]);
 
   useHardwareBack(visible, onClose);
+
+  // A ring scan can open another screen, which the sheet would cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [navigation, onClose, visible],
+  );
 
   if (mountKey === null) return null;
   return <MemoizedSheetPanel key={mountKey} {...props} {...presentation} />;

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
+import { useRingAwareInput } from '../hooks/useRingAwareInput';
 import { useRecordActivity } from '../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { MAX_FONT_SCALE } from './Typography';
@@ -12,6 +13,7 @@ export interface ThemedTextInputProps extends TextInputProps {
 
 /** The bordered input of every field. Typing counts as activity, which touches alone would miss. */
 export function ThemedTextInput({
+  ref,
   style,
   onChangeText,
   onFocus,
@@ -22,6 +24,15 @@ export function ThemedTextInput({
   const styles = useStyles();
   const recordActivity = useRecordActivity();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  const ringProps = useRingAwareInput(inputRef, {
+    ...inputProps,
+    onChangeText(text) {
+      recordActivity();
+      onChangeText?.(text);
+    },
+  });
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
@@ -29,10 +40,8 @@ export function ThemedTextInput({
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
-      onChangeText={(text) => {
-        recordActivity();
-        onChangeText?.(text);
-      }}
+      {...ringProps}
+      ref={inputRef}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);

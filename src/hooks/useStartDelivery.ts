@@ -11,7 +11,7 @@ export function useStartDelivery(): (orderIds: readonly string[]) => void {
     if (orderId === undefined) return;
     if (orderIds.length > 1) return navigation.navigate('Scan', { stopOrderIds: orderIds });
     const draft = findProofDraft(capture.drafts.getState().drafts, orderId);
-    if (draft) navigation.navigate('Proof', { orderId }, { pop: true });
+    if (draft) navigation.navigate('Proof', { orderId, draftId: draft.id }, { pop: true });
     else navigation.navigate('Scan', { orderId });
   };
 }

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { RingScanHost } from '../features/delivery/components/RingScanHost';
 import { ProofScreen } from '../features/delivery/screens/ProofScreen';
+import { ScanRunScreen } from '../features/delivery/screens/ScanRunScreen';
 import { ScanScreen } from '../features/delivery/screens/ScanScreen';
 import { HistoryScreen } from '../features/history/screens/HistoryScreen';
 import { VisitDetailScreen } from '../features/history/screens/VisitDetailScreen';
@@ -32,15 +34,19 @@ function CourierTabs({ navigation }: StackScreenProps<'CourierTabs'>): ReactElem
 
 export function CourierNavigator(): ReactElement {
   return (
-    <RoleStack>
-      <Stack.Screen name="CourierTabs" component={CourierTabs} />
-      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
-      {/* The iOS back swipe would compete with signature strokes. */}
-      <Stack.Screen name="Proof" component={ProofScreen} options={{ gestureEnabled: false }} />
-      <Stack.Screen name="Incident" component={IncidentScreen} />
-      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
-      <Stack.Screen name="ScannerTest" component={ScannerTestScreen} />
-    </RoleStack>
+    <>
+      <RoleStack>
+        <Stack.Screen name="CourierTabs" component={CourierTabs} />
+        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="ScanRun" component={ScanRunScreen} />
+        {/* The iOS back swipe would compete with signature strokes. */}
+        <Stack.Screen name="Proof" component={ProofScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Incident" component={IncidentScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="ScannerTest" component={ScannerTestScreen} />
+      </RoleStack>
+      <RingScanHost />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { CaptureService } from '../services/capture/captureService';
 import { findProofDraft } from '../services/capture/draft';
 import type { DraftsState } from '../services/capture/draftRepository';
 import type { LocationState } from '../services/capture/location/locationTracker';
+import type { ScanRunState } from '../services/capture/scanRun';
 import { useUserSession } from './UserSessionProvider';
 
 export function useCapture(): CaptureService {
@@ -16,6 +17,10 @@ export function useDrafts<Selected>(selector: (state: DraftsState) => Selected):
 /** True when the Proof screen has a draft to resume for this order. */
 export function useHasProofDraft(orderId: string): boolean {
   return useDrafts(({ drafts }) => findProofDraft(drafts, orderId) !== undefined);
+}
+
+export function useScanRun<Selected>(selector: (state: ScanRunState) => Selected): Selected {
+  return useStore(useCapture().run, selector);
 }
 
 export function useLocationState<Selected>(selector: (state: LocationState) => Selected): Selected {

@@ -1,5 +1,6 @@
 import type { IncidentReason } from '@constancia/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ProofReference } from '../services/capture/draft';
 import type { SharedStackParamList } from './sharedRoutes';
 
 export type CourierTabParamList = {
@@ -9,12 +10,20 @@ export type CourierTabParamList = {
   Settings: undefined;
 };
 
+export interface ScanParams {
+  /** Accepts this order's code only. */
+  orderId?: string;
+  /** Adds receipts to this proof. */
+  draftId?: string;
+  /** Collects the receipts of one stop into one proof. */
+  stopOrderIds?: readonly string[];
+}
+
 export type CourierStackParamList = SharedStackParamList & {
   CourierTabs: NavigatorScreenParams<CourierTabParamList> | undefined;
-  /** `orderId` accepts that order's code only. `draftId` adds receipts to an open Proof. */
-  Scan: { orderId?: string; draftId?: string; stopOrderIds?: readonly string[] } | undefined;
-  /** `returnsToScan` resumes continuous scanning afterwards, instead of showing Orders. */
-  Proof: { orderId: string; returnsToScan?: boolean };
+  Scan: ScanParams | undefined;
+  ScanRun: undefined;
+  Proof: ProofReference;
   Incident: { orderId: string; reason?: IncidentReason; note?: string };
   VisitDetail: { visitId: string };
   ScannerTest: undefined;

@@ -1,4 +1,4 @@
-import { getVisitOutcome } from '@constancia/domain';
+import { getVisitOutcome, getVisitResult } from '@constancia/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,9 +31,10 @@ function EvidenceSection({
 
 /** Everything that a courier recorded in one visit, and the result of its review. */
 export function VisitEvidenceCard({ visit, reviewerName }: ReviewResultProps): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'common', 'delivery']);
   const styles = useStyles();
-  const { kind, outcomeState, photoPaths } = visit;
+  const { kind, photoPaths } = visit;
+  const result = getVisitResult(visit);
 
   return (
     <Card style={styles.card} testID="visit-evidence">
@@ -44,9 +45,9 @@ export function VisitEvidenceCard({ visit, reviewerName }: ReviewResultProps): R
         {kind === 'incident' && <OrderStatusBadge status={getVisitOutcome(visit)} />}
       </View>
       <ReviewResult visit={visit} reviewerName={reviewerName} />
-      {outcomeState !== 'applied' && (
+      {result !== 'counted' && (
         <Badge
-          label={t(`evidence.outcomeState.${outcomeState}`)}
+          label={t('delivery:notCounted', { reason: t(`common:visitResult.${result}`) })}
           icon="information-circle-outline"
         />
       )}

@@ -26,6 +26,7 @@ export function VisitFacts({ visit }: { visit: Visit }): ReactElement {
     visit.kind === 'delivery'
       ? [
           { label: t('evidence.receiver'), value: visit.receiverName },
+          { label: t('common:proofKind.receiver_document'), value: visit.receiverDocument },
           visit.receiverRelation
             ? {
                 label: t('evidence.relation'),

@@ -2,6 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 import { CameraViewfinder } from './CameraViewfinder';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+const mockCapture = { codes: { isRouteCode: () => true } };
+jest.mock('../../store/captureHooks', () => ({ useCapture: () => mockCapture }));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,7 +1,11 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { createCameraCodeFilter } from '../../services/capture/scanning/cameraCodeFilter';
+import {
+  createCameraCodeFilter,
+  type CameraCodeFilter,
+} from '../../services/capture/scanning/cameraCodeFilter';
+import { useCapture } from '../../store/captureHooks';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
@@ -20,24 +24,27 @@ export function CameraViewfinder({
   onCode,
   onMountError,
 }: CameraViewfinderProps): ReactElement {
-  const [isNewCode] = useState(createCameraCodeFilter);
+  const { codes } = useCapture();
   // The decoding loop can keep its first handler, and can report a frame after unmounting.
-  const onCodeRef = useRef<CameraViewfinderProps['onCode'] | null>(null);
+  const filterRef = useRef<CameraCodeFilter>(null);
+  const handleCode = useEffectEvent(onCode);
   useEffect(() => {
-    onCodeRef.current = onCode;
+    const filter = createCameraCodeFilter({
+      isRouteCode: (code) => codes.isRouteCode(code, 'camera'),
+      onCode: (code) => handleCode(code),
+    });
+    filterRef.current = filter;
     return () => {
-      onCodeRef.current = null;
+      filter.dispose();
+      filterRef.current = null;
     };
-  }, [onCode]);
+  }, [codes]);
 
-  const handleBarcode = useCallback(
-    ({ raw, data }: BarcodeScanningResult) => {
-      // On Android, `data` is a display value that can differ from the payload.
-      const code = (raw ?? data).trim();
-      if (code !== '' && isNewCode(code)) onCodeRef.current?.(code);
-    },
-    [isNewCode],
-  );
+  function handleBarcode({ raw, data }: BarcodeScanningResult): void {
+    // On Android, `data` is a display value that can differ from the payload.
+    const code = (raw ?? data).trim();
+    if (code !== '') filterRef.current?.recordCode(code);
+  }
 
   return (
     <CameraView

@@ -1,68 +1,94 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { createRingInputBuffer } from '../../services/capture/scanning/ringInputBuffer';
+import { createRingLineJoiner } from '../../services/capture/scanning/ringLineJoiner';
+import { isVisibleFieldFocused, ringReader, useIsRingEnabled } from '../../store/ringInput';
 
 const FOCUS_CHECK_INTERVAL_MS = 250;
 
-interface RingScannerInputProps {
-  accessibilityLabel: string;
-  onCode: (code: string) => void;
+/** One function per mounted field. Only the last field, that of the topmost modal, takes the focus. */
+const focusRequests: (() => void)[] = [];
+
+function restoreFocus(): void {
+  if (!isVisibleFieldFocused()) focusRequests.at(-1)?.();
 }
 
-/** The hidden field that a ring scanner types into. It holds the focus for as long as it is mounted. */
-export function RingScannerInput({
-  accessibilityLabel,
-  onCode,
-}: RingScannerInputProps): ReactElement {
+/**
+ * The hidden field that a ring types into while no visible field has the focus; otherwise its Enter
+ * would press a button. A `Modal` has its own focus, so each needs one too.
+ */
+export function RingScannerInput(): ReactElement | null {
+  return useIsRingEnabled() ? <HiddenField /> : null;
+}
+
+function HiddenField(): ReactElement {
+  const { t } = useTranslation('delivery');
   const inputRef = useRef<TextInput>(null);
   // On a phone, isFocused() is true after any focus() call, also one that the native view refused.
   const isFocusConfirmedRef = useRef(false);
   const [buffer] = useState(createRingInputBuffer);
+  const [joiner] = useState(() => createRingLineJoiner(ringReader));
 
   useEffect(() => {
-    // Screen transitions, system dialogs and backgrounding can take the focus without a blur event.
-    const focusTimer = setInterval(() => {
+    function requestFocus(): void {
       if (isFocusConfirmedRef.current && inputRef.current?.isFocused()) return;
       // React Native ignores focus() on the field that it regards as focused.
       inputRef.current?.blur();
       inputRef.current?.focus();
-    }, FOCUS_CHECK_INTERVAL_MS);
-    return () => clearInterval(focusTimer);
+    }
+    focusRequests.push(requestFocus);
+    setTimeout(restoreFocus);
+    // Screen transitions, system dialogs and backgrounding can take the focus without a blur event.
+    const focusTimer = setInterval(restoreFocus, FOCUS_CHECK_INTERVAL_MS);
+    return () => {
+      clearInterval(focusTimer);
+      focusRequests.splice(focusRequests.indexOf(requestFocus), 1);
+    };
   }, []);
 
-  function submitCode(submittedText?: string): void {
-    const code = buffer.takeCode(submittedText);
+  function submitLine(submittedText?: string): void {
+    const line = buffer.takeLine(submittedText);
     inputRef.current?.clear();
-    if (code !== null) onCode(code);
+    if (line !== null) joiner.addLine(line);
   }
 
-  // Some scanners end a code with Tab, which moves the focus instead of submitting.
   function handleBlur(): void {
+    const wasFocusConfirmed = isFocusConfirmedRef.current;
     isFocusConfirmedRef.current = false;
-    if (!buffer.hasUnreadText()) return;
-    submitCode();
-    inputRef.current?.focus();
+    if (buffer.hasUnreadText()) {
+      // Some scanners end a code with Tab, which moves the focus instead of submitting.
+      submitLine();
+      inputRef.current?.focus();
+    } else if (wasFocusConfirmed) {
+      // Deferred, because a visible field that is taking the focus does not have it yet.
+      setTimeout(restoreFocus);
+    }
   }
 
   return (
     <TextInput
       ref={inputRef}
       testID="ring-scanner-input"
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={t('scan.ringField')}
       style={styles.input}
-      autoFocus
       caretHidden
       contextMenuHidden
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      // With these types, no input method composes or rewrites the keystrokes.
+      keyboardType={Platform.select({ android: 'visible-password', ios: 'ascii-capable' })}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       // react-native-web does not read submitBehavior.
       blurOnSubmit={false}
-      onChangeText={buffer.recordText}
-      onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
+      onChangeText={(text) => {
+        buffer.recordText(text);
+        joiner.recordKeystroke();
+      }}
+      onSubmitEditing={({ nativeEvent }) => submitLine(nativeEvent.text)}
       onFocus={() => {
         isFocusConfirmedRef.current = true;
       }}

@@ -2,15 +2,18 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { orders } from '../storage/schema';
 import { SIGNATURE_FIXTURE } from '../testing/fixtures';
-import { findScanBlocker } from './confirmProof';
+import { findScanBlocker } from './proofRules';
 import {
   advanceTime,
+  DOOR,
   openCaptureHarness,
   RECEIVER,
   registerCaptureHooks,
 } from './testing/captureHarness';
 
 registerCaptureHooks();
+
+const listVisits = (phone) => phone.session.history.listOrderVisits(phone.orders[0].id);
 
 describe('time and position', () => {
   it('are those of the scan when the courier confirms two minutes later and 300 m away', async () => {
@@ -32,46 +35,59 @@ describe('time and position', () => {
     ]);
   });
 
-  it('block confirmation without a fix, and record a retried fix with its own time', async () => {
+  it('block confirmation without a fix, and record the next fix with its own time', async () => {
     const phone = await openCaptureHarness({});
-    const { draftId } = phone.capture.recordScan({ order: phone.orders[0], scanMethod: 'camera' });
+    const { draftId } = phone.scanOrder(phone.orders[0]);
     phone.capture.updateProof(draftId, RECEIVER);
-    const getBlocker = () => findScanBlocker(phone.listDrafts()[0].scans, Date.now());
+    const getBlocker = () => findScanBlocker(phone.listDrafts()[0].scans);
     expect(getBlocker()).toBe('locating');
     await advanceTime(15_000);
     expect(getBlocker()).toBe('no_fix');
     expect(await phone.confirmProof(draftId)).toBe('not_ready');
 
-    const retry = phone.capture.retryLocation(draftId);
     await advanceTime(5000);
     phone.gps.emitReading();
-    await retry;
     await phone.confirmProof(draftId);
     expect(phone.listPayloads('delivery')).toMatchObject([
       { capturedAt: '2027-01-07T15:00:00.000Z', locationCapturedAt: '2027-01-07T15:00:20.000Z' },
     ]);
   });
 
-  it('need a new scan after 30 minutes, which keeps the fields', async () => {
+  it('stay those of the scan after 31 minutes and a restart, which sends the delivery to Review', async () => {
     const phone = await openCaptureHarness({});
     const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
-    await advanceTime(30 * 60_000 + 1000);
-    expect(await phone.confirmProof(draftId)).toBe('not_ready');
-    const { fixSettled } = phone.capture.recordScan({
-      order: phone.orders[0],
-      scanMethod: 'camera',
-    });
-    phone.gps.emitReading({ lat: -12.125 });
-    await fixSettled;
-    await phone.confirmProof(draftId);
+    await advanceTime(31 * 60_000);
+    await phone.restart();
+    expect(await phone.confirmProof(draftId)).toBe('saved');
     expect(phone.listPayloads('delivery')).toMatchObject([
       {
         ...RECEIVER,
-        capturedAt: '2027-01-07T15:30:01.000Z',
-        lat: -12.125,
-        signaturePath: expect.any(String),
+        lat: -12.12,
+        capturedAt: '2027-01-07T15:00:00.000Z',
+        confirmedAt: '2027-01-07T15:31:00.000Z',
       },
     ]);
+    expect(await listVisits(phone)).toMatchObject([{ reviewReasons: ['late_confirmation'] }]);
+  });
+
+  it("follow the server's clock when the phone's is set to 2010 and corrected before Confirm", async () => {
+    const phone = await openCaptureHarness({});
+    const trueTimeMs = Date.now();
+    phone.platform.systemClock.getMonotonicTimeMs = () => trueTimeMs;
+    phone.session.clock.startContact()('2027-01-07T15:00:00.000Z');
+    vi.setSystemTime('2010-01-01T15:00:00Z');
+    const draftId = await phone.startProof();
+    vi.setSystemTime(trueTimeMs);
+    await phone.confirmProof(draftId);
+    expect(phone.listPayloads('delivery')).toMatchObject([
+      {
+        capturedAt: '2027-01-07T15:00:00.000Z',
+        locationCapturedAt: '2027-01-07T15:00:00.000Z',
+        confirmedAt: '2027-01-07T15:00:00.000Z',
+        deviceCapturedAt: '2010-01-01T15:00:00.000Z',
+      },
+    ]);
+    expect(await listVisits(phone)).toMatchObject([{ reviewReasons: ['clock_skew'] }]);
   });
 });
 
@@ -201,13 +217,16 @@ describe('confirmation', () => {
 
 describe('several receipts for one receiver', () => {
   it('gives each its own time, position and copies of the evidence', async () => {
-    const phone = await openCaptureHarness({}, { highValue: true });
+    const phone = await openCaptureHarness(
+      { customerId: 'c1' },
+      { customerId: 'c1', highValue: true },
+    );
     const draftId = await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE });
     await phone.capture.addPhoto(draftId);
     await advanceTime(20_000);
-    const secondScan = { order: phone.orders[1], scanMethod: 'camera' };
-    expect(phone.capture.addReceipt(draftId, secondScan)).toBe('added');
-    expect(phone.capture.addReceipt(draftId, secondScan)).toBe('already_scanned');
+    for (let index = 0; index < 2; index++)
+      phone.scanOrder(phone.orders[1], { type: 'receipts', draftId });
+    expect(await phone.takeSounds()).toEqual(['added:success', 'already_scanned:duplicate']);
     phone.gps.emitReading({ lat: -12.1201 });
     await advanceTime(0);
     await phone.confirmProof(draftId);
@@ -232,12 +251,95 @@ describe('several receipts for one receiver', () => {
     const draftId = await phone.startProof();
     await phone.startProof(blankOrder, { receiverName: '' });
     await phone.startProof(namedOrder);
-    expect(phone.capture.addReceipt(draftId, { order: blankOrder, scanMethod: 'ring' })).toBe(
-      'added',
-    );
-    expect(phone.capture.addReceipt(draftId, { order: namedOrder, scanMethod: 'ring' })).toBe(
-      'in_other_proof',
-    );
+    for (const order of [blankOrder, namedOrder])
+      phone.scanOrder(order, { type: 'receipts', draftId });
+    expect(await phone.takeSounds()).toEqual(['added:success', 'in_other_proof:error']);
     expect(phone.listDrafts().map(({ scans }) => scans.length)).toEqual([2, 1]);
+  });
+
+  async function startProofForTwoCustomers() {
+    const phone = await openCaptureHarness(
+      { customerId: 'c1' },
+      { customerId: 'c2' },
+      { customerId: 'c1' },
+    );
+    const draftId = await phone.startProof();
+    for (const order of phone.orders.slice(1))
+      phone.scanOrder(order, { type: 'receipts', draftId });
+    phone.gps.emitReading();
+    async function confirmRelations() {
+      await phone.confirmProof(draftId);
+      return phone.listPayloads('delivery').map(({ receiverRelation }) => receiverRelation);
+    }
+    return { phone, draftId, confirmRelations };
+  }
+
+  it.each([
+    [{}, 'other'],
+    [{ otherRelation: 'neighbour' }, 'neighbour'],
+  ])(
+    "records the holder only for that customer's receipts, with %o",
+    async (changes, expectedRelation) => {
+      const { phone, draftId, confirmRelations } = await startProofForTwoCustomers();
+      phone.capture.updateProof(draftId, changes);
+      expect(await confirmRelations()).toEqual(['holder', expectedRelation, 'holder']);
+    },
+  );
+
+  it.each([
+    [[0], ['holder', 'other']],
+    [[0, 2], ['other']],
+  ])(
+    'never makes another customer the holder when receipts %o are removed',
+    async (indexes, expectedRelations) => {
+      const { phone, draftId, confirmRelations } = await startProofForTwoCustomers();
+      for (const index of indexes)
+        await phone.capture.removeReceipt(draftId, phone.orders[index].id);
+      expect(await confirmRelations()).toEqual(expectedRelations);
+      expect(phone.listPayloads('delivery').at(-1).orderId).toBe(phone.orders[1].id);
+    },
+  );
+});
+
+describe('required proof', () => {
+  it.each([
+    [
+      'signature',
+      (phone, draftId) => phone.capture.updateProof(draftId, { signature: SIGNATURE_FIXTURE }),
+    ],
+    ['photo', (phone, draftId) => phone.capture.addPhoto(draftId)],
+    [
+      'receiver_document',
+      (phone, draftId) => phone.capture.updateProof(draftId, { receiverDocument: ' 40123456 ' }),
+    ],
+  ])(
+    'refuses a proof until it has the %s that any of its orders demands',
+    async (kind, addProof) => {
+      const phone = await openCaptureHarness({}, { requiredProof: [kind] });
+      const draftId = await phone.startProof();
+      phone.scanOrder(phone.orders[1], { type: 'receipts', draftId });
+      phone.gps.emitReading(DOOR);
+      expect(await phone.confirmProof(draftId)).toBe('not_ready');
+      await addProof(phone, draftId);
+      expect(await phone.confirmProof(draftId)).toBe('saved');
+      expect(await phone.session.history.listOrderVisits(phone.orders[1].id)).toMatchObject([
+        { reviewReasons: [] },
+      ]);
+    },
+  );
+
+  it('takes a photo instead of an unreadable code, and leaves the order to a supervisor', async () => {
+    const phone = await openCaptureHarness({});
+    const { draftId } = phone.capture.startUnscannedProof(phone.orders[0]);
+    phone.gps.emitReading(DOOR);
+    phone.capture.updateProof(draftId, RECEIVER);
+    expect(await phone.confirmProof(draftId)).toBe('not_ready');
+    await phone.capture.addPhoto(draftId);
+    await phone.confirmProof(draftId);
+    expect(await listVisits(phone)).toMatchObject([
+      { scannedValue: null, outcomeState: 'not_applied', reviewReasons: ['code_unreadable'] },
+    ]);
+    expect(phone.scanOrder()).toBeNull();
+    expect(await phone.takeSounds()).toEqual(['in_review:duplicate']);
   });
 });

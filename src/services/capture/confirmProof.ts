@@ -1,27 +1,25 @@
-import { handoverSchema, isHandoverAllowed, type Handover } from '@constancia/domain';
-import type { z } from 'zod';
 import type { BiometricLabels, BiometricResult, Biometrics } from '../../platform/device';
 import type { EvidenceFiles } from '../../platform/storage';
+import type { ServerClock } from '../clock/serverClock';
 import type { OrderRepository } from '../orders/orderRepository';
 import { logFailure } from '../tasks/failureLog';
 import type { CourierCommands, DeliveryInput } from './courierCommands';
 import { discardSupersededDrafts, type DiscardDependencies } from './discardDraft';
-import type { DraftScan, OrderSnapshot, ProofDraft } from './draft';
-import { findProofDraftById, isScanExpired, proofFieldsSchema } from './draft';
+import { findProofDraftById, isSameCustomer, type ProofDraft } from './draft';
 import { getEvidencePaths, writeEvidenceFiles } from './proofEvidence';
+import { assessProof, findScanBlocker, getCurrentOrder, proofFormSchema } from './proofRules';
 
-export interface ConfirmationDependencies extends DiscardDependencies {
-  platform: { biometrics: Biometrics };
+export interface CommitDependencies extends DiscardDependencies {
   orders: Pick<OrderRepository, 'store'>;
   evidenceFiles: EvidenceFiles;
   commands: CourierCommands;
-  signal: AbortSignal;
-  /** Drafts whose confirmation has started, from the biometric prompt to the commit. */
-  confirmingDraftIds: Set<string>;
+  clock: ServerClock;
 }
 
-/** Why a proof cannot be confirmed yet, whatever its fields hold. */
-export type ScanBlocker = 'expired' | 'locating' | 'no_fix';
+export interface ConfirmationDependencies extends CommitDependencies {
+  platform: { biometrics: Biometrics };
+  signal: AbortSignal;
+}
 
 /** Every result but `saved` leaves the draft as it was. `ignored` answers a repeated tap. */
 export type ConfirmationResult =
@@ -31,106 +29,79 @@ export type ConfirmationResult =
   | 'write_failed'
   | Exclude<BiometricResult, 'passed' | 'unavailable'>;
 
-/** Applies the domain's rules to the form. A typed receiver is dropped from an unattended handover. */
-export const proofFormSchema = proofFieldsSchema
-  .transform((fields): z.input<typeof handoverSchema> => {
-    if (fields.handoverMethod !== 'in_person') return { handoverMethod: fields.handoverMethod };
-    return { ...fields, receiverName: fields.receiverName.trim() || null };
-  })
-  .pipe(handoverSchema);
+export type ConfirmProof = (
+  draftId: string,
+  labels: BiometricLabels,
+) => Promise<ConfirmationResult>;
 
-export function findScanBlocker(scans: DraftScan[], nowMs: number): ScanBlocker | null {
-  if (scans.some((scan) => isScanExpired(scan, nowMs))) return 'expired';
-  if (scans.some(({ isLocating }) => isLocating)) return 'locating';
-  return scans.some(({ fix }) => !fix) ? 'no_fix' : null;
-}
-
-/** Returns the order as last downloaded, or its snapshot once it has left the courier. */
-function getCurrentOrder(
-  { orders }: ConfirmationDependencies,
-  { order }: DraftScan,
-): OrderSnapshot {
-  return orders.store.getState().orderById.get(order.id) ?? order;
-}
-
-function buildDelivery(
-  draft: ProofDraft,
-  scan: DraftScan,
-  handover: Handover,
-  biometricPassed: boolean | null,
-): DeliveryInput | null {
-  const { fix } = scan;
+function isProofComplete({ orders }: CommitDependencies, draft: ProofDraft): boolean {
+  const { missingProof, allowsUnattended } = assessProof(draft, orders.store.getState().orderById);
   return (
-    fix && {
-      ...handover,
+    findScanBlocker(draft.scans) === null &&
+    missingProof.length === 0 &&
+    (allowsUnattended || draft.handoverMethod === 'in_person') &&
+    proofFormSchema.safeParse(draft).success
+  );
+}
+
+function buildDeliveries(
+  { orders, clock }: CommitDependencies,
+  draft: ProofDraft,
+  biometricPassed: boolean,
+): DeliveryInput[] {
+  const receiver = proofFormSchema.parse(draft);
+  const { orderById } = orders.store.getState();
+  // The scan itself confirms a continuous delivery, however late its fix arrives.
+  const confirmedAt = draft.isAutomatic ? undefined : clock.readVisitTime().time;
+  return draft.scans.map((scan) => {
+    const { deliveryId, order, fix, scannedValue, scanMethod, capturedAt, deviceCapturedAt } = scan;
+    if (!fix) throw new Error(`No fix for deliveryId=${deliveryId}`);
+    const isOtherHolder =
+      receiver.receiverRelation === 'holder' && !isSameCustomer(order, draft.scans[0].order);
+    return {
+      ...receiver,
       ...getEvidencePaths(draft, scan),
-      id: scan.deliveryId,
-      orderId: scan.order.id,
-      scannedValue: scan.scannedValue,
-      scanMethod: scan.scanMethod,
-      capturedAt: scan.capturedAt,
+      id: deliveryId,
+      orderId: order.id,
+      receiverRelation: isOtherHolder ? draft.otherRelation : receiver.receiverRelation,
+      scannedValue,
+      scanMethod,
+      capturedAt,
+      deviceCapturedAt,
+      confirmedAt,
       lat: fix.lat,
       lng: fix.lng,
       accuracyM: fix.accuracyM,
       locationCapturedAt: new Date(fix.capturedAtMs).toISOString(),
       locationMocked: fix.mocked,
-      biometricPassed,
-    }
-  );
+      biometricPassed: getCurrentOrder(scan, orderById).highValue ? biometricPassed : null,
+    };
+  });
 }
 
 /** Saves one delivery per scan, all in one transaction. It does not run the biometric prompt. */
 export async function commitProof(
-  capture: ConfirmationDependencies,
+  dependencies: CommitDependencies,
   draftId: string,
-  { biometricPassed }: { biometricPassed: boolean },
+  { biometricPassed = false, delayMs }: { biometricPassed?: boolean; delayMs?: number },
 ): Promise<ConfirmationResult> {
-  const draft = capture.drafts.findEditableDraft(draftId);
-  if (draft?.kind !== 'proof' || capture.signal.aborted) return 'ignored';
-  const handover = proofFormSchema.safeParse(draft).data;
-  const deliveries = draft.scans.flatMap((scan) => {
-    const order = getCurrentOrder(capture, scan);
-    if (!handover || !isHandoverAllowed(order, handover.handoverMethod)) return [];
-    return buildDelivery(draft, scan, handover, order.highValue ? biometricPassed : null) ?? [];
-  });
-  if (deliveries.length < draft.scans.length) return 'not_ready';
+  const { commands, drafts, evidenceFiles } = dependencies;
+  const draft = drafts.findEditableDraft(draftId);
+  if (draft?.kind !== 'proof') return 'ignored';
+  if (!isProofComplete(dependencies, draft)) return 'not_ready';
 
+  const deliveries = buildDeliveries(dependencies, draft, biometricPassed);
   try {
-    await capture.drafts.commitDraft(draft, async () => {
-      const journalEntries = await writeEvidenceFiles(capture.evidenceFiles, draft);
-      await capture.commands.confirmDelivery(deliveries, journalEntries);
+    await drafts.commitDraft(draft, async (writeDrafts) => {
+      const journalEntries = await writeEvidenceFiles(evidenceFiles, draft);
+      await commands.confirmDelivery(deliveries, { journalEntries, delayMs, writeDrafts });
     });
   } catch (error) {
     logFailure(`confirmDelivery with draftId=${draftId}`, error);
     return 'write_failed';
   }
-  for (const { orderId } of deliveries) await discardSupersededDrafts(capture, orderId);
+  for (const { orderId } of deliveries) await discardSupersededDrafts(dependencies, orderId);
   return 'saved';
-}
-
-export async function confirmProof(
-  capture: ConfirmationDependencies,
-  draftId: string,
-  biometricLabels: BiometricLabels,
-): Promise<ConfirmationResult> {
-  const { confirmingDraftIds, platform } = capture;
-  const draft = findProofDraftById(capture.drafts.listDrafts(), draftId);
-  if (!draft || confirmingDraftIds.has(draftId)) return 'ignored';
-  if (findScanBlocker(draft.scans, Date.now())) return 'not_ready';
-
-  confirmingDraftIds.add(draftId);
-  try {
-    const isHighValue = draft.scans.some((scan) => getCurrentOrder(capture, scan).highValue);
-    const biometricResult = isHighValue
-      ? await checkIdentity(platform.biometrics, biometricLabels)
-      : null;
-    if (biometricResult && biometricResult !== 'passed' && biometricResult !== 'unavailable') {
-      return biometricResult;
-    }
-    return await commitProof(capture, draftId, { biometricPassed: biometricResult === 'passed' });
-  } finally {
-    confirmingDraftIds.delete(draftId);
-  }
 }
 
 async function checkIdentity(
@@ -143,4 +114,29 @@ async function checkIdentity(
     logFailure('authenticate', error);
     return 'failed';
   }
+}
+
+export function createProofConfirmer(dependencies: ConfirmationDependencies): ConfirmProof {
+  const { drafts, orders, platform, signal } = dependencies;
+  /** Drafts whose confirmation has started, from the biometric prompt to the commit. */
+  const confirmingDraftIds = new Set<string>();
+
+  return async (draftId, labels) => {
+    const draft = findProofDraftById(drafts.listDrafts(), draftId);
+    if (!draft || confirmingDraftIds.has(draftId)) return 'ignored';
+    if (!isProofComplete(dependencies, draft)) return 'not_ready';
+
+    confirmingDraftIds.add(draftId);
+    try {
+      const { isHighValue } = assessProof(draft, orders.store.getState().orderById);
+      const identity = isHighValue
+        ? await checkIdentity(platform.biometrics, labels)
+        : 'unavailable';
+      if (signal.aborted) return 'ignored';
+      if (identity !== 'passed' && identity !== 'unavailable') return identity;
+      return await commitProof(dependencies, draftId, { biometricPassed: identity === 'passed' });
+    } finally {
+      confirmingDraftIds.delete(draftId);
+    }
+  };
 }

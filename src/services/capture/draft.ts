@@ -8,41 +8,62 @@ import {
   orderSchema,
   RECEIVER_RELATIONS,
   signatureSchema,
+  timestampSchema,
 } from '@constancia/domain';
 import { z } from 'zod';
+import { getTolerantSchema } from '../api/tolerantSchema';
 import { locationFixSchema } from './location/locationFix';
 
-export const SCAN_EXPIRY_MINUTES = 30;
+// These schemas also read the drafts of earlier releases, so each new field needs a default.
+
 export const MAX_RECEIPTS_PER_PROOF = 200;
 
 /** A draft keeps its own copy, so that it stays usable after the order leaves the courier. */
-export const orderSnapshotSchema = orderSchema.pick({
-  id: true,
-  receiptNumber: true,
-  customer: true,
-  zoneId: true,
-  highValue: true,
-  unattendedAllowed: true,
-});
+export const orderSnapshotSchema = getTolerantSchema(
+  orderSchema
+    .pick({
+      id: true,
+      receiptNumber: true,
+      customer: true,
+      zoneId: true,
+      highValue: true,
+      unattendedAllowed: true,
+      requiredProof: true,
+    })
+    .extend({ customerId: orderSchema.shape.customerId.nullable().default(null) }),
+);
 export type OrderSnapshot = z.infer<typeof orderSnapshotSchema>;
 
-const draftScanSchema = deliverySchema
-  .pick({ scannedValue: true, scanMethod: true, capturedAt: true })
-  .extend({
-    /** Chosen at the scan, so that every attempt to confirm saves the same delivery. */
-    deliveryId: clientIdSchema,
-    order: orderSnapshotSchema,
-    fix: locationFixSchema.nullable(),
-    // An acquisition does not outlive its process.
-    isLocating: z.boolean().overwrite(() => false),
-  });
+/** The time and position at the door. `capturedAt` and `fix.capturedAtMs` are `ServerClock` times. */
+const visitStampSchema = z.object({
+  capturedAt: timestampSchema,
+  deviceCapturedAt: timestampSchema.optional(),
+  fix: locationFixSchema.nullable(),
+  /** True while a better fix may replace `fix`. An acquisition does not outlive its process. */
+  isLocating: z.boolean().overwrite(() => false),
+});
+export type VisitStamp = z.infer<typeof visitStampSchema>;
+
+const draftScanSchema = visitStampSchema.extend({
+  /** Chosen at the scan, so that every attempt to confirm saves the same delivery. */
+  deliveryId: clientIdSchema,
+  order: orderSnapshotSchema,
+  /** Null, as is `scanMethod`, when the code could not be read. */
+  scannedValue: z.string().nullable(),
+  scanMethod: deliverySchema.shape.scanMethod,
+});
 export type DraftScan = z.infer<typeof draftScanSchema>;
+
+export const otherRelationSchema = z.enum(RECEIVER_RELATIONS).exclude(['holder']);
 
 /** Form values as typed. The domain's schemas validate them at confirmation. */
 export const proofFieldsSchema = z.object({
   handoverMethod: z.enum(HANDOVER_METHODS),
   receiverName: z.string(),
   receiverRelation: z.enum(RECEIVER_RELATIONS).nullable(),
+  /** The relation to the other customers, when the receiver is the first receipt's holder. */
+  otherRelation: otherRelationSchema.default('other'),
+  receiverDocument: z.string().default(''),
 });
 export type ProofFields = z.infer<typeof proofFieldsSchema>;
 
@@ -61,8 +82,8 @@ const proofDraftSchema = proofFieldsSchema.extend({
   kind: z.literal('proof'),
   /** One per receipt handed to this receiver. */
   scans: z.tuple([draftScanSchema], draftScanSchema),
-  signature: signatureSchema.nullable(),
-  /** True for a continuous scan, which is confirmed as soon as its fix is settled. */
+  signature: getTolerantSchema(signatureSchema).nullable(),
+  /** True for a continuous scan, which is confirmed as soon as it has its final fix. */
   isAutomatic: z.boolean(),
 });
 export type ProofDraft = z.infer<typeof proofDraftSchema>;
@@ -71,17 +92,18 @@ const incidentDraftSchema = incidentFieldsSchema.extend({
   ...commonFields,
   kind: z.literal('incident'),
   order: orderSnapshotSchema,
+  stamp: visitStampSchema.nullable().default(null),
 });
 export type IncidentDraft = z.infer<typeof incidentDraftSchema>;
 
-export type Draft = ProofDraft | IncidentDraft;
+export const draftSchema = z.discriminatedUnion('kind', [proofDraftSchema, incidentDraftSchema]);
+export type Draft = z.infer<typeof draftSchema>;
 
-/** The content of an order's row in the drafts table: its proof, its incident, or both. */
-export const draftRowContentSchema = z.object({
-  schemaVersion: z.literal(1),
-  drafts: z.array(z.discriminatedUnion('kind', [proofDraftSchema, incidentDraftSchema])),
-});
-export type DraftRowContent = z.infer<typeof draftRowContentSchema>;
+/** Identifies a proof and the receipt through which it was reached. */
+export interface ProofReference {
+  draftId: string;
+  orderId: string;
+}
 
 /** Returns the order whose row stores the draft. */
 export function getDraftOrder(draft: Draft): OrderSnapshot {
@@ -117,11 +139,24 @@ export function findIncidentDraft(
   );
 }
 
-export function isScanExpired(scan: DraftScan, nowMs: number): boolean {
-  return Math.abs(nowMs - Date.parse(scan.capturedAt)) > SCAN_EXPIRY_MINUTES * 60_000;
+export function isAutomaticDraft(draft: Draft): draft is ProofDraft & { isAutomatic: true } {
+  return draft.kind === 'proof' && draft.isAutomatic;
 }
 
 /** True when the draft holds one scan and nothing that the courier would have to enter again. */
-export function isBlankProof({ scans, receiverName, signature, photoPaths }: ProofDraft): boolean {
-  return scans.length === 1 && receiverName === '' && !signature && photoPaths.length === 0;
+export function isBlankProof(draft: ProofDraft): boolean {
+  const { scans, receiverName, receiverDocument, signature, photoPaths } = draft;
+  return (
+    scans.length === 1 &&
+    !receiverName &&
+    !receiverDocument &&
+    !signature &&
+    photoPaths.length === 0
+  );
+}
+
+export function isSameCustomer(left: OrderSnapshot, right: OrderSnapshot): boolean {
+  return left.customerId && right.customerId
+    ? left.customerId === right.customerId
+    : left.customer.name === right.customer.name;
 }

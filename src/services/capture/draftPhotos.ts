@@ -29,47 +29,54 @@ function waitUntilLocated({ drafts }: PhotoDependencies, draftId: string): Promi
   });
 }
 
-async function attachPhoto(
-  capture: PhotoDependencies,
+/** Adds the evidence file at `path` to the draft, or deletes it when the draft takes no more. */
+export async function attachPhoto(
+  dependencies: PhotoDependencies,
   draftId: string,
-  temporaryUri: string,
+  path: string,
 ): Promise<void> {
-  const path = `${capture.platform.generateId()}.jpg`;
-  await capture.evidenceFiles.importPhoto(temporaryUri, path);
-  await runBestEffort(`recordFile with path=${path}`, capture.evidenceJournal.recordFile(path));
-  const draft = capture.drafts.findEditableDraft(draftId);
-  if (!draft || !canAddPhoto(capture, draftId)) return capture.evidenceJournal.deleteFile(path);
-  capture.drafts.saveDraft({ ...draft, photoPaths: [...draft.photoPaths, path] });
-  await capture.drafts.flushChanges();
+  await runBestEffort(
+    `recordFile with path=${path}`,
+    dependencies.evidenceJournal.recordFile(path),
+  );
+  const draft = dependencies.drafts.findEditableDraft(draftId);
+  if (!draft || !canAddPhoto(dependencies, draftId))
+    return dependencies.evidenceJournal.deleteFile(path);
+  dependencies.drafts.saveDraft({ ...draft, photoPaths: [...draft.photoPaths, path] });
+  await dependencies.drafts.flushChanges();
 }
 
-/** Opens the system camera and attaches its photo. Rejects when the photo cannot be stored. */
+/** Opens the camera and attaches its photo. Rejects when the photo cannot be stored. */
 export async function addPhoto(
-  capture: PhotoDependencies,
+  dependencies: PhotoDependencies,
   draftId: string,
 ): Promise<PhotoCaptureResult['type']> {
-  const { photoCapture } = capture.platform;
-  // Behind the system camera, Android suspends the location watch and may end the process.
-  await waitUntilLocated(capture, draftId);
-  await capture.drafts.flushChanges();
-  if (!canAddPhoto(capture, draftId)) return 'cancelled';
+  const { generateId, photoCapture } = dependencies.platform;
+  // Behind its camera, the system can suspend the location watch or end the process.
+  await waitUntilLocated(dependencies, draftId);
+  await dependencies.drafts.flushChanges();
+  if (!canAddPhoto(dependencies, draftId)) return 'cancelled';
 
   const result = await photoCapture.capturePhoto();
-  if (capture.signal.aborted) return 'cancelled';
-  if (result.type === 'captured') await attachPhoto(capture, draftId, result.temporaryUri);
+  if (dependencies.signal.aborted) return 'cancelled';
+  if (result.type === 'captured') {
+    const path = `${generateId()}.jpg`;
+    await dependencies.evidenceFiles.importPhoto(result.temporaryUri, path);
+    await attachPhoto(dependencies, draftId, path);
+  }
   return result.type;
 }
 
 export async function removePhoto(
-  capture: PhotoDependencies,
+  dependencies: PhotoDependencies,
   draftId: string,
   path: string,
 ): Promise<void> {
-  const draft = capture.drafts.findEditableDraft(draftId);
+  const draft = dependencies.drafts.findEditableDraft(draftId);
   if (!draft) return;
-  capture.drafts.saveDraft({
+  dependencies.drafts.saveDraft({
     ...draft,
     photoPaths: draft.photoPaths.filter((other) => other !== path),
   });
-  await deleteUnreferencedFiles(capture, [path]);
+  await deleteUnreferencedFiles(dependencies, [path]);
 }

@@ -16,7 +16,7 @@ describe('stored drafts', () => {
     await phone.capture.addPhoto(
       await phone.startProof(undefined, { signature: SIGNATURE_FIXTURE }),
     );
-    phone.capture.recordScan({ order: phone.orders[1], scanMethod: 'ring' });
+    phone.scanOrder(phone.orders[1]);
     expect(phone.listDrafts()[1]).toMatchObject({
       receiverName: '',
       receiverRelation: null,
@@ -40,7 +40,7 @@ describe('stored drafts', () => {
 
   it('keep the best fix so far, and stop waiting, after a restart', async () => {
     const phone = await openCaptureHarness({});
-    phone.capture.recordScan({ order: phone.orders[0], scanMethod: 'ring' });
+    phone.scanOrder(phone.orders[0]);
     phone.gps.emitReading({ accuracyM: 90 });
     await phone.restart();
     expect(phone.listDrafts()[0].scans).toMatchObject([
@@ -59,6 +59,57 @@ describe('stored drafts', () => {
     expect(await phone.listDraftRows()).toHaveLength(2);
   });
 
+  it('open with defaults for the newer fields, beside an unreadable draft that stays stored', async () => {
+    const phone = await openCaptureHarness({ id: 'order-1' });
+    const order = {
+      id: 'order-1',
+      receiptNumber: 'R-1',
+      zoneId: 'zone-1',
+      highValue: false,
+      unattendedAllowed: false,
+      customer: { name: 'Ana Muñoz', address: 'Av. Larco 345', lat: -12.12, lng: -77.03 },
+    };
+    const scan = {
+      deliveryId: 'delivery-1',
+      order,
+      scannedValue: 'QR-order-1',
+      scanMethod: 'ring',
+      capturedAt: new Date().toISOString(),
+      isLocating: false,
+      fix: { lat: -12.12, lng: -77.03, accuracyM: 8, capturedAtMs: Date.now(), mocked: false },
+    };
+    const proof = {
+      ...RECEIVER,
+      kind: 'proof',
+      id: 'draft-1',
+      scans: [scan],
+      handoverMethod: 'in_person',
+      signature: SIGNATURE_FIXTURE,
+      photoPaths: [],
+      isAutomatic: false,
+    };
+    const incident = {
+      kind: 'incident',
+      id: 'draft-2',
+      order,
+      reason: 'other',
+      note: 'Dog',
+      outcome: null,
+      rescheduledTo: null,
+      photoPaths: [],
+    };
+    const unreadableDraft = { kind: 'survey' };
+    const content = { schemaVersion: 1, drafts: [unreadableDraft, proof, incident] };
+    await phone.session.data.database.write((db) =>
+      db.insert(drafts).values({ orderId: 'order-1', content, updatedAt: '' }),
+    );
+    await phone.restart();
+
+    expect(phone.listDrafts()).toMatchObject([proof, incident]);
+    expect(await phone.confirmProof('draft-1')).toBe('saved');
+    expect(await phone.listDraftRows()).toMatchObject([{ content: { drafts: [unreadableDraft] } }]);
+  });
+
   it('are discarded with an audit entry and without their files', async () => {
     const phone = await openCaptureHarness({ id: 'order-1' });
     const draftId = await phone.startProof();
@@ -73,10 +124,14 @@ describe('stored drafts', () => {
   });
 
   it('move to the next receipt when the first one is removed', async () => {
-    const phone = await openCaptureHarness({ id: 'order-1' }, { id: 'order-2' });
+    const phone = await openCaptureHarness(
+      { id: 'order-1', customerId: 'c1' },
+      { id: 'order-2', customerId: 'c1' },
+    );
     const draftId = await phone.startProof();
-    phone.capture.addReceipt(draftId, { order: phone.orders[1], scanMethod: 'ring' });
-    await phone.capture.removeReceipt(draftId, 'order-1');
+    phone.scanOrder(phone.orders[1], { type: 'receipts', draftId });
+    await Promise.all([1, 2].map(() => phone.capture.removeReceipt(draftId, 'order-1')));
+    expect(await phone.listAuditEntries()).toHaveLength(1);
     expect(await phone.listDraftRows()).toMatchObject([
       { orderId: 'order-2', content: { drafts: [RECEIVER] } },
     ]);
@@ -116,7 +171,7 @@ describe('photos', () => {
 
   it('wait for the fix before the system camera opens', async () => {
     const phone = await openCaptureHarness({});
-    const { draftId } = phone.capture.recordScan({ order: phone.orders[0], scanMethod: 'ring' });
+    const { draftId } = phone.scanOrder(phone.orders[0]);
     const result = phone.capture.addPhoto(draftId);
     await advanceTime(3000);
     expect(phone.photoCapture.capturePhoto).not.toHaveBeenCalled();

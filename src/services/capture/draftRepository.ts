@@ -1,11 +1,22 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { matchAnyValue } from '../storage/batchStatements';
-import type { LocalDatabase } from '../storage/localDatabase';
+import type { LocalDatabase, Transaction } from '../storage/localDatabase';
 import { drafts as draftsTable } from '../storage/schema';
 import { logFailure } from '../tasks/failureLog';
-import type { Draft, DraftRowContent, ProofDraft } from './draft';
-import { draftRowContentSchema, findProofDraftById, getDraftOrder } from './draft';
+import {
+  draftSchema,
+  findProofDraftById,
+  getDraftOrder,
+  type Draft,
+  type ProofDraft,
+} from './draft';
+
+/** The content of an order's row: its proof, its incident, or both. */
+const rowContentSchema = z.object({ drafts: z.array(z.unknown()) });
+
+export type WriteDrafts = (transaction: Transaction) => Promise<void>;
 
 export interface DraftsState {
   /** Oldest first. */
@@ -19,6 +30,8 @@ export class DraftRepository {
   readonly store = createStore<DraftsState>(() => ({ drafts: [], hasWriteFailed: false }));
   private readonly changedOrderIds = new Set<string>();
   private readonly committingDraftIds = new Set<string>();
+  /** Stored drafts that `draftSchema` rejects. They are written back unchanged. */
+  private readonly unreadableDraftsByOrderId = new Map<string, unknown[]>();
   // Orders draft writes and commits, so that a late write cannot recreate a committed draft.
   private readonly mutex = new Mutex();
 
@@ -28,10 +41,15 @@ export class DraftRepository {
     const rows = await this.database.read((db) =>
       db.select().from(draftsTable).orderBy(draftsTable.updatedAt),
     );
-    // A row from another schema version is left in place: it must not prevent signing in.
-    const drafts = rows.flatMap(
-      (row) => draftRowContentSchema.safeParse(row.content).data?.drafts ?? [],
-    );
+    const drafts = rows.flatMap(({ orderId, content }) => {
+      const storedDrafts = rowContentSchema.safeParse(content).data?.drafts ?? [];
+      const parsedDrafts = storedDrafts.map((draft) => draftSchema.safeParse(draft).data);
+      this.unreadableDraftsByOrderId.set(
+        orderId,
+        storedDrafts.filter((_, index) => !parsedDrafts[index]),
+      );
+      return parsedDrafts.filter((draft) => draft !== undefined);
+    });
     this.publishState({ drafts });
   }
 
@@ -49,46 +67,50 @@ export class DraftRepository {
     if (!this.committingDraftIds.has(draft.id)) this.replaceDraft(draft.id, draft);
   }
 
-  updateProof(draftId: string, getChanges: (draft: ProofDraft) => Partial<ProofDraft>): void {
+  updateProof(draftId: string, changes: Partial<ProofDraft>): void {
     const draft = findProofDraftById(this.listDrafts(), draftId);
-    if (draft) this.saveDraft({ ...draft, ...getChanges(draft) });
+    if (draft) this.saveDraft({ ...draft, ...changes });
   }
 
   deleteDraft(draftId: string): void {
     this.replaceDraft(draftId, null);
   }
 
-  /** Runs `saveVisits`, whose transaction deletes the draft's row, and then forgets the draft. */
-  async commitDraft(draft: Draft, saveVisits: () => Promise<void>): Promise<void> {
+  /** Replaces the draft with its visits. `saveVisits` must call its argument in their transaction. */
+  async commitDraft(
+    draft: Draft,
+    saveVisits: (writeDrafts: WriteDrafts) => Promise<void>,
+  ): Promise<void> {
+    const listOtherDrafts = (): Draft[] => this.listDrafts().filter(({ id }) => id !== draft.id);
     this.committingDraftIds.add(draft.id);
     try {
       await this.mutex.runExclusive(async () => {
-        await saveVisits();
-        this.changedOrderIds.delete(getDraftOrder(draft).id);
-        this.publishState({
-          drafts: this.listDrafts().filter(({ id }) => id !== draft.id),
-          hasWriteFailed: false,
-        });
+        this.changedOrderIds.add(getDraftOrder(draft).id);
+        await this.writeChangedRows(listOtherDrafts(), saveVisits);
+        this.publishState({ drafts: listOtherDrafts(), hasWriteFailed: false });
       });
     } finally {
       this.committingDraftIds.delete(draft.id);
     }
-    void this.flushChanges();
+  }
+
+  /** Unlike `deleteDraft`, rejects and keeps the draft when its row cannot be deleted. */
+  withdrawDraft(draft: Draft): Promise<void> {
+    return this.commitDraft(draft, (writeDrafts) => this.database.write(writeDrafts));
   }
 
   /** Resolves with whether every change so far is stored. Changes made during a write share the next one. */
   flushChanges(): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
-      const orderIds = [...this.changedOrderIds];
-      if (orderIds.length === 0) return true;
-      this.changedOrderIds.clear();
+      if (this.changedOrderIds.size === 0) return true;
       try {
-        await this.writeRows(orderIds);
+        await this.writeChangedRows(this.listDrafts(), (writeDrafts) =>
+          this.database.write(writeDrafts),
+        );
         this.publishState({ hasWriteFailed: false });
         return true;
       } catch (error) {
-        logFailure(`writeRows with orderIds=${orderIds.join(',')}`, error);
-        for (const orderId of orderIds) this.changedOrderIds.add(orderId);
+        logFailure(`flushChanges with orderIds=${[...this.changedOrderIds].join(',')}`, error);
         this.publishState({ hasWriteFailed: true });
         return false;
       }
@@ -101,21 +123,35 @@ export class DraftRepository {
     const added = replacement ? [replacement] : [];
     const removed = drafts.splice(index === -1 ? drafts.length : index, 1, ...added);
     for (const draft of [...removed, ...added]) this.changedOrderIds.add(getDraftOrder(draft).id);
+    // A subscriber that commits the draft takes the mutex first, which saves the draft's own write.
     this.publishState({ drafts });
     void this.flushChanges();
   }
 
-  private async writeRows(orderIds: string[]): Promise<void> {
+  private async writeChangedRows(
+    drafts: readonly Draft[],
+    runTransaction: (writeDrafts: WriteDrafts) => Promise<void>,
+  ): Promise<void> {
+    const orderIds = [...this.changedOrderIds];
     const updatedAt = new Date().toISOString();
     const rows = orderIds.flatMap((orderId) => {
-      const drafts = this.listDrafts().filter((draft) => getDraftOrder(draft).id === orderId);
-      const content: DraftRowContent = { schemaVersion: 1, drafts };
-      return drafts.length > 0 ? { orderId, content, updatedAt } : [];
+      const rowDrafts = [
+        ...drafts.filter((draft) => getDraftOrder(draft).id === orderId),
+        ...(this.unreadableDraftsByOrderId.get(orderId) ?? []),
+      ];
+      const content = { schemaVersion: 1, drafts: rowDrafts };
+      return rowDrafts.length > 0 ? { orderId, content, updatedAt } : [];
     });
-    await this.database.write(async (transaction) => {
-      await transaction.delete(draftsTable).where(matchAnyValue(draftsTable.orderId, orderIds));
-      if (rows.length > 0) await transaction.insert(draftsTable).values(rows);
-    });
+    this.changedOrderIds.clear();
+    try {
+      await runTransaction(async (transaction) => {
+        await transaction.delete(draftsTable).where(matchAnyValue(draftsTable.orderId, orderIds));
+        if (rows.length > 0) await transaction.insert(draftsTable).values(rows);
+      });
+    } catch (error) {
+      for (const orderId of orderIds) this.changedOrderIds.add(orderId);
+      throw error;
+    }
   }
 
   private publishState(changes: Partial<DraftsState>): void {

@@ -1,10 +1,8 @@
-import { planVisitTransitions, type Order } from '@constancia/domain';
+import { canRecordVisit, type Order } from '@constancia/domain';
 
 /** True when the order waits for a visit: it is open today, and no delivery of it is in Review. */
 export function isDeliverable(order: Pick<Order, 'status' | 'proofIssue'>): boolean {
-  return (
-    order.proofIssue !== 'in_review' && planVisitTransitions(order.status, 'delivered') !== null
-  );
+  return order.proofIssue !== 'in_review' && canRecordVisit(order.status);
 }
 
 /**

@@ -1,6 +1,6 @@
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f]/g;
-/** The AIM symbology identifier of a QR code, which a scanner can be configured to send first. */
-const SYMBOLOGY_PREFIX = /^\]Q\d/;
+/** An AIM symbology identifier, such as `]Q1`, which a scanner can be configured to send first. */
+const SYMBOLOGY_PREFIX = /^\][A-Za-z]\d/;
 
 /** Returns the form in which codes are compared, whichever device read them. */
 export function canonicalizeCode(code: string): string {

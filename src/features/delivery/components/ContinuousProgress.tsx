@@ -1,64 +1,85 @@
-import { isHandoverAllowed, type Order } from '@constancia/domain';
+import { hasCountedDelivery } from '@constancia/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { Typography } from '../../../components/Typography';
+import { useStore } from 'zustand';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Touchable } from '../../../components/Touchable';
+import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { findNextStop } from '../../../services/capture/continuousScanning';
-import { listDraftOrderIds } from '../../../services/capture/draft';
-import { useDrafts } from '../../../store/captureHooks';
-import { useOrders } from '../../../store/sessionHooks';
+import { allowsUnattended, findScanBlocker } from '../../../services/capture/proofRules';
+import { findNextStop } from '../../../services/orders/nextStop';
+import { useScanRun } from '../../../store/captureHooks';
+import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 
-interface ContinuousProgressProps {
-  deliveredCount: number;
-  lastOrder: Order | null;
-}
-
 /** The count and the next address. The screen stays awake while this is mounted. */
-export function ContinuousProgress({
-  deliveredCount,
-  lastOrder,
-}: ContinuousProgressProps): ReactElement {
+export function ContinuousProgress(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation('delivery');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
-  const orders = useOrders();
-  const scannedOrderIds = useDrafts(useShallow(({ drafts }) => drafts.flatMap(listDraftOrderIds)));
-  const locatingCount = useDrafts(
-    ({ drafts }) =>
-      drafts.filter(
-        (draft) => draft.kind === 'proof' && draft.isAutomatic && draft.scans[0].isLocating,
-      ).length,
-  );
-  const nextStop = useMemo(
-    () => findNextStop(orders, lastOrder, new Set(scannedOrderIds)),
-    [orders, lastOrder, scannedOrderIds],
-  );
+  const navigation = useNavigation();
+  const { orders, orderById } = useStore(useUserSession().stores.orders);
+  const entries = useScanRun((run) => run.entries);
+
+  const listOrderIds = (...states: string[]): string[] =>
+    entries.filter(({ state }) => states.includes(state)).map(({ scan }) => scan.order.id);
+  const deliveredCount = [...new Set(listOrderIds('saved'))]
+    .flatMap((id) => orderById.get(id) ?? [])
+    .filter(hasCountedDelivery).length;
+  const locatingCount = entries.filter(
+    ({ state, scan }) => state === 'waiting' && findScanBlocker([scan]),
+  ).length;
+  const waitingOrderIds = new Set(listOrderIds('waiting'));
+  const lastOrder = orderById.get(listOrderIds('waiting', 'saved').at(-1) ?? '');
+  const nextStop = findNextStop(orders, null, waitingOrderIds);
+  const followingStop = findNextStop(orders, lastOrder, waitingOrderIds);
+  const isSkipped = followingStop !== nextStop;
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.counter}>
+      <Touchable
+        testID="run-list"
+        aria-label={t('run.open', { count: deliveredCount })}
+        onPress={() => navigation.navigate('ScanRun')}
+        style={styles.counter}
+      >
         <Typography testID="continuous-count" variant="metric" color="accent">
           {formatNumber(deliveredCount)}
         </Typography>
         <Typography variant="caption" color="secondary">
           {t('continuous.delivered', { count: deliveredCount })}
         </Typography>
-      </View>
-      <View accessible testID="next-stop" style={styles.nextStop}>
-        <Typography variant="sectionLabel" color="secondary">
-          {t('continuous.nextStop')}
+        <Typography variant="caption" weight="bold" color="accent">
+          {t('run.list')}
         </Typography>
-        <Typography variant="heading" numberOfLines={3}>
+      </Touchable>
+      <View accessible testID="next-stop" style={styles.nextStop}>
+        <Typography
+          variant="sectionLabel"
+          color={isSkipped ? 'warning' : 'secondary'}
+          numberOfLines={1}
+        >
+          {t(isSkipped ? 'continuous.skippedStop' : 'continuous.nextStop')}
+        </Typography>
+        <Typography variant="cardTitle" numberOfLines={2}>
           {nextStop?.customer.address ?? t('continuous.routeFinished')}
         </Typography>
-        {nextStop && !isHandoverAllowed(nextStop, 'mailbox') && (
+        {Boolean(nextStop?.customer.accessNote) && (
+          <Typography variant="footnote" numberOfLines={2}>
+            {nextStop?.customer.accessNote}
+          </Typography>
+        )}
+        {isSkipped && followingStop && (
+          <Typography variant="footnote" color="secondary" numberOfLines={1}>
+            {t('continuous.followingStop', { address: followingStop.customer.address })}
+          </Typography>
+        )}
+        {nextStop && !allowsUnattended(nextStop) && (
           <Badge tone="violet" icon="person-outline" label={t('continuous.inPerson')} />
         )}
         {locatingCount > 0 && (
@@ -74,7 +95,12 @@ export function ContinuousProgress({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { flexDirection: 'row', gap: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 10,
+  },
   counter: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -83,5 +109,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },
-  nextStop: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  nextStop: { flex: 1, justifyContent: 'center', gap: 2 },
 }));

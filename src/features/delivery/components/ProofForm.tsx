@@ -1,79 +1,75 @@
-import { HANDOVER_METHODS, type Signature } from '@constancia/domain';
+import { HANDOVER_METHODS } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { DraftPhotos } from '../../../components/DraftPhotos';
 import { DraftWriteWarning } from '../../../components/DraftWriteWarning';
+import { PhotoFailureNotice } from '../../../components/PhotoFailureNotice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { findScanBlocker, proofFormSchema } from '../../../services/capture/confirmProof';
-import { isScanExpired, type DraftScan, type ProofDraft } from '../../../services/capture/draft';
+import { usePhotoCapture } from '../../../hooks/usePhotoCapture';
+import type { DraftScan, ProofDraft } from '../../../services/capture/draft';
+import { findScanBlocker, proofFormSchema } from '../../../services/capture/proofRules';
 import { useCapture } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
+import { useProofAssessment } from '../hooks/useProofAssessment';
 import { useProofConfirmation } from '../hooks/useProofConfirmation';
 import { useProofForm } from '../hooks/useProofForm';
 import { ProofNotice } from './ProofNotice';
+import { ProofScanFeedback } from './ProofScanFeedback';
 import { ReceiverFields } from './ReceiverFields';
 import { ScanSummaryCard } from './ScanSummaryCard';
 import { SignaturePad } from './SignaturePad';
 
-const EXPIRY_CHECK_INTERVAL_MS = 5000;
-
-interface ProofFormProps {
-  draft: ProofDraft;
-  onSaved: () => void;
-}
-
-export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormProps): ReactElement {
+export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
   const { t } = useTranslation(['delivery', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const capture = useCapture();
-  const nowMs = useCurrentTime(EXPIRY_CHECK_INTERVAL_MS);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isSigning, setIsSigning] = useState(false);
-  const [isCapturingPhoto, setIsCapturingPhoto] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
-  const { form, allowsUnattended } = useProofForm(draft);
-  const { confirmationState, confirmDelivery } = useProofConfirmation(draft, onSaved);
+  const assessment = useProofAssessment(draft);
+  const { allowsUnattended, isHighValue, missingProof, requiredProof } = assessment;
+  const form = useProofForm(draft, allowsUnattended);
+  const photos = usePhotoCapture(draft.photoPaths);
+  const { confirmationState, confirmDelivery } = useProofConfirmation(draft, assessment);
 
   const { id: draftId, scans } = draft;
   const [firstScan, ...otherScans] = scans;
   const hasSeveralReceipts = otherScans.length > 0;
   const isInPerson = draft.handoverMethod === 'in_person';
 
-  const saveSignature = useCallback(
-    (signature: Signature | null) => capture.updateProof(draftId, { signature }),
-    [capture, draftId],
-  );
-  const removeReceipt = useCallback(
-    (orderId: string) => void capture.removeReceipt(draftId, orderId),
-    [capture, draftId],
-  );
-
   function submitForm(): void {
+    const areFieldsValid = proofFormSchema.safeParse(form.getValues()).success;
     // handleSubmit re-renders every field first, which only a form with errors needs.
-    if (proofFormSchema.safeParse(form.getValues()).success) return void confirmDelivery();
-    void form.handleSubmit(confirmDelivery, () => scrollViewRef.current?.scrollTo({ y: 0 }))();
+    if (areFieldsValid && missingProof.length === 0) return void confirmDelivery();
+    setWasSubmitted(true);
+    const scrollToTop = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
+    void form.handleSubmit(() => {
+      if (missingProof.includes('receiver_document')) form.setFocus('receiverDocument');
+      else if (!hasSeveralReceipts) scrollViewRef.current?.scrollToEnd();
+    }, scrollToTop)();
   }
 
   function discardProof(): void {
     setIsDiscardDialogVisible(false);
-    void capture.discardDraft(draftId);
     navigation.goBack();
+    void capture.discardDraft(draftId);
   }
 
   const renderScan = (scan: DraftScan): ReactElement => (
     <ScanSummaryCard
       key={scan.order.id}
       scan={scan}
-      isExpired={isScanExpired(scan, nowMs)}
-      onRemove={hasSeveralReceipts ? removeReceipt : undefined}
+      onRemove={
+        hasSeveralReceipts ? (orderId) => void capture.removeReceipt(draftId, orderId) : undefined
+      }
     />
   );
 
@@ -91,7 +87,14 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
       }
       footer={
         <>
-          <ProofNotice draft={draft} nowMs={nowMs} confirmationState={confirmationState} />
+          <ProofScanFeedback draft={draft} />
+          <PhotoFailureNotice failure={photos.failure} />
+          <ProofNotice
+            scans={scans}
+            assessment={assessment}
+            confirmationState={confirmationState}
+            wasSubmitted={wasSubmitted}
+          />
           <Button
             testID="confirm-delivery"
             label={
@@ -99,13 +102,10 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
                 ? t('proof.confirmSeveral', { deliveryCount: scans.length })
                 : t('proof.confirm')
             }
-            icon={
-              scans.some(({ order }) => order.highValue)
-                ? 'finger-print'
-                : 'checkmark-circle-outline'
-            }
+            icon={isHighValue ? 'finger-print' : 'checkmark-circle-outline'}
             loading={confirmationState === 'saving'}
-            disabled={isCapturingPhoto || findScanBlocker(scans, nowMs) !== null}
+            disabled={photos.isCapturing || findScanBlocker(scans) !== null}
+            consumesDoubleTap
             onPress={submitForm}
           />
         </>
@@ -128,21 +128,23 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
         <>
           <ReceiverFields
             form={form}
-            customerName={firstScan.order.customer.name}
-            isRingInUse={firstScan.scanMethod === 'ring'}
+            draft={draft}
+            isDocumentRequired={requiredProof.includes('receiver_document')}
           />
           <SignaturePad
             value={draft.signature}
-            onChange={saveSignature}
+            isRequired={requiredProof.includes('signature')}
+            onChange={(signature) => capture.updateProof(draftId, { signature })}
             onDrawingChange={setIsSigning}
           />
         </>
       )}
       <DraftPhotos
-        draftId={draftId}
-        photoPaths={draft.photoPaths}
-        isCapturing={isCapturingPhoto}
-        onCapturingChange={setIsCapturingPhoto}
+        photoPaths={photos.storedPaths}
+        isCapturing={photos.isCapturing}
+        isRequired={requiredProof.includes('photo')}
+        onAdd={() => void photos.takePhoto(draftId)}
+        onRemove={(path) => void capture.removePhoto(draftId, path)}
       />
       {hasSeveralReceipts && (
         <View style={styles.otherReceipts}>
@@ -167,10 +169,11 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
           icon="alert-circle-outline"
           label={t('common:visitKind.incident')}
           onPress={() =>
-            navigation.navigate('Incident', {
-              orderId: firstScan.order.id,
-              reason: 'customer_absent',
-            })
+            navigation.navigate(
+              'Incident',
+              { orderId: firstScan.order.id, reason: 'customer_absent' },
+              { pop: true },
+            )
           }
           style={styles.secondaryAction}
         />
@@ -180,7 +183,7 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
         destructive
         icon="trash-outline"
         title={t('proof.discardTitle')}
-        message={t('proof.discardMessage')}
+        message={t('proof.discardMessage', { count: scans.length })}
         confirmLabel={t('common:actions.discard')}
         cancelLabel={t('drafts.keepEditing')}
         onConfirm={discardProof}
@@ -188,7 +191,7 @@ export const ProofForm = memo(function ProofForm({ draft, onSaved }: ProofFormPr
       />
     </StackScreenLayout>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   otherReceipts: { gap: spacing.xs },

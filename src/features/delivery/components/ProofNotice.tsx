@@ -1,117 +1,105 @@
-import { LOCATION_FIX_TIMEOUT_MS } from '@constancia/domain';
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { LOCATION_FIX_TIMEOUT_MS, MAX_CONFIRMATION_DELAY_MS } from '@constancia/domain';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { findScanBlocker } from '../../../services/capture/confirmProof';
-import { isDeliverable } from '../../../services/orders/nextStop';
-import { SCAN_EXPIRY_MINUTES, type ProofDraft } from '../../../services/capture/draft';
-import { useCapture } from '../../../store/captureHooks';
+import type { DraftScan } from '../../../services/capture/draft';
+import {
+  evaluateScan,
+  findScanBlocker,
+  isConfirmationLate,
+  type ProofAssessment,
+} from '../../../services/capture/proofRules';
 import { useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
-import { evaluateScan } from '../evaluateScan';
-import { useLocationSettings } from '../hooks/useLocationSettings';
+import { useLocationProblem } from '../hooks/useLocationProblem';
 import type { ConfirmationState } from '../hooks/useProofConfirmation';
 
+const LATENESS_CHECK_INTERVAL_MS = 5000;
+
+type NoticeContent = ComponentProps<typeof Notice>;
+
 interface ProofNoticeProps {
-  draft: ProofDraft;
-  nowMs: number;
+  scans: DraftScan[];
+  assessment: ProofAssessment;
   confirmationState: ConfirmationState;
+  wasSubmitted: boolean;
 }
 
-/**
- * The one thing to know before confirming. It sits beside the button, where it is always in view
- * and cannot move the signature pad under a finger.
- */
+/** The one thing to know before confirming. In the footer, it cannot move the signature pad. */
 export function ProofNotice({
-  draft,
-  nowMs,
+  scans,
+  assessment,
   confirmationState,
+  wasSubmitted,
 }: ProofNoticeProps): ReactElement | null {
   const { t } = useTranslation(['delivery', 'common']);
-  const navigation = useNavigation();
-  const capture = useCapture();
+  const { clock } = useUserSession();
   const zones = useZones();
-  const { blockedAccess, openSettings } = useLocationSettings();
-  const { id: draftId, scans } = draft;
-  const conflictTitleKey = useStore(useUserSession().stores.orders, ({ orderById }) => {
-    const orders = scans.flatMap(({ order }) => orderById.get(order.id) ?? []);
-    if (orders.length < scans.length) return 'result.reassigned';
-    // This proof's own commit also changes the status.
-    const isCommitting = !capture.isDraftEditable(draftId);
-    return isCommitting || orders.every(isDeliverable) ? null : 'proof.orderChanged';
-  });
+  const locationProblem = useLocationProblem();
+  const [timeMs, setTimeMs] = useState(clock.getTimeMs);
+  const { approvalReasons, conflict, missingProof } = assessment;
 
-  function getContent(): ComponentProps<typeof Notice> | null {
-    switch (findScanBlocker(scans, nowMs)) {
-      case 'expired': {
-        const orderId = scans.length === 1 ? scans[0].order.id : undefined;
-        return {
-          icon: 'time-outline',
-          title: t('proof.expired'),
-          message: t('proof.expiredAdvice', { minutes: SCAN_EXPIRY_MINUTES }),
-          action: {
-            label: t('proof.rescan'),
-            onPress: () => navigation.navigate('Scan', { draftId, orderId }),
-          },
-        };
-      }
-      case 'locating':
-        return {
-          tone: 'info',
-          icon: 'locate-outline',
-          title: t('proof.locating'),
-          message: t('proof.locatingAdvice', { seconds: LOCATION_FIX_TIMEOUT_MS / 1000 }),
-        };
-      case 'no_fix':
-        return {
-          icon: 'location-outline',
-          title: t(blockedAccess ? `location.${blockedAccess}` : 'proof.noFix'),
-          message: t(blockedAccess ? `location.${blockedAccess}Advice` : 'proof.noFixAdvice'),
-          action: blockedAccess
-            ? { label: t('common:actions.openSettings'), onPress: openSettings }
-            : {
-                label: t('common:actions.retry'),
-                onPress: () => void capture.retryLocation(draftId),
-              },
-        };
+  useEffect(() => {
+    const timer = setInterval(() => setTimeMs(clock.getTimeMs()), LATENESS_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [clock]);
+
+  function findObstacle(): NoticeContent | null {
+    const blocker = findScanBlocker(scans);
+    if (blocker && locationProblem) return { icon: 'location-outline', ...locationProblem };
+    if (blocker === 'no_fix')
+      return { icon: 'location-outline', title: t('proof.noFix'), message: t('proof.noFixAdvice') };
+    if (blocker === 'locating') {
+      const message = t('proof.locatingAdvice', { seconds: LOCATION_FIX_TIMEOUT_MS / 1000 });
+      return { tone: 'info', icon: 'locate-outline', title: t('proof.locating'), message };
     }
-    if (confirmationState !== 'editing' && confirmationState !== 'saving') {
-      const message = t(
-        confirmationState === 'write_failed'
-          ? 'storageAdvice'
-          : `proof.failure.${confirmationState}`,
-      );
-      return { tone: 'danger', icon: 'alert-circle-outline', title: t('proof.notSaved'), message };
+    const failure = { tone: 'danger', icon: 'alert-circle-outline' } as const;
+    if (wasSubmitted && missingProof.length > 0) {
+      const message = missingProof.map((kind) => t(`common:proofKind.${kind}`)).join(' · ');
+      return { ...failure, title: t('proof.missingProof'), message };
     }
-    if (conflictTitleKey) {
+    if (confirmationState === 'editing' || confirmationState === 'saving') return null;
+    const message = t(
+      confirmationState === 'write_failed' ? 'storageAdvice' : `proof.failure.${confirmationState}`,
+    );
+    return { ...failure, title: t('proof.notSaved'), message };
+  }
+
+  function findWarning(): NoticeContent | null {
+    if (conflict)
       return {
         icon: 'swap-horizontal',
-        title: t(conflictTitleKey),
+        title: t(`conflict.${conflict}`),
         message: t('proof.conflictAdvice'),
+      };
+    if (approvalReasons.length > 0) {
+      const reason = approvalReasons.includes('code_unreadable') ? 'unreadable' : 'followsIncident';
+      return {
+        icon: 'hourglass-outline',
+        title: t(`proof.${reason}`),
+        message: t('proof.approvalAdvice'),
       };
     }
     const evaluations = scans.map((scan) => evaluateScan(scan, zones));
-    if (evaluations.some(({ location }) => location?.outOfZone)) {
-      return {
-        icon: 'warning-outline',
-        title: t('proof.outOfZone'),
-        message: t('proof.outOfZoneAdvice'),
-      };
+    const review = { icon: 'warning-outline', message: t('proof.reviewAdvice') } as const;
+    if (scans.some((scan) => isConfirmationLate(scan, timeMs))) {
+      return { ...review, title: t('proof.late', { minutes: MAX_CONFIRMATION_DELAY_MS / 60_000 }) };
     }
-    if (evaluations.some(({ isWeakFix }) => isWeakFix)) {
-      return {
-        icon: 'warning-outline',
-        title: t('proof.weakFix'),
-        message: t('proof.weakFixAdvice'),
-      };
-    }
-    return null;
+    if (evaluations.some(({ location }) => location?.outOfZone))
+      return { ...review, title: t('proof.outOfZone') };
+    if (evaluations.some(({ isLateFix }) => isLateFix))
+      return { ...review, title: t('common:reviewReason.late_location_fix') };
+    if (!evaluations.some(({ isWeakFix }) => isWeakFix)) return null;
+    const isImprecise = evaluations.some(({ isImpreciseFix }) => isImpreciseFix);
+    return {
+      ...review,
+      title: t('proof.weakFix'),
+      ...(!isImprecise && { message: t('proof.weakFixAdvice') }),
+    };
   }
 
-  const content = getContent();
+  const content = findObstacle() ?? findWarning();
   useAnnouncement(content && `${content.title}. ${content.message}`);
   return content && <Notice testID="proof-notice" {...content} />;
 }

@@ -5,22 +5,23 @@ import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
+import { useHasRingInput } from '../../../store/ringInput';
 import { createThemedStyles } from '../../../theme/theme';
-import type { ScanNotice } from '../scanNotices';
+import type { ScanNotice } from '../../../services/capture/scanNotices';
 import { ScanResultCard, useScanResultStyles } from './ScanResultCard';
 
 const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface RingStageProps {
   notice: ScanNotice | null;
-  /** Pairing cannot be detected, so its hint stays until the ring sends something. */
-  hasRingInput: boolean;
   isContinuous: boolean;
 }
 
-export function RingStage({ notice, hasRingInput, isContinuous }: RingStageProps): ReactElement {
+export function RingStage({ notice, isContinuous }: RingStageProps): ReactElement {
   const { t } = useTranslation('delivery');
   const styles = useStyles();
+  // Pairing cannot be detected, so its hint stays until the ring sends a code.
+  const hasRingInput = useHasRingInput();
   const resultStyles = useScanResultStyles();
   const { height, fontScale } = useWindowDimensions();
   const isShortScreen = height / fontScale < MIN_ILLUSTRATED_HEIGHT;

@@ -9,11 +9,11 @@ interface ScanBlockedStateProps {
   icon: IconName;
   title: string;
   message: string;
-  primaryAction: ButtonAction;
-  secondaryAction: ButtonAction;
+  primaryAction?: ButtonAction;
+  secondaryAction?: ButtonAction;
 }
 
-/** Explains a missing permission or device, with two ways forward. */
+/** Explains a missing permission or device. */
 export function ScanBlockedState({
   primaryAction,
   secondaryAction,
@@ -22,8 +22,8 @@ export function ScanBlockedState({
   return (
     <View style={useStyles().container}>
       <EmptyState {...content} tone="warning" />
-      <Button {...primaryAction} />
-      <Button {...secondaryAction} variant="text" />
+      {primaryAction && <Button {...primaryAction} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
 }

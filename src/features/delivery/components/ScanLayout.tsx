@@ -11,10 +11,12 @@ import { createThemedStyles, selectTheme, ThemeContext, useTheme } from '../../.
 interface ScanLayoutProps {
   title: string;
   subtitle?: string;
+  /** Shown below the title. */
+  status?: ReactNode;
   /** True over the camera preview, where everything takes the dark theme. */
   isOverlay: boolean;
-  /** Drawn behind the rest: the camera preview and the hidden ring field. */
-  scanners?: ReactNode;
+  /** Drawn behind the rest. */
+  preview?: ReactNode;
   headerAction?: ReactNode;
   /** The controls, at the bottom within thumb reach. */
   panel?: ReactNode;
@@ -24,8 +26,9 @@ interface ScanLayoutProps {
 export function ScanLayout({
   title,
   subtitle,
+  status,
   isOverlay,
-  scanners,
+  preview,
   headerAction,
   panel,
   children,
@@ -48,7 +51,7 @@ export function ScanLayout({
             { paddingBottom: insets.bottom + spacing.sm },
           ]}
         >
-          {scanners}
+          {preview}
           <View
             style={[
               styles.header,
@@ -80,6 +83,7 @@ export function ScanLayout({
                   {subtitle}
                 </Typography>
               )}
+              {Boolean(status) && <View style={styles.status}>{status}</View>}
             </View>
             <View style={styles.headerAction}>{headerAction}</View>
           </View>
@@ -120,6 +124,7 @@ const useStyles = createThemedStyles(({ colors, radii, scanner, sizes, spacing }
     paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },
+  status: { alignSelf: 'center' },
   headerAction: { minWidth: sizes.touchTarget },
   stage: { flex: 1 },
   stageContent: {

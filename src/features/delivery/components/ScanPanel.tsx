@@ -1,88 +1,80 @@
-import { isHandoverAllowed } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Typography } from '../../../components/Typography';
-import { isDeliverable, type UnattendedMethod } from '../../../services/capture/continuousScanning';
 import { findProofDraftById } from '../../../services/capture/draft';
-import { useDrafts } from '../../../store/captureHooks';
+import { allowsUnattended } from '../../../services/capture/proofRules';
+import { isDeliverable } from '../../../services/orders/nextStop';
+import { useDrafts, useScanRun } from '../../../store/captureHooks';
 import { useOrder } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
+import type { ScanParams } from '../../../types/courierRoutes';
+import type { StackScreenProps } from '../../../types/navigation';
 import { useScannerMode } from '../hooks/useScannerMode';
 import { GpsBadge } from './GpsBadge';
 import { UnreadableCodeButton } from './UnreadableCodeButton';
 
 const CONTINUOUS_OPTIONS = ['off', 'mailbox', 'under_door'] as const;
 
-interface ScanPanelProps {
-  orderId?: string;
-  draftId?: string;
-  unattendedMethod: UnattendedMethod | null;
-  onUnattendedMethodChange: (method: UnattendedMethod | null) => void;
-}
-
-export const ScanPanel = memo(function ScanPanel({
-  orderId,
-  draftId,
-  unattendedMethod,
-  onUnattendedMethodChange,
-}: ScanPanelProps): ReactElement {
+export function ScanPanel({ orderId, draftId, stopOrderIds }: ScanParams): ReactElement {
   const { t } = useTranslation(['delivery', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackScreenProps<'Scan'>['navigation']>();
+  const { capture, stores } = useUserSession();
   const [scannerMode, setScannerMode] = useScannerMode();
   const order = useOrder(orderId);
-  const receiptCount = useDrafts(
-    ({ drafts }) => findProofDraftById(drafts, draftId)?.scans.length ?? 0,
+  const draft = useDrafts(({ drafts }) => findProofDraftById(drafts, draftId));
+  const unattendedMethod = useScanRun((run) => run.unattendedMethod);
+  const hasUnattendedOrders = useStore(stores.orders, ({ orders }) =>
+    orders.some((candidate) => allowsUnattended(candidate) && isDeliverable(candidate)),
   );
-  const hasUnattendedOrders = useStore(useUserSession().stores.orders, ({ orders }) =>
-    orders.some((candidate) => isHandoverAllowed(candidate, 'mailbox') && isDeliverable(candidate)),
-  );
-  const isAddingReceipts = draftId !== undefined && orderId === undefined;
+  const isAddingReceipts = Boolean(draftId ?? stopOrderIds);
   const offersContinuous =
-    orderId === undefined &&
-    draftId === undefined &&
-    (hasUnattendedOrders || unattendedMethod !== null);
+    !orderId && !isAddingReceipts && (hasUnattendedOrders || unattendedMethod !== null);
   const variant = scannerMode === 'camera' ? 'overlay' : 'default';
 
   function getSubject(): [title: string, detail: string] {
+    const count = draft?.scans.length ?? 0;
     if (order) return [order.customer.name, order.receiptNumber];
-    if (orderId !== undefined) return [t('result.reassigned'), t('result.reassignedAdvice')];
-    if (isAddingReceipts)
-      return [t('receiptCount', { count: receiptCount }), t('scan.sameReceiver')];
-    if (offersContinuous)
+    if (orderId) return [t('result.reassigned'), t('result.reassignedAdvice')];
+    if (stopOrderIds)
       return [
-        t('continuous.title'),
-        t(unattendedMethod ? 'continuous.hint' : 'continuous.offHint'),
+        t('scan.stopProgress', { scanCount: count, totalCount: stopOrderIds.length }),
+        t('scan.sameReceiver'),
       ];
+    if (draftId) return [t('receiptCount', { count }), t('scan.sameReceiver')];
+    if (offersContinuous) return [t('continuous.title'), t('continuous.offHint')];
     return [t('scan.anyOrder'), t('scan.anyOrderHint')];
   }
   const [title, detail] = getSubject();
 
   return (
     <>
-      <View style={styles.subject}>
-        <Typography variant="cardTitle" numberOfLines={2}>
-          {title}
-        </Typography>
-        <View style={styles.detailRow}>
-          <Typography variant="footnote" color="secondary" style={styles.detail}>
-            {detail}
+      {/* During a run the header has both, which leaves their height to the viewfinder. */}
+      {!(offersContinuous && unattendedMethod) && (
+        <View style={styles.subject}>
+          <Typography variant="cardTitle" numberOfLines={2}>
+            {title}
           </Typography>
-          <GpsBadge />
+          <View style={styles.detailRow}>
+            <Typography variant="footnote" color="secondary" style={styles.detail}>
+              {detail}
+            </Typography>
+            <GpsBadge />
+          </View>
         </View>
-      </View>
+      )}
       {offersContinuous && (
         <SegmentedControl
           accessibilityLabel={t('continuous.title')}
           options={CONTINUOUS_OPTIONS.map((value) => ({ value, label: t(`continuous.${value}`) }))}
           value={unattendedMethod ?? 'off'}
-          onChange={(value) => onUnattendedMethodChange(value === 'off' ? null : value)}
+          onChange={(value) => capture.setUnattendedMethod(value === 'off' ? null : value)}
           variant={unattendedMethod ? 'default' : variant}
         />
       )}
@@ -97,13 +89,22 @@ export const ScanPanel = memo(function ScanPanel({
         variant={variant}
       />
       {isAddingReceipts ? (
-        <Button label={t('common:actions.done')} icon="checkmark" onPress={navigation.goBack} />
+        <Button
+          label={t('common:actions.done')}
+          icon="checkmark"
+          disabled={!draft}
+          consumesDoubleTap
+          onPress={() =>
+            draft &&
+            navigation.popTo('Proof', { draftId: draft.id, orderId: draft.scans[0].order.id })
+          }
+        />
       ) : (
-        <UnreadableCodeButton orderId={order?.id} />
+        <UnreadableCodeButton order={order} />
       )}
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   subject: { paddingHorizontal: spacing.xxs },

@@ -1,56 +1,64 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Icon, type IconName } from '../../../components/Icon';
-import type { FeedbackKind } from '../../../platform/device';
-import type { ToneName } from '../../../theme/colors';
+import { Icon } from '../../../components/Icon';
+import { Typography } from '../../../components/Typography';
+import type { ScanNotice } from '../../../services/capture/scanNotices';
+import { useScanRun } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
-import { FEEDBACK_BY_NOTICE_TYPE, useScanNoticeText, type ScanNotice } from '../scanNotices';
-
-const NOTICE_APPEARANCES: Record<FeedbackKind, { tone: ToneName; icon: IconName }> = {
-  success: { tone: 'success', icon: 'checkmark-circle' },
-  duplicate: { tone: 'info', icon: 'checkmark-done-circle' },
-  warning: { tone: 'warning', icon: 'warning' },
-  error: { tone: 'danger', icon: 'close-circle' },
-};
+import { useScanNoticeContent } from '../hooks/useScanNoticeContent';
+import { UndoButton } from './UndoButton';
 
 interface ScanResultCardProps {
   notice: ScanNotice;
-  /** `compact` fits over the camera preview. */
+  /** `compact` fits below the camera's frame. */
   variant: 'compact' | 'large';
 }
 
 export function ScanResultCard({ notice, variant }: ScanResultCardProps): ReactElement {
   const styles = useScanResultStyles();
-  const { tone, icon } = NOTICE_APPEARANCES[FEEDBACK_BY_NOTICE_TYPE[notice.type]];
-  const { title, message } = useScanNoticeText()(notice);
+  const { tone, icon, title, message, action } = useScanNoticeContent()(notice);
+  const entry = useScanRun(({ entries }) =>
+    entries.filter(({ scan }) => scan.order.id === notice.order?.id).at(-1),
+  );
   const isLarge = variant === 'large';
   const align = isLarge ? 'center' : undefined;
   return (
-    <Card testID="scan-result" tone={tone} style={styles[variant]}>
-      <Icon name={icon} size={isLarge ? 36 : 24} color={tone} />
-      <View role="alert" style={styles.text}>
-        <Typography variant={isLarge ? 'heading' : 'button'} color={tone} align={align}>
-          {title}
-        </Typography>
-        {message !== undefined && (
-          <Typography variant={isLarge ? 'small' : 'footnote'} align={align}>
-            {message}
+    <View style={isLarge ? styles.column : styles.row}>
+      <Card testID="scan-result" tone={tone} style={styles[variant]}>
+        <Icon name={icon} size={isLarge ? 36 : 24} color={tone} />
+        <View role="alert" style={styles.text}>
+          <Typography variant={isLarge ? 'heading' : 'button'} color={tone} align={align}>
+            {title}
           </Typography>
-        )}
-      </View>
-    </Card>
+          {message !== undefined && (
+            <Typography
+              variant={isLarge ? 'small' : 'footnote'}
+              align={align}
+              numberOfLines={entry && !isLarge ? 1 : undefined}
+            >
+              {message}
+            </Typography>
+          )}
+          {action && <Button {...action} compact style={styles.action} />}
+        </View>
+      </Card>
+      {entry && <UndoButton key={entry.scan.deliveryId} entry={entry} variant={variant} />}
+    </View>
   );
 }
 
 export const useScanResultStyles = createThemedStyles(({ radii, spacing }) => ({
+  column: { gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   compact: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: '100%',
     gap: spacing.xs,
-    paddingVertical: 10,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
   large: {
@@ -61,4 +69,5 @@ export const useScanResultStyles = createThemedStyles(({ radii, spacing }) => ({
     borderWidth: 2,
   },
   text: { flexShrink: 1, gap: 2, maxWidth: '100%' },
+  action: { marginTop: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
@@ -7,10 +7,10 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { DraftScan } from '../../../services/capture/draft';
+import { evaluateScan } from '../../../services/capture/proofRules';
 import { useZones } from '../../../store/sessionHooks';
 import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
-import { evaluateScan } from '../evaluateScan';
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -40,22 +40,20 @@ function ScanFact({
 
 interface ScanSummaryCardProps {
   scan: DraftScan;
-  isExpired: boolean;
   onRemove?: (orderId: string) => void;
 }
 
 /** The receipt, and the time and position that its delivery will record. */
-export const ScanSummaryCard = memo(function ScanSummaryCard({
-  scan,
-  isExpired,
-  onRemove,
-}: ScanSummaryCardProps): ReactElement {
+export function ScanSummaryCard({ scan, onRemove }: ScanSummaryCardProps): ReactElement {
   const { t } = useTranslation(['delivery', 'common']);
   const { formatDistance, formatTimeWithSeconds } = useFormatter();
   const styles = useStyles();
   const { fix, isLocating, order } = scan;
-  const { location, isWeakFix } = evaluateScan(scan, useZones());
-  const settledTone = isExpired || !fix || isWeakFix || location?.outOfZone ? 'warning' : 'success';
+  const { location, isWeakFix, isLateFix } = evaluateScan(scan, useZones());
+  const settledTone =
+    !scan.scanMethod || !fix || isLateFix || isWeakFix || location?.outOfZone
+      ? 'warning'
+      : 'success';
   const tone = isLocating ? 'info' : settledTone;
 
   function getAccuracyLabel(): string {
@@ -75,6 +73,7 @@ export const ScanSummaryCard = memo(function ScanSummaryCard({
           <Typography variant="cardTitle">
             {t('receipt', { receiptNumber: order.receiptNumber })}
           </Typography>
+          <Typography variant="label">{order.customer.name}</Typography>
           <Typography variant="footnote" color="secondary">
             {order.customer.address}
           </Typography>
@@ -83,6 +82,7 @@ export const ScanSummaryCard = memo(function ScanSummaryCard({
           <IconButton
             icon="close"
             variant="plain"
+            consumesDoubleTap
             accessibilityLabel={t('proof.removeReceipt', { receiptNumber: order.receiptNumber })}
             onPress={() => onRemove(order.id)}
             style={styles.removeButton}
@@ -106,13 +106,16 @@ export const ScanSummaryCard = memo(function ScanSummaryCard({
             }
           />
         )}
+        {!scan.scanMethod && (
+          <ScanFact icon="qr-code-outline" tone={tone} label={t('common:scanMethod.none')} />
+        )}
         {order.highValue && (
           <ScanFact icon="finger-print" tone="violet" label={t('common:highValue')} />
         )}
       </View>
     </Card>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: 6, paddingVertical: 10 },

@@ -1,6 +1,12 @@
-import { buildStrokePath, hasSignatureInk, MAX_SIGNATURE_STROKES } from '@constancia/domain';
+import {
+  buildStrokePath,
+  countSignaturePoints,
+  hasSignatureInk,
+  MAX_SIGNATURE_POINTS,
+  MAX_SIGNATURE_STROKES,
+} from '@constancia/domain';
 import type { Signature, SignatureStroke } from '@constancia/domain';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,13 +22,15 @@ const BASELINE_INSET = 26;
 
 interface SignaturePadProps {
   value: Signature | null;
+  isRequired: boolean;
   onChange: (signature: Signature | null) => void;
   /** Lets the form turn scrolling off for the length of a stroke. */
   onDrawingChange: (isDrawing: boolean) => void;
 }
 
-export const SignaturePad = memo(function SignaturePad({
+export function SignaturePad({
   value,
+  isRequired,
   onChange,
   onDrawingChange,
 }: SignaturePadProps): ReactElement {
@@ -32,37 +40,35 @@ export const SignaturePad = memo(function SignaturePad({
   const recordActivity = useRecordActivity();
   const [activeStroke, setActiveStroke] = useState<SignatureStroke>([]);
   const [recorder] = useState(() => createStrokeRecorder(setActiveStroke));
-  const finishedPath = useMemo(() => value?.strokes.map(buildStrokePath).join(''), [value]);
+  const finishedPath = value?.strokes.map(buildStrokePath).join('');
   const isSigned = value !== null && hasSignatureInk(value.strokes);
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('signature-gesture')
-        .runOnJS(true)
-        // Activating on the first movement takes the touch before the scroll view can.
-        .minDistance(0)
-        .maxPointers(1)
-        .onBegin((point) => {
-          onDrawingChange(true);
-          recorder.addPoint(point);
-        })
-        .onUpdate(recorder.addPoint)
-        .onFinalize(() => {
-          const stroke = recorder.finishStroke();
-          const strokes = [...(value?.strokes ?? []), stroke];
-          if (stroke.length > 0 && strokes.length <= MAX_SIGNATURE_STROKES)
-            onChange({ ...SIGNATURE_CANVAS, strokes });
-          onDrawingChange(false);
-          recordActivity();
-        }),
-    [onChange, onDrawingChange, recordActivity, recorder, value],
-  );
+  const gesture = Gesture.Pan()
+    .withTestId('signature-gesture')
+    .runOnJS(true)
+    // Activating on the first movement takes the touch before the scroll view can.
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((point) => {
+      onDrawingChange(true);
+      recorder.addPoint(point);
+    })
+    .onUpdate(recorder.addPoint)
+    .onFinalize(() => {
+      const stroke = recorder.finishStroke();
+      const strokes = [...(value?.strokes ?? []), stroke];
+      const isWithinLimits =
+        strokes.length <= MAX_SIGNATURE_STROKES &&
+        countSignaturePoints(strokes) <= MAX_SIGNATURE_POINTS;
+      if (stroke.length > 0 && isWithinLimits) onChange({ ...SIGNATURE_CANVAS, strokes });
+      onDrawingChange(false);
+      recordActivity();
+    });
 
   return (
     <View style={styles.section}>
       <SectionLabel
-        label={t('signature.label')}
+        label={t(isRequired ? 'signature.requiredLabel' : 'signature.label')}
         action={
           value ? { label: t('common:actions.clear'), onPress: () => onChange(null) } : undefined
         }
@@ -78,7 +84,7 @@ export const SignaturePad = memo(function SignaturePad({
         >
           {!isSigned && activeStroke.length === 0 && (
             <Typography variant="small" color="secondary" align="center" style={styles.inert}>
-              {t('signature.placeholder')}
+              {t(isRequired ? 'signature.requiredPlaceholder' : 'signature.placeholder')}
             </Typography>
           )}
           <View style={[StyleSheet.absoluteFill, styles.inert]}>
@@ -107,7 +113,7 @@ export const SignaturePad = memo(function SignaturePad({
       </GestureDetector>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   section: { gap: spacing.xs },

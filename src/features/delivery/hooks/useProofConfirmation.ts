@@ -5,6 +5,7 @@ import { displayToast } from '../../../store/toast';
 import { useFeedback } from '../../../hooks/useFeedback';
 import type { ConfirmationResult } from '../../../services/capture/confirmProof';
 import type { ProofDraft } from '../../../services/capture/draft';
+import type { ProofAssessment } from '../../../services/capture/proofRules';
 import { useCapture } from '../../../store/captureHooks';
 
 // A confirmation usually ends sooner, and rendering a spinner would only delay it.
@@ -17,7 +18,7 @@ export type ConfirmationState =
 
 export function useProofConfirmation(
   draft: ProofDraft,
-  onSaved: () => void,
+  { approvalReasons, conflict }: ProofAssessment,
 ): { confirmationState: ConfirmationState; confirmDelivery: () => Promise<void> } {
   const { t } = useTranslation(['delivery', 'common']);
   const capture = useCapture();
@@ -33,19 +34,21 @@ export function useProofConfirmation(
       cancelLabel: t('common:actions.cancel'),
     });
     clearTimeout(spinnerTimer);
-    if (result === 'ignored' || capture.signal.aborted) return;
+    if (result === 'ignored') return;
     if (result !== 'saved') {
       playFeedback('error');
       return setConfirmationState(result);
     }
     playFeedback('success');
+    const needsApproval = approvalReasons.length > 0 || conflict !== null;
     displayToast({
-      tone: 'success',
-      title: t('proof.saved', { count: draft.scans.length }),
-      message: draft.scans[0].order.customer.address,
+      tone: needsApproval ? 'info' : 'success',
+      title: needsApproval
+        ? t('proof.savedForApproval')
+        : t('proof.saved', { count: draft.scans.length }),
+      message: needsApproval ? t('proof.approvalAdvice') : draft.scans[0].order.customer.address,
       durationMs: SAVED_TOAST_DURATION_MS,
     });
-    onSaved();
   }
 
   return { confirmationState, confirmDelivery };

@@ -1,31 +1,24 @@
-import { isHandoverAllowed, type Handover } from '@constancia/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useStore } from 'zustand';
-import { proofFormSchema } from '../../../services/capture/confirmProof';
-import type { ProofDraft, ProofFields } from '../../../services/capture/draft';
+import {
+  proofFieldsSchema,
+  type ProofDraft,
+  type ProofFields,
+} from '../../../services/capture/draft';
+import { proofFormSchema, type ProofFormOutput } from '../../../services/capture/proofRules';
 import { useCapture } from '../../../store/captureHooks';
-import { useUserSession } from '../../../store/UserSessionProvider';
 
-export type ProofFormControls = UseFormReturn<ProofFields, unknown, Handover>;
+export type ProofFormControls = UseFormReturn<ProofFields, unknown, ProofFormOutput>;
 
 /** Returns a form that starts from the draft and writes every change back to it. */
-export function useProofForm(draft: ProofDraft): {
-  form: ProofFormControls;
-  allowsUnattended: boolean;
-} {
+export function useProofForm(draft: ProofDraft, allowsUnattended: boolean): ProofFormControls {
   const capture = useCapture();
-  const { id: draftId, handoverMethod, receiverName, receiverRelation } = draft;
-  const form = useForm<ProofFields, unknown, Handover>({
+  const { id: draftId, handoverMethod, receiverRelation } = draft;
+  const form = useForm<ProofFields, unknown, ProofFormOutput>({
     resolver: zodResolver(proofFormSchema),
-    defaultValues: { handoverMethod, receiverName, receiverRelation },
+    defaultValues: proofFieldsSchema.parse(draft),
   });
-  const allowsUnattended = useStore(useUserSession().stores.orders, ({ orderById }) =>
-    draft.scans.every((scan) =>
-      isHandoverAllowed(orderById.get(scan.order.id) ?? scan.order, 'mailbox'),
-    ),
-  );
 
   useEffect(
     () =>
@@ -36,11 +29,17 @@ export function useProofForm(draft: ProofDraft): {
     [capture, draftId, form],
   );
 
+  // Removing the holder's own receipt changes the relation in the draft.
+  useEffect(() => {
+    if (form.getValues('receiverRelation') !== receiverRelation)
+      form.setValue('receiverRelation', receiverRelation);
+  }, [form, receiverRelation]);
+
   // The company can withdraw the permission while the draft is open.
   useEffect(() => {
     if (!allowsUnattended && handoverMethod !== 'in_person')
       form.setValue('handoverMethod', 'in_person');
   }, [allowsUnattended, form, handoverMethod]);
 
-  return { form, allowsUnattended };
+  return form;
 }

@@ -1,126 +1,69 @@
-import type { Order, ScanMethod } from '@constancia/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useFeedback } from '../../../hooks/useFeedback';
-import type {
-  AutomaticResult,
-  UnattendedMethod,
-} from '../../../services/capture/continuousScanning';
-import type { MatchedScan } from '../../../services/capture/proofScans';
-import { classifyScan } from '../../../services/capture/scanning/classifyScan';
+import type { ScanMethod } from '@constancia/domain';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import {
+  findProofDraftById,
+  listDraftOrderIds,
+  type ProofReference,
+} from '../../../services/capture/draft';
 import { useRecordActivity } from '../../../store/ActivityContext';
 import { useUserSession } from '../../../store/UserSessionProvider';
-import type { StackScreenProps } from '../../../types/navigation';
-import {
-  buildSavedNotice,
-  FEEDBACK_BY_NOTICE_TYPE,
-  useScanNoticeText,
-  type ScanNotice,
-} from '../scanNotices';
+import { getScanTarget, type StackRoute } from '../scanTarget';
 
-// The scanner field must outlive a ring's trailing keys, which would press a button on the next screen.
-const NAVIGATION_DELAY_MS = 200;
+/** Scan shows its result for this long before Proof opens. */
+const RESULT_DISPLAY_MS = 200;
 
-interface ScanHandler {
-  handleCode: (code: string, scanMethod: ScanMethod) => void;
-  notice: ScanNotice | null;
-  /** The order of the latest matching scan. */
-  lastOrder: Order | null;
-  /** Deliveries that continuous scanning has saved since the screen opened. */
-  deliveredCount: number;
-}
-
-export function useScanHandler(
-  { navigation, route }: StackScreenProps<'Scan'>,
-  unattendedMethod: UnattendedMethod | null,
-): ScanHandler {
-  const { orderId: expectedOrderId, draftId } = route.params ?? {};
-  const getNoticeText = useScanNoticeText();
+/** Returns the function that applies a code to the screen in view, and shows what follows. */
+export function useScanHandler(): (code: string, scanMethod: ScanMethod) => void {
+  const navigation = useNavigation();
   const { capture, stores } = useUserSession();
-  const playFeedback = useFeedback();
   const recordActivity = useRecordActivity();
-  const [notice, setNotice] = useState<ScanNotice | null>(null);
-  const [lastOrder, setLastOrder] = useState<Order | null>(null);
-  const [deliveredCount, setDeliveredCount] = useState(0);
-  const navigationTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  useFocusEffect(
-    useCallback(() => {
-      navigationTimerRef.current = undefined;
-      setNotice(null);
-      return () => clearTimeout(navigationTimerRef.current);
-    }, []),
+  const openingProofRef = useRef<{ params: ProofReference; timer: ReturnType<typeof setTimeout> }>(
+    null,
   );
+  useEffect(() => () => clearTimeout(openingProofRef.current?.timer), []);
 
-  function scheduleNavigation(navigate: () => void): void {
-    if (navigationTimerRef.current !== undefined) return;
-    navigationTimerRef.current = setTimeout(navigate, NAVIGATION_DELAY_MS);
+  const getRoute = (): StackRoute | undefined =>
+    navigation.getState()?.routes.at(-1) as StackRoute | undefined;
+
+  function openProofFromScan(params: ProofReference, keepsScan: boolean): void {
+    const timer = setTimeout(() => {
+      openingProofRef.current = null;
+      if (getRoute()?.name !== 'Scan') return;
+      if (keepsScan) navigation.navigate('Proof', params, { pop: true });
+      else navigation.dispatch(StackActions.popTo('Proof', params));
+    }, RESULT_DISPLAY_MS);
+    openingProofRef.current = { params, timer };
   }
 
-  function announceNotice(nextNotice: ScanNotice): void {
-    const { title, message = '' } = getNoticeText(nextNotice);
-    setNotice(nextNotice);
-    playFeedback(FEEDBACK_BY_NOTICE_TYPE[nextNotice.type]);
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  function openCompletedStop(draftId: string | undefined, stopOrderIds: readonly string[]): void {
+    const draft = findProofDraftById(capture.drafts.getState().drafts, draftId);
+    if (!draft) return;
+    const scannedIds = new Set(listDraftOrderIds(draft));
+    if (!stopOrderIds.every((id) => scannedIds.has(id))) return;
+    openProofFromScan({ draftId: draft.id, orderId: draft.scans[0].order.id }, false);
   }
 
-  function reportAutomaticResult(result: AutomaticResult, matchNotice: ScanNotice): void {
-    if (result.type === 'interrupted') return;
-    if (result.type !== 'saved')
-      return announceNotice({ type: result.type, order: result.scan.order });
-    setDeliveredCount((count) => count + 1);
-    // The scan has already beeped, and the result of a later one must stay on screen.
-    const savedNotice = buildSavedNotice(result.scan, stores.zones.getState());
-    setNotice((current) => (current === matchNotice ? savedNotice : current));
-  }
-
-  function handleContinuousScan(scan: MatchedScan, method: UnattendedMethod): void {
-    const { order } = scan;
-    const outcome = capture.deliverUnattended(scan, method);
-    const scanNotice: ScanNotice = { type: outcome.type, order };
-    announceNotice(scanNotice);
-    if (outcome.type === 'matched') {
-      void outcome.result.then((result) => reportAutomaticResult(result, scanNotice));
-    } else if (outcome.type === 'needs_proof') {
-      capture.recordScan(scan);
-      scheduleNavigation(() =>
-        navigation.push('Proof', { orderId: order.id, returnsToScan: true }),
-      );
-    }
-  }
-
-  function handleMatchedScan(scan: MatchedScan): void {
-    const { order } = scan;
-    setLastOrder(order);
-    if (unattendedMethod) return handleContinuousScan(scan, unattendedMethod);
-    if (draftId !== undefined && expectedOrderId === undefined) {
-      return announceNotice({ type: capture.addReceipt(draftId, scan), order });
-    }
-    capture.recordScan(scan);
-    announceNotice({ type: 'matched', order });
-    scheduleNavigation(() =>
-      draftId === undefined
-        ? navigation.replace('Proof', { orderId: order.id })
-        : navigation.goBack(),
-    );
-  }
-
-  function handleCode(code: string, scanMethod: ScanMethod): void {
+  return (code, scanMethod) => {
     recordActivity();
-    // Recording activity locks a session whose time has run out.
-    if (capture.signal.aborted) return;
-    if (navigationTimerRef.current !== undefined && !unattendedMethod) return;
-    const result = classifyScan(code, stores.orders.getState(), expectedOrderId);
-    if (result.type === 'matched') return handleMatchedScan({ order: result.order, scanMethod });
-    const hasAllOrders = stores.syncStatus.getState().firstDownload === 'done';
-    announceNotice(
-      result.type === 'unknown' && !hasAllOrders ? { type: 'not_downloaded' } : result,
-    );
-    if (result.type === 'mismatched' && expectedOrderId !== undefined) {
-      void capture.recordMismatch(expectedOrderId);
-    }
-  }
+    const openingProof = openingProofRef.current;
+    const route: StackRoute | undefined = openingProof
+      ? { name: 'Proof', params: openingProof.params }
+      : getRoute();
+    const target = getScanTarget(route, stores.orders.getState().orderById);
+    const proof = capture.handleCode(code, scanMethod, target);
 
-  return { handleCode, notice, lastOrder, deliveredCount };
+    if (target.type === 'receipts') {
+      if (proof) navigation.dispatch(CommonActions.setParams({ draftId: proof.draftId }));
+      if (target.orderIds) openCompletedStop(proof?.draftId ?? target.draftId, target.orderIds);
+    } else if (route?.name === 'Scan') {
+      const isRunning = target.type === 'route' && capture.run.getState().unattendedMethod !== null;
+      if (proof) openProofFromScan(proof, isRunning);
+    } else if (proof) {
+      navigation.navigate('Proof', proof, { pop: true });
+    } else if (target.type !== 'proof') {
+      const params = target.type === 'order' ? { orderId: target.orderId } : {};
+      navigation.navigate('Scan', params, { pop: route?.name === 'ScanRun' });
+    }
+  };
 }

@@ -1,35 +1,42 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { useLastDefinedValue } from '../../../hooks/useLastDefinedValue';
-import { findProofDraft, findProofDraftById } from '../../../services/capture/draft';
+import { useLeaveForm } from '../../../hooks/useLeaveForm';
+import { useLocationWatch } from '../../../hooks/useLocationWatch';
+import { findProofDraftById } from '../../../services/capture/draft';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
 import type { StackScreenProps } from '../../../types/navigation';
 import { ProofForm } from '../components/ProofForm';
 
-export function ProofScreen({ navigation, route }: StackScreenProps<'Proof'>): ReactElement {
-  const { orderId, returnsToScan } = route.params;
+export function ProofScreen({ route }: StackScreenProps<'Proof'>): ReactElement {
+  const { orderId, draftId } = route.params;
   const { t } = useTranslation('delivery');
   const capture = useCapture();
-  // Resolved once, because the courier can remove this order and keep the other receipts.
-  const [draftId] = useState(() => findProofDraft(capture.drafts.getState().drafts, orderId)?.id);
-  const draft = useLastDefinedValue(useDrafts(({ drafts }) => findProofDraftById(drafts, draftId)));
+  const isFocused = useIsFocused();
+  const leaveForm = useEffectEvent(useLeaveForm());
+  const storedDraft = useDrafts(({ drafts }) => findProofDraftById(drafts, draftId));
+  const draft = useLastDefinedValue(storedDraft);
+  const hasEnded = storedDraft === undefined;
+  useLocationWatch();
 
-  const closeProof = useCallback(() => {
-    if (returnsToScan) navigation.goBack();
-    else navigation.popTo('CourierTabs', { screen: 'Orders' });
-  }, [navigation, returnsToScan]);
+  useEffect(() => {
+    capture.stopAutomaticSave(orderId);
+    return () => {
+      capture.dismissOffer(draftId);
+      capture.clearNotice();
+    };
+  }, [capture, draftId, orderId]);
 
-  if (draft) return <ProofForm draft={draft} onSaved={closeProof} />;
-  return (
-    <StackScreenLayout title={t('proof.title')}>
-      <EmptyState
-        icon="scan-outline"
-        title={t('proof.missing')}
-        message={t('proof.missingAdvice')}
-        action={{ label: t('scan.title'), onPress: () => navigation.replace('Scan', { orderId }) }}
-      />
-    </StackScreenLayout>
+  // The form lasts only as long as its draft, whatever ended that.
+  useEffect(() => {
+    if (hasEnded && isFocused) leaveForm();
+  }, [hasEnded, isFocused]);
+
+  return draft ? (
+    <ProofForm key={draft.id} draft={draft} />
+  ) : (
+    <StackScreenLayout title={t('proof.title')} />
   );
 }

@@ -1,73 +1,69 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { IconButton } from '../../../components/IconButton';
 import { CameraViewfinder } from '../../../components/scanner/CameraViewfinder';
-import { RingScannerInput } from '../../../components/scanner/RingScannerInput';
 import { useCameraAccess } from '../../../components/scanner/useCameraAccess';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
-import type { UnattendedMethod } from '../../../services/capture/continuousScanning';
-import { useLocationState } from '../../../store/captureHooks';
+import { useCapture, useLocationState, useScanRun } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
 import type { StackScreenProps } from '../../../types/navigation';
 import { CameraStage } from '../components/CameraStage';
 import { ContinuousProgress } from '../components/ContinuousProgress';
+import { GpsBadge } from '../components/GpsBadge';
 import { RingStage } from '../components/RingStage';
 import { ScanBlockedState } from '../components/ScanBlockedState';
 import { ScanLayout } from '../components/ScanLayout';
 import { ScanPanel } from '../components/ScanPanel';
 import { ScanResultCard } from '../components/ScanResultCard';
-import { useLocationSettings } from '../hooks/useLocationSettings';
+import { useLocationProblem } from '../hooks/useLocationProblem';
 import { useScanHandler } from '../hooks/useScanHandler';
 import { useScannerMode } from '../hooks/useScannerMode';
 
-export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
-  const { orderId, draftId } = props.route.params ?? {};
+export function ScanScreen({ route }: StackScreenProps<'Scan'>): ReactElement {
+  const { orderId, draftId, stopOrderIds } = route.params ?? {};
   const { t } = useTranslation(['delivery', 'common']);
   const { externalLinks } = usePlatform();
   const isFocused = useIsFocused();
   const [scannerMode, setScannerMode] = useScannerMode();
-  const [unattendedMethod, setUnattendedMethod] = useState<UnattendedMethod | null>(null);
-  const [hasRingInput, setHasRingInput] = useState(false);
+  const capture = useCapture();
+  const notice = useStore(capture.notices, (state) => state.notice);
+  const isAddingReceipts = Boolean(draftId ?? stopOrderIds);
+  const isRunning =
+    useScanRun((run) => run.unattendedMethod !== null) && !orderId && !isAddingReceipts;
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { handleCode, notice, lastOrder, deliveredCount } = useScanHandler(props, unattendedMethod);
+  const handleCode = useScanHandler();
+  useFocusEffect(useCallback(() => capture.clearNotice, [capture]));
 
   useLocationWatch();
-  const { blockedAccess, openSettings, checkAgain } = useLocationSettings();
+  const locationProblem = useLocationProblem();
   const isCameraMode = scannerMode === 'camera';
   // Android shows one permission dialog at a time, so the camera's waits for that of the location.
   const hasLocationAccess = useLocationState(({ access }) => access === 'granted');
   const cameraAccess = useCameraAccess(isCameraMode && hasLocationAccess);
-  const isCameraOn = isFocused && isCameraMode && cameraAccess === 'granted' && !hasCameraFailed;
+  const isCameraOn =
+    isFocused &&
+    hasLocationAccess &&
+    isCameraMode &&
+    cameraAccess === 'granted' &&
+    !hasCameraFailed;
+  const showsRun = isRunning && !locationProblem;
   if (isTorchOn && !isCameraOn) setIsTorchOn(false);
 
-  const title = t(draftId !== undefined && orderId === undefined ? 'scan.addTitle' : 'scan.title');
-  if (blockedAccess) {
-    return (
-      <ScanLayout title={title} isOverlay={false}>
-        <ScanBlockedState
-          icon="location-outline"
-          title={t(`location.${blockedAccess}`)}
-          message={t(`location.${blockedAccess}Advice`)}
-          primaryAction={{ label: t('common:actions.openSettings'), onPress: openSettings }}
-          secondaryAction={{ label: t('location.checkAgain'), onPress: checkAgain }}
-        />
-      </ScanLayout>
-    );
-  }
-
   function renderStage(): ReactElement {
-    if (!isCameraMode) {
+    if (locationProblem) {
+      const { action, ...text } = locationProblem;
       return (
-        <RingStage
-          notice={notice}
-          hasRingInput={hasRingInput}
-          isContinuous={unattendedMethod !== null}
-        />
+        <>
+          {notice && <ScanResultCard notice={notice} variant="compact" />}
+          <ScanBlockedState icon="location-outline" {...text} primaryAction={action} />
+        </>
       );
     }
+    if (!isCameraMode) return <RingStage notice={notice} isContinuous={isRunning} />;
     if (cameraAccess !== 'denied' && !hasCameraFailed) return <CameraStage notice={notice} />;
     const problem = hasCameraFailed ? 'cameraFailed' : 'cameraDenied';
     return (
@@ -93,28 +89,18 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
 
   return (
     <ScanLayout
-      title={title}
-      subtitle={isCameraOn ? t('scan.cameraHint') : undefined}
-      isOverlay={isCameraMode}
-      scanners={
-        <>
-          {isCameraOn && (
-            <CameraViewfinder
-              isTorchOn={isTorchOn}
-              onCode={(code) => handleCode(code, 'camera')}
-              onMountError={() => setHasCameraFailed(true)}
-            />
-          )}
-          {isFocused && (
-            <RingScannerInput
-              accessibilityLabel={t('scan.ringField')}
-              onCode={(code) => {
-                setHasRingInput(true);
-                handleCode(code, 'ring');
-              }}
-            />
-          )}
-        </>
+      title={t(isRunning ? 'continuous.title' : isAddingReceipts ? 'scan.addTitle' : 'scan.title')}
+      subtitle={isCameraOn && !isRunning ? t('scan.cameraHint') : undefined}
+      status={showsRun && <GpsBadge />}
+      isOverlay={isCameraMode && !locationProblem}
+      preview={
+        isCameraOn && (
+          <CameraViewfinder
+            isTorchOn={isTorchOn}
+            onCode={(code) => handleCode(code, 'camera')}
+            onMountError={() => setHasCameraFailed(true)}
+          />
+        )
       }
       headerAction={
         isCameraOn && (
@@ -127,20 +113,11 @@ export function ScanScreen(props: StackScreenProps<'Scan'>): ReactElement {
           />
         )
       }
-      panel={
-        <ScanPanel
-          orderId={orderId}
-          draftId={draftId}
-          unattendedMethod={unattendedMethod}
-          onUnattendedMethodChange={setUnattendedMethod}
-        />
-      }
+      panel={!locationProblem && <ScanPanel {...route.params} />}
     >
-      {unattendedMethod && (
-        <ContinuousProgress deliveredCount={deliveredCount} lastOrder={lastOrder} />
-      )}
+      {showsRun && <ContinuousProgress />}
       {renderStage()}
-      {unattendedMethod && <DraftResumeBanner returnsToScan />}
+      {showsRun && <DraftResumeBanner compact />}
     </ScanLayout>
   );
 }

@@ -1,40 +1,70 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { useCapture, useDrafts } from '../../../store/captureHooks';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { useCapture } from '../../../store/captureHooks';
 
-/** Asks before any navigation, Android's back button included, abandons a stored draft. */
-export function DiscardIncidentDialog({ draftId }: { draftId: string }): ReactElement {
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+interface DiscardIncidentDialogProps {
+  draftId: string | undefined;
+  /** Without content, going back discards the draft unasked. */
+  hasContent: boolean;
+}
+
+/** Asks what to do with the draft on going back. Any other navigation, such as a scan's, keeps it. */
+export function DiscardIncidentDialog({
+  draftId,
+  hasContent,
+}: DiscardIncidentDialogProps): ReactElement {
   const { t } = useTranslation(['incidents', 'common', 'delivery']);
   const navigation = useNavigation();
   const capture = useCapture();
-  const hasDraft = useDrafts(({ drafts }) => drafts.some(({ id }) => id === draftId));
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasDraft, ({ data: { action } }) => {
-    // Saving navigates before `hasDraft` has re-rendered.
-    if (capture.isDraftEditable(draftId)) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
-
-  function discardIncident(): void {
-    void capture.discardDraft(draftId);
+  function leaveIncident(
+    action: NavigationAction | null,
+    { keepsDraft }: { keepsDraft: boolean },
+  ): void {
+    if (draftId && !keepsDraft) void capture.discardDraft(draftId);
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (action) navigation.dispatch(action);
   }
 
+  usePreventRemove(draftId !== undefined, ({ data: { action } }) => {
+    const isGoingBack = BACK_ACTION_TYPES.includes(action.type);
+    if (isGoingBack && hasContent) setBlockedAction(action);
+    else leaveIncident(action, { keepsDraft: !isGoingBack });
+  });
+
   return (
-    <ConfirmDialog
+    <Dialog
       visible={blockedAction !== null}
-      destructive
+      tone="danger"
       icon="trash-outline"
       title={t('discardTitle')}
       message={t('discardMessage')}
-      confirmLabel={t('common:actions.discard')}
-      cancelLabel={t('delivery:drafts.keepEditing')}
-      onConfirm={discardIncident}
-      onCancel={() => setBlockedAction(null)}
+      onClose={() => setBlockedAction(null)}
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label={t('common:actions.discard')}
+            onPress={() => leaveIncident(blockedAction, { keepsDraft: false })}
+          />
+          <Button
+            variant="outlined"
+            label={t('finishLater')}
+            onPress={() => leaveIncident(blockedAction, { keepsDraft: true })}
+          />
+          <Button
+            variant="text"
+            label={t('delivery:drafts.keepEditing')}
+            onPress={() => setBlockedAction(null)}
+          />
+        </>
+      }
     />
   );
 }

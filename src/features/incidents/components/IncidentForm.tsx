@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, MAX_RESCHEDULE_DAYS } from '@constancia/domain';
+import { MAX_NOTE_LENGTH, MAX_RESCHEDULE_DAYS, type Order } from '@constancia/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +8,22 @@ import { DraftPhotos } from '../../../components/DraftPhotos';
 import { DraftWriteWarning } from '../../../components/DraftWriteWarning';
 import { FieldError } from '../../../components/FieldError';
 import { Notice } from '../../../components/Notice';
+import { PhotoFailureNotice } from '../../../components/PhotoFailureNotice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
 import { TextField } from '../../../components/TextField';
 import { Typography } from '../../../components/Typography';
+import { useLeaveForm } from '../../../hooks/useLeaveForm';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
+import { usePhotoCapture } from '../../../hooks/usePhotoCapture';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { OrderSnapshot } from '../../../services/capture/draft';
+import { findOrderClosure, type OrderClosure } from '../../../services/capture/proofRules';
+import { isDeliverable } from '../../../services/orders/nextStop';
 import { logFailure } from '../../../services/tasks/failureLog';
-import { useCapture, useLocationState } from '../../../store/captureHooks';
+import { useCapture } from '../../../store/captureHooks';
+import { useOrder } from '../../../store/sessionHooks';
 import { displayToast } from '../../../store/toast';
 import { createThemedStyles } from '../../../theme/theme';
 import { useIncidentForm, type IncidentPrefill } from '../hooks/useIncidentForm';
@@ -29,21 +35,23 @@ import { RescheduleDateChips } from './RescheduleDateChips';
 interface IncidentFormProps {
   order: OrderSnapshot;
   prefill: IncidentPrefill;
-  onSaved: () => void;
 }
 
-export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): ReactElement {
+function findConflict(order: Order | undefined): OrderClosure | 'reassigned' | 'incident' | null {
+  if (!order) return 'reassigned';
+  return isDeliverable(order) ? null : (findOrderClosure(order) ?? 'incident');
+}
+
+export function IncidentForm({ order, prefill }: IncidentFormProps): ReactElement {
   const { t } = useTranslation(['incidents', 'common', 'delivery']);
   const { formatDayWithDate } = useFormatter();
   const styles = useStyles();
   const capture = useCapture();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [isCapturingPhoto, setIsCapturingPhoto] = useState(false);
+  const leaveForm = useLeaveForm();
   const [saveState, setSaveState] = useState<'editing' | 'saving' | 'failed'>('editing');
-  const { form, draftId, storedDraft, buildDraft, selectReason, selectOutcome } = useIncidentForm(
-    order,
-    prefill,
-  );
+  const { form, storedDraft, hasContent, storeDraft, submitIncident, selectReason, selectOutcome } =
+    useIncidentForm(order, prefill);
   const [reason, outcome, rescheduledTo] = useWatch({
     control: form.control,
     name: ['reason', 'outcome', 'rescheduledTo'],
@@ -51,7 +59,8 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
   const { errors } = useFormState({ control: form.control });
 
   useLocationWatch();
-  const hasPosition = useLocationState(({ latestFix }) => latestFix !== null);
+  const photos = usePhotoCapture(storedDraft?.photoPaths ?? []);
+  const conflict = findConflict(useOrder(order.id));
 
   const outcomeSummary = rescheduledTo
     ? t('rescheduledSummary', { date: formatDayWithDate(rescheduledTo) })
@@ -60,13 +69,17 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
   async function saveIncident(): Promise<void> {
     setSaveState('saving');
     try {
-      await capture.submitIncident(buildDraft());
+      if (!(await submitIncident())) return;
     } catch (error) {
-      logFailure(`submitIncident with draftId=${draftId}`, error);
+      logFailure(`submitIncident with orderId=${order.id}`, error);
       return setSaveState('failed');
     }
-    displayToast({ tone: 'success', title: t('saved'), message: outcomeSummary });
-    onSaved();
+    displayToast({
+      tone: 'success',
+      title: t('saved'),
+      message: conflict ? t('heldSummary') : outcomeSummary,
+    });
+    leaveForm();
   }
 
   function submitForm(): void {
@@ -74,12 +87,6 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
       if (fieldErrors.reason) scrollViewRef.current?.scrollTo({ y: 0 });
       else if (fieldErrors.rescheduledTo) scrollViewRef.current?.scrollToEnd();
     })();
-  }
-
-  function handleCapturingChange(isCapturing: boolean): void {
-    // A photo attaches to a stored draft.
-    if (isCapturing) capture.updateIncident(buildDraft());
-    setIsCapturingPhoto(isCapturing);
   }
 
   return (
@@ -96,7 +103,16 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
               message={t('delivery:storageAdvice')}
             />
           )}
-          {outcome !== null && (
+          <PhotoFailureNotice failure={photos.failure} />
+          {conflict && saveState !== 'saving' && (
+            <Notice
+              testID="incident-notice"
+              icon="swap-horizontal"
+              title={t(`delivery:conflict.${conflict}`)}
+              message={t('conflictAdvice')}
+            />
+          )}
+          {outcome !== null && !conflict && (
             <Typography
               variant="label"
               color={outcome === 'rejected' ? 'danger' : 'violet'}
@@ -109,14 +125,15 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
             testID="save-incident"
             label={t('save')}
             loading={saveState === 'saving'}
-            disabled={isCapturingPhoto}
+            disabled={photos.isCapturing}
+            consumesDoubleTap
             onPress={submitForm}
           />
         </>
       }
     >
       <DraftWriteWarning />
-      <IncidentOrderCard order={order} hasPosition={hasPosition} />
+      <IncidentOrderCard order={order} stamp={storedDraft?.stamp ?? null} />
       <View style={styles.section}>
         <SectionLabel label={t('reason')} />
         <FieldError message={errors.reason && t('reasonError')} />
@@ -163,12 +180,12 @@ export function IncidentForm({ order, prefill, onSaved }: IncidentFormProps): Re
         )}
       />
       <DraftPhotos
-        draftId={draftId}
-        photoPaths={storedDraft?.photoPaths ?? []}
-        isCapturing={isCapturingPhoto}
-        onCapturingChange={handleCapturingChange}
+        photoPaths={photos.storedPaths}
+        isCapturing={photos.isCapturing}
+        onAdd={() => void photos.takePhoto(storeDraft())}
+        onRemove={(path) => void capture.removePhoto(storeDraft(), path)}
       />
-      <DiscardIncidentDialog draftId={draftId} />
+      <DiscardIncidentDialog draftId={storedDraft?.id} hasContent={hasContent} />
     </StackScreenLayout>
   );
 }

@@ -4,17 +4,29 @@ import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import type { OrderSnapshot } from '../../../services/capture/draft';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { OrderSnapshot, VisitStamp } from '../../../services/capture/draft';
+import { useLocationState } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
 
 interface IncidentOrderCardProps {
   order: OrderSnapshot;
-  hasPosition: boolean;
+  /** Null until the first entry, which fixes the time and position. */
+  stamp: VisitStamp | null;
 }
 
-export function IncidentOrderCard({ order, hasPosition }: IncidentOrderCardProps): ReactElement {
+export function IncidentOrderCard({ order, stamp }: IncidentOrderCardProps): ReactElement {
   const { t } = useTranslation('incidents');
   const styles = useStyles();
+  const { formatTime } = useFormatter();
+  const hasSignal = useLocationState(({ latestFix }) => latestFix !== null);
+  const hasPosition = stamp ? stamp.fix !== null : hasSignal;
+
+  function getPositionLabel(): string {
+    if (hasPosition) return t(stamp ? 'withPosition' : 'gpsReady');
+    return t(stamp && !stamp.isLocating ? 'noPosition' : 'withoutPosition');
+  }
+
   return (
     <Card>
       <Typography variant="cardTitle">{order.customer.name}</Typography>
@@ -23,10 +35,11 @@ export function IncidentOrderCard({ order, hasPosition }: IncidentOrderCardProps
       </Typography>
       <View style={styles.badges}>
         <Badge icon="receipt-outline" label={order.receiptNumber} />
+        {stamp && <Badge icon="time-outline" label={formatTime(stamp.capturedAt)} />}
         <Badge
           icon="locate-outline"
           tone={hasPosition ? 'success' : 'neutral'}
-          label={t(hasPosition ? 'withPosition' : 'withoutPosition')}
+          label={getPositionLabel()}
         />
       </View>
     </Card>

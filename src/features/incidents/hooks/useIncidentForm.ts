@@ -1,14 +1,13 @@
 import { getRescheduleRange } from '@constancia/domain';
 import type { IncidentOutcome, IncidentReason, IncidentReport } from '@constancia/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { findIncidentDraft, orderSnapshotSchema } from '../../../services/capture/draft';
+import { findIncidentDraft } from '../../../services/capture/draft';
 import type { IncidentDraft, IncidentFields, OrderSnapshot } from '../../../services/capture/draft';
-import { createIncidentFormSchema } from '../../../services/capture/submitIncident';
+import { createIncidentFormSchema } from '../../../services/capture/incidentCapture';
 import { useCapture, useDrafts } from '../../../store/captureHooks';
-import { useProfile } from '../../../store/sessionHooks';
 
 /** The usual outcome of each reason, which applies until the courier chooses one. */
 const SUGGESTED_OUTCOMES: Record<IncidentReason, IncidentOutcome> = {
@@ -27,10 +26,14 @@ export interface IncidentPrefill {
 
 interface IncidentFormControls {
   form: UseFormReturn<IncidentFields, unknown, IncidentReport>;
-  draftId: string;
-  /** Exists once there is something to lose: a typed note or a photo. */
+  /** Exists from the first entry on. */
   storedDraft: IncidentDraft | undefined;
-  buildDraft: () => IncidentDraft;
+  /** True when leaving would lose a note, a photo or an earlier time and position. */
+  hasContent: boolean;
+  /** Returns the draft's id. */
+  storeDraft: () => string;
+  /** Resolves with false for a repeated call. Rejects on failure. */
+  submitIncident: () => Promise<boolean>;
   selectReason: (reason: IncidentReason) => void;
   selectOutcome: (outcome: IncidentOutcome) => void;
 }
@@ -40,12 +43,12 @@ export function useIncidentForm(
   prefill: IncidentPrefill,
 ): IncidentFormControls {
   const capture = useCapture();
-  const { businessTimeZone } = useProfile();
   const tomorrow = getRescheduleRange(useFormatter().today).from;
   const storedDraft = useDrafts((state) => findIncidentDraft(state.drafts, order.id));
-  const [draftId] = useState(() => storedDraft?.id ?? capture.generateId());
+  const [isResumed] = useState(storedDraft !== undefined);
+  const isSubmittedRef = useRef(false);
   const [isOutcomeChosen, setIsOutcomeChosen] = useState(Boolean(storedDraft?.outcome));
-  const schema = useMemo(() => createIncidentFormSchema(businessTimeZone), [businessTimeZone]);
+  const schema = createIncidentFormSchema(() => capture.getRescheduleDates(order.id));
 
   const prefilledNote = prefill.note ?? '';
   const prefilledOutcome = prefill.reason ? SUGGESTED_OUTCOMES[prefill.reason] : null;
@@ -60,19 +63,26 @@ export function useIncidentForm(
     defaultValues: { reason, note, outcome, rescheduledTo },
   });
 
-  function buildDraft(): IncidentDraft {
-    return {
-      ...form.getValues(),
-      kind: 'incident',
-      id: draftId,
-      order: orderSnapshotSchema.parse(order),
-      photoPaths: findIncidentDraft(capture.drafts.getState().drafts, order.id)?.photoPaths ?? [],
-    };
+  const storeDraft = (): string => capture.updateIncident(order, form.getValues());
+
+  async function submitIncident(): Promise<boolean> {
+    if (isSubmittedRef.current) return false;
+    isSubmittedRef.current = true;
+    await capture.submitIncident(storeDraft()).catch((error: unknown) => {
+      isSubmittedRef.current = false;
+      throw error;
+    });
+    return true;
   }
 
+  const openIncident = useEffectEvent(() => {
+    capture.stopAutomaticSave(order.id);
+    if (prefill.reason) storeDraft();
+  });
+  useEffect(() => openIncident(), []);
+
   const saveChanges = useEffectEvent(() => {
-    if (capture.isDraftEditable(draftId) || form.getValues('note') !== prefilledNote)
-      capture.updateIncident(buildDraft());
+    if (!isSubmittedRef.current) storeDraft();
   });
   useEffect(
     () =>
@@ -93,9 +103,10 @@ export function useIncidentForm(
 
   return {
     form,
-    draftId,
     storedDraft,
-    buildDraft,
+    hasContent: isResumed || note !== prefilledNote || Boolean(storedDraft?.photoPaths.length),
+    storeDraft,
+    submitIncident,
     selectReason(nextReason) {
       form.setValue('reason', nextReason);
       form.clearErrors(['reason', 'note']);

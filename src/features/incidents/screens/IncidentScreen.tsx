@@ -20,7 +20,7 @@ export function IncidentScreen({ navigation, route }: StackScreenProps<'Incident
   const order = useLastDefinedValue(assignedOrder ?? draftOrder);
   const showOrders = (): void => navigation.popTo('CourierTabs', { screen: 'Orders' });
 
-  if (order) return <IncidentForm order={order} prefill={prefill} onSaved={showOrders} />;
+  if (order) return <IncidentForm key={order.id} order={order} prefill={prefill} />;
   return (
     <StackScreenLayout title={t('common:visitKind.incident')}>
       <EmptyState

@@ -1,27 +1,39 @@
 import type { Order } from '@constancia/domain';
-import { getCoordinates, planVisitTransitions, validateStatusTransition } from '@constancia/domain';
+import { canReportMistake, getCoordinates, validateStatusTransition } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { MistakeDialog, type MistakeSubject } from '../../../components/MistakeDialog';
+import { useOpenInMaps } from '../../../hooks/useOpenInMaps';
+import { useStartDelivery } from '../../../hooks/useStartDelivery';
+import { useVisitQuery } from '../../../hooks/useVisitQuery';
+import { findOrderClosure } from '../../../services/capture/proofRules';
+import { isDeliverable } from '../../../services/orders/nextStop';
 import { useHasProofDraft } from '../../../store/captureHooks';
-import { usePlatform } from '../../../store/PlatformContext';
 import { displayToast } from '../../../store/toast';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
 
 export function OrderActions({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'delivery']);
   const navigation = useNavigation();
   const session = useUserSession();
-  const { externalLinks } = usePlatform();
+  const openInMaps = useOpenInMaps();
   const styles = useStyles();
   const { id: orderId, customer, status } = order;
   const hasDraft = useHasProofDraft(orderId);
   const point = getCoordinates(customer);
-  const canVisit = planVisitTransitions(status, 'delivered') !== null;
+  const canVisit = isDeliverable(order);
+  const followsIncident = !canVisit && findOrderClosure(order) === null;
+  const startDelivery = useStartDelivery();
+  const [mistakeSubject, setMistakeSubject] = useState<MistakeSubject>();
+  const { data: visits } = useVisitQuery(['orderVisits', orderId], (history) =>
+    history.listOrderVisits(orderId),
+  );
+  const delivery = visits?.find((visit) => visit.orderId === orderId && canReportMistake(visit));
   const routeStart = useMutation({
     mutationFn: () => session.commands.startRoute(orderId),
     onError: () => displayToast({ tone: 'danger', title: t('detail.startRouteFailed') }),
@@ -35,12 +47,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           icon="map-outline"
           variant="outlined"
           disabled={!point}
-          onPress={() =>
-            point &&
-            externalLinks
-              .openMaps(point, customer.address)
-              .catch(() => displayToast({ tone: 'danger', title: t('detail.openInMapsFailed') }))
-          }
+          onPress={() => openInMaps(customer)}
           style={styles.action}
         />
         {canVisit && (
@@ -48,12 +55,21 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
             label={t('detail.incident')}
             icon="alert-circle-outline"
             variant="danger"
-            onPress={() => navigation.navigate('Incident', { orderId })}
+            onPress={() => navigation.navigate('Incident', { orderId }, { pop: true })}
+            style={styles.action}
+          />
+        )}
+        {!canVisit && delivery && (
+          <Button
+            label={t('delivery:mistake.report')}
+            icon="flag-outline"
+            variant="danger"
+            onPress={() => setMistakeSubject({ visitId: delivery.id, order })}
             style={styles.action}
           />
         )}
       </View>
-      {canVisit && (
+      {(canVisit || hasDraft) && (
         <View style={styles.row}>
           {!hasDraft && validateStatusTransition(status, 'en_route', 'courier') && (
             <Button
@@ -68,11 +84,20 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           <Button
             label={t(hasDraft ? 'detail.continueProof' : 'detail.deliver')}
             icon={hasDraft ? 'create-outline' : 'scan-outline'}
-            onPress={() => navigation.navigate(hasDraft ? 'Proof' : 'Scan', { orderId })}
+            onPress={() => startDelivery([orderId])}
             style={styles.action}
           />
         </View>
       )}
+      {followsIncident && !hasDraft && (
+        <Button
+          label={t('delivery:deliverAnyway')}
+          icon="scan-outline"
+          variant="outlined"
+          onPress={() => startDelivery([orderId])}
+        />
+      )}
+      <MistakeDialog subject={mistakeSubject} onClose={() => setMistakeSubject(undefined)} />
     </>
   );
 }

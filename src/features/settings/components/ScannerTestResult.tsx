@@ -1,58 +1,77 @@
+import type { ScanMethod } from '@constancia/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Typography } from '../../../components/Typography';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { listUsLayoutCodes } from '../../../services/capture/scanning/keyboardLayouts';
-import { useUserSession } from '../../../store/UserSessionProvider';
+import { useCorrectionCause } from '../../../hooks/useCorrectionCause';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useCapture } from '../../../store/captureHooks';
 import { createThemedStyles } from '../../../theme/theme';
 
-export function ScannerTestResult({ code }: { code: string }): ReactElement {
-  const { t } = useTranslation('settings', { keyPrefix: 'scannerTest' });
+interface ScannerTestResultProps {
+  code: string;
+  scanMethod: ScanMethod;
+}
+
+/** Reports success only for an order's code: no other shows that every character arrived intact. */
+export function ScannerTestResult({ code, scanMethod }: ScannerTestResultProps): ReactElement {
+  const { t } = useTranslation(['settings', 'delivery']);
   const styles = useStyles();
-  const { orderByQrValue } = useStore(useUserSession().stores.orders);
-  const order = orderByQrValue.get(code);
-  const hasLayoutMismatch =
-    !order && listUsLayoutCodes(code).some((usLayoutCode) => orderByQrValue.has(usLayoutCode));
-  const orderText = order
-    ? t('matchedOrder', { receiptNumber: order.receiptNumber, customerName: order.customer.name })
-    : t('unknownCode');
-  const { tone, icon, title, message } = hasLayoutMismatch
-    ? ({
-        tone: 'warning',
-        icon: 'warning',
-        title: t('layoutMismatch'),
-        message: t('layoutHint'),
-      } as const)
-    : ({
-        tone: 'success',
-        icon: 'checkmark-circle',
-        title: t('success'),
-        message: orderText,
-      } as const);
+  const { codes } = useCapture();
+  const describeCause = useCorrectionCause();
+  const showErrorToast = useErrorToast();
+  const { order, correction } = useStore(
+    codes.correction,
+    useShallow(() => codes.matchCode(code, scanMethod)),
+  );
+
+  function getText(): [title: string, message: string] {
+    if (correction) return [t('scannerTest.layoutMismatch'), describeCause(correction)];
+    if (!order)
+      return [t('delivery:correction.unverified'), t('delivery:correction.unverifiedAdvice')];
+    const { receiptNumber, customer } = order;
+    return [
+      t('scannerTest.success'),
+      t('scannerTest.matchedOrder', { receiptNumber, customerName: customer.name }),
+    ];
+  }
+  const [title, message] = getText();
+  const tone = order ? 'success' : 'warning';
   useAnnouncement(`${title}. ${message}`);
   return (
     <Card tone={tone} style={styles.card}>
-      <Icon name={icon} size={28} color={tone} />
+      <Icon name={order ? 'checkmark-circle' : 'warning'} size={28} color={tone} />
       <View style={styles.text}>
         <Typography variant="cardTitle" color={tone}>
           {title}
         </Typography>
         <Typography weight="semibold" numberOfLines={4}>
-          {code}
+          {order?.qrValue ?? code}
         </Typography>
         <Typography variant="footnote" color="secondary">
           {message}
         </Typography>
+        {correction && (
+          <Button
+            compact
+            label={t('delivery:correction.apply')}
+            onPress={() => void codes.setCorrection(correction).catch(showErrorToast)}
+            style={styles.action}
+          />
+        )}
       </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
+  action: { marginTop: spacing.xs },
   card: { flexDirection: 'row', gap: 10 },
   text: { flex: 1, gap: 2 },
 }));

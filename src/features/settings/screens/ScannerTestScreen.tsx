@@ -1,22 +1,26 @@
-import { SCAN_METHODS } from '@constancia/domain';
+import { SCAN_METHODS, type ScanMethod } from '@constancia/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { CameraViewfinder } from '../../../components/scanner/CameraViewfinder';
-import { RingScannerInput } from '../../../components/scanner/RingScannerInput';
 import { ScanFrame } from '../../../components/scanner/ScanFrame';
 import { useCameraAccess } from '../../../components/scanner/useCameraAccess';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackScreenLayout } from '../../../components/StackScreenLayout';
+import { useCorrectionCause } from '../../../hooks/useCorrectionCause';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { NO_CORRECTION } from '../../../services/capture/scanning/scannerCorrection';
 import { useRecordActivity } from '../../../store/ActivityContext';
+import { useCapture } from '../../../store/captureHooks';
 import { usePlatform } from '../../../store/PlatformContext';
+import { useRingScans } from '../../../store/ringInput';
 import { useSettings } from '../../../store/sessionHooks';
 import { createThemedStyles } from '../../../theme/theme';
 import { SCAN_METHOD_ICONS } from '../components/ScannerSettings';
@@ -67,13 +71,17 @@ export function ScannerTestScreen(): ReactElement {
   const recordActivity = useRecordActivity();
   const currentMode = useSettings((settings) => settings.scannerMode);
   const updateSettings = useUpdateSettings();
-  const [scannedCode, setScannedCode] = useState<string | null>(null);
+  const { codes } = useCapture();
+  const correctionCause = useCorrectionCause()(useStore(codes.correction));
+  const showErrorToast = useErrorToast();
+  const [scan, setScan] = useState<{ code: string; scanMethod: ScanMethod } | null>(null);
 
-  function handleCode(code: string): void {
+  function handleCode(code: string, scanMethod: ScanMethod): void {
     recordActivity();
-    playFeedback('success');
-    setScannedCode(code);
+    playFeedback(codes.matchCode(code, scanMethod).order ? 'success' : 'warning');
+    setScan({ code, scanMethod });
   }
+  useRingScans((code) => handleCode(code, 'ring'), isFocused);
 
   return (
     <StackScreenLayout title={t('scannerTest.title')}>
@@ -86,22 +94,22 @@ export function ScannerTestScreen(): ReactElement {
         }))}
         value={currentMode}
         onChange={(scannerMode) => {
-          setScannedCode(null);
+          setScan(null);
           updateSettings({ scannerMode });
         }}
       />
       {currentMode === 'camera' ? (
-        <CameraPreview onCode={handleCode} />
+        <CameraPreview onCode={(code) => handleCode(code, 'camera')} />
       ) : (
         <Card padded={false}>
           <EmptyState
             icon="barcode-outline"
             title={t('common:scanMethod.ring')}
-            message={scannedCode === null ? t('delivery:scan.ringPairing') : undefined}
+            message={scan === null ? t('delivery:scan.ringPairing') : undefined}
           />
         </Card>
       )}
-      {scannedCode === null ? (
+      {scan === null ? (
         <Notice
           tone="info"
           icon="qr-code-outline"
@@ -109,10 +117,19 @@ export function ScannerTestScreen(): ReactElement {
           message={t('scannerTest.waitingMessage')}
         />
       ) : (
-        <ScannerTestResult code={scannedCode} />
+        <ScannerTestResult {...scan} />
       )}
-      {isFocused && (
-        <RingScannerInput accessibilityLabel={t('scannerTest.inputLabel')} onCode={handleCode} />
+      {correctionCause !== '' && (
+        <Notice
+          tone="neutral"
+          icon="construct-outline"
+          title={t('delivery:correction.active')}
+          message={correctionCause}
+          action={{
+            label: t('delivery:correction.remove'),
+            onPress: () => void codes.setCorrection(NO_CORRECTION).catch(showErrorToast),
+          }}
+        />
       )}
     </StackScreenLayout>
   );

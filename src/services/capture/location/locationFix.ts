@@ -6,7 +6,7 @@ const MAX_CLOCK_LEAD_MS = 2000;
 
 export const locationFixSchema = coordinatesSchema.extend({
   accuracyM: z.number().positive().nullable(),
-  /** Epoch milliseconds on the app's clock, so that it is comparable with the time of a scan. */
+  /** Epoch milliseconds on the app's clock, not the provider's. */
   capturedAtMs: z.number(),
   mocked: z.boolean(),
 });

@@ -154,8 +154,16 @@ describe('the shared watch', () => {
     expect(tracker.store.getState().access).toBe('services_disabled');
     expect(provider.watches.size).toBe(0);
     provider.access = 'granted';
-    await tracker.checkAccess();
+    await advanceTime(3000);
     expect(provider.watches.size).toBe(1);
+  });
+
+  it('notices that services were turned off when the provider only falls silent', async () => {
+    const { provider, tracker } = await startTracker();
+    provider.emitReading();
+    provider.access = 'services_disabled';
+    await advanceTime(3000);
+    expect(tracker.store.getState()).toEqual({ access: 'services_disabled', latestFix: null });
   });
 
   it('clears latestFix when the readings stop', async () => {

@@ -9,6 +9,8 @@ import {
   type ReceivedReading,
 } from './locationFix';
 
+const ACCESS_CHECK_INTERVAL_MS = 3000;
+
 export interface LocationState {
   /** Null until the first check. */
   access: LocationAccess | null;
@@ -26,9 +28,13 @@ export interface LocationTracker {
   findRecentFix(): LocationFix | null;
   /**
    * Resolves with the first accurate fix for the present moment, else with the best one (or null)
-   * after `LOCATION_FIX_TIMEOUT_MS`. `onBetterFix` runs synchronously for a fix already at hand.
+   * after `LOCATION_FIX_TIMEOUT_MS` or when `signal` aborts. `onBetterFix` runs synchronously for
+   * a recent fix.
    */
-  acquireLocationFix(onBetterFix: (fix: LocationFix) => void): Promise<LocationFix | null>;
+  acquireLocationFix(
+    onBetterFix: (fix: LocationFix) => void,
+    signal?: AbortSignal,
+  ): Promise<LocationFix | null>;
   dispose(): void;
 }
 
@@ -45,6 +51,8 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
   let previousReading: ReceivedReading | null = null;
   let recentFixes: LocationFix[] = [];
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+  let accessCheckTimer: ReturnType<typeof setTimeout> | undefined;
+  let accessCheck: Promise<LocationAccess> | null = null;
   let isDisposed = false;
 
   function listRecentFixes(): LocationFix[] {
@@ -81,21 +89,41 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
     store.setState({ latestFix: null });
   }
 
-  // Only the next scan or check restarts a failed watch, so that a lasting error cannot loop.
+  // Only the next check restarts a failed watch, so that a lasting error cannot loop.
   async function handleWatchError(): Promise<void> {
     await refreshAccess();
     stopWatch();
   }
 
   function updateWatch(): void {
-    const isNeeded = !isDisposed && watchHandles.size > 0 && store.getState().access === 'granted';
-    if (!isNeeded) stopWatch();
+    const isRetained = !isDisposed && watchHandles.size > 0;
+    if (!isRetained || store.getState().access !== 'granted') stopWatch();
     else stopProviderWatch ??= provider.watchPosition(handleReading, () => void handleWatchError());
+
+    if (isRetained) {
+      // Android reports neither that location services were turned off, nor that they are on again.
+      accessCheckTimer ??= setInterval(() => {
+        const ageMs = Date.now() - (store.getState().latestFix?.capturedAtMs ?? 0);
+        if (Math.abs(ageMs) >= ACCESS_CHECK_INTERVAL_MS) void checkAccess();
+      }, ACCESS_CHECK_INTERVAL_MS);
+    } else {
+      clearInterval(accessCheckTimer);
+      accessCheckTimer = undefined;
+    }
   }
 
+  /** Concurrent callers share one request, which can be waiting for the permission dialog. */
   async function refreshAccess(): Promise<LocationAccess> {
-    const access = await provider.requestAccess().catch((): LocationAccess => 'denied');
+    accessCheck ??= provider.requestAccess().catch((): LocationAccess => 'denied');
+    const access = await accessCheck;
+    accessCheck = null;
     store.setState({ access });
+    return access;
+  }
+
+  async function checkAccess(): Promise<LocationAccess> {
+    const access = await refreshAccess();
+    updateWatch();
     return access;
   }
 
@@ -111,6 +139,7 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
 
   function acquireLocationFix(
     onBetterFix: (fix: LocationFix) => void,
+    signal?: AbortSignal,
   ): Promise<LocationFix | null> {
     const startedAtMs = Date.now();
     const releaseWatch = retainWatch();
@@ -131,6 +160,7 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
         },
       };
       const timeoutTimer = setTimeout(acquisition.finish, LOCATION_FIX_TIMEOUT_MS);
+      signal?.addEventListener('abort', acquisition.finish);
       acquisitions.add(acquisition);
       const recentFix = findRecentFix();
       if (recentFix) acquisition.offerFix(recentFix);
@@ -142,15 +172,11 @@ export function createLocationTracker(provider: LocationProvider): LocationTrack
     retainWatch,
     findRecentFix,
     acquireLocationFix,
-    async checkAccess() {
-      const access = await refreshAccess();
-      updateWatch();
-      return access;
-    },
+    checkAccess,
     dispose() {
       isDisposed = true;
       for (const acquisition of [...acquisitions]) acquisition.finish();
-      stopWatch();
+      updateWatch();
     },
   };
 }

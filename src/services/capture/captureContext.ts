@@ -1,1 +1,0 @@
-export type { CaptureService as CaptureContext } from './captureService';
