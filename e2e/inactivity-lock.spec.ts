@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { deliverOrder, openProof } from './testing/delivery-steps';
 import { expect, test } from './testing/fixtures';
+import { submitNewPin, TEST_PIN } from './testing/pin-steps';
 
 const MINUTE_MS = 60_000;
 
@@ -25,7 +26,7 @@ test('acceptance 8: inactivity lock', async ({ team, openPhone }) => {
   await pauseClock(page);
   await page.getByTestId('receiver-name').fill('Marta Salas');
   await page.clock.fastForward('14:59');
-  await expect(page.getByTestId('toast')).toContainText('The app locks in under 2 minutes');
+  await expect(page.getByTestId('lock-warning')).toContainText('The app locks in under 2 minutes');
   await expect(page.getByTestId('confirm-delivery')).toBeVisible();
   await page.clock.runFor(1000);
   await expect(getLockHeading(page)).toBeVisible();
@@ -34,6 +35,7 @@ test('acceptance 8: inactivity lock', async ({ team, openPhone }) => {
   await page.clock.resume();
   await page.reload();
   await expect(page.getByText('2 deliveries are safe on this phone')).toBeVisible();
+  await expect(page.getByText('1 draft is not confirmed yet')).toBeVisible();
   await expect(page.getByText('Signing in needs a connection')).toBeVisible();
   expect(await countServerDeliveries()).toBe(0);
 
@@ -81,32 +83,40 @@ test('a touch and a ring scan postpone the lock, which removes the camera and sh
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('offline unlock allows deliveries, which upload after a sign-in', async ({
+test('a PIN chosen at sign-in unlocks offline, and the deliveries then upload by themselves', async ({
   server,
   team,
   openPhone,
 }) => {
   server.config.OFFLINE_UNLOCK_HOURS = 8;
-  await team.courier.api.sendRequest('PATCH', '/me', { biometricEnabled: true });
   const order = await team.createOrder();
   const phone = await openPhone(team.courier);
   const { page } = phone;
+  await submitNewPin(page, '123456', '123457');
+  await expect(page.getByText('That PIN is too easy to guess.')).toBeVisible();
+  await expect(page.getByText('The two PINs are different.')).toBeVisible();
+  await submitNewPin(page);
   await phone.waitForOrders(1);
-  await phone.setDevice({ isOffline: true, biometricResult: 'passed' });
+  await phone.setDevice({ isOffline: true, biometricResult: 'unavailable' });
   await phone.advanceIdleTime(15 * MINUTE_MS);
 
-  await page.getByRole('button', { name: 'Unlock offline' }).click();
+  await page.getByLabel('Your PIN').fill('000001');
+  await expect(page.getByText('Wrong PIN. 4 tries left.')).toBeVisible();
+  await expect(page.getByLabel('Your PIN')).toHaveValue('');
+  await page.getByLabel('Your PIN').fill(TEST_PIN);
   await deliverOrder(phone, order);
+  const banner = page.getByTestId('sync-banner');
+  await expect(banner).toContainText('1 pending · Sign in to update orders');
   await phone.setDevice({ isOffline: false });
-  await expect(page.getByTestId('sync-banner')).toContainText('1 pending · Sign in to upload');
+  await expect(banner).not.toContainText('pending');
+  expect((await team.courier.api.get(`/orders/${order.id}`)).body.status).toBe('delivered');
 
-  await page.getByTestId('sync-banner').click();
+  await banner.click();
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
-    page.getByRole('button', { name: 'Sign in to upload', exact: true }).click(),
+    page.getByRole('button', { name: 'Sign in to update orders', exact: true }).click(),
   ]);
   await popup.locator(`[data-account-id="${team.courier.id}"]`).click({ noWaitAfter: true });
-  await expect
-    .poll(async () => (await team.courier.api.get(`/orders/${order.id}`)).body.status)
-    .toBe('delivered');
+  await expect(page.getByRole('tab', { name: 'Orders', selected: true })).toBeVisible();
+  await expect(banner).toHaveCount(0);
 });

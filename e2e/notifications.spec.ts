@@ -12,11 +12,11 @@ async function expectToastBelow(control: Locator) {
   expect(toastBox!.y + toastBox!.height).toBeLessThan(control.page().viewportSize()!.height / 2);
 }
 
-test('the inbox counts unread notifications and opens their order, and a lock removes a toast', async ({
+test('the inbox counts unread notifications and opens their order, and a lock removes an alert', async ({
   team,
   openPhone,
 }) => {
-  const order = await team.createOrder({ courierId: team.otherCourier.id });
+  const order = await team.createOrder({ courierId: team.otherCourier.id, priority: 'normal' });
   const phone = await openPhone(team.courier);
   const { page } = phone;
   const toast = page.getByTestId('toast');
@@ -32,11 +32,17 @@ test('the inbox counts unread notifications and opens their order, and a lock re
   await expect(toast).toContainText('New order assigned');
   await expectToastBelow(page.getByRole('button', { name: /^Notifications/ }));
   await sendAlert('<b>Road works</b> on {{street}}');
+  await page.getByRole('button', { name: 'Got it' }).click();
+  await team.supervisor.api.post(`/orders/${order.id}/priority`, {
+    id: generateTestId('p'),
+    priority: 'high',
+  });
+  await expect(toast).toContainText('Priority');
   await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
   const cards = page.getByTestId('notification-card');
   await expect(cards.filter({ hasText: '<b>Road works</b> on {{street}}' })).toBeVisible();
 
-  await cards.filter({ hasText: order.receiptNumber }).click();
+  await cards.filter({ hasText: 'New order assigned' }).click();
   await expect(page.getByText(order.qrValue)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: '1 unread' })).toBeVisible();
@@ -46,9 +52,11 @@ test('the inbox counts unread notifications and opens their order, and a lock re
     .toMatchObject([{ read: true }, { read: true }]);
 
   await sendAlert('Call the depot');
-  await expect(toast).toContainText('Call the depot');
+  await expect(page.getByTestId('pinned-alert')).toContainText('Call the depot');
+  await reassignOrder(team.supervisor, order.id, team.otherCourier.id);
+  await expect(toast).toContainText('Order reassigned');
   await expectToastBelow(page.getByRole('button', { name: 'Back' }));
   await phone.advanceIdleTime(15 * 60_000);
   await expect(page.getByText('Session locked')).toBeVisible();
-  expect(await toast.count()).toBe(0);
+  expect(await toast.or(page.getByTestId('pinned-alert')).count()).toBe(0);
 });

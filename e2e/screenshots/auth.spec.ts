@@ -1,4 +1,5 @@
-import { deliverOrder } from '../testing/delivery-steps';
+import { deliverOrder, openProof } from '../testing/delivery-steps';
+import { submitNewPin, TEST_PIN } from '../testing/pin-steps';
 import { captureScreen, expect, test } from './fixtures';
 
 const MINUTE_MS = 60_000;
@@ -24,6 +25,11 @@ test('inactivity lock', async ({ server, team, openPhone }) => {
   const orders = await team.createOrders(6);
   const phone = await openPhone(team.courier);
   const { page } = phone;
+  await expect(page.getByTestId('new-pin')).toBeVisible();
+  await captureScreen(page, 'choose-pin');
+  await submitNewPin(page, '111111', '1');
+  await captureScreen(page, 'choose-pin-errors');
+  await submitNewPin(page);
   await phone.waitForOrders(orders.length);
   await phone.setDevice({ isOffline: true });
   for (const order of orders.slice(0, 2)) await deliverOrder(phone, order);
@@ -36,7 +42,30 @@ test('inactivity lock', async ({ server, team, openPhone }) => {
   await expect(page.getByTestId('offline-unlock-button')).toBeVisible();
   await captureScreen(page, 'lock-offline-unlock');
 
+  await page.getByTestId('unlock-pin').fill(TEST_PIN);
+  await openProof(phone, orders[2]);
+  await page.getByTestId('receiver-name').fill('Marta Salas');
+  await phone.setDevice({ biometricResult: 'unavailable' });
+  await phone.advanceIdleTime(15 * MINUTE_MS);
+  await page.getByTestId('unlock-pin').fill('000001');
+  await expect(page.getByText('Wrong PIN')).toBeVisible();
+  await captureScreen(page, 'lock-wrong-pin');
+
+  await page.getByTestId('unlock-pin').fill(TEST_PIN);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Change PIN' }).click();
+  await captureScreen(page, 'change-pin');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'sign-out-unfinished-work');
+
+  phone.allowRequestFailures(401);
+  await server.queryRows('update upload_tokens set revoked_at = now() where user_id = $1', [
+    team.courier.id,
+  ]);
+  await phone.advanceIdleTime(15 * MINUTE_MS);
   await phone.setDevice({ isOffline: false });
-  await expect(page.getByTestId('offline-unlock-button')).toHaveCount(0);
+  await expect(page.getByText('Waiting for')).toBeVisible();
+  await expect(page.getByTestId('unlock-pin')).toHaveCount(0);
   await captureScreen(page, 'lock');
 });

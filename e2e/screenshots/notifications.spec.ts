@@ -1,3 +1,4 @@
+import { generateTestId } from '../../server/src/testing/fixtures';
 import { captureScreen, expect, test } from './fixtures';
 
 test('the inbox', async ({ seed, openPhone }) => {
@@ -12,4 +13,27 @@ test('the empty inbox', async ({ team, openPhone }) => {
   await page.getByRole('button', { name: 'Notifications' }).click();
   await expect(page.getByText('No notifications')).toBeVisible();
   await captureScreen(page, 'notifications-empty');
+});
+
+test('lasting messages', async ({ server, team, openPhone }) => {
+  server.config.MIN_APP_VERSION = '99.0.0';
+  await team.createOrders(4);
+  const { page, advanceIdleTime, waitForOrders } = await openPhone(team.courier);
+  await waitForOrders(4);
+  await captureScreen(page, 'update-request');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+
+  for (const message of [
+    'Av. Arequipa está cerrada entre las cuadras 20 y 24. Usa Petit Thouars.',
+    'Llama a la base.',
+  ]) {
+    await team.supervisor.api.post('/alerts', {
+      id: generateTestId('a'),
+      courierId: team.courier.id,
+      message,
+    });
+  }
+  await expect(page.getByText('1 more alert')).toBeVisible();
+  await advanceIdleTime(13 * 60_000);
+  await captureScreen(page, 'pinned-alert');
 });

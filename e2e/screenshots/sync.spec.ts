@@ -27,3 +27,27 @@ test('the sync queue', async ({ team, openPhone }) => {
   await expect(page.getByTestId('toast')).toBeHidden();
   await captureScreen(page, 'sync-queue-failures');
 });
+
+test("a failed sync, and another user's work", async ({ team, openPhone }) => {
+  const [order] = await team.createOrders(1);
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  async function openSyncQueue() {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Sync queue' }).click();
+  }
+  await phone.waitForOrders(1);
+  phone.allowRequestFailures(503);
+  await page.route(/orders\/changes|deliveries/, (route) => route.fulfill({ status: 503 }));
+  await openSyncQueue();
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await expect(page.getByText('The last sync failed')).toBeVisible();
+  await captureScreen(page, 'sync-queue-out-of-date');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await deliverOrder(phone, order);
+  await phone.advanceIdleTime(15 * 60_000);
+  await phone.signIn(team.supervisor);
+  await openSyncQueue();
+  await captureScreen(page, 'sync-queue-other-user');
+});

@@ -26,6 +26,7 @@ export const test = baseTest.extend<TestFixtures, { stack: TestStack }>({
   async server({ stack }, use) {
     const initialConfig = { ...stack.config };
     await use(stack);
+    for (const name of Object.keys(stack.config)) Reflect.deleteProperty(stack.config, name);
     Object.assign(stack.config, initialConfig);
     stack.setTime(null);
   },

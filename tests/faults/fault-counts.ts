@@ -11,6 +11,11 @@ export function createFaultCounts() {
     delayedDuplicates: 0,
     offlinePeriods: 0,
     phoneCrashes: 0,
+    locks: 0,
+    userChanges: 0,
+    interruptedBackgroundRuns: 0,
+    uploadTokenDeliveries: 0,
+    rolledBackDeliveries: 0,
     reassignments: 0,
     conflictingDeliveries: 0,
   };

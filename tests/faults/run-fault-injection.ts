@@ -5,23 +5,24 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { createRandom } from '../../dev/seed/random';
+import { migrateDatabase } from '../../server/src/database/migrate';
 import {
   createOrderFixture,
   createUserFixture,
   createZoneFixture,
 } from '../../server/src/testing/fixtures';
 import { createJpegFixture } from '../../server/src/testing/requests';
+import { startTestCluster } from '../../server/src/testing/test-cluster';
 import { startTestServer, type TestServer } from '../../server/src/testing/test-server';
-import { forwardUnchanged } from '../../src/services/testing/faultProxy';
 import { startApiCluster } from './api-cluster';
 import { createFaultCounts } from './fault-counts';
-import { injectServerFaults, reassignOrders } from './server-faults';
-import { startCourier, type SimulatedCourier, type Simulation } from './simulated-courier';
+import { injectServerFaults, reassignOrders, rollBackDatabase } from './server-faults';
+import { startSharedPhone, type SharedPhone, type Simulation } from './shared-phone';
 import { verifyResults, type Violations } from './verify-results';
 
 const FULL_SIZE = { phoneCount: 50, deliveriesPerPhone: 200 };
 const SHORT_SIZE = { phoneCount: 5, deliveriesPerPhone: 120 };
-// Reassignments can leave a courier with fewer orders than they started with.
+// Reassignments, and an uneven split between a phone's two couriers, use these up.
 const SPARE_ORDER_COUNT = 30;
 const RUN_TIMEOUT_MS = 30 * 60_000;
 const MAX_PRINTED_VIOLATION_COUNT = 5;
@@ -37,28 +38,16 @@ async function seedCourier(server: TestServer, zoneId: string, orderCount: numbe
   return courierId;
 }
 
-/** Ends the faults and reconnects each phone. Nobody taps Retry or Sync now. */
-async function drainOutboxes(couriers: SimulatedCourier[], signal: AbortSignal): Promise<void> {
-  const waitUntilIdle = async () => {
-    while (couriers.some(({ phone }) => phone.getStatus().isSyncing)) {
-      await sleep(100, undefined, { signal });
-    }
-  };
-  for (const { phone } of couriers) phone.network.interceptor = forwardUnchanged;
-  await waitUntilIdle();
-  for (const { phone } of couriers) [false, true].forEach(phone.setOnline);
-  await waitUntilIdle();
-  for (const { phone } of couriers) phone.platform.setForeground(true);
-  await waitUntilIdle();
-}
-
 async function runSimulation(size: typeof FULL_SIZE, seed: number): Promise<Violations> {
   const { phoneCount, deliveriesPerPhone } = size;
   const { signal } = abortController;
-  setMaxListeners(2 * phoneCount, signal);
+  setMaxListeners(2 * phoneCount + 1, signal);
   const faultCounts = createFaultCounts();
-  // It seeds, reassigns and verifies. No phone talks to it, and no fault is aimed at it.
-  const controlServer = await startTestServer();
+  const postgres = await startTestCluster();
+  cleanups.push(postgres.stop);
+  await migrateDatabase(postgres.url);
+  // It seeds, reassigns and verifies. No phone talks to it, and only the rollback affects it.
+  const controlServer = await startTestServer({ DATABASE_URL: postgres.url, LOG_LEVEL: 'silent' });
   cleanups.push(controlServer.stop);
   const cluster = await startApiCluster(controlServer, faultCounts);
   cleanups.push(cluster.stop);
@@ -74,33 +63,36 @@ async function runSimulation(size: typeof FULL_SIZE, seed: number): Promise<Viol
 
   const zone = await createZoneFixture(controlServer);
   const supervisor = await createUserFixture(controlServer, 'supervisor', { zoneIds: [zone.id] });
-  const courierIds = await Promise.all(
+  const orderCount = deliveriesPerPhone / 2 + SPARE_ORDER_COUNT;
+  const courierPairs = await Promise.all(
     Array.from({ length: phoneCount }, () =>
-      seedCourier(controlServer, zone.id, deliveriesPerPhone + SPARE_ORDER_COUNT),
+      Promise.all([1, 2].map(() => seedCourier(controlServer, zone.id, orderCount))),
     ),
   );
-  const couriers: SimulatedCourier[] = [];
-  for (const [index, courierId] of courierIds.entries()) {
-    const courier = await startCourier(simulation, courierId, createRandom(seed + index + 1));
-    cleanups.push(courier.phone.stop);
-    couriers.push(courier);
+  const phones: SharedPhone[] = [];
+  for (const [index, courierIds] of courierPairs.entries()) {
+    const phone = await startSharedPhone(simulation, courierIds, createRandom(seed + index + 1));
+    cleanups.push(phone.stop);
+    phones.push(phone);
   }
 
   const deliveryCount = phoneCount * deliveriesPerPhone;
   const isRunning = () => !signal.aborted && simulation.confirmedDeliveries.length < deliveryCount;
   const random = createRandom(seed);
   const serverFaults = injectServerFaults(simulation, random, isRunning);
-  // A process that is restarting when the run aborts must be up before the cluster can stop it.
-  cleanups.push(() => Promise.allSettled([serverFaults]));
+  const rollback = rollBackDatabase(simulation, postgres, deliveryCount);
+  // A process that is restarting when the run aborts must be up before it can be stopped.
+  cleanups.push(() => Promise.allSettled([serverFaults, rollback]));
   const [reassignedOrderIds] = await Promise.all([
-    reassignOrders(simulation, supervisor, couriers, random, isRunning),
+    reassignOrders(simulation, supervisor, phones, random, isRunning),
     serverFaults,
-    ...couriers.map((courier) => courier.deliverOrders(deliveriesPerPhone)),
+    rollback,
+    ...phones.map((phone) => phone.deliverOrders(deliveriesPerPhone)),
   ]);
-  await drainOutboxes(couriers, signal);
+  const finalStates = await Promise.all(phones.map((phone) => phone.collectFinalStates()));
   await cluster.stop();
 
-  const violations = await verifyResults(simulation, couriers, reassignedOrderIds);
+  const violations = await verifyResults(simulation, finalStates.flat(), reassignedOrderIds);
   console.table({ confirmedDeliveries: simulation.confirmedDeliveries.length, ...faultCounts });
   return violations;
 }

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Random } from '../../dev/seed/random';
+import { visits } from '../../server/src/database/schema/visits';
 import type { UserFixture } from '../../server/src/testing/fixtures';
+import type { TestCluster } from '../../server/src/testing/test-cluster';
 import { API_PROCESS_COUNT } from './api-cluster';
-import type { SimulatedCourier, Simulation } from './simulated-courier';
+import type { SharedPhone, Simulation } from './shared-phone';
 
 const FAULT_INTERVAL_MS = 2500;
 const FAULT_POLL_INTERVAL_MS = 20;
 const MAX_FAULT_DURATION_MS = 3000;
 const REASSIGNMENT_INTERVAL_MS = 400;
-/** For each courier in each interval. */
+/** For each phone in each interval. */
 const SWAP_PROBABILITY = 0.2;
 
 /** Cycles through the server's faults once, and then while `isRunning` returns true. */
@@ -19,7 +21,7 @@ export async function injectServerFaults(
   isRunning: () => boolean,
 ): Promise<void> {
   /** Repeats `action` until the fault has taken effect `hitCount` more times. */
-  async function sustainFault(
+  async function injectFaultUntilCount(
     name: keyof typeof faultCounts,
     hitCount: number,
     action: () => Promise<void>,
@@ -34,11 +36,11 @@ export async function injectServerFaults(
 
   const faults = [
     () =>
-      sustainFault('interruptedTransactions', 10, () =>
+      injectFaultUntilCount('interruptedTransactions', 10, () =>
         cluster.terminateConnections({ includeIdle: false }),
       ),
     async () => {
-      await sustainFault('fullStorageErrors', 20, () => cluster.setStorageFull(true));
+      await injectFaultUntilCount('fullStorageErrors', 20, () => cluster.setStorageFull(true));
       await cluster.setStorageFull(false);
     },
     () => cluster.restartProcess(random.sampleInteger(0, API_PROCESS_COUNT - 1)),
@@ -50,6 +52,24 @@ export async function injectServerFaults(
   }
 }
 
+/** Returns PostgreSQL, after 60 % of the deliveries, to a snapshot taken after 30 %. */
+export async function rollBackDatabase(
+  { confirmedDeliveries, controlServer, faultCounts, signal }: Simulation,
+  postgres: TestCluster,
+  deliveryCount: number,
+): Promise<void> {
+  async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
+    while (!(await condition())) await sleep(100, undefined, { signal });
+  }
+  const countVisits = () => controlServer.database.$count(visits);
+  await waitUntil(() => confirmedDeliveries.length >= 0.3 * deliveryCount);
+  await postgres.createSnapshot();
+  await waitUntil(() => confirmedDeliveries.length >= 0.6 * deliveryCount);
+  const previousCount = await countVisits();
+  await postgres.restoreSnapshot();
+  faultCounts.rolledBackDeliveries = Math.max(0, previousCount - (await countVisits()));
+}
+
 /**
  * Swaps orders between two couriers while `isRunning` returns true, choosing orders that are
  * delivered but unsent, or next on the route. Returns the ids of the reassigned orders.
@@ -57,7 +77,7 @@ export async function injectServerFaults(
 export async function reassignOrders(
   { faultCounts }: Simulation,
   supervisor: UserFixture,
-  couriers: SimulatedCourier[],
+  phones: SharedPhone[],
   random: Random,
   isRunning: () => boolean,
 ): Promise<Set<string>> {
@@ -68,28 +88,30 @@ export async function reassignOrders(
     const request = { id: randomUUID(), courierId };
     const { status, body } = await supervisor.api.post(`/orders/${orderId}/assignment`, request);
     if (body.code === 'invalid_transition') return false;
-    if (status !== 200) throw new Error(`Reassignment failed: ${JSON.stringify(body)}`);
+    // A 5xx comes from the rollback, and leaves unknown whether the write was committed.
+    if (status !== 200 && status < 500)
+      throw new Error(`Reassignment failed: ${JSON.stringify(body)}`);
     reassignedOrderIds.add(orderId);
     faultCounts.reassignments += 1;
     return true;
   }
 
   async function swapOrders(index: number): Promise<void> {
-    const [source, target] = [couriers[index]!, couriers[(index + 1) % couriers.length]!];
+    const [source, target] = [phones[index]!, phones[(index + 1) % phones.length]!];
     const orders = source.phone.listOrders();
     const contestedOrder =
       orders.findLast(({ isUnsent }) => isUnsent) ??
       orders.find(({ status }) => status === 'pending');
-    if (await moveOrder(contestedOrder?.id, target.id)) {
+    if (await moveOrder(contestedOrder?.id, target.getCourierId())) {
       const replacement = target.phone
         .listOrders()
         .findLast(({ id, status }) => status === 'pending' && !reassignedOrderIds.has(id));
-      await moveOrder(replacement?.id, source.id);
+      await moveOrder(replacement?.id, source.getCourierId());
     }
   }
 
   while (isRunning()) {
-    const indexes = [...couriers.keys()].filter(() => random.sampleBoolean(SWAP_PROBABILITY));
+    const indexes = [...phones.keys()].filter(() => random.sampleBoolean(SWAP_PROBABILITY));
     await Promise.all(indexes.map(swapOrders));
     await sleep(REASSIGNMENT_INTERVAL_MS);
   }

@@ -1,6 +1,6 @@
 import { computeSha256 } from '../../server/src/checksum';
 import { bindQueryRows } from '../../server/src/testing/query-rows';
-import type { SimulatedCourier, Simulation } from './simulated-courier';
+import type { FinalState, Simulation } from './shared-phone';
 
 /** Maps each requirement to its violations. */
 export type Violations = Record<string, string[]>;
@@ -33,11 +33,13 @@ const INCONSISTENT_ORDER_QUERY = `
 
 export async function verifyResults(
   { controlServer, confirmedDeliveries, cluster, faultCounts }: Simulation,
-  couriers: SimulatedCourier[],
+  finalStates: FinalState[],
   reassignedOrderIds: Set<string>,
 ): Promise<Violations> {
   const queryRows = bindQueryRows(() => controlServer.database);
-  const visits = await queryRows('select id, order_id, courier_id, outcome_state from visits');
+  const visits = await queryRows(
+    'select id, order_id, courier_id, outcome_state, review_reasons from visits',
+  );
   const orders = await queryRows('select id, courier_id, status, version from orders');
   const files = await queryRows('select path, sha256 from evidence_files');
   const visitById = new Map(visits.map((visit) => [visit.id, visit]));
@@ -73,15 +75,17 @@ export async function verifyResults(
     ),
     'only reassigned orders have conflicts': conflicts
       .filter((visit) => !reassignedOrderIds.has(visit.order_id))
-      .map(({ id }) => id),
-    'every phone ends equal to the server': couriers
+      .map((visit) => `${visit.id} ${visit.review_reasons}`),
+    'no item stays unsent': finalStates
+      .filter(({ pendingCount }) => pendingCount > 0)
+      .map(({ courierId }) => courierId),
+    'every phone ends equal to the server': finalStates
       .filter(
-        ({ id, phone }) =>
-          phone.getStatus().pendingCount > 0 ||
-          summarizeOrders(phone.listOrders()) !==
-            summarizeOrders(orders.filter((order) => order.courier_id === id)),
+        (state) =>
+          summarizeOrders(state.orders) !==
+          summarizeOrders(orders.filter((order) => order.courier_id === state.courierId)),
       )
-      .map(({ id }) => id),
+      .map(({ courierId }) => courierId),
     'no API process exits by itself': cluster.unexpectedExits,
     'every kind of fault took effect': Object.entries(faultCounts)
       .filter(([, count]) => count === 0)

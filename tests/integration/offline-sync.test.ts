@@ -68,8 +68,8 @@ describe('offline sync on the real server', () => {
       );
     }
 
-    const review = { visitId: delivery.id, decision: 'accepted' } as const;
-    await session.supervision.decideReview(await readOrder(order), review);
+    const { body: item } = await team.supervisor.api.get(`/reviews/${delivery.id}`);
+    await session.supervision.decideVisit(item, { decision: 'accepted' });
     await waitUntil(() => phone.getStatus().heldCount === 0);
     expect(await readOrder(order)).toMatchObject({ status: 'delivered' });
     expect(phone.listItems()).toEqual([]);

@@ -24,6 +24,8 @@ export interface DownloadDependencies {
   reachability: Reachability;
   businessDate: StoreApi<string>;
   status: StoreApi<SyncStatus>;
+  /** True when the session's profile came from another epoch than the phone's data. */
+  isNewEpoch: boolean;
 }
 
 /** No function rejects: a failure appears in the sync status. */
@@ -33,6 +35,8 @@ export interface Downloads {
   /** Also verifies that the server still holds the uploads that it acknowledged. */
   refreshAndVerify(): Promise<void>;
   syncProfile(): Promise<void>;
+  /** While it is true, uploads must wait, so that lost records precede their successors. */
+  isRecovering(): boolean;
 }
 
 const formatAccess = ({ zoneIds, contractorId, readOnly, databaseEpoch }: Profile): string =>
@@ -48,11 +52,12 @@ export function createDownloads(
   const isCourier = profile.getState().role === 'courier';
   const verifyUploads = createUploadVerifier(data, api);
   let isVerificationRequested = false;
+  let isRecovering = isCourier && dependencies.isNewEpoch;
 
-  async function recordDownload<Result>(download: Promise<Result>): Promise<Result> {
+  async function recordDownload(download: Promise<void>): Promise<void> {
     const isFirstDownload = status.getState().firstDownload !== 'done';
     if (isFirstDownload) status.setState({ firstDownload: 'loading' });
-    const result = await download.catch((error: unknown) => {
+    await download.catch((error: unknown) => {
       if (isFirstDownload) status.setState({ firstDownload: 'failed' });
       status.setState({ downloadError: error instanceof ApiError ? error.code : 'unknown' });
       reachability.recordOutage();
@@ -61,15 +66,16 @@ export function createDownloads(
     const lastSyncAt = new Date().toISOString();
     status.setState({ lastSyncAt, firstDownload: 'done', downloadError: null });
     await database.write((db) => writeSyncState(db, 'lastSyncAt', lastSyncAt));
-    return result;
   }
+
+  const readVerificationDate = (): Promise<string | null> =>
+    database.read((db) => readSyncState(db, 'fullVerificationDate'));
 
   /** Once a day it verifies every retained upload, and only then deletes the expired ones. */
   async function maintainLocalData(): Promise<void> {
     const today = businessDate.getState();
-    const isDue =
-      (await database.read((db) => readSyncState(db, 'fullVerificationDate'))) !== today;
-    const shouldVerify = isCourier && (isDue || isVerificationRequested);
+    const isDue = (await readVerificationDate()) !== today;
+    const shouldVerify = isCourier && !isRecovering && (isDue || isVerificationRequested);
     isVerificationRequested = false;
     if (shouldVerify && (await verifyUploads(isDue ? undefined : addCalendarDays(today, -1)))) {
       onWritesRequeued();
@@ -79,15 +85,24 @@ export function createDownloads(
     await database.write((db) => writeSyncState(db, 'fullVerificationDate', today));
   }
 
-  async function downloadOrders(): Promise<void> {
-    let isNewEpoch = false;
+  /** After a restore, lost visits are queued first, so that their orders never appear as open. */
+  async function downloadOrders(isNewEpoch: boolean): Promise<void> {
+    if (isNewEpoch || (status.getState().lastSyncAt && !(await readVerificationDate()))) {
+      isRecovering = true;
+      await verifyUploads();
+    }
+    const result = await downloadOrderChanges({ ...data, api, businessDate, status });
+    if (result === 'new_epoch') await downloadOrders(true);
+  }
+
+  async function syncOrders(): Promise<void> {
     try {
-      await recordDownload(
-        downloadOrderChanges({ ...data, api, businessDate, status }, () => (isNewEpoch = true)),
-      );
+      await recordDownload(downloadOrders(isRecovering));
       await maintainLocalData();
     } finally {
-      if (isNewEpoch) onWritesRequeued();
+      const wasRecovering = isRecovering;
+      isRecovering = false;
+      if (wasRecovering) onWritesRequeued();
     }
   }
 
@@ -110,18 +125,20 @@ export function createDownloads(
 
   /** Runs on every change in her zones, so it downloads their polygons only after a difference. */
   async function checkSupervisorAccess(): Promise<void> {
-    const current = await recordDownload(api.getProfile({ includeZones: false }));
-    if (formatAccess(current) !== formatAccess(profile.getState())) await syncProfile();
+    const current = await api.getProfile({ includeZones: false });
+    const hasChanged = formatAccess(current) !== formatAccess(profile.getState());
+    if (hasChanged || status.getState().downloadError) await syncProfile();
   }
 
   const refreshData = coalesceRuns(async () => {
-    if (isCourier) await downloadOrders();
+    if (isCourier) await syncOrders();
     await Promise.all([refreshQueries(queryClient), isCourier || checkSupervisorAccess()]);
   });
 
   return {
     refreshData,
     syncProfile,
+    isRecovering: () => isRecovering,
     refreshAndVerify() {
       isVerificationRequested = true;
       return refreshData();

@@ -39,10 +39,12 @@ async function storePage(
   }
 }
 
-async function requestPage(
-  api: SyncApi,
-  cursor: string | null,
-): Promise<{ page: OrderChanges; isFirstPage: boolean }> {
+interface PageResponse {
+  page: OrderChanges;
+  isFirstPage: boolean;
+}
+
+async function requestPage(api: SyncApi, cursor: string | null): Promise<PageResponse> {
   try {
     const query = cursor === null ? { limit: FIRST_PAGE_SIZE } : { cursor, limit: MAX_PAGE_SIZE };
     return { page: await api.listOrderChanges(query), isFirstPage: cursor === null };
@@ -54,27 +56,32 @@ async function requestPage(
   }
 }
 
-/** Stores each page with its cursor in one transaction, so an interrupted download resumes. */
+/**
+ * Stores each page with its cursor in one transaction, so an interrupted download resumes. It stops
+ * at a new epoch, whose page would show the orders of lost visits as open again.
+ */
 export async function downloadOrderChanges(
   dependencies: DownloadDependencies,
-  onEpochChange: () => void,
-): Promise<void> {
+): Promise<'done' | 'new_epoch'> {
   const { api, database, orders, outbox, status } = dependencies;
   // A new phone has no cursor to read, so its request leaves before the first screen renders.
   const isEmpty = !status.getState().lastSyncAt && !orders.store.getState().orders.length;
   const cursor = isEmpty ? null : await database.read((db) => readSyncState(db, 'changesCursor'));
-  let response: Awaited<ReturnType<typeof requestPage>> | null = await requestPage(api, cursor);
+  let response: PageResponse | null = await requestPage(api, cursor);
   while (response) {
     const page: OrderChanges = response.page;
     const isFirstPage: boolean = response.isFirstPage;
     // The next page downloads while this one is stored.
-    [response] = await Promise.all([
+    const [nextResponse, isNewEpoch]: [PageResponse | null, boolean] = await Promise.all([
       page.hasMore ? requestPage(api, page.nextCursor) : null,
       database.write(async (transaction) => {
-        const isNewEpoch = await adoptDatabaseEpoch(outbox, transaction, page.databaseEpoch);
-        await storePage(dependencies, transaction, page, isFirstPage || isNewEpoch);
-        if (isNewEpoch) transaction.afterCommit(onEpochChange);
+        if (await adoptDatabaseEpoch(outbox, transaction, page.databaseEpoch)) return true;
+        await storePage(dependencies, transaction, page, isFirstPage);
+        return false;
       }),
     ]);
+    if (isNewEpoch) return 'new_epoch';
+    response = nextResponse;
   }
+  return 'done';
 }

@@ -40,8 +40,6 @@ export interface SchedulerDependencies extends DownloadDependencies {
   storeResult: UploaderOptions['storeResult'];
   /** True when the phone's uploader can send what a promoted courier recorded before. */
   hasUploadToken(): boolean;
-  /** With true, uploads wait for the first verification, so that lost records go first. */
-  isNewEpoch: boolean;
 }
 
 /** Decides when a session uploads and downloads. It runs until `signal` aborts. */
@@ -51,7 +49,6 @@ export function startSyncScheduler(
 ): SyncScheduler {
   const { api, data, inbox, platform, reachability, settings, signal, status } = dependencies;
   const isCourier = data.profile.getState().role === 'courier';
-  let areUploadsPaused = dependencies.isNewEpoch && isCourier;
   let activeTaskCount = 0;
   let reportedUnsentCount: number | null = null;
 
@@ -90,7 +87,9 @@ export function startSyncScheduler(
     signal,
     storeResult: dependencies.storeResult,
     canSend: (item) =>
-      isCourier ? !areUploadsPaused : !isCourierWrite(item) || !dependencies.hasUploadToken(),
+      isCourier
+        ? !downloads.isRecovering()
+        : !isCourierWrite(item) || !dependencies.hasUploadToken(),
     isDisconnected: () => reachability.isDisconnected,
     onRecordsAnswered: () => void downloads.refreshData(),
     onActivityChange() {
@@ -100,18 +99,12 @@ export function startSyncScheduler(
     },
   });
 
-  async function resumeUploads(): Promise<void> {
-    if (!areUploadsPaused) return;
-    areUploadsPaused = false;
-    await uploader.flushOutbox();
-  }
-
   function syncAll(shouldRetry: ItemPredicate): Promise<void> {
     push.ensureRegistered();
     return trackActivity(
       Promise.all([
         retryItems(shouldRetry),
-        downloads.refreshAndVerify().then(resumeUploads),
+        downloads.refreshAndVerify(),
         refreshNotifications(),
         downloads.syncProfile(),
         syncReadReceipts(),
