@@ -102,6 +102,6 @@ test('an app below the minimum version asks for an update, and still uploads', a
   await page.getByTestId('update-request').getByRole('button', { name: 'Dismiss' }).click();
   await phone.waitForOrders(1);
   await deliverOrder(phone, order);
-  await waitForVisits(team, order);
+  await waitForVisits(server, team.courier, 1);
   await expect(page.getByTestId('sync-banner')).toContainText('Update Constancia');
 });

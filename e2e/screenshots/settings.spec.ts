@@ -20,7 +20,7 @@ test("a courier's settings", async ({ team, openPhone }) => {
   await signOutButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
   await signOutButton.click();
-  await expect(page.getByText('1 order has not been uploaded yet')).toBeVisible();
+  await expect(page.getByText('1 delivery is safe on this phone')).toBeVisible();
   await captureScreen(page, 'settings-sign-out');
 });
 

@@ -1,5 +1,6 @@
 import { reassignOrder } from '../../server/src/testing/requests';
 import { deliverOrder } from '../testing/delivery-steps';
+import { confirmDialog, getButton, openTab } from '../testing/supervisor-steps';
 import { captureScreen, expect, test } from './fixtures';
 
 test('the sync queue', async ({ team, openPhone }) => {
@@ -50,4 +51,23 @@ test("a failed sync, and another user's work", async ({ team, openPhone }) => {
   await phone.signIn(team.supervisor);
   await openSyncQueue();
   await captureScreen(page, 'sync-queue-other-user');
+});
+
+test('a move that skipped some orders', async ({ server, team, openPhone }) => {
+  await team.createOrders(12);
+  const { page } = await openPhone(team.supervisor);
+  await openTab(page, 'Team');
+  await getButton(page, /^Ana Quispe/).click();
+  await getButton(page, 'Move orders').click();
+  await page.getByRole('checkbox', { name: 'All 12' }).click();
+  await getButton(page, 'Move 12').click();
+  await page.getByRole('checkbox', { name: /^Luis Mendoza/ }).click();
+  await server.queryRows(
+    `update orders set status = 'delivered' where courier_id = $1 and route_sequence <= 8`,
+    [team.courier.id],
+  );
+  await confirmDialog(page, 'Move to', 'Move 12 orders');
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await page.getByTestId('sync-banner').filter({ visible: true }).click();
+  await captureScreen(page, 'sync-queue-skipped');
 });

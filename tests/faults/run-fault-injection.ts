@@ -59,6 +59,7 @@ async function runSimulation(size: typeof FULL_SIZE, seed: number): Promise<Viol
     photo,
     signal,
     confirmedDeliveries: [],
+    startedOrderIds: new Set(),
   };
 
   const zone = await createZoneFixture(controlServer);
@@ -92,7 +93,8 @@ async function runSimulation(size: typeof FULL_SIZE, seed: number): Promise<Viol
   const finalStates = await Promise.all(phones.map((phone) => phone.collectFinalStates()));
   await cluster.stop();
 
-  const violations = await verifyResults(simulation, finalStates.flat(), reassignedOrderIds);
+  const contestedOrderIds = new Set([...reassignedOrderIds, ...(await rollback)]);
+  const violations = await verifyResults(simulation, finalStates.flat(), contestedOrderIds);
   console.table({ confirmedDeliveries: simulation.confirmedDeliveries.length, ...faultCounts });
   return violations;
 }

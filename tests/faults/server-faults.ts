@@ -52,12 +52,15 @@ export async function injectServerFaults(
   }
 }
 
-/** Returns PostgreSQL, after 60 % of the deliveries, to a snapshot taken after 30 %. */
+/**
+ * Returns PostgreSQL, after 60 % of the deliveries, to a snapshot taken after 30 %. Resolves to the
+ * orders started by then: a delivery that overtakes its lost route start is held for review.
+ */
 export async function rollBackDatabase(
-  { confirmedDeliveries, controlServer, faultCounts, signal }: Simulation,
+  { confirmedDeliveries, controlServer, faultCounts, signal, startedOrderIds }: Simulation,
   postgres: TestCluster,
   deliveryCount: number,
-): Promise<void> {
+): Promise<string[]> {
   async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
     while (!(await condition())) await sleep(100, undefined, { signal });
   }
@@ -68,6 +71,7 @@ export async function rollBackDatabase(
   const previousCount = await countVisits();
   await postgres.restoreSnapshot();
   faultCounts.rolledBackDeliveries = Math.max(0, previousCount - (await countVisits()));
+  return [...startedOrderIds];
 }
 
 /**

@@ -53,6 +53,7 @@ export interface Simulation {
   faultCounts: FaultCounts;
   photo: Buffer;
   confirmedDeliveries: ConfirmedDelivery[];
+  startedOrderIds: Set<string>;
   /** Aborts when the run is interrupted, fails or reaches its time limit. */
   signal: AbortSignal;
 }
@@ -114,7 +115,10 @@ export async function startSharedPhone(
       .listOrders()
       .find(({ status, proofIssue }) => status !== 'delivered' && !proofIssue);
     if (!order) return false;
-    if (random.sampleBoolean(0.2)) await phone.session.commands.startRoute(order.id);
+    if (random.sampleBoolean(0.2)) {
+      simulation.startedOrderIds.add(order.id);
+      await phone.session.commands.startRoute(order.id);
+    }
     // Decoders ignore bytes after a JPEG's end marker, and they make every checksum distinct.
     const photo = Buffer.concat([simulation.photo, Buffer.from(`${courierId}/${order.id}`)]);
     const evidence = { photos: [photo], isSigned: random.sampleBoolean(0.3) };

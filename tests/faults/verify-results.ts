@@ -34,7 +34,7 @@ const INCONSISTENT_ORDER_QUERY = `
 export async function verifyResults(
   { controlServer, confirmedDeliveries, cluster, faultCounts }: Simulation,
   finalStates: FinalState[],
-  reassignedOrderIds: Set<string>,
+  contestedOrderIds: Set<string>,
 ): Promise<Violations> {
   const queryRows = bindQueryRows(() => controlServer.database);
   const visits = await queryRows(
@@ -73,8 +73,8 @@ export async function verifyResults(
     'every write is audited once': (await queryRows(AUDIT_MISMATCH_QUERY)).map((row) =>
       JSON.stringify(row),
     ),
-    'only reassigned orders have conflicts': conflicts
-      .filter((visit) => !reassignedOrderIds.has(visit.order_id))
+    'only reassigned and rolled-back orders have conflicts': conflicts
+      .filter((visit) => !contestedOrderIds.has(visit.order_id))
       .map((visit) => `${visit.id} ${visit.review_reasons}`),
     'no item stays unsent': finalStates
       .filter(({ pendingCount }) => pendingCount > 0)

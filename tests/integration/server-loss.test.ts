@@ -1,6 +1,10 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { generateTestId } from '../../server/src/testing/fixtures';
-import { createDeliveryRequest, createIncidentRequest } from '../../server/src/testing/requests';
+import {
+  createDeliveryRequest,
+  createIncidentRequest,
+  decideReview,
+} from '../../server/src/testing/requests';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { signInUser, startSyncedPhone } from './testing/server-phone';
 
@@ -54,6 +58,22 @@ describe('the digest of acknowledged uploads', () => {
       expect((await team.supervisor.api.get(`/orders/${orderId}`)).body.status).toBe('delivered');
       expect((await team.supervisor.api.get(`/photos/${signaturePath}`)).status).toBe(200);
     }
+    expect(phone.listItems()).toEqual([]);
+  });
+
+  it('resends a visit whose assignment was lost, and stops listing it once it is rejected', async () => {
+    const { phone, deliveries } = await deliverTwoOrders();
+    const [{ id, orderId }] = deliveries;
+    await loseRows(`
+      delete from evidence_files where visit_id = '${id}';
+      delete from visits where id = '${id}';
+      update orders set status = 'pending', version = 1, courier_id = '${team.otherCourier.id}'
+      where id = '${orderId}'`);
+    await syncUntilIdle(phone);
+    expect(phone.listItems()).toMatchObject([{ state: 'held', lastError: 'assignment_unknown' }]);
+
+    await decideReview(team.supervisor, id, 'rejected', 'Not your order');
+    await syncUntilIdle(phone);
     expect(phone.listItems()).toEqual([]);
   });
 

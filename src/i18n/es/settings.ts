@@ -30,13 +30,9 @@ export const settings: Translation<typeof english> = {
     title: 'Prueba del lector',
     waiting: 'Escanea cualquier recibo',
     waitingMessage: 'Es solo una prueba. No se registra ninguna entrega.',
-    inputLabel: 'Entrada del lector de anillo',
     success: 'El lector funciona',
     matchedOrder: 'Recibo {{receiptNumber}} · {{customerName}}',
-    unknownCode: 'Este código no es de ninguna de tus órdenes.',
     layoutMismatch: 'Algunos caracteres llegan cambiados',
-    layoutHint:
-      'En los ajustes del teléfono, cambia la distribución del teclado físico a inglés (EE. UU.).',
     cameraUnavailable: 'La cámara no está disponible',
     cameraHint: 'Permite el acceso a la cámara o usa el lector de anillo.',
   },

@@ -68,7 +68,7 @@ export interface OutboxProgress {
   attempts: number;
   /** In the time since boot, which a change of the phone's clock does not affect. */
   nextAttemptAtMs: number | null;
-  /** An `ApiError.code`, `file_missing` or `approval_required`. Never a response's text. */
+  /** An `ApiError.code`, `file_missing`, or why a visit is held. Never a response's text. */
   lastError: string | null;
   /** When the server gave its final answer, or when a restore found the item unsent. */
   completedAt: string | null;

@@ -13,6 +13,8 @@ import { downloadOrderChanges } from './orderDownload';
 import { refreshQueries } from './queryCache';
 import type { Reachability } from './reachability';
 import { deleteExpiredData } from './retention';
+import { sendItem } from './sendItem';
+import { storeUploadResult } from './storeUploadResult';
 import type { SyncStatus } from './syncStatus';
 import { createUploadVerifier } from './uploadVerification';
 
@@ -71,14 +73,24 @@ export function createDownloads(
   const readVerificationDate = (): Promise<string | null> =>
     database.read((db) => readSyncState(db, 'fullVerificationDate'));
 
+  /** Downloads omit a visit whose assignment was lost, so only a repeat shows its rejection. */
+  async function refreshUnassignedVisits(): Promise<void> {
+    for (const item of data.outbox.listItems()) {
+      if (item.state !== 'held' || item.lastError !== 'assignment_unknown') continue;
+      const result = await sendItem({ ...data, api }, item);
+      if (result.type === 'held') await storeUploadResult(data, item, result);
+    }
+  }
+
   /** Once a day it verifies every retained upload, and only then deletes the expired ones. */
   async function maintainLocalData(): Promise<void> {
     const today = businessDate.getState();
     const isDue = (await readVerificationDate()) !== today;
     const shouldVerify = isCourier && !isRecovering && (isDue || isVerificationRequested);
     isVerificationRequested = false;
-    if (shouldVerify && (await verifyUploads(isDue ? undefined : addCalendarDays(today, -1)))) {
-      onWritesRequeued();
+    if (shouldVerify) {
+      if (await verifyUploads(isDue ? undefined : addCalendarDays(today, -1))) onWritesRequeued();
+      await refreshUnassignedVisits();
     }
     if (!isDue) return;
     await deleteExpiredData(data, today);

@@ -7,6 +7,8 @@ import type { CompletedResult, ResultOf } from './sendItem';
 import { storeRefusal, type ItemUpdate } from './storeRefusal';
 import type { OutboxEvent } from './syncEvents';
 
+const HOLD_CAUSES = ['assignment_unknown', 'order_conflict'] as const;
+
 /** Moves the item's effect from the in-memory overlay into the stored order. */
 async function storeStatusChange(
   { orders, profile }: OutboxData,
@@ -55,9 +57,11 @@ async function storeHeldVisit(
     await storeStatusChange(data, transaction, item, visit.orderVersion);
   }
   if (visit.reviewState === 'pending' && storedVisit.reviewState === 'pending') {
-    return visit.reviewReasons.includes('order_conflict')
-      ? { progress: buildFinalProgress('held', 'order_conflict'), eventType: 'order_reassigned' }
-      : { progress: buildFinalProgress('held', 'approval_required') };
+    const cause = HOLD_CAUSES.find((reason) => visit.reviewReasons.includes(reason));
+    return {
+      progress: buildFinalProgress('held', cause ?? 'approval_required'),
+      eventType: cause === 'order_conflict' ? 'order_reassigned' : undefined,
+    };
   }
   await data.outbox.dismissRouteStarts(transaction, item, 'superseded');
   return { progress: buildFinalProgress('sent', null) };
