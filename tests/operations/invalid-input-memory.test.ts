@@ -5,8 +5,12 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_BATCH_BODY_BYTES, MAX_EVIDENCE_BYTES } from '@constancia/domain';
 import { expect, it, onTestFinished } from 'vitest';
 import { DEFAULT_MAX_BODY_BYTES } from '../../server/src/http/body-limit';
-import { createApiKeyFixture } from '../../server/src/testing/fixtures';
-import { createEvidenceForm, createJpegFixture } from '../../server/src/testing/requests';
+import { createApiKeyFixture, generateTestId } from '../../server/src/testing/fixtures';
+import {
+  createDeliveryRequest,
+  createEvidenceForm,
+  createJpegFixture,
+} from '../../server/src/testing/requests';
 import { startServerProcess } from '../../server/src/testing/server-process';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
 
@@ -26,6 +30,13 @@ const { server, team } = setUpServerSuite({}, { time: null });
 
 async function startApiProcess(environment = {}) {
   const apiKey = await createApiKeyFixture(server);
+  // The server decodes only a file that one of the caller's visits declares.
+  const [photoPath, signaturePath] = [`${generateTestId('p')}.jpg`, `${generateTestId('s')}.json`];
+  const delivery = createDeliveryRequest(await team.createOrder(), {
+    photoPaths: [photoPath],
+    signaturePath,
+  });
+  await team.courier.api.post('/deliveries', delivery);
   const apiProcess = await startServerProcess({
     DATABASE_URL: server.config.DATABASE_URL,
     ...environment,
@@ -39,6 +50,8 @@ async function startApiProcess(environment = {}) {
 
   return {
     ...apiProcess,
+    photoPath,
+    signaturePath,
     /** Returns the response's status. */
     async sendBody(path: string, body: Blob | FormData) {
       const response = await fetch(apiProcess.url + path, { ...buildOptions(path), body });
@@ -76,15 +89,16 @@ async function sendOversizedBodies({ openRequest }) {
   }
 }
 
-async function sendNestedBodies({ sendBody }) {
+async function sendNestedBodies({ sendBody, signaturePath }) {
   for (const [path, maxBodyBytes] of Object.entries(MAX_BODY_BYTES_BY_PATH)) {
     const json = createNestedArray(maxBodyBytes);
-    const body = path === '/photos' ? createEvidenceForm('a.json', json) : createJsonBody(json);
+    const body =
+      path === '/photos' ? createEvidenceForm(signaturePath, json) : createJsonBody(json);
     await runConcurrently(async () => expect(await sendBody(path, body)).toBeOneOf([400, 422]));
   }
 }
 
-async function sendTruncatedBodies({ openRequest, sendBody }) {
+async function sendTruncatedBodies({ openRequest, sendBody, photoPath }) {
   for (const [path, maxBodyBytes] of Object.entries(MAX_BODY_BYTES_BY_PATH)) {
     await runConcurrently(async () => {
       const request = openRequest(path, { 'Content-Length': maxBodyBytes });
@@ -94,7 +108,7 @@ async function sendTruncatedBodies({ openRequest, sendBody }) {
   }
   // Decoded at full size, it would take 75 MB.
   const photo = await createJpegFixture('tan', 5000, 5000);
-  const form = createEvidenceForm('a.jpg', photo.subarray(0, -1000));
+  const form = createEvidenceForm(photoPath, photo.subarray(0, -1000));
   await runConcurrently(async () => expect(await sendBody('/photos', form)).toBe(422));
 }
 

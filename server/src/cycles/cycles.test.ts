@@ -1,6 +1,9 @@
+import { buffer } from 'node:stream/consumers';
 import { billSchema, cycleReportSchema, ORDER_RESULTS } from '@constancia/domain';
+import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { orders } from '../database/schema/orders';
 import { listAllPages, setUpIntegrationSuite } from '../integration/testing/integration-suite';
 import { createTeamFixture, generateTestId } from '../testing/fixtures';
 import {
@@ -9,6 +12,7 @@ import {
   decideReview,
   reassignOrder,
 } from '../testing/requests';
+import { generateCycleCsv } from './cycle-csv';
 
 const {
   server,
@@ -150,6 +154,17 @@ describe("a cycle's CSV", () => {
     expect(
       await queryRows('select action from audit_entries where entity_id = $1', [cycle]),
     ).toEqual([{ action: 'cycle.exported' }]);
+  });
+
+  it('fails when a load moves an order between its pages', async () => {
+    const cycle = generateTestId('cycle');
+    const { item } = await storeOrder({ cycle });
+    const chunks = generateCycleCsv(server.database, cycle, eq(orders.cycle, cycle));
+    await chunks.next();
+
+    await putItems('orders', [{ ...item, receiptNumber: 'A-1' }]);
+
+    await expect(buffer(chunks)).rejects.toThrow('during its export');
   });
 });
 

@@ -22,9 +22,10 @@ import {
 } from '../http/file-response';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
 import { buildCycleReport } from './build-cycle-report';
+import { generateCycleCsv } from './cycle-csv';
 import { resolveCycleCondition } from './cycle-scope';
 import { listCustomerBills } from './list-customer-bills';
-import { generateCycleCsv, listCycleOrders } from './list-cycle-orders';
+import { listCycleOrders } from './list-cycle-orders';
 import { listCycles } from './list-cycles';
 
 const routeDefaults = {
@@ -124,7 +125,7 @@ export function registerCycleRoutes(app: App, dependencies: AppDependencies): vo
       details: filter,
     });
     return body(
-      createLoggedStream(generateCycleCsv(database, condition), logger),
+      createLoggedStream(generateCycleCsv(database, cycle, condition), logger),
       200,
       buildAttachmentHeaders(
         'text/csv; charset=utf-8',
