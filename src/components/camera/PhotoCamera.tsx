@@ -9,6 +9,7 @@ import { useTouchObserver } from '../../store/ActivityContext';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
+import { RingScannerInput } from '../scanner/RingScannerInput';
 import { Touchable } from '../Touchable';
 import { CompactTextScope, Typography } from '../Typography';
 
@@ -50,6 +51,7 @@ export function PhotoCamera({ onClose }: PhotoCameraProps): ReactElement {
         style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <StatusBar style="light" />
+        <RingScannerInput />
         <View style={styles.header}>
           <IconButton
             icon="close"
@@ -105,6 +107,7 @@ export function PhotoCamera({ onClose }: PhotoCameraProps): ReactElement {
           </Typography>
           <Touchable
             testID="photo-shutter"
+            consumesDoubleTap
             aria-label={t('photoCamera.shutter')}
             disabled={!canCapture}
             onPress={takePicture}

@@ -70,14 +70,7 @@ export const common = {
   relation: VISIT_LABELS.en.relation,
   handoverMethod: { in_person: 'In person', mailbox: 'Mailbox', under_door: 'Under the door' },
   scanMethod: { none: 'Not scanned', camera: 'Camera', ring: 'Ring scanner' },
-  incidentReason: {
-    customer_absent: 'Customer absent',
-    wrong_address: 'Wrong address',
-    refused: 'Refused',
-    address_not_found: 'Address not found',
-    unsafe_area: 'Unsafe area',
-    other: 'Other',
-  },
+  incidentReason: VISIT_LABELS.en.incidentReason,
   reviewState: {
     none: 'No review needed',
     pending: 'Waiting for review',

@@ -72,14 +72,7 @@ export const common: Translation<typeof english> = {
   relation: VISIT_LABELS.es.relation,
   handoverMethod: { in_person: 'En persona', mailbox: 'Buzón', under_door: 'Bajo la puerta' },
   scanMethod: { none: 'Sin escanear', camera: 'Cámara', ring: 'Lector de anillo' },
-  incidentReason: {
-    customer_absent: 'Cliente ausente',
-    wrong_address: 'Dirección incorrecta',
-    refused: 'Se negó a recibir',
-    address_not_found: 'Dirección no ubicada',
-    unsafe_area: 'Zona insegura',
-    other: 'Otro',
-  },
+  incidentReason: VISIT_LABELS.es.incidentReason,
   reviewState: {
     none: 'No requiere revisión',
     pending: 'En espera de revisión',
