@@ -57,6 +57,7 @@ export function Dialog({
           ]}
         >
           <View style={styles.dialog} onAccessibilityEscape={onClose}>
+            <RingScannerInput />
             <View style={styles.header}>
               {icon && <IconCircle icon={icon} tone={tone} size={56} />}
               <Typography role="heading" variant="heading" align="center">
@@ -72,7 +73,6 @@ export function Dialog({
             {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
           </View>
         </ScrollView>
-        <RingScannerInput />
       </KeyboardAvoidingView>
     </Modal>
   );
