@@ -7,6 +7,8 @@ import { DatabaseConnectionError, isLockTimeout } from './query-error';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
+/** With the system's default, a job's connection to a lost host keeps its advisory lock for 2 hours. */
+const KEEP_ALIVE_DELAY_S = 60;
 /** Releases the locks of a process that stalls inside a transaction. */
 export const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
 /** PostgreSQL answers a statement by its timeout, so a longer silence is a lost connection. */
@@ -65,6 +67,7 @@ async function configureConnection(client: pg.ClientBase, options: DatabaseOptio
     statement_timeout: options.statementTimeoutMs,
     lock_timeout: options.lockTimeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    tcp_keepalives_idle: KEEP_ALIVE_DELAY_S,
   };
   // PgBouncer refuses these as startup parameters.
   const { rows } = await client.query<{ backendId: number }>(
@@ -96,6 +99,7 @@ export function createDatabase(databaseUrl: string, options: DatabaseOptions = {
     // Closes an idle connection before its socket's timeout reports it as lost.
     idleTimeoutMillis: Math.min(IDLE_CONNECTION_TIMEOUT_MS, options.statementTimeoutMs ?? Infinity),
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_S * 1000,
     stream: () => createSocket(options),
     onConnect: (client) => configureConnection(client.on('error', logError), options),
   });

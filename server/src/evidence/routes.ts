@@ -11,7 +11,7 @@ import { selectPool, type AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { allowCallers, describeJsonResponse, PROBLEM_RESPONSES, type App } from '../http/route';
 import { readEvidence } from './read-evidence';
-import { storeEvidence } from './store-evidence';
+import { createEvidenceRecorder } from './store-evidence';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const tags = ['Evidence'];
@@ -56,6 +56,8 @@ const downloadRoute = createRoute({
 });
 
 export function registerEvidenceRoutes(app: App, dependencies: AppDependencies): void {
+  const storeEvidence = createEvidenceRecorder(selectPool(dependencies, 'uploads'));
+
   app.openapi(uploadRoute, async ({ req, json, get }) => {
     const { path, file } = req.valid('form');
     if (file.size > MAX_EVIDENCE_BYTES) {
@@ -65,10 +67,7 @@ export function registerEvidenceRoutes(app: App, dependencies: AppDependencies):
       );
     }
     const content = Buffer.from(await file.arrayBuffer());
-    return json(
-      await storeEvidence(selectPool(dependencies, 'uploads'), get('caller'), path, content),
-      201,
-    );
+    return json(await storeEvidence(get('caller'), path, content), 201);
   });
 
   app.openapi(downloadRoute, async ({ req, body, get }) => {

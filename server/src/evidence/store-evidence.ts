@@ -1,79 +1,70 @@
-import type { EvidenceFile } from '@constancia/domain';
-import { eq, sql } from 'drizzle-orm';
-import { recordAudit } from '../audit/record-audit';
+import { MAX_EVIDENCE_DELAY_MS, type EvidenceFile } from '@constancia/domain';
+import { eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { computeSha256 } from '../checksum';
 import { runTransaction } from '../database/client';
 import { lostEvidenceFiles } from '../database/schema/operations';
-import { EVIDENCE_PATHS, evidenceFiles, visits } from '../database/schema/visits';
 import type { AppDependencies } from '../dependencies';
 import { ProblemError } from '../http/problem';
 import { clearMissingEvidence } from '../integrity/missing-evidence';
 import { publishChanges } from '../notifications/publish-changes';
+import { prepareEvidenceStatements } from './evidence-statements';
 import { validateEvidence } from './validate-evidence';
 
-/** Stores a file that one of the courier's visits lists. A stored file is never replaced. */
-export async function storeEvidence(
-  { database, evidenceStorage, clock }: AppDependencies,
+/** A visit received more recently cannot be in Review for a missing file. */
+const LATE_UPLOAD_DELAY_MS = MAX_EVIDENCE_DELAY_MS / 2;
+
+export type EvidenceRecorder = (
   caller: Caller,
   path: string,
   content: Buffer,
-): Promise<EvidenceFile> {
-  const listingVisits = await database
-    .select({
-      id: visits.id,
-      courierId: visits.courierId,
-      zoneId: visits.zoneId,
-      reviewState: visits.reviewState,
-      receivedAt: visits.receivedAt,
-      storedSha256: evidenceFiles.sha256,
-    })
-    .from(visits)
-    .leftJoin(evidenceFiles, eq(evidenceFiles.path, path))
-    .where(sql`${EVIDENCE_PATHS} @> array[${path}]`);
-  // As a SQL condition, this would make the planner scan the courier's whole history.
-  const visit = listingVisits.find(({ courierId }) => courierId === caller.id);
-  if (!visit)
-    throw new ProblemError(
-      'not_found',
-      `No delivery or incident of courierId=${caller.id} lists path=${path}`,
-    );
-  await validateEvidence(path, content);
+) => Promise<EvidenceFile>;
 
-  const file = { path, sha256: computeSha256(content), byteCount: content.length };
-  const assertSameContent = (storedSha256: string | null): void => {
-    if (storedSha256 === file.sha256) return;
-    throw new ProblemError(
-      'idempotency_mismatch',
-      `path=${path} already holds sha256=${storedSha256}`,
-    );
-  };
-  if (visit.storedSha256) assertSameContent(visit.storedSha256);
-  // The file is written before its row, so it can also be left from an interrupted attempt.
-  if (!(await evidenceStorage.createObject(path, content))) {
-    const storedContent = await evidenceStorage.readObject(path);
-    assertSameContent(storedContent && computeSha256(storedContent));
-  }
+function assertSameContent({ path, sha256 }: EvidenceFile, storedSha256: string | null): void {
+  if (storedSha256 === sha256) return;
+  throw new ProblemError(
+    'idempotency_mismatch',
+    `path=${path} already holds sha256=${storedSha256}`,
+  );
+}
 
-  await runTransaction(database, async (transaction) => {
-    const now = clock.now();
-    const { rowCount } = await transaction
-      .insert(evidenceFiles)
-      .values({ ...file, visitId: visit.id, uploadedAt: now.toISOString() })
-      .onConflictDoNothing();
-    if (rowCount === 0) {
-      await transaction.delete(lostEvidenceFiles).where(eq(lostEvidenceFiles.path, path));
-      return;
+/** Returns the function that stores a file which a visit of the courier lists, and never replaces one. */
+export function createEvidenceRecorder({
+  database,
+  evidenceStorage,
+  clock,
+}: AppDependencies): EvidenceRecorder {
+  const statements = prepareEvidenceStatements(database);
+
+  return async (caller, path, content) => {
+    const visit = await statements.findListingVisit(path, caller.id);
+    if (!visit) {
+      throw new ProblemError(
+        'not_found',
+        `No delivery or incident of courierId=${caller.id} lists path=${path}`,
+      );
     }
-    await recordAudit(transaction, caller, {
-      action: 'evidence.uploaded',
-      entityId: path,
-      at: now,
-      details: { visitId: visit.id, sha256: file.sha256 },
-    });
-    await clearMissingEvidence(transaction, visit, now);
+    await validateEvidence(path, content);
+
+    const file = { path, sha256: computeSha256(content), byteCount: content.length };
+    if (visit.storedSha256) assertSameContent(file, visit.storedSha256);
+    // The file is written before its row, so it can also be left from an interrupted attempt.
+    if (!(await evidenceStorage.createObject(path, content))) {
+      const storedContent = await evidenceStorage.readObject(path);
+      assertSameContent(file, storedContent && computeSha256(storedContent));
+    }
+
+    const now = clock.now();
+    await (visit.storedSha256
+      ? database.delete(lostEvidenceFiles).where(eq(lostEvidenceFiles.path, path))
+      : statements.insertFile(file, visit.id, caller, now));
+    if (now.getTime() - Date.parse(visit.receivedAt) > LATE_UPLOAD_DELAY_MS) {
+      await runTransaction(database, (transaction) =>
+        clearMissingEvidence(transaction, visit, now),
+      );
+    }
     if (visit.reviewState === 'pending')
-      await publishChanges(transaction, { zoneIds: [visit.zoneId] });
-  });
-  return file;
+      await publishChanges(database, { zoneIds: [visit.zoneId] });
+    return file;
+  };
 }

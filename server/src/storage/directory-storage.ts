@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ListableStorage } from './object-storage';
 
@@ -27,7 +27,8 @@ export function createDirectoryStorage(rootDirectory: string): ListableStorage {
         if (hasErrorCode(error, 'EEXIST')) return false;
         throw error;
       } finally {
-        await rm(temporaryPath, { force: true });
+        // The file does not exist when the write could not open it.
+        await unlink(temporaryPath).catch(() => undefined);
       }
     },
 
