@@ -13,7 +13,7 @@ import { orders } from '../database/schema/orders';
 import { users } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { buildOverdueCondition, IS_OPEN_ORDER } from '../orders/order-expressions';
-import { buildCourierDayCondition, IS_COUNTED_VISIT } from '../visits/visit-expressions';
+import { IS_COUNTED_VISIT } from '../visits/visit-expressions';
 import { countProgress } from './progress';
 
 const NO_OUTCOMES = { delivered: 0, rejected: 0, rescheduled: 0, visitCount: 0 };
@@ -31,6 +31,12 @@ export function buildTeamCondition({ zoneIds }: Caller): SQL | undefined {
   );
 }
 
+interface TeamTime {
+  now: Date;
+  today: string;
+  timeZone: string;
+}
+
 type CourierRow = { firstVisitAt: string | null } & Pick<
   TeamMember,
   | 'id'
@@ -46,7 +52,7 @@ type CourierRow = { firstVisitAt: string | null } & Pick<
 function listCouriers(
   executor: QueryExecutor,
   caller: Caller,
-  today: string,
+  { today, timeZone }: TeamTime,
   openOrderHolderIds: string[],
 ): Promise<CourierRow[]> {
   const recentVisits = executor
@@ -67,7 +73,11 @@ function listCouriers(
     .select({ occurredAt: min(visits.occurredAt).as('first_occurred_at') })
     .from(visits)
     .where(
-      and(buildCourierDayCondition(users.id, today), buildZoneCondition(visits.zoneId, caller)),
+      and(
+        eq(visits.courierId, users.id),
+        sql`${visits.occurredAt} >= ${today}::timestamp at time zone ${timeZone}`,
+        buildZoneCondition(visits.zoneId, caller),
+      ),
     )
     .as('first_visit');
   const devices = executor
@@ -105,8 +115,9 @@ function listCouriers(
 export async function listTeam(
   executor: QueryExecutor,
   caller: Caller,
-  { now, today }: { now: Date; today: string },
+  time: TeamTime,
 ): Promise<TeamMember[]> {
+  const { now, today } = time;
   const orderCondition = buildZoneCondition(orders.zoneId, caller);
   const [progress, openRows, outcomeRows] = await Promise.all([
     countProgress(executor, {
@@ -147,7 +158,7 @@ export async function listTeam(
   ]);
   const openCountsByCourierId = new Map(openRows.map((row) => [row.courierId, row.counts]));
   const outcomesByCourierId = new Map(outcomeRows.map((row) => [row.courierId, row]));
-  const couriers = await listCouriers(executor, caller, today, [...openCountsByCourierId.keys()]);
+  const couriers = await listCouriers(executor, caller, time, [...openCountsByCourierId.keys()]);
 
   return couriers.map(({ firstVisitAt, ...courier }) => {
     const openCounts = openCountsByCourierId.get(courier.id) ?? NO_OPEN_ORDERS;

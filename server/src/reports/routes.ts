@@ -94,7 +94,11 @@ export function registerReportRoutes(app: App, dependencies: AppDependencies): v
   });
 
   app.openapi(teamRoute, async ({ req, json, get }) => {
-    const time = { now: dependencies.clock.now(), today: getToday(dependencies) };
+    const time = {
+      now: dependencies.clock.now(),
+      today: getToday(dependencies),
+      timeZone: dependencies.config.BUSINESS_TIME_ZONE,
+    };
     const items = await listTeam(createReadExecutor(dependencies, req), get('caller'), time);
     return json({ items, nextCursor: null }, 200);
   });

@@ -5,7 +5,7 @@ import {
   type ReviewCause,
   type VisitSnapshot,
 } from '@constancia/domain';
-import { and, between, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { visits } from '../database/schema/visits';
 
@@ -42,10 +42,7 @@ export function buildVisitScopeCondition(
   );
 }
 
-export function buildCourierDayCondition(
-  courierId: string | Column,
-  businessDate: string,
-): SQL | undefined {
+export function buildCourierDayCondition(courierId: string, businessDate: string): SQL | undefined {
   return and(
     eq(visits.courierId, courierId),
     eq(visits.businessDate, businessDate),

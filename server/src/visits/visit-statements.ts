@@ -16,8 +16,6 @@ import { buildFactsJson } from '../orders/record-revisions';
 import type { VisitRow } from './serialize-visit';
 import type { VisitFacts } from './visit-facts';
 
-export type { VisitedOrder } from './plan-visit';
-
 const ORDER_COLUMNS = {
   id: orders.id,
   courierId: orders.courierId,

@@ -4,7 +4,7 @@ import { computeReviewReasons, evaluateDeliveryLocation } from './delivery-revie
 import {
   computeBounds,
   computeDistanceM,
-  isPointInPolygon,
+  isPointInZone,
   METERS_PER_DEGREE_LATITUDE,
 } from './geography';
 
@@ -30,7 +30,7 @@ describe('delivery location', () => {
       fc.property(offsets, offsets, (north, east) => {
         const expected = Math.abs(north) <= 1 && Math.abs(east) <= 1 && (north <= 0 || east <= 0);
         for (const polygon of [POLYGON, [...POLYGON, POLYGON[0]], POLYGON.toReversed()]) {
-          expect(isPointInPolygon({ lat: north - 12, lng: east - 77 }, polygon)).toBe(expected);
+          expect(isPointInZone({ lat: north - 12, lng: east - 77 }, { polygon })).toBe(expected);
         }
       }),
       { seed: 2, numRuns: 500 },

@@ -2,12 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { ORDER_STATUSES } from '../model/order';
 import { findContentConflict, findWriteConflict } from './order-conflict';
 import {
+  canRecordVisit,
   getEffectiveStatus,
   getRescheduleRange,
   isOverdue,
-  planVisitTransitions,
   validateStatusTransition,
 } from './order-status';
+import { planStatusChange } from './status-change';
 
 const listTransitions = (role) =>
   ORDER_STATUSES.flatMap((from) =>
@@ -34,9 +35,12 @@ describe('order status', () => {
   });
 
   it('delivers a pending order through en route', () => {
-    expect(planVisitTransitions('pending', 'delivered')).toEqual(['en_route', 'delivered']);
-    expect(planVisitTransitions('pending', 'rejected')).toEqual(['rejected']);
-    expect(planVisitTransitions('rescheduled', 'delivered')).toBeNull();
+    const listStatuses = (status) =>
+      planStatusChange({ status: 'pending' }, { status }).history.map((entry) => entry.status);
+
+    expect(listStatuses('delivered')).toEqual(['en_route', 'delivered']);
+    expect(listStatuses('rejected')).toEqual(['rejected']);
+    expect(ORDER_STATUSES.filter(canRecordVisit)).toEqual(['pending', 'en_route']);
   });
 
   it('makes only a rescheduled order pending, from its new date on', () => {

@@ -1,7 +1,7 @@
 import type { Order, OrderStatus } from '../model/order';
 import type { Role } from '../model/organization';
 import type { DateRange } from '../model/primitives';
-import type { HandoverMethod, VisitOutcome } from '../model/visit';
+import type { HandoverMethod } from '../model/visit';
 import { addCalendarDays } from './business-date';
 
 export const MAX_RESCHEDULE_DAYS = 30;
@@ -22,15 +22,6 @@ export function validateStatusTransition(from: OrderStatus, to: OrderStatus, rol
 /** True when a visit applies to an order with this effective status without a supervisor. */
 export function canRecordVisit(status: OrderStatus): boolean {
   return status === 'pending' || status === 'en_route';
-}
-
-/** Returns the statuses that a visit records, in order, or null when it does not fit `from`. */
-export function planVisitTransitions(
-  from: OrderStatus,
-  outcome: VisitOutcome,
-): OrderStatus[] | null {
-  if (from === 'pending' && outcome === 'delivered') return ['en_route', 'delivered'];
-  return validateStatusTransition(from, outcome, 'courier') ? [outcome] : null;
 }
 
 /** A rescheduled order is pending from its new date on, before any write records that. */
