@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createBackup } from '../../server/src/backup/create-backup';
 import { restoreBackup } from '../../server/src/backup/restore-backup';
 import { computeSha256 } from '../../server/src/checksum';
