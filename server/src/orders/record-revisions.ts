@@ -68,13 +68,16 @@ export async function readFactsAt<Name extends EntityName>(
   return Object.assign(facts, ...replacedValues) as RevisedFacts<Name>;
 }
 
-/** Call it in the transaction of every update, with each record as it was before. */
-export async function storeRevisions(
+/**
+ * Call it in the transaction of every update, with each record as it was before. Returns the ids of
+ * the records whose `revisedAt` the caller must set to `now`.
+ */
+export async function insertRevisions(
   transaction: QueryExecutor,
   entityName: EntityName,
   updates: { stored: { id: string }; changes: object }[],
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   const replacedAt = now.toISOString();
   const rows = updates.flatMap(({ stored, changes }) => {
     const entries = Object.entries(stored).filter(
@@ -89,6 +92,13 @@ export async function storeRevisions(
     };
   });
   await insertRows(transaction, recordRevisions, rows);
-  const revisedRows = rows.map(({ entityId }) => ({ id: entityId, revisedAt: replacedAt }));
+  return rows.map(({ entityId }) => entityId);
+}
+
+export async function storeRevisions(
+  ...[transaction, entityName, updates, now]: Parameters<typeof insertRevisions>
+): Promise<void> {
+  const ids = await insertRevisions(transaction, entityName, updates, now);
+  const revisedRows = ids.map((id) => ({ id, revisedAt: now.toISOString() }));
   await updateRows(transaction, TABLES[entityName], ['revisedAt'], revisedRows);
 }

@@ -44,6 +44,18 @@ describe('updateCustomerPosition', () => {
     });
   });
 
+  it('does not apply to a scan that preceded it', async () => {
+    const { delivery, nextItem } = await deliverAtDoor();
+    server.setTime('2027-01-07T16:00:00Z');
+    await acceptPosition(delivery);
+
+    const lateUpload = await deliverOrder(await readOrder(nextItem), {
+      capturedAt: delivery.capturedAt,
+    });
+
+    expect((await readReviewItem(lateUpload)).snapshot).toMatchObject(CUSTOMER_POSITION);
+  });
+
   it.each([
     ['an accuracy above 50 m', { accuracyM: 51 }],
     ['a fix outside the zone', { lat: -12.1 }],

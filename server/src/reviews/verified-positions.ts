@@ -17,7 +17,7 @@ import { ProblemError } from '../http/problem';
 import { changeCustomers } from '../orders/customer-orders';
 import { runOrderWrite } from '../orders/order-updates';
 import { createOrderNotFoundError, readOrder } from '../orders/read-order';
-import { storeRevisions } from '../orders/record-revisions';
+import { insertRevisions } from '../orders/record-revisions';
 import { recordAuditEvents, type WriteContext } from '../orders/store-order-plans';
 import type { VisitRow } from '../visits/serialize-visit';
 
@@ -51,13 +51,15 @@ async function storePositionUpdates(
   cause: string,
 ): Promise<void> {
   const { transaction, now } = context;
-  const rows = updates.map(({ stored, changes }) => ({ id: stored.id, ...changes }));
+  const revisedAt = now.toISOString();
+  const rows = updates.map(({ stored, changes }) => ({ id: stored.id, revisedAt, ...changes }));
+  const fields = ['revisedAt', ...Object.keys(NO_VERIFIED_POSITION)];
   await changeCustomers(
     transaction,
     rows.map(({ id }) => id),
-    () => updateRows(transaction, customers, Object.keys(NO_VERIFIED_POSITION), rows),
+    () => updateRows(transaction, customers, fields, rows),
   );
-  await storeRevisions(transaction, 'customer', updates, now);
+  await insertRevisions(transaction, 'customer', updates, now);
   await recordAuditEvents(
     context,
     updates.map(({ stored, changes }) => {
