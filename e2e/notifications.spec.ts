@@ -49,7 +49,7 @@ test('the inbox counts unread notifications and opens their order, and a lock re
   await page.getByRole('button', { name: 'Mark all as read' }).click();
   await expect
     .poll(async () => (await team.courier.api.get('/notifications')).body.items)
-    .toMatchObject([{ read: true }, { read: true }]);
+    .toMatchObject(Array(3).fill({ read: true }));
 
   await sendAlert('Call the depot');
   await expect(page.getByTestId('pinned-alert')).toContainText('Call the depot');
