@@ -7,7 +7,10 @@ import { startTestStack } from './testing/test-stack';
 
 test('acceptance 1: sign-in routing', async ({ team, openPhone }) => {
   await team.createOrder({ routeSequence: 1, customer: { name: 'Julio Paredes' } });
-  await team.createOrder({ routeSequence: 2, customer: { name: 'Elena Muñoz', address: 'Jr. Risso 318' } });
+  await team.createOrder({
+    routeSequence: 2,
+    customer: { name: 'Elena Muñoz', address: 'Jr. Risso 318' },
+  });
   await team.createOrder({ courierId: team.otherCourier.id });
   const { page, submitSignIn, signIn } = await openPhone(null);
 

@@ -39,6 +39,8 @@ export interface OutboxCounts {
   notAppliedCount: number;
 }
 
+type OrdersChangeHandler = (orderIds: Set<string>, changedItems: OutboxItem[]) => void;
+
 function setMembership(keys: Set<string>, key: string, isMember: boolean): void {
   if (isMember) keys.add(key);
   else keys.delete(key);
@@ -54,7 +56,7 @@ export class OutboxRepository {
   private readonly waitingItemById = new Map<string, OutboxItem>();
   private sortedItems: OutboxItem[] | null = null;
 
-  private readonly orderChangeHandlers: ((orderIds: Set<string>) => void)[] = [];
+  private readonly orderChangeHandlers: OrdersChangeHandler[] = [];
 
   /** Changes whenever `listItems` does. */
   readonly store = createStore<OutboxCounts>(() => ({
@@ -68,7 +70,7 @@ export class OutboxRepository {
   constructor(private readonly clock: DeviceClock) {}
 
   /** `handler` runs before `store` changes. */
-  onOrdersChange(handler: (orderIds: Set<string>) => void): void {
+  onOrdersChange(handler: OrdersChangeHandler): void {
     this.orderChangeHandlers.push(handler);
   }
 
@@ -222,7 +224,7 @@ export class OutboxRepository {
       if (item.orderId !== null) orderIds.add(item.orderId);
     }
     this.sortedItems = null;
-    for (const handler of this.orderChangeHandlers) handler(orderIds);
+    for (const handler of this.orderChangeHandlers) handler(orderIds, items);
     this.store.setState({
       pendingCount: this.unsentGroupKeys.size,
       unsentOrderIds: { has: (orderId) => this.unsentGroupKeys.has(orderId) },
