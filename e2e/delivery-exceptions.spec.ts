@@ -118,6 +118,9 @@ test('a run survives Proof and Incident, and the customer who then appears gets 
   expect(await getStatus(team, orders[1])).toBe('rescheduled');
   await acceptVisit(team, delivery);
   expect(await getStatus(team, orders[1])).toBe('delivered');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByTestId('order-row').filter({ hasText: orders[1].customer.address }).click();
+  await expect(page.getByTestId('visit-evidence').getByText('40123456')).toBeVisible();
 });
 
 test('a bill whose code cannot be read is delivered with a photo, and counts once accepted', async ({

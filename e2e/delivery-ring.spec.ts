@@ -36,6 +36,24 @@ test('a ring scan counts on Orders and Order detail, and the holder takes two mo
   ]);
 });
 
+test('a cancelled receipt scanned into the search box is named, and the search stays', async ({
+  team,
+  openPhone,
+}) => {
+  const [, order] = await team.createOrders(2, (index) =>
+    index === 1 ? { status: 'cancelled' } : {},
+  );
+  const phone = await openPhone(team.courier);
+  const { page } = phone;
+  await phone.waitForOrders(2);
+  await page.getByRole('searchbox').fill('Av.');
+  await page.evaluate((code) => window.simulator!.typeRingCode(code), order.qrValue);
+  await expect(page.getByTestId('scan-result')).toContainText('This receipt was cancelled');
+  await expect(page.getByTestId('ring-scanner-input')).toBeFocused();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue('Av.');
+});
+
 test('a ring scan on Proof offers its receipt, and changes no field and presses no button', async ({
   team,
   server,

@@ -110,11 +110,13 @@ test('proof warnings', async ({ team, openPhone }) => {
   await page.getByRole('button', { name: 'Confirm delivery' }).click();
   await captureScreen(page, 'proof-out-of-zone-invalid');
 
-  // A tap between the steps keeps the session from locking.
+  // A contact with the server would reset the time. A tap between the steps prevents the lock.
+  await phone.setDevice({ isOffline: true });
   for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
     await page.clock.fastForward('10:10');
     await page.getByRole('radio', { name: 'Mailbox' }).click();
   }
+  await expect(page.getByText('Scanned over 30 minutes ago')).toBeVisible();
   await captureScreen(page, 'proof-late');
 });
 
@@ -151,4 +153,8 @@ test('incident', async ({ team, openPhone }) => {
   await captureScreen(page, 'incident-rejected');
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'incident-leave');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Save incident' }).click();
+  await page.getByTestId('order-row').click();
+  await captureScreen(page, 'order-after-incident');
 });

@@ -78,7 +78,7 @@ export function DraftResumeBanner({ compact, style }: DraftResumeBannerProps): R
           options={drafts.map((draft) => ({
             value: draft.id,
             label: getDraftOrder(draft).customer.address,
-            description: `${describeDraft(draft)} · ${getDraftOrder(draft).receiptNumber}`,
+            description: `${getDraftOrder(draft).receiptNumber} · ${describeDraft(draft)}`,
             icon: DRAFT_ICONS[draft.kind],
           }))}
           value={null}

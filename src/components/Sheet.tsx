@@ -95,7 +95,7 @@ function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
             aria-modal

@@ -10,7 +10,8 @@ import { Card } from '../../../components/Card';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { allowsUnattended, findScanBlocker } from '../../../services/capture/proofRules';
+import { allowsUnattended } from '../../../services/capture/proofRules';
+import type { RunEntry } from '../../../services/capture/scanRun';
 import { findNextStop } from '../../../services/orders/nextStop';
 import { useScanRun } from '../../../store/captureHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
@@ -26,13 +27,14 @@ export function ContinuousProgress(): ReactElement {
   const { orders, orderById } = useStore(useUserSession().stores.orders);
   const entries = useScanRun((run) => run.entries);
 
-  const listOrderIds = (...states: string[]): string[] =>
+  const listOrderIds = (...states: RunEntry['state'][]): string[] =>
     entries.filter(({ state }) => states.includes(state)).map(({ scan }) => scan.order.id);
   const deliveredCount = [...new Set(listOrderIds('saved'))]
     .flatMap((id) => orderById.get(id) ?? [])
     .filter(hasCountedDelivery).length;
+  // A scan with an accurate fix waits only for its commit.
   const locatingCount = entries.filter(
-    ({ state, scan }) => state === 'waiting' && findScanBlocker([scan]),
+    ({ state, scan }) => state === 'waiting' && scan.isLocating,
   ).length;
   const waitingOrderIds = new Set(listOrderIds('waiting'));
   const lastOrder = orderById.get(listOrderIds('waiting', 'saved').at(-1) ?? '');

@@ -43,6 +43,7 @@ export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
   const { id: draftId, scans } = draft;
   const [firstScan, ...otherScans] = scans;
   const hasSeveralReceipts = otherScans.length > 0;
+  const isUnscanned = firstScan.scannedValue === null;
   const isInPerson = draft.handoverMethod === 'in_person';
 
   function submitForm(): void {
@@ -53,6 +54,7 @@ export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
     const scrollToTop = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
     void form.handleSubmit(() => {
       if (missingProof.includes('receiver_document')) form.setFocus('receiverDocument');
+      else if (isUnscanned && missingProof.includes('photo')) scrollToTop();
       else if (!hasSeveralReceipts) scrollViewRef.current?.scrollToEnd();
     }, scrollToTop)();
   }
@@ -70,6 +72,16 @@ export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
       onRemove={
         hasSeveralReceipts ? (orderId) => void capture.removeReceipt(draftId, orderId) : undefined
       }
+    />
+  );
+
+  const photoSection = (
+    <DraftPhotos
+      photoPaths={photos.storedPaths}
+      isCapturing={photos.isCapturing}
+      isRequired={requiredProof.includes('photo')}
+      onAdd={() => void photos.takePhoto(draftId)}
+      onRemove={(path) => void capture.removePhoto(draftId, path)}
     />
   );
 
@@ -113,6 +125,7 @@ export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
     >
       <DraftWriteWarning />
       {renderScan(firstScan)}
+      {isUnscanned && photoSection}
       {allowsUnattended && (
         <SegmentedControl
           accessibilityLabel={t('proof.handoverMethod')}
@@ -139,13 +152,7 @@ export function ProofForm({ draft }: { draft: ProofDraft }): ReactElement {
           />
         </>
       )}
-      <DraftPhotos
-        photoPaths={photos.storedPaths}
-        isCapturing={photos.isCapturing}
-        isRequired={requiredProof.includes('photo')}
-        onAdd={() => void photos.takePhoto(draftId)}
-        onRemove={(path) => void capture.removePhoto(draftId, path)}
-      />
+      {!isUnscanned && photoSection}
       {hasSeveralReceipts && (
         <View style={styles.otherReceipts}>
           <SectionLabel label={t('proof.otherReceipts', { count: otherScans.length })} />

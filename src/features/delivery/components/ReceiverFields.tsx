@@ -114,7 +114,7 @@ export function ReceiverFields({
       />
       {draft.receiverRelation === 'holder' && hasOtherCustomers && (
         <>
-          <SectionLabel label={t('proof.otherRelation')} />
+          <SectionLabel style={styles.extraField} label={t('proof.otherRelation')} />
           <ChipGroup role="radiogroup" aria-label={t('proof.otherRelation')}>
             {otherRelationSchema.options.map((relation) => (
               <PillButton
@@ -134,22 +134,24 @@ export function ReceiverFields({
           control={form.control}
           name="receiverDocument"
           render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
-            <TextField
-              ref={ref}
-              testID="receiver-document"
-              label={t('proof.receiverDocument')}
-              placeholder={t('proof.receiverDocumentPlaceholder')}
-              value={value}
-              autoCapitalize="characters"
-              autoComplete="off"
-              autoCorrect={false}
-              returnKeyType="done"
-              error={
-                fieldState.invalid ? t('proof.receiverDocumentError', DOCUMENT_LIMITS) : undefined
-              }
-              onChangeText={onChange}
-              onBlur={onBlur}
-            />
+            <View style={styles.extraField}>
+              <TextField
+                ref={ref}
+                testID="receiver-document"
+                label={t('proof.receiverDocument')}
+                placeholder={t('proof.receiverDocumentPlaceholder')}
+                value={value}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                returnKeyType="done"
+                error={
+                  fieldState.invalid ? t('proof.receiverDocumentError', DOCUMENT_LIMITS) : undefined
+                }
+                onChangeText={onChange}
+                onBlur={onBlur}
+              />
+            </View>
           )}
         />
       )}
@@ -157,4 +159,7 @@ export function ReceiverFields({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ fields: { gap: spacing.xs } }));
+const useStyles = createThemedStyles(({ spacing }) => ({
+  fields: { gap: spacing.xs },
+  extraField: { marginTop: spacing.xxs },
+}));

@@ -48,7 +48,7 @@ export function RunEntryCard({ entry, onReportMistake }: RunEntryCardProps): Rea
       <Typography
         variant="footnote"
         color="secondary"
-      >{`${order.customer.name} · ${order.receiptNumber}`}</Typography>
+      >{`${order.receiptNumber} · ${order.customer.name}`}</Typography>
       <View style={styles.footer}>
         <Badge {...appearance} label={t(`run.state.${state}`)} style={styles.badge} />
         {undo && (
