@@ -180,6 +180,7 @@ test('filtered incidents are accepted together offline, and sent on reconnection
 
   await test.step('a double tap accepts one item', async () => {
     await expect(page.getByTestId('sync-banner')).toHaveCount(0);
+    await getButton(page, 'Update list').click();
     await getButton(page, 'Clear filters').click();
     await expect(getReviewCards(page)).toHaveCount(2);
     await getButton(page, /^Accept: /)

@@ -1,3 +1,4 @@
+import { computeCertificateReference } from '../../server/src/certificate/certificate-reference';
 import { createUserFixture } from '../../server/src/testing/fixtures';
 import {
   confirmDialog,
@@ -30,9 +31,30 @@ test("Team and a courier's orders", async ({ seed, openPhone }) => {
   await captureScreen(page, 'team-order-offline');
 });
 
+test('Move orders', async ({ seed, openPhone }) => {
+  const { page } = await openPhone(seed.sofia);
+  await openTab(page, 'Team');
+  await page.getByRole('searchbox').fill(seed.mateo.name);
+  await page.getByTestId('courier-card').filter({ hasText: seed.mateo.name }).click();
+  await getButton(page, 'Move orders').click();
+  await getButton(page, 'Range of stops').click();
+  await page.getByRole('textbox', { name: 'Last stop' }).fill('500');
+  await captureScreen(page, 'move-orders-range');
+  await confirmDialog(page, 'Range of stops', 'Select');
+  await page
+    .getByRole('checkbox', { name: /^Stop / })
+    .first()
+    .click();
+  await captureScreen(page, 'move-orders');
+  await getButton(page, /^Move \d+$/).click();
+  await page.getByRole('checkbox', { name: /^Luis Mendoza/ }).click();
+  await page.getByRole('checkbox', { name: /^Valeria Campos/ }).click();
+  await captureScreen(page, 'move-orders-couriers');
+});
+
 test('a delivered order and an alert', async ({ seed, server, openPhone }) => {
   const [order] = await server.queryRows(
-    `select receipt_number from orders join visits on visits.order_id = orders.id
+    `select visits.id, orders.receipt_number from orders join visits on visits.order_id = orders.id
      where cardinality(photo_paths) = 3 and visits.courier_id = $1`,
     [seed.ana.id],
   );
@@ -42,6 +64,12 @@ test('a delivered order and an alert', async ({ seed, server, openPhone }) => {
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('order-row')).toBeVisible();
   await captureScreen(page, 'team-search');
+  await page.getByRole('searchbox').fill(computeCertificateReference(order.id));
+  await expect(getButton(page, /^Certificate /)).toBeVisible();
+  await captureScreen(page, 'team-search-certificate');
+  await page.getByRole('searchbox').fill('7000001');
+  await expect(page.getByTestId('bill-row').first()).toBeVisible();
+  await captureScreen(page, 'team-search-account');
 
   await getButton(page, 'Send alert').click();
   await getButton(page, 'Send').click();

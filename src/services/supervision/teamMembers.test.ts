@@ -50,6 +50,7 @@ it.each([
   [{ active: false }, ['inactive']],
   [{ lastContactAt: '2027-01-07T18:59:00Z' }, ['no_contact']],
   [{ lastContactAt: '2027-01-07T18:59:00Z', remainingCount: 0 }, []],
+  [{ lastContactAt: '2027-01-07T18:59:00Z', lastActivityAt: '2027-01-07T19:30:00Z' }, []],
   [{ unsentCount: 12 }, ['unsent_work']],
   [{ estimatedFinishAt: '2027-01-08T05:00:00Z' }, ['late_finish']],
 ])('gives a courier with %o the help reasons %o', (values, expectedReasons) => {

@@ -43,10 +43,17 @@ export interface TeamClock {
   timeZone: string;
 }
 
+/** A visit that has reached the server is a contact too, also from a phone that reports none. */
+export function getLastContactTimeMs({ lastActivityAt, lastContactAt }: TeamMember): number | null {
+  const timesMs = [lastActivityAt, lastContactAt].flatMap((time) => (time ? Date.parse(time) : []));
+  return timesMs.length > 0 ? Math.max(...timesMs) : null;
+}
+
 export function listHelpReasons(member: TeamMember, { nowMs, timeZone }: TeamClock): HelpReason[] {
-  const { estimatedFinishAt, lastContactAt, remainingCount } = member;
+  const { estimatedFinishAt, remainingCount } = member;
+  const contactTimeMs = getLastContactTimeMs(member);
   const hasUnsentWork = (member.unsentCount ?? 0) > 0;
-  const isSilent = lastContactAt !== null && nowMs - Date.parse(lastContactAt) > MAX_CONTACT_AGE_MS;
+  const isSilent = contactTimeMs !== null && nowMs - contactTimeMs > MAX_CONTACT_AGE_MS;
   const applies: Record<HelpReason, boolean> = {
     inactive: !member.active,
     no_contact: isSilent && (remainingCount > 0 || hasUnsentWork),

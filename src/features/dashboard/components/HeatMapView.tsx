@@ -2,6 +2,8 @@ import {
   computeBounds,
   computeDistanceM,
   listPolygonPoints,
+  METERS_PER_DEGREE_LATITUDE,
+  type Coordinates,
   type MapBounds,
 } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -21,6 +23,13 @@ import { HeatMapLegend } from './HeatMapLegend';
 const MAP_MARGIN_M = 200;
 const MIN_PAN_DISTANCE_M = 10;
 
+/** The margin grows with the height, because a pin is drawn above its point. */
+function computeHomeBounds(points: Coordinates[]): MapBounds {
+  const { south, north } = computeBounds(points, 0);
+  const heightM = (north - south) * METERS_PER_DEGREE_LATITUDE;
+  return computeBounds(points, Math.max(MAP_MARGIN_M, heightM / 10));
+}
+
 export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { tones } = useTheme();
@@ -33,7 +42,10 @@ export function HeatMapView({ scope }: { scope: DashboardScope }): ReactElement 
   const result = useHeatMap(scope, visibleBounds);
   const heatMap = result.data;
   const outOfZonePoints = heatMap?.outOfZonePoints ?? [];
-  const bounds = result.homeBounds ?? computeBounds(listPolygonPoints(zones), MAP_MARGIN_M);
+  const bounds = computeHomeBounds([
+    ...listPolygonPoints(zones),
+    ...(result.overview?.outOfZonePoints ?? []),
+  ]);
   const [focusBounds, setFocusBounds] = useState<MapBounds>();
 
   function showAllDeliveries(): void {

@@ -75,13 +75,13 @@ export function useDailySeries(report: Report, scope: DashboardScope): Report['d
 }
 
 /**
- * `homeBounds` holds every delivery, and stops following new ones once the user moves the map.
- * Offline, a moved map falls back to the overview, which is the only result that is kept.
+ * `overview` covers every delivery, and is not refreshed while the user has moved the map.
+ * Offline, a moved map falls back to it, because it is the only result that is kept.
  */
 export function useHeatMap(
   scope: DashboardScope,
   visibleBounds: MapBounds | null,
-): LiveResult<HeatMap> & { homeBounds: MapBounds | undefined } {
+): LiveResult<HeatMap> & { overview: HeatMap | undefined } {
   const { supervision } = useUserSession();
   const query = buildReportQuery(scope);
   const overview = useLiveQuery({
@@ -96,8 +96,7 @@ export function useHeatMap(
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const homeBounds = overview.data?.extent;
-  if (visibleBounds === null) return { ...overview, homeBounds };
-  if (region.data) return { ...region, homeBounds };
-  return { ...overview, homeBounds, error: region.error, retry: region.retry };
+  const fallback = { ...overview, error: region.error, retry: region.retry };
+  const movedResult = region.data ? region : fallback;
+  return { ...(visibleBounds === null ? overview : movedResult), overview: overview.data };
 }

@@ -104,6 +104,8 @@ export function ReviewRowList({
       />
       <View style={styles.status}>
         <ConnectionStatus result={result} />
+        {/* Adds the gap below a status, and no space without one. */}
+        <View />
       </View>
       {decisions.dialog}
     </>
@@ -112,5 +114,5 @@ export function ReviewRowList({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: 10, paddingBottom: spacing.xs },
-  status: { gap: spacing.xxs, paddingHorizontal: spacing.md },
+  status: { gap: spacing.xs, paddingHorizontal: spacing.md },
 }));

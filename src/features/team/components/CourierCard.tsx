@@ -16,6 +16,7 @@ import type { ToneName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/theme';
 import {
   formatZoneNames,
+  getLastContactTimeMs,
   getRouteState,
   listHelpReasons,
   type RouteState,
@@ -35,7 +36,8 @@ type CourierFact = ComponentProps<typeof IconText>;
 function useCourierFacts(courier: TeamMember, clock: TeamClock): CourierFact[] {
   const { t } = useTranslation('team');
   const { formatNumber, formatPercent, formatRelativeTime, formatTime } = useFormatter();
-  const { estimatedFinishAt, lastContactAt, openCount } = courier;
+  const { estimatedFinishAt, openCount } = courier;
+  const contactTimeMs = getLastContactTimeMs(courier);
   const unsentCount = courier.unsentCount ?? 0;
   const helpReasons = listHelpReasons(courier, clock);
   const isLate = helpReasons.includes('late_finish');
@@ -63,8 +65,8 @@ function useCourierFacts(courier: TeamMember, clock: TeamClock): CourierFact[] {
     {
       icon: 'cellular-outline',
       tone: helpReasons.includes('no_contact') ? 'warning' : undefined,
-      text: lastContactAt
-        ? t('courier.lastContact', { time: formatRelativeTime(lastContactAt, clock.nowMs) })
+      text: contactTimeMs
+        ? t('courier.lastContact', { time: formatRelativeTime(contactTimeMs, clock.nowMs) })
         : t('courier.noContact'),
     },
     unsentCount > 0 && {
