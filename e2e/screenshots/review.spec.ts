@@ -8,6 +8,7 @@ import {
   getReviewCards,
   getReviewGroups,
   getVisibleText,
+  openOrder,
   openTab,
 } from '../testing/supervisor-steps';
 import { captureScreen, expect, test } from './fixtures';
@@ -36,7 +37,7 @@ test('Review', async ({ seed, openPhone }) => {
   await applyReviewFilter(page, 'Reason', 'Unlikely travel speed');
   await expect(getVisibleText(page, /^\W Unlikely travel speed/).first()).toBeAttached();
   await setDevice({ isOffline: true });
-  await expect(page.getByTestId('review-list').getByText(/^\W Last updated: /)).toBeVisible();
+  await expect(getVisibleText(page, /^\W Last updated: /).last()).toBeVisible();
   await captureScreen(page, 'review-offline');
   await getVisibleText(page, /^\W Unlikely travel speed/)
     .first()
@@ -45,11 +46,15 @@ test('Review', async ({ seed, openPhone }) => {
   await captureScreen(page, 'review-detail-signal-offline');
 });
 
-test('Review detail', async ({ seed, openPhone }) => {
+test('Review detail', async ({ seed, server, openPhone }) => {
+  const [order] = await server.queryRows(
+    `select orders.receipt_number from orders join visits on visits.order_id = orders.id
+     where cardinality(photo_paths) = 3 and out_of_zone and review_state = 'pending'`,
+  );
   const { page } = await openPhone(seed.sofia);
-  await getButton(page, /^Out of zone: /).click();
-  await getReviewCards(page).first().getByRole('button').first().click();
-  await expect(page.getByTestId('visit-evidence')).toBeVisible();
+  await openOrder(page, order.receipt_number);
+  await getButton(page, 'Open in Review').click();
+  await expect(getButton(page, /^Reject: /)).toBeVisible();
   await captureScreen(page, 'review-detail');
   await getButton(page, 'Photo 3 of 3').scrollIntoViewIfNeeded();
   await captureScreen(page, 'review-detail-evidence');

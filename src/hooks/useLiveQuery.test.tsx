@@ -3,7 +3,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../services/api/apiError';
 import { useSyncStatus } from '../store/sessionHooks';
-import { useLivePages, useLiveQuery } from './useLiveQuery';
+import { useLivePages, useLiveQuery, usePolledQuery } from './useLiveQuery';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('../store/sessionHooks', () => ({ useSyncStatus: jest.fn() }));
@@ -103,5 +103,28 @@ it.each([
   setSyncStatus(status);
   rerender({});
   await advanceTime(120_000);
+  expect(queryFn).toHaveBeenCalledTimes(3);
+});
+
+it('requests a polled query at its interval and on focus, and not on an event', async () => {
+  jest.useFakeTimers();
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+  const queryFn = jest.fn().mockResolvedValue('report');
+  const { rerender, emitEvent } = renderQuery(function useResult() {
+    return usePolledQuery({ queryKey: ['report'], queryFn }, 30_000);
+  });
+  await advanceTime(29_999);
+  await emitEvent();
+  expect(queryFn).toHaveBeenCalledTimes(1);
+  await advanceTime(1);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  rerender({});
+  await advanceTime(120_000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  rerender({});
+  await advanceTime(1);
   expect(queryFn).toHaveBeenCalledTimes(3);
 });

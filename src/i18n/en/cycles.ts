@@ -14,7 +14,6 @@ export const cycles = {
   },
   breakdown: { contractor: 'By contractor', zone: 'By zone', courier: 'By courier' },
   delivered: '{{part}} of {{total}} delivered',
-  onTime: '{{percent}} on time',
   due: 'Due {{date}}',
   showMore: 'Show more ({{total}})',
   noOrders: 'No orders here',
@@ -23,5 +22,10 @@ export const cycles = {
     title: 'No billing cycles yet',
     message: 'A cycle appears here once the company loads orders that name it.',
   },
-  export: { action: 'Export CSV', fileName: 'cycle', failed: 'The orders could not be exported' },
+  export: {
+    action: 'Export CSV',
+    shortAction: 'Export',
+    fileName: 'cycle',
+    failed: 'The orders could not be exported',
+  },
 } as const;

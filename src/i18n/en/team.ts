@@ -18,8 +18,7 @@ export const team = {
   searchPlaceholder: 'Courier, receipt, account or address',
   scope: {
     recentList: 'Showing open orders and those closed in the last {{days}} days.',
-    recentSearch:
-      'Searching open orders and the last {{days}} days. An exact receipt or account number is found at any date.',
+    recentSearch: 'Searching open orders and the last {{days}} days.',
     truncated: 'More than {{limit}} orders match, so type more.',
     showAll: 'All dates',
   },

@@ -17,7 +17,6 @@ export const cycles: Translation<typeof english> = {
   },
   breakdown: { contractor: 'Por contratista', zone: 'Por zona', courier: 'Por repartidor' },
   delivered: '{{part}} de {{total}} entregadas',
-  onTime: '{{percent}} a tiempo',
   due: 'Plazo: {{date}}',
   showMore: 'Ver más ({{total}})',
   noOrders: 'Aquí no hay órdenes',
@@ -28,6 +27,7 @@ export const cycles: Translation<typeof english> = {
   },
   export: {
     action: 'Exportar CSV',
+    shortAction: 'Exportar',
     fileName: 'ciclo',
     failed: 'No se pudieron exportar las órdenes',
   },

@@ -21,8 +21,7 @@ export const team: Translation<typeof english> = {
   searchPlaceholder: 'Repartidor, recibo o cuenta',
   scope: {
     recentList: 'Se muestran las órdenes abiertas y las cerradas en los últimos {{days}} días.',
-    recentSearch:
-      'Se busca en las órdenes abiertas y en los últimos {{days}} días. Un número exacto de recibo o de cuenta se encuentra en cualquier fecha.',
+    recentSearch: 'Se busca en las abiertas y en los últimos {{days}} días.',
     truncated: 'Coinciden más de {{limit}} órdenes; escribe más.',
     showAll: 'Todas las fechas',
   },

@@ -13,22 +13,19 @@ export interface AcknowledgedWrite {
   acknowledgedAtMs: number;
 }
 
+/** A superseded bulk write was applied to the records other than its `skippedRecords`. */
+function isApplied({ state, skippedRecords }: OutboxItem): boolean {
+  return state === 'sent' || (state === 'superseded' && skippedRecords !== null);
+}
+
 /**
  * Records each write that the server applies, because results cached before it do not contain it.
  * The record is itself a cached query, so that it is stored and restored with those results.
  */
 export function trackAcknowledgedWrites(outbox: OutboxRepository, queryClient: QueryClient): void {
-  let unsentItems = outbox.listItems().filter(isUnsent);
-  outbox.store.subscribe(() => {
+  outbox.onOrdersChange((_orderIds, changedItems) => {
     const acknowledgedAtMs = Date.now();
-    const listedItemById = new Map(outbox.listItems().map((item) => [item.id, item]));
-    const writes = unsentItems.flatMap((unsentItem) => {
-      const item = listedItemById.get(unsentItem.id);
-      // A bulk write stays listed when the server skipped some of its records.
-      const isApplied = !item || (!isUnsent(item) && item.skippedRecords !== null);
-      return isApplied ? [{ item: item ?? unsentItem, acknowledgedAtMs }] : [];
-    });
-    unsentItems = outbox.listItems().filter(isUnsent);
+    const writes = changedItems.filter(isApplied).map((item) => ({ item, acknowledgedAtMs }));
     if (writes.length === 0) return;
     queryClient.setQueryData<AcknowledgedWrite[]>(ACKNOWLEDGED_WRITES_KEY, (earlierWrites = []) =>
       [...earlierWrites, ...writes]

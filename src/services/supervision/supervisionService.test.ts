@@ -64,13 +64,14 @@ describe('commands', () => {
   });
 });
 
-it('overlays an applied write on older results only, also after a lock, and never a refused one', async () => {
+it('overlays an applied write on older results only, also after a lock, and no refused or discarded one', async () => {
   const platform = createNodePlatform();
   const { data, dispose, supervision } = await openSession(platform);
   const earlierTimeMs = Date.now();
   const sentIds = await supervision.reassignOrder(order, 'luis');
   const refusedIds = await supervision.changePriority(order, 'high');
   const partialIds = await supervision.changePriorities(['o1', 'o2'], 'low');
+  const discardedIds = await supervision.reopenOrder(order);
   const queuedIds = await supervision.changePriority(order, 'low');
   const skippedRecords = [{ id: 'o2', receiptNumber: 'R-2', cause: 'invalid_transition' }];
   await data.database.write(async (transaction) => {
@@ -79,7 +80,7 @@ it('overlays an applied write on older results only, also after a lock, and neve
     await data.outbox.updateItems(transaction, partialIds, { state: 'superseded', skippedRecords });
   });
   await data.database.write((transaction) =>
-    data.outbox.updateItems(transaction, refusedIds, { state: 'dismissed' }),
+    data.outbox.updateItems(transaction, [...refusedIds, ...discardedIds], { state: 'dismissed' }),
   );
   await dispose();
 

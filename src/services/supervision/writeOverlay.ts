@@ -1,7 +1,6 @@
 import type {
   BulkReviewRequest,
   Order,
-  OrderCounts,
   OrderPage,
   ReviewGroupList,
   ReviewItem,
@@ -44,6 +43,8 @@ export function buildWriteOverlay(writes: readonly OutboxItem[]): WriteOverlay {
   return overlay;
 }
 
+const REOPENED_FIELDS = { status: 'pending', rescheduledTo: null, proofIssue: null } as const;
+
 function applyOrderWrite<Value extends OverlaidOrder>(order: Value, write: OutboxItem): Value {
   switch (write.kind) {
     case 'assignment':
@@ -60,9 +61,9 @@ function applyOrderWrite<Value extends OverlaidOrder>(order: Value, write: Outbo
     case 'bulk_priority':
       return { ...order, priority: write.payload.priority };
     case 'status':
-      return { ...order, status: write.payload.status, rescheduledTo: null };
+      return { ...order, ...REOPENED_FIELDS };
     case 'review':
-      return write.payload.reopen ? { ...order, status: 'pending', rescheduledTo: null } : order;
+      return write.payload.reopen ? { ...order, ...REOPENED_FIELDS } : order;
     default:
       return order;
   }

@@ -28,7 +28,7 @@ export function ChoiceChip({
     <>
       <PillButton
         dropdown
-        label={label}
+        label={value === undefined ? title : label}
         accessibilityLabel={`${title}: ${label}`}
         selected={value !== undefined}
         onPress={() => setIsSheetOpen(true)}

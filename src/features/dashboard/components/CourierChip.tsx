@@ -43,7 +43,7 @@ export function CourierChip({ courier, onChange }: CourierChipProps): ReactEleme
     <>
       <PillButton
         dropdown
-        label={label}
+        label={courier?.name ?? t('scope.courier')}
         accessibilityLabel={`${t('scope.courier')}: ${label}`}
         selected={courier !== undefined}
         onPress={() => setIsPickerOpen(true)}

@@ -15,6 +15,7 @@ import { ResultBar } from './ResultBar';
 
 // The card is not virtualized, and a cycle can have a thousand couriers.
 const PAGE_SIZE = 15;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface CycleBreakdownCardProps {
   title: string;
@@ -28,7 +29,7 @@ export function CycleBreakdownCard({
   groups,
   onGroupPress,
 }: CycleBreakdownCardProps): ReactElement {
-  const { t } = useTranslation('cycles');
+  const { t } = useTranslation(['cycles', 'dashboard']);
   const { formatNumber, formatPercent } = useFormatter();
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -36,29 +37,36 @@ export function CycleBreakdownCard({
   function renderGroup(group: ResultGroup): ReactElement {
     const { id, name, totals } = group;
     const { delivered, total } = computeCycleProgress(totals);
-    const onTimeText = t('onTime', {
-      percent: formatPercent(computePercent(totals.delivered_on_time, total)),
+    const countText = t('dashboard:partOfTotal', {
+      part: formatNumber(delivered),
+      total: formatNumber(total),
     });
+    const percentText = formatPercent(computePercent(delivered, total));
     const resultTexts = ORDER_RESULTS.filter((result) => totals[result] > 0).map(
       (result) => `${t(`result.${result}`)} ${formatNumber(totals[result])}`,
     );
     return (
       <Touchable
         key={id}
-        aria-label={`${name}: ${[onTimeText, ...resultTexts].join(', ')}`}
+        aria-label={`${name}: ${[percentText, ...resultTexts].join(', ')}`}
         onPress={() => onGroupPress(group)}
         style={styles.group}
       >
         <View style={styles.figures}>
           <SplitRow>
             <Typography variant="button">{name}</Typography>
-            <Typography variant="label" weight="bold">
-              {onTimeText}
+            <Typography variant="footnote" color="secondary">
+              {countText} ·{' '}
+              <Typography variant="label" weight="bold">
+                {percentText}
+              </Typography>
             </Typography>
           </SplitRow>
           <ResultBar totals={totals} />
-          <Typography variant="footnote" color="secondary">
-            {t('delivered', { part: formatNumber(delivered), total: formatNumber(total) })}
+          <Typography variant="caption" color="secondary">
+            {resultTexts
+              .map((text) => text.replace(/ (?=\d)/, NO_BREAK_SPACE))
+              .join(`${NO_BREAK_SPACE}· `)}
           </Typography>
         </View>
         <Icon name="chevron-forward" size={16} color="secondary" />

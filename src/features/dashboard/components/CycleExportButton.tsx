@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useFileSharing } from '../../../hooks/useFileSharing';
 import { useSensitiveOperationGuard } from '../../../hooks/useSensitiveOperationGuard';
-import type { CycleScope } from '../../../services/api/supervisionApi';
 import { useUserSession } from '../../../store/UserSessionProvider';
+import type { CycleSelection } from '../../../types/supervisorRoutes';
 
 /** Shares the CSV with one row for each order of `scope`. */
 export function CycleExportButton({
   scope,
   variant,
 }: {
-  scope: CycleScope;
+  scope: CycleSelection['scope'];
   variant: 'primary' | 'text';
 }): ReactElement {
   const { t } = useTranslation('cycles');
@@ -35,7 +35,8 @@ export function CycleExportButton({
     <Button
       variant={variant}
       icon="share-outline"
-      label={t('export.action')}
+      label={t(variant === 'text' ? 'export.shortAction' : 'export.action')}
+      accessibilityLabel={t('export.action')}
       loading={isSharing}
       onPress={() => void exportOrders()}
     />

@@ -33,6 +33,7 @@ export interface DecisionRequest {
   candidates: ReviewCandidate[];
   /** Set for the decision of one card, which can also replace a past decision. */
   item?: ReviewItem;
+  subject?: string;
   /** The selected visits that `candidates` omits. */
   exclusions?: Pick<AcceptancePlan, (typeof EXCLUSION_NAMES)[number]>;
   offersPosition: boolean;
@@ -57,7 +58,7 @@ function ExclusionNotices({ exclusions }: Pick<DecisionRequest, 'exclusions'>): 
 }
 
 function DecisionForm({ request, onConfirm, onCancel }: DecisionDialogProps): ReactElement {
-  const { candidates, decision, draftKey, exclusions, item, offersPosition } = request;
+  const { candidates, decision, draftKey, exclusions, item, offersPosition, subject } = request;
   const { t } = useTranslation(['review', 'common']);
   const { today, formatDistance, formatNumber } = useFormatter();
   const { drafts } = useUserSession().supervision;
@@ -96,12 +97,12 @@ function DecisionForm({ request, onConfirm, onCancel }: DecisionDialogProps): Re
   );
 
   function buildMessage(): string | undefined {
-    if (!item) return isRejection ? t('decision.bulkRejectionMessage') : undefined;
-    const { courierName, receiptNumber, address } = item.snapshot;
-    if (replacedDecision) return t('decision.changeMessage', { receiptNumber });
-    return isRejection
-      ? t('decision.rejectionMessage', { courierName, receiptNumber })
-      : `${receiptNumber} · ${address}`;
+    if (!isRejection && !replacedDecision) return subject;
+    if (!item) return [subject, t('decision.bulkRejectionMessage')].filter(Boolean).join('\n');
+    const { courierName, receiptNumber } = item.snapshot;
+    return replacedDecision
+      ? t('decision.changeMessage', { receiptNumber })
+      : t('decision.rejectionMessage', { courierName, receiptNumber });
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReviewFilter, ReviewGroup } from '@constancia/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter';
 import { listCandidates } from '../../../services/supervision/reviewCandidates';
 import { useProfile } from '../../../store/sessionHooks';
 import type { ReviewDecisions } from '../hooks/useReviewDecisions';
@@ -28,6 +29,7 @@ export function GroupCard({
   selection: { selectedIds, toggleVisits },
 }: GroupCardProps): ReactElement {
   const { t } = useTranslation(['review', 'common']);
+  const { formatDay } = useFormatter();
   const navigation = useNavigation();
   const { readOnly } = useProfile();
   const getBadge = useCauseBadge();
@@ -45,13 +47,14 @@ export function GroupCard({
       const label = t('common:reviewState.pending');
       return <DecisionMarker icon="hourglass-outline" tone="warning" label={label} />;
     }
+    const subject = `${getBadge(cause).label} · ${group.courierName} · ${formatDay(date)}`;
     const candidates = listCandidates([group], []);
     return (
       <DecisionButtons
         compact
         visits={candidates}
-        subject={`${getBadge(cause).label}, ${group.courierName}`}
-        onDecide={(decision) => decisions.decideCandidates(candidates, decision)}
+        subject={subject}
+        onDecide={(decision) => decisions.decideCandidates(candidates, decision, subject)}
       />
     );
   }

@@ -12,6 +12,7 @@ import { formatZoneNames } from '../../../services/supervision/teamMembers';
 import { usePlatform } from '../../../store/PlatformContext';
 import { useProfile } from '../../../store/sessionHooks';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { clusterPoints } from '../pointClusters';
 import { useCauseBadge } from './ReviewBadges';
 
 const MAP_HEIGHTS = { card: 128, detail: 188 };
@@ -29,7 +30,11 @@ function GroupMap({ group, height }: { group: ReviewGroup; height: number }): Re
         accessibilityLabel={t('group.map')}
         bounds={computePinBounds(group.points)}
         zones={zones.filter(({ id }) => group.zoneIds.includes(id))}
-        pins={group.points.map((point, index) => ({ ...point, id: String(index), color }))}
+        pins={clusterPoints(group.points).map((point, index) => ({
+          ...point,
+          id: String(index),
+          color,
+        }))}
       />
     </View>
   );
@@ -83,7 +88,7 @@ export function GroupSummary({ group, variant, selectionIcon }: GroupSummaryProp
             )}
           </View>
         )}
-        {variant === 'detail' && points.length > 0 && points.length < count && (
+        {points.length > 0 && points.length < count && (
           <IconText icon="map-outline" text={t('group.sample', { count: points.length })} />
         )}
         {group.hasIntegritySignal && (

@@ -6,6 +6,7 @@ import type { ButtonAction } from '../../../components/Button';
 import { CardList, type CardListProps } from '../../../components/CardList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import type { LiveResult } from '../../../hooks/useLiveQuery';
 import type { StableRow, StableRows } from '../../../hooks/useStableRows';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -57,11 +58,19 @@ export function ReviewRowList({
   const { t } = useTranslation('review');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { selectedIds, replaceSelection } = selection;
+
+  function updateList(): void {
+    resetRows();
+    result.retry();
+  }
 
   function getAction(): ButtonAction | undefined {
     if (!selectedIds) {
-      return isOutdated ? { label: t('updateList'), onPress: resetRows } : defaultAction;
+      // With large text, an action that appeared later would wrap the label and move every card.
+      const offersUpdate = isOutdated || (isTextLarge && !defaultAction);
+      return offersUpdate ? { label: t('updateList'), onPress: updateList } : defaultAction;
     }
     const allIds = allCandidates?.map(({ id }) => id);
     if (!allIds) return undefined;
@@ -91,10 +100,7 @@ export function ReviewRowList({
         keyExtractor={({ key }) => key}
         getItemType={({ item }) => ('visit' in item ? getReviewCardType(item) : 'group')}
         renderItem={({ item }) => renderRow(item)}
-        onRefresh={() => {
-          resetRows();
-          result.retry();
-        }}
+        onRefresh={updateList}
         ListHeaderComponent={
           <View style={styles.header}>
             {header}

@@ -42,13 +42,11 @@ export function ReviewSummary({
             ? t('card.rescheduledTo', { date: formatter.formatDate(visit.rescheduledTo) })
             : t('card.orderRejected'),
         ];
-  const explanation = [
+  const explanations = [
     visit.kind === 'incident' && visit.note,
     ...listOtherReasons(visit).map((reason) => explainReviewReason(reason, item, { t, formatter })),
     explainAcceptance(item, { t, formatter }),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ].filter(Boolean);
 
   return (
     <View style={styles.summary}>
@@ -68,14 +66,20 @@ export function ReviewSummary({
             {snapshot.address}
           </Typography>
           <Typography variant="footnote" color="secondary">
-            {[snapshot.receiptNumber, snapshot.courierName, ...facts].filter(Boolean).join(' · ')}
+            {[snapshot.receiptNumber, snapshot.courierName, ...facts]
+              .filter(Boolean)
+              .join(`${NO_BREAK_SPACE}· `)}
           </Typography>
         </View>
         {photoPath !== undefined && <PhotoThumbnail path={photoPath} size={THUMBNAIL_SIZE} />}
       </View>
-      {explanation !== '' && (
+      {explanations.length > 0 && (
         <View style={styles.explanation}>
-          <Typography variant="small">{explanation}</Typography>
+          {explanations.map((text, index) => (
+            <Typography key={index} variant="small">
+              {text}
+            </Typography>
+          ))}
         </View>
       )}
       {visit.reviewState !== 'pending' && (
@@ -91,6 +95,7 @@ const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
   time: { maxWidth: '40%', paddingTop: 2 },
   identity: { flex: 1 },
   explanation: {
+    gap: 6,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,

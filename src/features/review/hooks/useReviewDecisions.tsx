@@ -19,7 +19,8 @@ type Decision = DecisionInput['decision'];
 export interface ReviewDecisions {
   /** Accepts at once when there is nothing to ask. Otherwise it opens the dialog. */
   decideItem: (item: ReviewItem, decision: Decision) => void;
-  decideCandidates: (candidates: ReviewCandidate[], decision: Decision) => void;
+  /** `subject` names the group in the dialog and the toast. */
+  decideCandidates: (candidates: ReviewCandidate[], decision: Decision, subject?: string) => void;
   /** The screen renders this once, outside any recycled list row. */
   dialog: ReactNode;
 }
@@ -44,7 +45,7 @@ export function useReviewDecisions(onDecided: (request: DecisionRequest) => void
         count,
         total: formatNumber(count),
       }),
-      subject: item && `${item.snapshot.receiptNumber} · ${item.snapshot.customerName}`,
+      subject: request.subject,
       isSensitive: true,
     });
     if (!isQueued) return;
@@ -62,19 +63,21 @@ export function useReviewDecisions(onDecided: (request: DecisionRequest) => void
       const candidates = [buildVisitCandidate(item.visit)];
       const offersPosition = canVerifyPosition(candidates, decision);
       const draftKey = `${decision}/${item.visit.id}`;
-      const request = { decision, candidates, item, offersPosition, draftKey };
+      const subject = `${item.snapshot.receiptNumber} · ${item.snapshot.customerName}`;
+      const request = { decision, candidates, item, subject, offersPosition, draftKey };
       if (decision === 'rejected' || item.visit.reviewState !== 'pending' || offersPosition) {
         setOpenRequest(request);
       } else {
         void submitDecision(request, { decision });
       }
     },
-    decideCandidates(selected, decision) {
+    decideCandidates(selected, decision, subject) {
       const plan = decision === 'accepted' ? planAcceptance(selected, profile) : undefined;
       const candidates = plan?.accepted ?? selected;
       setOpenRequest({
         decision,
         candidates,
+        subject,
         exclusions: plan,
         offersPosition: canVerifyPosition(candidates, decision),
         draftKey: `${decision}/bulk/${selected[0]?.id}`,

@@ -51,6 +51,17 @@ function listMatchRows({ certifiedVisits, customers, orders }: SearchMatches): T
   ];
 }
 
+/** An exact match is found at any date. */
+function hasExactMatch(
+  { certifiedVisits, customers, orders }: SearchMatches,
+  text: string,
+): boolean {
+  return (
+    certifiedVisits.length + customers.length > 0 ||
+    orders[0]?.receiptNumber.toUpperCase() === text.toUpperCase()
+  );
+}
+
 export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation(['team', 'common']);
   const { formatDateTime } = useFormatter();
@@ -66,7 +77,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>): ReactElement
   const scope = allDatesText === text ? 'all' : 'recent';
   const search = useTeamSearch(text, scope);
   const matches = search.data;
-  const isFreeText = matches && matches.customers.length + matches.certifiedVisits.length === 0;
+  const isFreeText = matches && !hasExactMatch(matches, text);
 
   const couriers = team.data && sortCouriersByUrgency(filterCouriersByName(team.data, text), clock);
   const courierRows = useStableRows(couriers, ({ id }) => id, text).rows;
