@@ -6,7 +6,7 @@ import { COLORS, createRowBox, drawText, LABEL_STYLE, TONES, type Box } from './
 
 const TILE_GAP = 8;
 const TILE_RADIUS = 6;
-const MAX_TILE_HEIGHT = 190;
+const MAX_TILE_HEIGHT = 164;
 const EMPTY_TILE_HEIGHT = 56;
 const CAPTION_HEIGHT = 22;
 const CHECKSUM_ROW_HEIGHT = 11;

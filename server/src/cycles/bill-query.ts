@@ -11,7 +11,7 @@ import {
 import { and, desc, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/client';
-import { buildIsoString, buildJsonObject } from '../database/expressions';
+import { buildIsoString } from '../database/expressions';
 import { orders } from '../database/schema/orders';
 import { customers, users, zones } from '../database/schema/organization';
 import { recordRevisions } from '../database/schema/revisions';
@@ -137,17 +137,19 @@ export const BILL_COLUMNS = {
   incidentReason: visit.reason,
 } satisfies Record<keyof Bill, SQLWrapper>;
 
-export const BILL_JSON = buildJsonObject<Bill>(BILL_COLUMNS);
+/** The select list whose rows are `Bill`s. */
+export const BILL_SELECTION = sql.join(
+  Object.entries(BILL_COLUMNS).map(([field, column]) => sql`${column} as ${sql.identifier(field)}`),
+  sql`, `,
+);
 
 /** `condition` must select few orders. They are listed by descending due date. */
 export async function listBills(
   executor: QueryExecutor,
   condition: SQL | undefined,
 ): Promise<Bill[]> {
-  const rows = await executor
-    .select({ bill: BILL_JSON })
-    .from(BILL_SOURCE)
-    .where(condition)
-    .orderBy(desc(orders.dueDate), desc(orders.createdAt), orders.id);
-  return rows.map(({ bill }) => bill);
+  const { rows } = await executor.execute<Bill>(sql`
+    select ${BILL_SELECTION} from ${BILL_SOURCE} where ${condition}
+    order by ${orders.dueDate} desc, ${orders.createdAt} desc, ${orders.id}`);
+  return rows;
 }

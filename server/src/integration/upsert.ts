@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { insertRows, updateRows, type TableWithId } from '../database/bulk-write';
 import { buildAnyCondition } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
-import { storeRevisions, type EntityName } from '../orders/record-revisions';
+import { insertRevisions, type EntityName } from '../orders/record-revisions';
 import type { Batch, BatchContext } from './batch';
 
 interface Identified {
@@ -89,14 +89,17 @@ export async function writeUpserts<Table extends TableWithId>(
   table: Table,
   { entityName, newRows, updates }: Upserts<Table>,
 ): Promise<BatchResult> {
-  const changedFields = new Set(updates.flatMap(({ changes }) => Object.keys(changes)));
-  const updatedRows = updates.map(({ stored, changes }) => ({ ...stored, ...changes }));
-  await insertRows(transaction, table, newRows);
-  await updateRows(transaction, table, [...changedFields], updatedRows);
-
-  await storeRevisions(transaction, entityName, updates, now);
-
   const at = now.toISOString();
+  const revisedIds = new Set(await insertRevisions(transaction, entityName, updates, now));
+  const changedFields = new Set(updates.flatMap(({ changes }) => Object.keys(changes)));
+  const updatedRows = updates.map(({ stored, changes }) => ({
+    ...stored,
+    ...changes,
+    ...(revisedIds.has(stored.id) && { revisedAt: at }),
+  }));
+  await insertRows(transaction, table, newRows);
+  await updateRows(transaction, table, [...changedFields, 'revisedAt'], updatedRows);
+
   const apiKeyName = caller.id;
   await insertRows(transaction, auditEntries, [
     ...newRows.map(({ id }) => ({

@@ -36,10 +36,6 @@ export function isPointInZone(point: Coordinates, zone: ZoneArea): boolean {
   return booleanPointInPolygon([point.lng, point.lat], getZoneGeometry(zone));
 }
 
-export function isPointInPolygon(point: Coordinates, polygon: Polygon): boolean {
-  return isPointInZone(point, { polygon });
-}
-
 /** Returns each part of the zone as its outer ring followed by its holes. */
 export function listZoneParts({ polygon, geometry }: ZoneArea): Coordinates[][][] {
   if (!geometry) return [[polygon.map(([lat, lng]) => ({ lat, lng }))]];
