@@ -100,7 +100,7 @@ INSERT INTO instance_marker DEFAULT VALUES;--> statement-breakpoint
 ALTER TABLE orders ADD CONSTRAINT orders_qr_value_unique EXCLUDE USING hash (qr_value WITH =);--> statement-breakpoint
 -- Stored codes take the canonical form, unless that would make two of them equal.
 UPDATE orders SET qr_value = candidate.code FROM (
-  SELECT DISTINCT ON (code) id, code FROM (SELECT id, qr_value, btrim(regexp_replace(btrim(regexp_replace(qr_value, '[\x01-\x1f\x7f]', '', 'g')), '^\]Q[0-9]', '')) AS code FROM orders WHERE qr_value ~ '[\x01-\x1f\x7f]|^\]Q[0-9]') AS stored
+  SELECT DISTINCT ON (code) id, code FROM (SELECT id, qr_value, btrim(regexp_replace(btrim(regexp_replace(qr_value, '[\x01-\x1f\x7f]', '', 'g')), '^\][A-Za-z][0-9]', '')) AS code FROM orders WHERE qr_value ~ '[\x01-\x1f\x7f]|^\][A-Za-z][0-9]') AS stored
   WHERE code <> '' AND NOT EXISTS (SELECT FROM orders AS other WHERE other.qr_value = stored.code) ORDER BY code, id) AS candidate
 WHERE orders.id = candidate.id;--> statement-breakpoint
 -- Coordinates at 0,0 or over 20 km outside the zone are moved to a revision that no visit reads.

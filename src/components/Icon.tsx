@@ -14,7 +14,9 @@ interface IconProps {
 }
 
 // App loads the font once, where the library's component would check it on every mount.
-const getGlyph = (name: IconName): string => String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+// `name` is undefined when it was looked up by a value that only a newer server knows.
+const getGlyph = (name: IconName = 'help-circle-outline'): string =>
+  String.fromCodePoint(Number(Ionicons.glyphMap[name]));
 
 /** Icons are decorative: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
