@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path, Text } from 'react-native-svg';
+import { useStore } from 'zustand';
 import type { MapProjection, ScreenPoint } from '../../src/components/map/mapProjection';
 import { SchematicMap } from '../../src/components/map/SchematicMap';
 import type { MapViewProps } from '../../src/platform/views';
@@ -12,6 +13,7 @@ import {
   isParkBlock,
   type GridPoint,
 } from '../seed/street-grid';
+import { deviceSettings } from './deviceSettings';
 
 const AXES = ['row', 'column'] as const;
 // Detail appears as the size of a block on the screen reaches these values.
@@ -130,5 +132,6 @@ function StreetLayer({ projection }: { projection: MapProjection }): ReactElemen
 
 /** The map stand-in: the app's schematic map over the street grid of the seed's addresses. */
 export function StreetMap(props: MapViewProps): ReactElement {
-  return <SchematicMap {...props} BackgroundLayer={StreetLayer} />;
+  const hasStreetMap = useStore(deviceSettings, (settings) => settings.hasStreetMap);
+  return <SchematicMap {...props} BackgroundLayer={hasStreetMap ? StreetLayer : undefined} />;
 }

@@ -22,6 +22,8 @@ export interface DeviceSettings {
   /** `viewfinder` opens the app's own camera, as on Android. The others answer at once. */
   photoResult: 'captured' | 'cancelled' | 'viewfinder';
   isStorageFull: boolean;
+  /** Without streets, the map is that of an Android build with no Google Maps key. */
+  hasStreetMap: boolean;
   /** The system's text size, where 2 is 200 %. */
   fontScale: number;
   /** How far the inactivity lock's clock runs ahead of the real one. */
@@ -45,6 +47,7 @@ export const deviceSettings = createStore<DeviceSettings>()(
       camera: 'simulated',
       photoResult: 'captured',
       isStorageFull: false,
+      hasStreetMap: true,
       fontScale: 1,
       idleOffsetMs: 0,
       clockOffsetMs: 0,

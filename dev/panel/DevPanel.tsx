@@ -86,6 +86,15 @@ export function DevPanel({ simulator, onAction }: DevPanelProps): ReactElement {
         />
         <SettingGroup
           simulator={simulator}
+          label="Map"
+          setting="hasStreetMap"
+          options={[
+            [true, 'Streets'],
+            [false, 'No tiles'],
+          ]}
+        />
+        <SettingGroup
+          simulator={simulator}
           label="Storage"
           setting="isStorageFull"
           options={[

@@ -11,6 +11,7 @@ export interface PushChannel {
 export interface PushChannelOptions {
   token: string;
   deviceId: string;
+  appVersion: string;
   /** Messages sent while disconnected are not replayed: catch up on each `true`. */
   onConnectionChange(isConnected: boolean): void;
   onUnauthorized(): void;

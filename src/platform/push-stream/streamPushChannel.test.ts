@@ -37,6 +37,7 @@ function createChannel() {
   const channel = createStreamPushChannel(fetchStream, 'https://api.invalid', {
     token: 'secret',
     deviceId: 'device-1',
+    appVersion: '2.0.0',
     onConnectionChange: (isConnected) => connectionStates.push(isConnected),
     onUnauthorized,
   });
@@ -57,7 +58,10 @@ describe('createStreamPushChannel', () => {
 
     expect(messages).toEqual([NOTIFICATION_MESSAGE]);
     expect(fetchStream.mock.calls).toMatchObject([
-      ['https://api.invalid/notifications/stream', { headers: { Authorization: 'Bearer secret' } }],
+      [
+        'https://api.invalid/notifications/stream',
+        { headers: { Authorization: 'Bearer secret', 'X-App-Version': '2.0.0' } },
+      ],
     ]);
   });
 

@@ -1,4 +1,5 @@
 import {
+  APP_VERSION_HEADER,
   DEVICE_ID_HEADER,
   PUSH_HEARTBEAT_INTERVAL_MS,
   pushMessageSchema,
@@ -69,6 +70,7 @@ export function createStreamPushChannel(
           Accept: 'text/event-stream',
           Authorization: `Bearer ${options.token}`,
           [DEVICE_ID_HEADER]: options.deviceId,
+          [APP_VERSION_HEADER]: options.appVersion,
         },
         signal: connection.signal,
       });
