@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
-import { insertRows, updateRows, type TableWithId } from '../database/bulk-write';
+import { insertRows, type TableWithId } from '../database/bulk-write';
 import { getFirstRow, type QueryExecutor } from '../database/client';
 import { buildJsonObject } from '../database/expressions';
 import { orders } from '../database/schema/orders';
@@ -93,12 +93,4 @@ export async function insertRevisions(
   });
   await insertRows(transaction, recordRevisions, rows);
   return rows.map(({ entityId }) => entityId);
-}
-
-export async function storeRevisions(
-  ...[transaction, entityName, updates, now]: Parameters<typeof insertRevisions>
-): Promise<void> {
-  const ids = await insertRevisions(transaction, entityName, updates, now);
-  const revisedRows = ids.map((id) => ({ id, revisedAt: now.toISOString() }));
-  await updateRows(transaction, TABLES[entityName], ['revisedAt'], revisedRows);
 }

@@ -4,6 +4,7 @@ import {
   MAX_HEAT_CELL_COUNT,
   MAX_OUT_OF_ZONE_POINT_COUNT,
   METERS_PER_DEGREE_LATITUDE,
+  type Coordinates,
   type HeatMap,
   type HeatMapQuery,
   type MapBounds,
@@ -13,7 +14,7 @@ import {
 } from '@constancia/domain';
 import { and, between, count, desc, max, min, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
-import { getFirstRow, type QueryExecutor } from '../database/client';
+import type { QueryExecutor } from '../database/client';
 import { buildJsonObject } from '../database/expressions';
 import { zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
@@ -30,6 +31,8 @@ const WORLD_BOUNDS: MapBounds = { south: -90, west: -180, north: 90, east: 180 }
 // Arithmetic on a stored coordinate as small as 5e-324 underflows. The two operations round it to 0.
 const LATITUDE = sql<number>`(${visits.lat} + 1e-20 - 1e-20)`;
 const LONGITUDE = sql<number>`(${visits.lng} + 1e-20 - 1e-20)`;
+
+const IS_OUT_OF_ZONE = sql`${visits.outOfZone}`;
 
 const VISIT_BOUNDS_JSON = buildJsonObject<MapBounds>({
   south: min(visits.lat),
@@ -68,34 +71,39 @@ function buildGrid(
     ((east - west) * longitudeScale) / cellsPerSide,
     MIN_CELL_SIZE_M / METERS_PER_DEGREE_LATITUDE,
   );
+  // A delivery that a redrawn zone has left outside the region goes into the nearest cell.
+  const buildIndex = (degrees: SQL, size: number, start: number, end: number): SQL =>
+    sql`least(greatest(floor(${degrees} / ${size})::int, ${Math.floor(start / size)}), ${Math.floor(end / size)})`;
   return {
-    row: sql`floor(${LATITUDE} / ${cellHeight})::int`,
-    column: sql`floor(${LONGITUDE} / ${cellHeight / longitudeScale})::int`,
+    row: buildIndex(LATITUDE, cellHeight, south, north),
+    column: buildIndex(LONGITUDE, cellHeight / longitudeScale, west, east),
     cellSizeM: cellHeight * METERS_PER_DEGREE_LATITUDE,
   };
 }
 
-async function measureExtent(
+/** Returns the zones' outlines, and the corners of the box around the out-of-zone deliveries. */
+async function listExtentPoints(
   executor: QueryExecutor,
   zoneCondition: SQL | undefined,
   deliveryCondition: SQL | undefined,
-): Promise<Pick<HeatMap, 'extent' | 'totalDeliveryCount'>> {
+): Promise<Coordinates[]> {
   const [zoneRows, deliveryRows] = await Promise.all([
     executor.select({ polygon: zones.polygon }).from(zones).where(zoneCondition),
     executor
-      .select({ totalDeliveryCount: count(), bounds: VISIT_BOUNDS_JSON })
+      .select({ bounds: VISIT_BOUNDS_JSON })
       .from(visits)
-      .where(deliveryCondition),
+      .where(and(deliveryCondition, IS_OUT_OF_ZONE))
+      .having(sql`count(*) > 0`),
   ]);
-  const { totalDeliveryCount, bounds } = getFirstRow(deliveryRows);
   const points = listPolygonPoints(zoneRows);
-  if (totalDeliveryCount > 0) {
+  for (const { bounds } of deliveryRows) {
     points.push({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east });
   }
-  return {
-    totalDeliveryCount,
-    extent: points.length > 0 ? computeBounds(points, EXTENT_MARGIN_M) : WORLD_BOUNDS,
-  };
+  return points;
+}
+
+function computeExtent(points: Coordinates[]): MapBounds {
+  return points.length > 0 ? computeBounds(points, EXTENT_MARGIN_M) : WORLD_BOUNDS;
 }
 
 export async function buildHeatMap(
@@ -106,9 +114,10 @@ export async function buildHeatMap(
 ): Promise<HeatMap> {
   const deliveryCondition = buildDeliveryCondition(caller, query, today);
   const zoneCondition = buildZoneCondition(zones.id, caller, query.zone);
-  const totals = await measureExtent(executor, zoneCondition, deliveryCondition);
-  const region = { ...totals.extent, ...query };
-  const condition = and(deliveryCondition, buildRegionCondition(region));
+  const extentPoints = await listExtentPoints(executor, zoneCondition, deliveryCondition);
+  const region = { ...computeExtent(extentPoints), ...query };
+  const hasEdges = (query.south ?? query.west ?? query.north ?? query.east) !== undefined;
+  const condition = and(deliveryCondition, hasEdges ? buildRegionCondition(region) : undefined);
   const { row, column, cellSizeM } = buildGrid(region, MAX_HEAT_CELL_COUNT);
   const pinGrid = buildGrid(region, MAX_OUT_OF_ZONE_POINT_COUNT);
 
@@ -124,7 +133,7 @@ export async function buildHeatMap(
     .where(sql`${condition} offset 0`)
     .as('points');
 
-  const [cells, outOfZonePoints] = await Promise.all([
+  const [cells, outOfZonePoints, totalDeliveryCount] = await Promise.all([
     executor
       .select({
         lat: sql<number>`sum(${points.lat}) / count(*)`,
@@ -142,14 +151,17 @@ export async function buildHeatMap(
         bounds: VISIT_BOUNDS_JSON,
       })
       .from(visits)
-      .where(and(condition, sql`${visits.outOfZone}`))
+      .where(and(condition, IS_OUT_OF_ZONE))
       .groupBy(pinGrid.row, pinGrid.column),
+    hasEdges ? executor.$count(visits, deliveryCondition) : null,
   ]);
+  const deliveryCount = cells.reduce((total, cell) => total + cell.count, 0);
   return {
-    ...totals,
+    extent: computeExtent([...extentPoints, ...cells]),
     cells,
     cellSizeM,
-    deliveryCount: cells.reduce((total, cell) => total + cell.count, 0),
+    deliveryCount,
+    totalDeliveryCount: totalDeliveryCount ?? deliveryCount,
     outOfZonePoints,
   };
 }
@@ -174,7 +186,7 @@ export async function listOutOfZoneDeliveries(
       and(
         buildDeliveryCondition(caller, query, today),
         buildRegionCondition({ ...WORLD_BOUNDS, ...query }),
-        sql`${visits.outOfZone}`,
+        IS_OUT_OF_ZONE,
         position && sql`(${visits.occurredAt}, ${visits.id}) < (${position[0]}, ${position[1]})`,
       ),
     )

@@ -4,10 +4,10 @@ import {
   MAX_POSTGRES_INTEGER,
   type TeamMember,
 } from '@constancia/domain';
-import { and, count, desc, eq, lte, max, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, lte, max, min, or, sql, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import type { QueryExecutor } from '../database/client';
-import { buildAnyCondition, countWhere } from '../database/expressions';
+import { buildIsoString, buildJsonObject, countWhere } from '../database/expressions';
 import { deviceStatuses } from '../database/schema/devices';
 import { orders } from '../database/schema/orders';
 import { users } from '../database/schema/organization';
@@ -37,7 +37,7 @@ interface TeamTime {
   timeZone: string;
 }
 
-type CourierRow = { firstVisitAt: string | null } & Pick<
+type Courier = Pick<
   TeamMember,
   | 'id'
   | 'name'
@@ -53,8 +53,11 @@ function listCouriers(
   executor: QueryExecutor,
   caller: Caller,
   { today, timeZone }: TeamTime,
-  openOrderHolderIds: string[],
-): Promise<CourierRow[]> {
+): Promise<{ courier: Courier; firstVisitAt: string | null }[]> {
+  const openOrderHolderIds = executor
+    .selectDistinct({ id: orders.courierId })
+    .from(orders)
+    .where(and(buildZoneCondition(orders.zoneId, caller), IS_OPEN_ORDER));
   const recentVisits = executor
     .select({ zoneId: visits.zoneId, occurredAt: visits.occurredAt })
     .from(visits)
@@ -94,21 +97,23 @@ function listCouriers(
     .as('devices');
   return executor
     .select({
-      id: users.id,
-      name: users.name,
-      active: IS_ACTIVE_COURIER,
-      zoneIds: users.zoneIds,
-      dailyGoal: users.dailyGoal,
-      lastActivityAt: lastVisit.occurredAt,
-      firstVisitAt: firstVisit.occurredAt,
-      lastContactAt: devices.lastContactAt,
-      unsentCount: devices.unsentCount,
+      courier: buildJsonObject<Courier>({
+        id: users.id,
+        name: users.name,
+        active: IS_ACTIVE_COURIER,
+        zoneIds: users.zoneIds,
+        dailyGoal: users.dailyGoal,
+        lastActivityAt: buildIsoString(lastVisit.occurredAt),
+        lastContactAt: buildIsoString(devices.lastContactAt),
+        unsentCount: devices.unsentCount,
+      }),
+      firstVisitAt: buildIsoString(firstVisit.occurredAt),
     })
     .from(users)
     .leftJoinLateral(lastVisit, sql`true`)
     .crossJoinLateral(firstVisit)
     .crossJoinLateral(devices)
-    .where(or(buildTeamCondition(caller), buildAnyCondition(users.id, openOrderHolderIds)))
+    .where(or(buildTeamCondition(caller), inArray(users.id, openOrderHolderIds)))
     .orderBy(users.name, users.id);
 }
 
@@ -119,7 +124,8 @@ export async function listTeam(
 ): Promise<TeamMember[]> {
   const { now, today } = time;
   const orderCondition = buildZoneCondition(orders.zoneId, caller);
-  const [progress, openRows, outcomeRows] = await Promise.all([
+  const [couriers, progress, openRows, outcomeRows] = await Promise.all([
+    listCouriers(executor, caller, time),
     countProgress(executor, {
       groupBy: 'courierId',
       orderCondition,
@@ -129,11 +135,9 @@ export async function listTeam(
     executor
       .select({
         courierId: orders.courierId,
-        counts: {
-          openCount: count(),
-          overdueCount: countWhere(buildOverdueCondition(today)),
-          remainingCount: countWhere(lte(orders.scheduledDate, today)),
-        },
+        openCount: count(),
+        overdueCount: countWhere(buildOverdueCondition(today)),
+        remainingCount: countWhere(lte(orders.scheduledDate, today)),
       })
       .from(orders)
       .where(and(orderCondition, IS_OPEN_ORDER))
@@ -156,20 +160,21 @@ export async function listTeam(
       )
       .groupBy(visits.courierId),
   ]);
-  const openCountsByCourierId = new Map(openRows.map((row) => [row.courierId, row.counts]));
+  const openCountsByCourierId = new Map(openRows.map((row) => [row.courierId, row]));
   const outcomesByCourierId = new Map(outcomeRows.map((row) => [row.courierId, row]));
-  const couriers = await listCouriers(executor, caller, time, [...openCountsByCourierId.keys()]);
 
-  return couriers.map(({ firstVisitAt, ...courier }) => {
-    const openCounts = openCountsByCourierId.get(courier.id) ?? NO_OPEN_ORDERS;
+  // No spreads, which take V8 several times as long for a thousand couriers.
+  return couriers.map(({ courier, firstVisitAt }) => {
+    const { openCount, overdueCount, remainingCount } =
+      openCountsByCourierId.get(courier.id) ?? NO_OPEN_ORDERS;
     const outcomes = outcomesByCourierId.get(courier.id) ?? NO_OUTCOMES;
-    const pace = { firstVisitAt, ...outcomes, ...openCounts };
-    return {
-      ...courier,
-      ...openCounts,
-      ...computeProductivity(outcomes, courier.dailyGoal),
+    const pace = { firstVisitAt, visitCount: outcomes.visitCount, remainingCount };
+    return Object.assign(courier, computeProductivity(outcomes, courier.dailyGoal), {
+      openCount,
+      overdueCount,
+      remainingCount,
       progress: progress.getGroupProgress(courier.id),
       estimatedFinishAt: courier.active ? estimateFinishTime(pace, now) : null,
-    };
+    });
   });
 }

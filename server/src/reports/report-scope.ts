@@ -10,7 +10,7 @@ import { orders } from '../database/schema/orders';
 import { zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { createValidationError } from '../http/problem';
-import { buildSnapshotText, buildVisitScopeCondition } from '../visits/visit-expressions';
+import { buildCreditCondition, buildSnapshotText } from '../visits/visit-expressions';
 
 export interface ReportScope {
   period: DateRange;
@@ -39,7 +39,10 @@ function resolveReportPeriod(query: Partial<DateRange>, today: string): DateRang
 export function resolveReportScope(caller: Caller, query: ReportQuery, today: string): ReportScope {
   const { zone, courier, contractor } = query;
   const period = resolveReportPeriod(query, today);
-  const visitCondition = buildVisitScopeCondition(caller, query);
+  const visitCondition = and(
+    buildZoneCondition(visits.zoneId, caller, zone),
+    buildCreditCondition(query),
+  );
   return {
     period,
     orderCondition: and(

@@ -167,6 +167,15 @@ describe('GET /reports/heat-map', () => {
     );
   });
 
+  it('counts the deliveries that a redrawn zone has left behind', async () => {
+    const polygon = JSON.stringify(team.zone.polygon.map(([lat, lng]) => [lat - 1, lng]));
+    await queryRows('update zones set polygon = $1 where id = $2', [polygon, team.zone.id]);
+
+    const { deliveryCount, extent } = await getBody('/reports/heat-map');
+
+    expect([deliveryCount, extent.north > -12.085]).toEqual([2, true]);
+  });
+
   it('counts deliveries at the extremes of the coordinate range', async () => {
     await deliverOrder({}, { lat: 90, lng: 180 });
     await queryRows('update visits set lat = 5e-324 where zone_id = $1 and lat = -12.1', [

@@ -13,7 +13,7 @@ import {
   type ReviewGroupList,
 } from '@constancia/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Caller } from '../auth/caller';
+import { buildZoneCondition, type Caller } from '../auth/caller';
 import { getFirstRow, type QueryExecutor } from '../database/client';
 import { buildJsonObject } from '../database/expressions';
 import { visits } from '../database/schema/visits';
@@ -68,10 +68,14 @@ export async function listReviewGroups(
   caller: Caller,
   filter: ReviewFilter,
 ): Promise<ReviewGroupList> {
-  const condition = and(IS_PENDING_REVIEW, buildReviewCondition(caller, filter));
+  const condition = and(
+    IS_PENDING_REVIEW,
+    buildZoneCondition(visits.zoneId, caller, filter.zone),
+    buildReviewCondition(filter),
+  );
   const [rows, counts] = await Promise.all([
     executor
-      .select({ visit: GROUPED_VISIT_JSON, totalCount: sql`count(*) over ()`.mapWith(Number) })
+      .select({ visit: GROUPED_VISIT_JSON })
       .from(visits)
       .where(and(condition, filter.kind && eq(visits.kind, filter.kind)))
       .orderBy(
@@ -86,9 +90,10 @@ export async function listReviewGroups(
     rows.map(({ visit }) => visit),
     ({ kind, cause, courierId, date }) => String([kind, cause, courierId, date]),
   );
+  const totalCount = filter.kind ? counts[filter.kind] : counts.delivery + counts.incident;
   return {
     items: [...groups.values()].map(summarizeGroup),
-    omittedCount: (rows[0]?.totalCount ?? 0) - rows.length,
+    omittedCount: Math.max(0, totalCount - MAX_GROUPED_VISIT_COUNT),
     counts,
   };
 }

@@ -24,7 +24,7 @@ import { serializeVisit } from '../visits/serialize-visit';
 import { buildVisitAccessCondition } from '../visits/visit-access';
 import {
   ALL_REASONS,
-  buildVisitScopeCondition,
+  buildCreditCondition,
   IS_PENDING_REVIEW,
   REVIEW_CAUSE,
 } from '../visits/visit-expressions';
@@ -103,11 +103,11 @@ export async function readReviewItem(
   return item;
 }
 
-/** Applies every filter except `kind`. */
-export function buildReviewCondition(caller: Caller, filter: ReviewFilter): SQL | undefined {
+/** Applies every filter except `kind` and `zone`. */
+export function buildReviewCondition(filter: ReviewFilter): SQL | undefined {
   const { reason, cause, date, outOfZone } = filter;
   return and(
-    buildVisitScopeCondition(caller, filter),
+    buildCreditCondition(filter),
     reason && sql`${ALL_REASONS} && ${sql.param(reason)}::text[]`,
     cause && inArray(REVIEW_CAUSE, cause),
     date === undefined ? undefined : eq(visits.businessDate, date),
@@ -138,9 +138,10 @@ export async function listReviews(
   const { condition, timeColumn, direction, operator } = LIST_DEFINITIONS[query.state];
   const position = decodeCursor(query.cursor, visitPositionSchema);
   const orderBy = [direction(timeColumn), direction(visits.id)];
-  const listCondition = and(condition, buildReviewCondition(caller, query));
   const countedCondition = and(
-    listCondition,
+    condition,
+    buildZoneCondition(visits.zoneId, caller, query.zone),
+    buildReviewCondition(query),
     query.state === 'decided'
       ? gte(timeColumn, addCalendarDays(today, -DECIDED_COUNT_DAYS))
       : undefined,
@@ -152,7 +153,8 @@ export async function listReviews(
     .where(
       and(
         eq(visits.zoneId, zones.id),
-        listCondition,
+        condition,
+        buildReviewCondition(query),
         query.kind && eq(visits.kind, query.kind),
         position && sql`(${timeColumn}, ${visits.id}) ${operator} (${position[0]}, ${position[1]})`,
       ),

@@ -6,7 +6,6 @@ import {
   type VisitSnapshot,
 } from '@constancia/domain';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { buildZoneCondition, type Caller } from '../auth/caller';
 import { visits } from '../database/schema/visits';
 
 // Literal values, so that the planner can match the partial indexes.
@@ -22,21 +21,24 @@ export const IS_SNAPSHOT_VISIBLE_TO_COURIER = sql<boolean>`(${visits.reviewState
 /** The review reasons, followed by an incident's own reason. */
 export const ALL_REASONS = sql`array_append(${visits.reviewReasons}, ${visits.reason})`;
 
+const CAUSE_BRANCHES = REVIEW_CAUSES.map(
+  (cause) => sql`when ${cause} = any(${visits.reviewReasons}) then ${cause}`,
+);
+
 /** The first of `REVIEW_CAUSES` that the visit has. */
-export const REVIEW_CAUSE = sql<ReviewCause>`(select cause from unnest(${ALL_REASONS}) as cause
-  order by array_position(${sql.param(REVIEW_CAUSES)}::text[], cause) limit 1)`;
+export const REVIEW_CAUSE = sql<ReviewCause>`(case when ${visits.reviewReasons} = '{}'
+  then ${visits.reason} ${sql.join(CAUSE_BRANCHES, sql` `)} end)`;
 
 export function buildSnapshotText(field: keyof VisitSnapshot): SQL<string> {
   return sql`(${visits.snapshot} ->> ${sql.raw(`'${field}'`)})`;
 }
 
-/** Limits visits to the caller's zones, and to the filters that reports and Review share. */
-export function buildVisitScopeCondition(
-  caller: Caller,
-  { zone, courier, contractor }: Pick<ReportQuery, 'zone' | 'courier' | 'contractor'>,
-): SQL | undefined {
+/** Selects the visits of some couriers, or of the contractors at the time of the visit. */
+export function buildCreditCondition({
+  courier,
+  contractor,
+}: Pick<ReportQuery, 'courier' | 'contractor'>): SQL | undefined {
   return and(
-    buildZoneCondition(visits.zoneId, caller, zone),
     courier && inArray(visits.courierId, courier),
     contractor && inArray(buildSnapshotText('contractorId'), contractor),
   );
