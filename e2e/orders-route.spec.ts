@@ -233,6 +233,9 @@ test('the map clusters the remaining stops under the filters, and delivers the n
   const { address, lat, lng, name } = orders[110].customer;
   await clickButton(page, address);
   await expect(card).toContainText(name);
+  await clickButton(page, 'Show list');
+  await expect(page.getByRole('heading', { name: '2 orders' })).toBeVisible();
+  await clickButton(page, 'Show map');
   await clickButton(page, 'Open in maps');
   expect(await phone.listSystemEvents()).toContainEqual(
     expect.objectContaining({ type: 'maps', destination: { lat, lng } }),

@@ -18,8 +18,6 @@ import { SectionLabel } from './SectionLabel';
 import { Sheet } from './Sheet';
 import type { SheetControlProps } from './Sheet';
 
-export { getPresetRange, type DateRangePreset };
-
 /** Moves the other bound too when the range would otherwise be reversed. */
 function setRangeBound(range: DateRange | null, bound: keyof DateRange, date: string): DateRange {
   const updatedRange = range && { ...range, [bound]: date };

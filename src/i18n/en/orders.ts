@@ -172,9 +172,5 @@ export const orders = {
     nextPhoto: 'Next photo',
     notUploaded: 'Not uploaded yet',
     loadFailed: 'Not loaded. Tap to retry',
-    outcomeState: {
-      not_applied: 'Not applied to the order',
-      reopened: 'Order reopened afterwards',
-    },
   },
 } as const;

@@ -174,9 +174,5 @@ export const orders: Translation<typeof english> = {
     nextPhoto: 'Foto siguiente',
     notUploaded: 'Aún no se ha subido',
     loadFailed: 'No cargó. Toca para reintentar',
-    outcomeState: {
-      not_applied: 'No se aplicó a la orden',
-      reopened: 'La orden se reabrió después',
-    },
   },
 };

@@ -7,7 +7,6 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { CompactTextScope } from '../../../components/Typography';
-import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { findNextStop, isDeliverable } from '../../../services/orders/nextStop';
 import { groupIntoStops, listStopPoints } from '../../../services/orders/routeStops';
@@ -36,7 +35,6 @@ export function RouteMap({ view }: { view: RouteView }): ReactElement {
   const { t } = useTranslation('orders');
   const { today, formatNumber } = useFormatter();
   const styles = useStyles();
-  useLocationWatch();
   const isLocationBlocked = useLocationState(
     ({ access }) => access !== null && access !== 'granted',
   );

@@ -24,7 +24,7 @@ function readPosition(list: FlashListRef<RouteRow>, date: string): Settings['ord
 
 /**
  * Returns list props that store the first visible order, and return to it when the list mounts
- * again that day: after the lock, a restart or the map.
+ * again that day: after the lock or a restart.
  */
 export function useListPosition(
   listRef: RefObject<FlashListRef<RouteRow> | null>,

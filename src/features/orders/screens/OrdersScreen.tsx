@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { DraftResumeBanner } from '../../../components/DraftResumeBanner';
 import { IconButton } from '../../../components/IconButton';
 import { SyncBanner } from '../../../components/SyncBanner';
@@ -9,14 +10,7 @@ import { runInBackground } from '../../../services/tasks/failureLog';
 import { useSettings } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
-import { RouteList } from '../components/RouteList';
-import { RouteMap } from '../components/RouteMap';
-import { useRouteView } from '../hooks/useRouteView';
-
-function RouteContent({ isMapVisible }: { isMapVisible: boolean }): ReactElement {
-  const view = useRouteView();
-  return isMapVisible ? <RouteMap view={view} /> : <RouteList view={view} />;
-}
+import { RoutePanes } from '../components/RoutePanes';
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
@@ -34,15 +28,16 @@ export function OrdersScreen(): ReactElement {
           variant="round"
           icon={isMapVisible ? 'list-outline' : 'map-outline'}
           accessibilityLabel={t(isMapVisible ? 'map.showList' : 'map.show')}
-          onPress={() =>
-            runInBackground(session.settings.updateSettings({ isRouteMapVisible: !isMapVisible }))
-          }
+          onPress={() => {
+            Keyboard.dismiss();
+            runInBackground(session.settings.updateSettings({ isRouteMapVisible: !isMapVisible }));
+          }}
         />
       }
     >
       <SyncBanner style={styles.banner} />
       <DraftResumeBanner style={styles.banner} />
-      <RouteContent isMapVisible={isMapVisible} />
+      <RoutePanes isMapVisible={isMapVisible} />
     </TabScreenLayout>
   );
 }
