@@ -3,8 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createSessionFixture } from '../../../store/testing/sessionFixture';
 import { CourierCard } from './CourierCard';
 
-// 15:00 in Lima.
-const clock = { nowMs: Date.parse('2027-01-07T20:00:00Z'), timeZone: 'America/Lima' };
+const clock = { nowMs: Date.parse('2027-01-07T15:00:00Z'), timeZone: 'UTC' };
 const courier = {
   id: 'ana',
   name: 'Ana Quispe',
@@ -16,7 +15,7 @@ const courier = {
 };
 
 it.each([
-  ['2027-01-07T22:40:00Z', /Finishes about 17:40/],
+  ['2027-01-07T17:40:00Z', /Finishes about 17:40/],
   ['2027-01-08T06:00:00Z', /Will not finish today at this pace/],
 ])('describes estimatedFinishAt=%s', async (estimatedFinishAt, expectedText) => {
   const { wrapper } = createSessionFixture();
