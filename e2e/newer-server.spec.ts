@@ -93,7 +93,8 @@ for (const [description, fields] of [
     await openOrder(page, deliveredOrder.receiptNumber);
     await expectLabelThenGoBack();
     await openTab(page, 'Review');
-    await getReviewGroups(page).first().click();
+    await page.getByRole('checkbox', { name: 'By group' }).click();
+    await getReviewGroups(page).first().getByRole('button').first().click();
     await getReviewCards(page).first().getByRole('button').first().click();
     await expect(getRows('visit-evidence')).toBeVisible();
     await expectLabelThenGoBack();

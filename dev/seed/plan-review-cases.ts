@@ -1,4 +1,4 @@
-import { addCalendarDays, DAY_MS, INCIDENT_REASONS, type Coordinates } from '@constancia/domain';
+import { addCalendarDays, INCIDENT_REASONS, type Coordinates } from '@constancia/domain';
 import { formatTimestamp, getBusinessTimeMs, MINUTE_MS } from './business-time';
 import { getCyclicItem } from './cyclic-item';
 import { COURIERS, INACTIVE_COURIER, SUPERVISORS, type SeedCourier } from './organization';
@@ -127,12 +127,7 @@ export function planReviewCases({ random, today, workingDates, orders }: PlanCon
   incomplete.order.requiredProof = ['receiver_document'];
 
   const backdated = getStop(carla, 34);
-  backdated.visit.requestValues = {
-    capturedAt: formatTimestamp(backdated.order.assignedAtMs - DAY_MS),
-    scannedValue: null,
-    scanMethod: null,
-  };
-  backdated.visit.photoCount = 1;
+  backdated.order.assignedAtMs = backdated.visit.timeMs + 40 * MINUTE_MS;
 
   Object.assign(getStop(valeria, 38).visit, {
     incident: planIncident('address_not_found', today),
