@@ -10,7 +10,7 @@ export const review: Translation<typeof english> = {
     decided: 'Recientes primero',
     grouped: 'Graves primero',
   },
-  updateList: 'Actualizar lista',
+  updateList: 'Actualizar',
   filter: { reason: 'Motivo', courier: 'Repartidor', zone: 'Zona', clear: 'Quitar filtros' },
   loadFailed: 'No se pudo cargar la revisión',
   empty: {

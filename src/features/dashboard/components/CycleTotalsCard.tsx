@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
+import { CompactTextScope, Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { computeCycleProgress } from '../reportSeries';
@@ -41,7 +41,9 @@ export function CycleTotalsCard({
           accessibilityLabel={deliveredText}
         />
         <View style={styles.label}>
-          <Typography variant="title">{deliveredText}</Typography>
+          <CompactTextScope>
+            <Typography variant="title">{deliveredText}</Typography>
+          </CompactTextScope>
           {from !== null && to !== null && (
             <Typography variant="footnote" color="secondary">
               {t('due', { date: [...new Set([from, to])].map(formatDate).join(' – ') })}

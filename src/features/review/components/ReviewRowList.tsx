@@ -6,6 +6,7 @@ import type { ButtonAction } from '../../../components/Button';
 import { CardList, type CardListProps } from '../../../components/CardList';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ConnectionStatus } from '../../../components/supervision/ConnectionStatus';
+import { CompactTextScope } from '../../../components/Typography';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import type { LiveResult } from '../../../hooks/useLiveQuery';
 import type { StableRow, StableRows } from '../../../hooks/useStableRows';
@@ -109,7 +110,9 @@ export function ReviewRowList({
         }
       />
       <View style={styles.status}>
-        <ConnectionStatus result={result} />
+        <CompactTextScope>
+          <ConnectionStatus result={result} />
+        </CompactTextScope>
         {/* Adds the gap below a status, and no space without one. */}
         <View />
       </View>

@@ -46,8 +46,10 @@ export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): R
   const needsGroups = isGrouped || (state === 'pending' && list.hasNextPage);
   const groups = useReviewGroups(filter, needsGroups);
   const result = isGrouped ? groups : list;
+  // Only the groups' counts reflect a queued decision on pages that are not loaded.
+  const countedList = (needsGroups && groups.data) || result.data;
   // The counts of a decided list cover fewer dates than its rows.
-  const counts = state === 'pending' ? result.data?.counts : undefined;
+  const counts = state === 'pending' ? countedList?.counts : undefined;
   const totalCount = counts && counts.delivery + counts.incident;
   if (prefersGroups === undefined && totalCount !== undefined) {
     setPrefersGroups(totalCount > MAX_UNGROUPED_COUNT);
