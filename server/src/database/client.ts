@@ -88,9 +88,6 @@ function createSocket({ statementTimeoutMs }: DatabaseOptions): Socket {
 }
 
 export function createDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
-  // Without a listener, a lost connection is an uncaught exception, whether idle or checked out.
-  const logError = (error: Error): void =>
-    options.logger?.warn({ reason: error.message }, 'Database connection lost');
   const pool = new LockRetryPool({
     connectionString: databaseUrl,
     application_name: 'constancia',
@@ -101,10 +98,14 @@ export function createDatabase(databaseUrl: string, options: DatabaseOptions = {
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_S * 1000,
     stream: () => createSocket(options),
-    onConnect: (client) => configureConnection(client.on('error', logError), options),
+    onConnect: (client) => configureConnection(client, options),
   });
   pool.lockRetryPeriodMs = options.lockRetryPeriodMs ?? 0;
+  // Without a listener, a lost connection is an uncaught exception, whether idle or checked out.
+  const logError = (error: Error): void =>
+    options.logger?.warn({ reason: error.message }, 'Database connection lost');
   pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
   return createExecutor(pool) as Database;
 }
 

@@ -53,6 +53,18 @@ describe('GET /orders/changes', () => {
     expect([...replica.orders.keys()].sort()).toEqual([oldOpenOrder.id, recentOrder.id].sort());
   });
 
+  it('sends open orders before finished ones', async () => {
+    await team.createOrder({ id: 'a_1', status: 'delivered' });
+    await team.createOrder({ id: 'a_2' });
+    await team.createOrder({ id: 'a_3', status: 'cancelled' });
+    await team.createOrder({ id: 'a_4', status: 'en_route' });
+    const replica = createReplica();
+
+    await replica.downloadAll();
+
+    expect([...replica.orders.keys()]).toEqual(['a_2', 'a_4', 'a_1', 'a_3']);
+  });
+
   it('sends removals, visits and changed zones', async () => {
     const [reassignedOrder, ...deliveredOrders] = await createOrders(5);
     const replica = createReplica();

@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   entityIdSchema,
+  isOpenStatus,
   SYNC_WINDOW_DAYS,
   type OrderChanges,
 } from '@constancia/domain';
@@ -21,14 +22,14 @@ import { getToday, type AppDependencies } from '../dependencies';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 import { ProblemError } from '../http/problem';
 import { selectHistoryEntries } from '../visits/list-history';
-import { buildOrderJson, STATUS_HISTORY_JSON } from './order-expressions';
+import { buildOrderJson, IS_OPEN_ORDER, STATUS_HISTORY_JSON } from './order-expressions';
 
 // On the bare ids, the planner would scan every courier's history in primary key order.
-const ORDER_SORT_KEY = sql`${orders.id} || ''`;
+const ORDER_SORT_KEY = sql`not (${IS_OPEN_ORDER}), ${orders.id} || ''`;
 const VISIT_SORT_KEY = sql`${visits.id} || ''`;
 
 /**
- * One pass pages by id through the rows written after the snapshot that `sinceXid` ends. `nextXid`
+ * One pass pages through the rows written after the snapshot that `sinceXid` ends. `nextXid`
  * ends the snapshot in which the pass began, so whatever commits during the pass, on an earlier
  * page too, belongs to the next one.
  */
@@ -38,7 +39,8 @@ const positionSchema = z.object({
   sinceActiveXids: activeXidsSchema,
   nextXid: xidSchema.optional(),
   nextActiveXids: activeXidsSchema,
-  lastOrderId: entityIdSchema.optional(),
+  /** Open orders come first, so that a first page fills the route. */
+  lastOrder: z.object({ isClosed: z.boolean(), id: entityIdSchema }).optional(),
   lastVisitId: entityIdSchema.optional(),
 });
 type Position = z.infer<typeof positionSchema>;
@@ -56,7 +58,7 @@ export async function listOrderChanges(
   const receivedPosition = decodeCursor(cursor, positionSchema);
   const { epoch, endXid, activeXids } = await readSnapshot(database);
   const position: Position = receivedPosition?.epoch === epoch ? receivedPosition : { epoch };
-  const { sinceXid, sinceActiveXids = [], lastOrderId, lastVisitId } = position;
+  const { sinceXid, sinceActiveXids = [], lastOrder, lastVisitId } = position;
   const { nextXid, nextActiveXids } = position.nextXid
     ? position
     : { nextXid: endXid, nextActiveXids: activeXids };
@@ -84,7 +86,12 @@ export async function listOrderChanges(
   const orderPage = database
     .select()
     .from(orders)
-    .where(and(orderCondition, lastOrderId ? gt(ORDER_SORT_KEY, lastOrderId) : undefined))
+    .where(
+      and(
+        orderCondition,
+        lastOrder && sql`(${ORDER_SORT_KEY}) > (${lastOrder.isClosed}, ${lastOrder.id})`,
+      ),
+    )
     .orderBy(ORDER_SORT_KEY)
     .limit(limit)
     .as('orders');
@@ -94,7 +101,7 @@ export async function listOrderChanges(
     .from(orderPage)
     .innerJoin(customers, eq(customers.id, orderPage.customerId))
     .innerJoin(zones, eq(zones.id, orderPage.zoneId))
-    .orderBy(orderPage.id);
+    .orderBy(ORDER_SORT_KEY);
   const historyEntries = await selectHistoryEntries(database, {
     where: and(
       eq(visits.courierId, caller.id),
@@ -121,13 +128,16 @@ export async function listOrderChanges(
       ),
     );
 
+  const endOrder = changedOrders.at(-1);
   const hasMore = changedOrders.length === limit || historyEntries.length === limit;
   const nextPosition: Position = hasMore
     ? {
         ...position,
         nextXid,
         nextActiveXids,
-        lastOrderId: changedOrders.at(-1)?.id ?? lastOrderId,
+        lastOrder: endOrder
+          ? { isClosed: !isOpenStatus(endOrder.status), id: endOrder.id }
+          : lastOrder,
         lastVisitId: historyEntries.at(-1)?.visit.id ?? lastVisitId,
       }
     : { epoch, sinceXid: nextXid, sinceActiveXids: nextActiveXids };
