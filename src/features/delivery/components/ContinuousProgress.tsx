@@ -16,13 +16,15 @@ import { findNextStop } from '../../../services/orders/nextStop';
 import { useScanRun } from '../../../store/captureHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import { createThemedStyles } from '../../../theme/theme';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 /** The count and the next address. The screen stays awake while this is mounted. */
-export function ContinuousProgress(): ReactElement {
+export function ContinuousProgress({ hasViewfinder }: { hasViewfinder: boolean }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation('delivery');
   const { formatNumber } = useFormatter();
   const styles = useStyles();
+  const isCompact = useIsShortScreen() && hasViewfinder;
   const navigation = useNavigation();
   const { orders, orderById } = useStore(useUserSession().stores.orders);
   const entries = useScanRun((run) => run.entries);
@@ -72,11 +74,11 @@ export function ContinuousProgress(): ReactElement {
           {nextStop?.customer.address ?? t('continuous.routeFinished')}
         </Typography>
         {Boolean(nextStop?.customer.accessNote) && (
-          <Typography variant="footnote" numberOfLines={2}>
+          <Typography variant="footnote" numberOfLines={isCompact ? 1 : 2}>
             {nextStop?.customer.accessNote}
           </Typography>
         )}
-        {isSkipped && followingStop && (
+        {isSkipped && followingStop && !isCompact && (
           <Typography variant="footnote" color="secondary" numberOfLines={1}>
             {t('continuous.followingStop', { address: followingStop.customer.address })}
           </Typography>

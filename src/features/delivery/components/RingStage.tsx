@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -8,9 +8,8 @@ import { IconCircle } from '../../../components/IconCircle';
 import { useHasRingInput } from '../../../store/ringInput';
 import { createThemedStyles } from '../../../theme/theme';
 import type { ScanNotice } from '../../../services/capture/scanNotices';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { ScanResultCard, useScanResultStyles } from './ScanResultCard';
-
-const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface RingStageProps {
   notice: ScanNotice | null;
@@ -23,8 +22,7 @@ export function RingStage({ notice, isContinuous }: RingStageProps): ReactElemen
   // Pairing cannot be detected, so its hint stays until the ring sends a code.
   const hasRingInput = useHasRingInput();
   const resultStyles = useScanResultStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortScreen = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   if (isContinuous && notice) {
     return (
       <View style={styles.stage}>

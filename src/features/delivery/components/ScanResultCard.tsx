@@ -36,7 +36,7 @@ export function ScanResultCard({ notice, variant }: ScanResultCardProps): ReactE
             <Typography
               variant={isLarge ? 'small' : 'footnote'}
               align={align}
-              numberOfLines={entry && !isLarge ? 1 : undefined}
+              numberOfLines={entry && !isLarge ? 2 : undefined}
             >
               {message}
             </Typography>

@@ -115,7 +115,7 @@ export function ScanScreen({ route }: StackScreenProps<'Scan'>): ReactElement {
       }
       panel={!locationProblem && <ScanPanel {...route.params} />}
     >
-      {showsRun && <ContinuousProgress />}
+      {showsRun && <ContinuousProgress hasViewfinder={isCameraMode} />}
       {renderStage()}
       {showsRun && <DraftResumeBanner compact />}
     </ScanLayout>
