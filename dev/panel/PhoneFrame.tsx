@@ -1,8 +1,7 @@
 import { getZonedTime } from '@constancia/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { useCurrentTime } from '../../src/hooks/useCurrentTime';
 import type { Simulator } from '../fakes/simulator';
 import { BUSINESS_TIME_ZONE } from '../seed/business-time';
 import { PanelIcon } from './PanelIcon';
@@ -11,10 +10,16 @@ const SCREEN_SIZE = { width: 390, height: 844 };
 const PHONE_FRAME_SIZE = { width: 410, height: 864 };
 const WINDOW_MARGIN = 16;
 const MIN_SCALE = 0.6;
+const CLOCK_INTERVAL_MS = 5000;
 
 function StatusBar({ simulator }: { simulator: Simulator }): ReactElement {
-  const isOffline = useStore(simulator.deviceSettings, (settings) => settings.isOffline);
-  const { hour, minute } = getZonedTime(useCurrentTime(5000), BUSINESS_TIME_ZONE);
+  const { isOffline, clockOffsetMs } = useStore(simulator.deviceSettings);
+  const [timeMs, setTimeMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setTimeMs(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  const { hour, minute } = getZonedTime(timeMs + clockOffsetMs, BUSINESS_TIME_ZONE);
   return (
     <div className="dev-status-bar" aria-hidden>
       <span>{`${hour}:${String(minute).padStart(2, '0')}`}</span>

@@ -21,7 +21,11 @@ function describeEvent(event: SystemEvent): [icon: IconName, title: string, body
     case 'location_settings':
       return ['settings', 'Phone permissions', 'Change Location or Camera in the dev panel.'];
     case 'scanner_inactive':
-      return ['scan', 'No scanner is open', 'Tap the centre tab, or Deliver on an order.'];
+      return [
+        'scan',
+        'The ring typed into nothing',
+        'Sign in as a courier, and tap the app first.',
+      ];
     case 'camera_inactive':
       return ['camera', 'The simulated camera is off', 'Open Scan in camera mode first.'];
   }

@@ -15,6 +15,8 @@ import { MapScaleBar } from './MapScaleBar';
 import { useMapCamera } from './useMapCamera';
 
 const ZOOM_STEP = 2;
+// On a lower map, a column of buttons would cover the pins at its middle.
+const MIN_COLUMN_MAP_HEIGHT = 340;
 
 export interface SchematicMapProps extends MapViewProps {
   /** Draws react-native-svg elements beneath the zones. */
@@ -75,7 +77,7 @@ function MapCanvas({ size, ...props }: SchematicMapProps & { size: MapSize }): R
       ))}
       {userPosition && <PositionMarker position={userPosition} projection={liveProjection} />}
       {canMove && (
-        <View style={styles.controls}>
+        <View style={[styles.controls, size.height < MIN_COLUMN_MAP_HEIGHT && styles.controlRow]}>
           <IconButton
             icon="add"
             accessibilityLabel={t('map.zoomIn')}
@@ -112,4 +114,5 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
 const useStyles = createThemedStyles(({ map, spacing }) => ({
   container: { flex: 1, overflow: 'hidden', backgroundColor: map.block },
   controls: { position: 'absolute', right: spacing.xs, bottom: spacing.xs, gap: spacing.xxs },
+  controlRow: { flexDirection: 'row' },
 }));
