@@ -65,7 +65,7 @@ export const SUPERVISION_ROUTES: Record<string, RouteEntry> = {
   'GET /reports/out-of-zone': {
     access: SUPERVISOR_LIST,
     async buildRequest(scenario) {
-      await createDistantDelivery(scenario);
+      await Promise.all([createDistantDelivery(scenario), createDistantDelivery(scenario)]);
       return buildZoneQuery(scenario);
     },
     getPrivateText: ({ order }) => order.customer.address,
