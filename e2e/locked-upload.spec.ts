@@ -14,7 +14,7 @@ async function lockWithTwoDeliveries({ server, team, openPhone }) {
   await phone.advanceIdleTime(LOCK_TIMEOUT_MS);
   const notice = phone.page.getByTestId('unsent-work');
   await expect(notice).toContainText('2 deliveries are safe on this phone');
-  await expect(notice).toContainText('The upload needs only a connection, not a sign-in.');
+  await expect(notice).toContainText('nobody has to sign in');
 
   const listStoredVisits = () =>
     server.queryRows(

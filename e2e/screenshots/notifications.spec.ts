@@ -36,4 +36,16 @@ test('lasting messages', async ({ server, team, openPhone }) => {
   await expect(page.getByText('1 more alert')).toBeVisible();
   await advanceIdleTime(13 * 60_000);
   await captureScreen(page, 'pinned-alert');
+
+  for (const text of ['Petit Thouars', 'Llama a la base']) {
+    await page.getByTestId('pinned-alert').filter({ hasText: text }).getByRole('button').click();
+  }
+  const message = 'Avenida cerrada por obras hoy. '.repeat(10).slice(0, 300);
+  await team.supervisor.api.post('/alerts', {
+    id: generateTestId('a'),
+    courierId: team.courier.id,
+    message,
+  });
+  await expect(page.getByTestId('pinned-alert')).toContainText('obras');
+  await captureScreen(page, 'pinned-alert-longest');
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { ToastContent } from '../store/toast';
 import { createThemedStyles } from '../theme/theme';
 import { Card } from './Card';
@@ -36,12 +36,14 @@ export function MessageCard({
   testID,
 }: MessageCardProps): ReactElement {
   const styles = useStyles();
+  // On a small screen the text scrolls, so that the footer's button stays in view.
+  const TextContainer = footer ? ScrollView : View;
   return (
     <View role="alert" testID={testID} style={styles.container}>
       <Card tone={tone} onPress={onPress} style={styles.card}>
         <View style={styles.row}>
           <Icon name={icon} size={26} color={tone} />
-          <View style={styles.text}>
+          <TextContainer style={[styles.text, Boolean(footer) && styles.scrollingText]}>
             <Typography variant="button" weight="extrabold">
               {title}
             </Typography>
@@ -50,7 +52,7 @@ export function MessageCard({
                 {message}
               </Typography>
             )}
-          </View>
+          </TextContainer>
           {accessory}
         </View>
         {footer}
@@ -60,8 +62,20 @@ export function MessageCard({
 }
 
 const useStyles = createThemedStyles(({ shadows, spacing }) => ({
-  container: { alignSelf: 'stretch', marginTop: spacing.xxs, marginHorizontal: spacing.sm },
-  card: { gap: spacing.xs, padding: spacing.sm, borderRadius: 12, boxShadow: shadows.overlay },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  container: {
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    marginTop: spacing.xxs,
+    marginHorizontal: spacing.sm,
+  },
+  card: {
+    flexShrink: 1,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: 12,
+    boxShadow: shadows.overlay,
+  },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },
+  scrollingText: { alignSelf: 'stretch' },
 }));

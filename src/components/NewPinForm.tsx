@@ -28,18 +28,13 @@ export function NewPinForm({ onClose }: { onClose: () => void }): ReactElement {
       <Controller
         control={control}
         name="pin"
-        rules={{
-          validate(pin) {
-            const cause = validatePin(pin);
-            return cause === null || t(`pin.errors.${cause}`);
-          },
-        }}
+        rules={{ validate: (pin) => validatePin(pin) === null }}
         render={({ field, fieldState }) => (
           <PinField
             ref={field.ref}
             label={t('pin.newLabel')}
             value={field.value}
-            error={fieldState.error?.message}
+            error={fieldState.error && t(`pin.errors.${validatePin(field.value) ?? 'length'}`)}
             onChangeText={(pin) => {
               field.onChange(pin);
               if (pin.length === PIN_LENGTH && !validatePin(pin)) setFocus('repeatedPin');
@@ -51,13 +46,13 @@ export function NewPinForm({ onClose }: { onClose: () => void }): ReactElement {
       <Controller
         control={control}
         name="repeatedPin"
-        rules={{ validate: (value, { pin }) => value === pin || t('pin.errors.mismatch') }}
+        rules={{ validate: (value, { pin }) => value === pin }}
         render={({ field, fieldState }) => (
           <PinField
             ref={field.ref}
             label={t('pin.repeatLabel')}
             value={field.value}
-            error={fieldState.error?.message}
+            error={fieldState.error && t('pin.errors.mismatch')}
             onChangeText={field.onChange}
             testID="repeated-pin"
           />

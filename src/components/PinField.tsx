@@ -13,6 +13,7 @@ export function PinField({
       secureTextEntry
       inputMode="numeric"
       autoComplete="off"
+      placeholder={'–'.repeat(PIN_LENGTH)}
       maxLength={PIN_LENGTH}
       onChangeText={(text) => onChangeText?.(text.replace(/\D/g, ''))}
       style={styles.input}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Easing, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Easing, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -45,17 +45,12 @@ export function ToastHost({ children }: { children?: ReactNode }): ReactElement 
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const headerScale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
-  const top = useSafeAreaInsets().top + HEADER_CONTROLS_BOTTOM * headerScale;
+  const insets = useSafeAreaInsets();
+  const top = insets.top + HEADER_CONTROLS_BOTTOM * headerScale;
   return (
-    <View style={[styles.layer, { top }]}>
+    <View style={[styles.layer, { top, bottom: insets.bottom }]}>
       <CompactTextScope>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.lastingMessages}
-        >
-          {children}
-        </ScrollView>
+        {children}
         <View style={styles.toastArea}>
           <Toast
             type="card"
@@ -70,8 +65,7 @@ export function ToastHost({ children }: { children?: ReactNode }): ReactElement 
 }
 
 const useStyles = createThemedStyles(() => ({
-  layer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  lastingMessages: { flexGrow: 0 },
+  layer: { position: 'absolute', right: 0, left: 0, pointerEvents: 'box-none' },
   // Clipped, so that a toast does not cross the header's controls while it slides in either.
   toastArea: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
 }));

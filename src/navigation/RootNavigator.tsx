@@ -76,9 +76,10 @@ export function RootNavigator({ onSessionChange, onRouteChange }: AppObservers):
         {role === 'courier' ? <CourierNavigator /> : <SupervisorNavigator />}
       </SheetProvider>
       <ToastHost>
-        <LockWarning />
         <PinnedAlert />
         <UpdateRequest />
+        {/* Last, because any touch removes it, which would move a card below it. */}
+        <LockWarning />
       </ToastHost>
       {/* A notification that launched the app navigates as soon as its handler subscribes. */}
       {isReady && <SessionAlerts />}

@@ -1,7 +1,6 @@
 // Usage: npm run test:faults -- [--short] [--seed N]
 import { randomInt } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { createRandom } from '../../dev/seed/random';

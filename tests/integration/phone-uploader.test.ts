@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { revokeUserTokens } from '../../server/src/auth/upload-tokens';
 import { generateTestId } from '../../server/src/testing/fixtures';
 import { bindQueryRows } from '../../server/src/testing/query-rows';
-import { createJpegFixture } from '../../server/src/testing/requests';
+import { createJpegFixture, createStatusRequest } from '../../server/src/testing/requests';
 import { runBackgroundUpload } from '../../src/features/sync/backgroundUpload';
 import { getStorageName } from '../../src/services/storage/storageName';
 import { createIncidentInput } from '../../src/services/testing/fixtures';
@@ -84,6 +84,18 @@ describe('a locked phone', () => {
     await waitFor(() => device.getSummary().draftCount).toBe(1);
     expect(device.getSummary().work.countByKind).toEqual({ incident: 1 });
     expect(JSON.stringify(device.getSummary())).not.toMatch(/Huamán|Arequipa|S001/);
+  });
+
+  it('uploads an item whose delay ends after the lock', async () => {
+    const device = await startSignedInDevice();
+    const order = await device.team.createOrder();
+    const { data, sync } = device.getSession();
+    const payload = createStatusRequest(order, 'en_route');
+    const item = { kind: 'status', orderId: order.id, subject: null, payload, delayMs: 1000 };
+    await sync.commitWrite((db) => data.outbox.enqueueItems(db, [item]));
+    await device.lockApp();
+    const listOrders = selectOwnRows('select status from orders where courier_id = $1');
+    await waitFor(() => listOrders(device)).toEqual([{ status: 'en_route' }]);
   });
 
   it('uploads when the server answers again, although connectivity never changed', async () => {

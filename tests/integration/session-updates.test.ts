@@ -6,10 +6,15 @@ import {
   generateTestId,
 } from '../../server/src/testing/fixtures';
 import { setUpServerSuite } from '../../server/src/testing/suite-server';
+import {
+  forwardUnchanged,
+  interceptRoute,
+  respondWithProblem,
+} from '../../src/services/testing/faultProxy';
 import { waitUntil } from '../../src/services/testing/waitUntil';
 import { startSyncedPhone } from './testing/server-phone';
 
-const { server, team } = setUpServerSuite({}, { time: null });
+const { server, team, queryRows } = setUpServerSuite({}, { time: null });
 
 async function startPhone({ id }) {
   const phone = await startSyncedPhone(server, id);
@@ -84,4 +89,27 @@ it('lists the records that a bulk write skipped, across a restart, until they ar
   expect(phone.getStatus().notAppliedCount).toBe(1);
   await phone.session.sync.dismissOutboxItem(payload.id);
   expect(phone.getStatus().notAppliedCount).toBe(0);
+});
+
+it('reports a backlog and its end, and nothing for a delivery that uploads at once', async () => {
+  const orders = [await team.createOrder(), await team.createOrder()];
+  const phone = await startPhone(team.courier);
+  const readUnsentCount = async () =>
+    (await queryRows('select * from device_statuses where user_id = $1', [team.courier.id]))[0]
+      .unsent_count;
+  await phone.deliverOrder(orders[0].id);
+  await phone.waitUntilIdle();
+  expect(phone.network.countRequests('PUT /me/device-status')).toBe(1);
+
+  phone.network.interceptor = interceptRoute(
+    'POST /deliveries',
+    respondWithProblem('internal_error'),
+  );
+  await phone.deliverOrder(orders[1].id);
+  await phone.session.sync.syncNow();
+  expect(await readUnsentCount()).toBe(1);
+  await phone.waitUntilIdle();
+  phone.network.interceptor = forwardUnchanged;
+  await phone.session.sync.flushOutbox();
+  await waitUntil(async () => (await readUnsentCount()) === 0);
 });

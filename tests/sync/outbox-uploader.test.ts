@@ -6,7 +6,7 @@ import {
   interceptRoute,
   respondWithProblem,
 } from '../../src/services/testing/faultProxy';
-import { startScenario, SUPERVISOR } from './testing/in-memory-scenario';
+import { startScenario } from './testing/in-memory-scenario';
 import { waitUntil } from '../../src/services/testing/waitUntil';
 
 const PHOTOS = ['first', 'second', 'third'].map((text) => Buffer.from(text));

@@ -45,6 +45,7 @@ export function computeUploadDigest(
     })
     .from(visits)
     .where(buildPeriodCondition(courierId, from, UPLOAD_RETENTION_DAYS))
+    // Keeps this a subquery, so that `fileCount` is evaluated once for each visit.
     .orderBy(occurredAt)
     .as('uploads');
   return executor

@@ -49,10 +49,12 @@ export async function runBackgroundUpload(
     state.unreadCount = count ?? state.unreadCount;
   }
 
-  if (!hasUnsentWork(registry.store.getState())) {
+  const isWorkUnsent = hasUnsentWork(registry.store.getState());
+  // A run that was cut short may not have read every outbox.
+  if (!isWorkUnsent && !signal.aborted) {
     await cancelUnsentReminder(localNotifications);
     state.remindedAtMs = 0;
-  } else if (!isRecentTime(state.remindedAtMs, Date.now(), REMINDER_INTERVAL_MS)) {
+  } else if (isWorkUnsent && !isRecentTime(state.remindedAtMs, Date.now(), REMINDER_INTERVAL_MS)) {
     await scheduleUnsentReminder(localNotifications, i18n.getFixedT(null, 'sync'));
     state.remindedAtMs = Date.now();
   }

@@ -18,6 +18,13 @@ export function getQueueState({ state, attempts }: OutboxItem): QueueState {
   return QUEUE_STATES.find((queueState) => queueState === state) ?? 'superseded';
 }
 
+export function isPartlyApplied({ state, payload, skippedRecords }: OutboxItem): boolean {
+  if (state !== 'superseded' || !skippedRecords) return false;
+  const recordIds =
+    'orderIds' in payload ? payload.orderIds : 'visitIds' in payload && payload.visitIds;
+  return recordIds && skippedRecords.length < recordIds.length;
+}
+
 const getStateRank = (item: OutboxItem): number => QUEUE_STATES.indexOf(getQueueState(item));
 
 /** Groups items by order. Failures come first; equal states keep the order of `items`. */

@@ -13,6 +13,7 @@ export const auth = {
     description: 'The app locks after 15 minutes without\u00a0use.',
     action: 'Sign in again',
     offlineDescription: 'There is no connection. Unlock the app to keep working.',
+    useBiometrics: 'Use fingerprint or face',
     unlockOffline: 'Unlock offline',
   },
   warning: {

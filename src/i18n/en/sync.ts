@@ -50,6 +50,7 @@ export const sync = {
     refused: 'Refused',
     held: 'In review',
     superseded: 'Not applied',
+    partlyApplied: 'Partly applied',
   },
   explanation: {
     held: 'Order reassigned, waiting for review',
@@ -86,7 +87,7 @@ export const sync = {
     list: '{{others}} and {{last}}',
     title_one: '{{work}} is safe on this phone',
     title_other: '{{work}} are safe on this phone',
-    automatic: 'The upload needs only a connection, not a sign-in.',
+    automatic: 'The upload needs a connection, but nobody has to sign in.',
     waitingForYou: 'The upload waits until you sign in here again.',
     waitingForOwner: 'Waiting for {{name}} to sign in here.',
     unknownOwner: 'an earlier user',

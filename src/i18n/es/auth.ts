@@ -15,6 +15,7 @@ export const auth: Translation<typeof english> = {
     description: 'La app se bloquea después de 15 minutos sin uso.',
     action: 'Iniciar sesión',
     offlineDescription: 'No hay conexión. Desbloquea la app para seguir trabajando.',
+    useBiometrics: 'Usar huella o rostro',
     unlockOffline: 'Seguir sin conexión',
   },
   warning: {

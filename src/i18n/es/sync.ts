@@ -53,6 +53,7 @@ export const sync: Translation<typeof english> = {
     refused: 'No se aceptó',
     held: 'En revisión',
     superseded: 'No se aplicó',
+    partlyApplied: 'Se aplicó en parte',
   },
   explanation: {
     held: 'Orden reasignada, en espera de revisión',

@@ -111,7 +111,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   return {
     requestJson,
     getJson: (schema, url, params, signal) => requestJson(schema, { url, params, signal }),
-    postJson: (schema, url, data) => requestJson(schema, { method: 'POST', url, data }),
+    postJson: (schema, url, data) =>
+      requestJson(schema, { method: 'POST', url, data, stallTimeoutMs: DEFAULT_TIMEOUT_MS }),
     requestBytes: (mimeType, config) =>
       sendRequest({ ...config, responseType: 'arraybuffer' }, (response) =>
         hasContentType(response, mimeType) ? new Uint8Array(response.data) : undefined,

@@ -82,7 +82,10 @@ export function createSessionLifecycle(
       const session = await createUserSession(platform, record.profile, token, {
         deviceId: await storage.getDeviceId(),
         onUnauthorized: () => void endSession('unauthorized'),
-        hasUploadToken: () => hasUploadToken(registry.findSummary(getStorageName(userId))),
+        phoneUploader: {
+          hasToken: () => hasUploadToken(registry.findSummary(getStorageName(userId))),
+          retryAll: () => uploader.retryAll(),
+        },
       });
       // Timers stop in the background, so a background run can precede an overdue lock.
       const flushOutbox = (): Promise<void> =>

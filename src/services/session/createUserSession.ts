@@ -13,6 +13,7 @@ import { createSupervisionService } from '../supervision/supervisionService';
 import { openLocalData, type LocalData } from '../sync/localData';
 import { createQueryClient, persistQueryCache } from '../sync/queryCache';
 import { Reachability } from '../sync/reachability';
+import type { PhoneUploaderLink } from '../sync/syncScheduler';
 import { openSyncService } from '../sync/syncService';
 import { createSyncStatusStore } from '../sync/syncStatus';
 import { createEvidenceAccess } from '../visits/evidenceAccess';
@@ -40,7 +41,7 @@ export interface UserSessionOptions {
   deviceId: string;
   /** Called at most once, and never after `dispose`. */
   onUnauthorized(): void;
-  hasUploadToken?(): boolean;
+  phoneUploader?: PhoneUploaderLink;
 }
 
 /** Opens the user's local data and starts syncing. It never waits for the network. */
@@ -48,9 +49,9 @@ export async function createUserSession(
   platform: SessionPlatform,
   initialProfile: Profile,
   token: string | null,
-  { deviceId, onUnauthorized, hasUploadToken = () => false }: UserSessionOptions,
+  { deviceId, onUnauthorized, phoneUploader }: UserSessionOptions,
 ): Promise<UserSession & { data: LocalData; api: ApiClient }> {
-  const { appLifecycle, generateId, keyValueStorage } = platform;
+  const { appLifecycle, appVersion, generateId, keyValueStorage } = platform;
   const abortController = new AbortController();
   const { signal } = abortController;
   /** Run in reverse order of registration. */
@@ -79,7 +80,7 @@ export async function createUserSession(
     const reachability = new Reachability(status);
     const http = createHttpClient({
       baseUrl: platform.apiBaseUrl,
-      appVersion: platform.appVersion,
+      appVersion,
       startContact: clock.startContact,
       deviceId,
       token,
@@ -93,7 +94,7 @@ export async function createUserSession(
     const queryClient = createQueryClient();
     cleanups.push(() => queryClient.clear());
     if (initialProfile.role === 'supervisor') {
-      cleanups.push(await persistQueryCache(queryClient, data.database, platform.appVersion));
+      cleanups.push(await persistQueryCache(queryClient, data.database, appVersion));
     }
 
     const sync = await openSyncService({
@@ -105,7 +106,7 @@ export async function createUserSession(
       businessDate,
       status,
       signal,
-      hasUploadToken,
+      phoneUploader,
     });
     const { commitWrite, recordAudit } = sync;
     const settings = await openSettingsService({ api, keyValueStorage, profile, recordAudit });
@@ -126,7 +127,8 @@ export async function createUserSession(
     const capture = await openCaptureService({ ...dependencies, commands });
     cleanups.push(capture.close);
     if (token !== null) {
-      await sync.startSync(settings, { token, deviceId, onUnauthorized: handleUnauthorized });
+      const credentials = { token, deviceId, appVersion, onUnauthorized: handleUnauthorized };
+      await sync.startSync(settings, credentials);
     }
 
     return {

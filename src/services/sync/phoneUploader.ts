@@ -75,6 +75,11 @@ export class PhoneUploader {
       connectivity.onConnectionChange(requestPassIf),
       appLifecycle.onForegroundChange(requestPassIf),
     ];
+    this.retryAll();
+  }
+
+  /** Also sends the items that the server refused. */
+  retryAll(): void {
     this.requestPass(RETRY_SCOPES.all);
   }
 
@@ -172,7 +177,8 @@ export class PhoneUploader {
   countUnreadNotifications(signal: AbortSignal): Promise<number | undefined> {
     return this.runBetweenPasses(async () => {
       const summary = this.dependencies.registry.store.getState().find((item) => !item.isSignedOut);
-      if (!summary) return undefined;
+      if (!summary || this.waitingOperationCount > 1) return undefined;
+      // As a pass, this request gives way to a sign-in or a lock.
       const controller = (this.passController = new AbortController());
       signal.addEventListener('abort', () => controller.abort());
       const { storageName } = summary;

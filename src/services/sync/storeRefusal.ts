@@ -59,7 +59,10 @@ async function storeResentBulkResult(
       completedAt: item.completedAt,
     });
   }
-  const refusedRecord = newRecords.find(({ cause }) => !dependsOnLostWrite(item, cause));
+  // A dismissal clears `lastError`, and earlier records stay listed until then.
+  const refusedRecord =
+    newRecords.find(({ cause }) => !dependsOnLostWrite(item, cause)) ??
+    (item.lastError ? item.skippedRecords?.[0] : undefined);
   if (!refusedRecord) return { progress: { ...buildFinalProgress('sent', null), skippedRecords } };
   return {
     progress: { ...buildFinalProgress('superseded', refusedRecord.cause), skippedRecords },

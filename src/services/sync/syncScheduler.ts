@@ -33,13 +33,18 @@ export interface SyncScheduler {
   syncNow(): Promise<void>;
 }
 
+export interface PhoneUploaderLink {
+  /** True when it can send what this user recorded as a courier, before a promotion. */
+  hasToken(): boolean;
+  retryAll(): void;
+}
+
 export interface SchedulerDependencies extends DownloadDependencies {
   platform: Pick<Platform, 'appLifecycle' | 'connectivity' | 'createPushChannel'>;
   inbox: Inbox;
   signal: AbortSignal;
   storeResult: UploaderOptions['storeResult'];
-  /** True when the phone's uploader can send what a promoted courier recorded before. */
-  hasUploadToken(): boolean;
+  phoneUploader?: PhoneUploaderLink;
 }
 
 /** Decides when a session uploads and downloads. It runs until `signal` aborts. */
@@ -89,7 +94,7 @@ export function startSyncScheduler(
     canSend: (item) =>
       isCourier
         ? !downloads.isRecovering()
-        : !isCourierWrite(item) || !dependencies.hasUploadToken(),
+        : !isCourierWrite(item) || !dependencies.phoneUploader?.hasToken(),
     isDisconnected: () => reachability.isDisconnected,
     onRecordsAnswered: () => void downloads.refreshData(),
     onActivityChange() {

@@ -113,16 +113,15 @@ export async function openSyncService(dependencies: SyncDependencies): Promise<S
       await database.write(async (transaction) => {
         const item = outbox.listItems().find(({ id }) => id === itemId);
         if (!item || !isDismissible(item)) return;
-        await outbox.updateItems(
-          transaction,
-          [itemId],
-          buildFinalProgress('dismissed', item.lastError),
-        );
+        await outbox.updateItems(transaction, [itemId], buildFinalProgress('dismissed', null));
         // A failed write has been blocking its successors.
         if (item.state !== 'superseded') transaction.afterCommit(() => scheduler?.requestUpload());
       });
     },
     flushOutbox: async () => scheduler?.flushOutbox(),
-    syncNow: async () => scheduler?.syncNow(),
+    async syncNow() {
+      dependencies.phoneUploader?.retryAll();
+      await scheduler?.syncNow();
+    },
   };
 }

@@ -50,7 +50,7 @@ export function LockScreen({ controller }: { controller: AuthController }): Reac
       <AuthNotices state={state} />
       {unlockMethods.includes('biometrics') && (
         <Button
-          label={t('lock.unlockOffline')}
+          label={t(unlockMethods.includes('pin') ? 'lock.useBiometrics' : 'lock.unlockOffline')}
           icon="finger-print-outline"
           loading={pendingAttempt === 'biometrics'}
           disabled={pendingAttempt === 'sign_in'}

@@ -42,6 +42,7 @@ export function PinnedAlert(): ReactElement | null {
             compact
             variant="outlined"
             label={t('acknowledge')}
+            style={styles.button}
             onPress={() => void sync.markNotificationsRead([alert.id]).catch(showErrorToast)}
           />
         </View>
@@ -53,4 +54,5 @@ export function PinnedAlert(): ReactElement | null {
 const useStyles = createThemedStyles(({ spacing }) => ({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: 36 },
   details: { flex: 1 },
+  button: { paddingHorizontal: spacing.md },
 }));

@@ -101,10 +101,16 @@ it("lists a bulk write's skipped receipts by cause", () => {
     cause: index < 7 ? 'order_conflict' : 'invalid_transition',
   }));
   renderGroup([
-    createItemFixture({ kind: 'bulk_assignment', state: 'superseded', skippedRecords }),
+    createItemFixture({
+      kind: 'bulk_assignment',
+      state: 'superseded',
+      skippedRecords,
+      payload: { orderIds: Array(9) },
+    }),
   ]);
   expect(screen.getByText(/^7 left unchanged · The order was reassigned/)).toBeVisible();
+  expect(screen.getByText('Partly applied')).toBeVisible();
   expect(screen.queryByText(/R6/)).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Show all receipts' }));
-  expect(screen.getByText(/R5, R6$/)).toBeVisible();
+  expect(screen.getByText(/R5\sR6$/)).toBeVisible();
 });

@@ -16,7 +16,7 @@ import type { ToneName } from '../../../theme/colors';
 import { useToneStyles } from '../../../theme/colorStyles';
 import { createThemedStyles } from '../../../theme/theme';
 import type { QueueGroup, QueueState } from '../queueGroups';
-import { countItemsByLabel, getQueueState } from '../queueGroups';
+import { countItemsByLabel, getQueueState, isPartlyApplied } from '../queueGroups';
 import { SkippedRecords } from './SkippedRecords';
 
 const STATE_TONES: Record<QueueState, ToneName> = {
@@ -80,7 +80,10 @@ export function QueueGroupCard({
           <Typography variant="cardTitle" weight="extrabold">
             {subject?.receiptNumber ?? t(`kind.${primaryItem.kind}`)}
           </Typography>
-          <Badge label={t(`state.${state}`)} tone={tone} />
+          <Badge
+            label={t(`state.${isPartlyApplied(primaryItem) ? 'partlyApplied' : state}`)}
+            tone={tone}
+          />
         </View>
         {subject && (
           <Typography variant="small">{`${subject.customerName}\n${subject.address}`}</Typography>
@@ -92,15 +95,17 @@ export function QueueGroupCard({
           {formatDateTime(createdAt)}
         </Typography>
       </View>
-      <ChipGroup style={styles.items}>
-        {countItemsByLabel(items).map(([label, itemCount]) => (
-          <Badge
-            key={label}
-            icon={ITEM_ICONS[label]}
-            label={t(`kind.${label}`) + (itemCount > 1 ? ` × ${itemCount}` : '')}
-          />
-        ))}
-      </ChipGroup>
+      {primaryItem.orderId !== null && (
+        <ChipGroup style={styles.items}>
+          {countItemsByLabel(items).map(([label, itemCount]) => (
+            <Badge
+              key={label}
+              icon={ITEM_ICONS[label]}
+              label={t(`kind.${label}`) + (itemCount > 1 ? ` × ${itemCount}` : '')}
+            />
+          ))}
+        </ChipGroup>
+      )}
       {state !== 'queued' && (
         <View style={[styles.explanation, toneStyles[tone].fill]}>
           {state === 'superseded' && skippedRecords ? (

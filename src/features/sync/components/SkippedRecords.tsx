@@ -8,7 +8,7 @@ import { Typography } from '../../../components/Typography';
 import { useErrorText } from '../../../i18n/errorText';
 import { createThemedStyles } from '../../../theme/theme';
 
-const COLLAPSED_RECEIPT_COUNT = 6;
+const COLLAPSED_RECEIPT_COUNT = 4;
 
 /** Lists, by cause, the receipts that a bulk write left unchanged. */
 export function SkippedRecords({ records }: { records: BulkWriteResult['skipped'] }): ReactElement {
@@ -30,8 +30,7 @@ export function SkippedRecords({ records }: { records: BulkWriteResult['skipped'
             {`${t('skipped.count', { count })} · ${getErrorText(cause)}`}
           </Typography>
           <Typography variant="footnote" color="warning" selectable>
-            {receiptNumbers.slice(0, limit).join(', ')}
-            {receiptNumbers.length > limit && '…'}
+            {receiptNumbers.slice(0, limit).join('\n')}
           </Typography>
         </View>
       ))}

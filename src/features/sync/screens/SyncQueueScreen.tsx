@@ -79,6 +79,7 @@ function EmptyQueue(): ReactElement {
   return downloadError ? (
     <EmptyState
       icon="cloud-offline-outline"
+      tone="warning"
       title={t('failedTitle')}
       message={`${getErrorText(downloadError)} ${t('nothingToUpload')}`}
     />
