@@ -77,8 +77,7 @@ describe('a locked phone', () => {
     await sync.syncNow();
     device.setOnline(false);
     await commands.reportIncident(createIncidentInput(await orders.findOrder(order.id)));
-    const scan = { scannedValue: draftOrder.qrValue, scanMethod: 'ring' };
-    capture.recordScan({ ...scan, order: await orders.findOrder(draftOrder.id) });
+    capture.startUnscannedProof(await orders.findOrder(draftOrder.id));
     await device.lockApp();
 
     await waitFor(() => device.getSummary().draftCount).toBe(1);

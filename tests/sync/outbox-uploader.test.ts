@@ -121,27 +121,31 @@ describe('scheduling', () => {
   });
 
   it.each([
-    [1000, 5],
+    [3000, 5],
     [7000, 2],
     [25_000, 1],
-  ])('after a photo that took %i ms, sends %i at a time', async (durationMs, expectedCount) => {
-    const { phone, network, server, holdResponses } = await startScenario({ orderCount: 9 });
-    const { waitUntilHeld, releaseResponses } = holdResponses('POST /photos');
-    for (const { id } of phone.listOrders().slice(0, 8)) {
-      await phone.deliverOrder(id, { photos: PHOTOS.slice(0, 1) });
-    }
-    await waitUntil(() => phone.listItems().every(({ kind }) => kind === 'photo'));
-    await waitUntilHeld();
-    const appendFile = vi.spyOn(phone.session.data.evidenceFiles, 'appendToFormData');
-    expect(network.countRequests('POST /photos')).toBe(1);
+  ])(
+    'keeps one of five slow photos, and after %i ms sends %i at a time',
+    async (durationMs, expectedCount) => {
+      const { phone, server, holdResponses } = await startScenario({ orderCount: 9 });
+      const { waitUntilHeld, releaseResponses } = holdResponses('POST /photos');
+      for (const { id } of phone.listOrders().slice(0, 8)) {
+        await phone.deliverOrder(id, { photos: PHOTOS.slice(0, 1) });
+        await waitUntil(() => phone.listItems().every(({ kind }) => kind === 'photo'));
+        await waitUntilHeld();
+      }
+      await vi.advanceTimersByTimeAsync(2000);
+      const uploadFile = vi.spyOn(phone.session.api, 'uploadEvidence');
 
-    vi.setSystemTime(Date.now() + durationMs);
-    releaseResponses();
-    await waitUntilHeld(expectedCount);
-    expect(appendFile).toHaveBeenCalledTimes(expectedCount);
-    const { id } = await phone.deliverOrder('o9');
-    await waitUntil(() => server.visits.has(id));
-  });
+      vi.setSystemTime(Date.now() + durationMs - 2000);
+      releaseResponses();
+      await waitUntil(() => phone.listItems().length < 8);
+      expect(uploadFile).toHaveBeenCalledTimes(expectedCount);
+      expect(phone.listItems().map(({ attempts }) => attempts)).toEqual(Array(7).fill(0));
+      const { id } = await phone.deliverOrder('o9');
+      await waitUntil(() => server.visits.has(id));
+    },
+  );
 
   it('sends a new record while every photo upload hangs', async () => {
     const { phone, server, holdResponses } = await startScenario({ orderCount: 9 });

@@ -3,13 +3,12 @@ import { getGroupKey, REQUEUED_PROGRESS, type OutboxRepository } from '../outbox
 import type { LocalDatabase } from '../storage/localDatabase';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
 import { findDueFile, findDueRecord, findDueSupervisorWrite } from './dueItems';
-import { sendItem, type CompletedResult, type Transport } from './sendItem';
+import { PhotoThrottle } from './photoThrottle';
+import { sendItem, type CompletedResult, type SendResult, type Transport } from './sendItem';
 
 const MAX_CONCURRENT_UPLOADS = 5;
 // Ends a flush during an outage, in which each of hundreds of items would wait for its timeout.
 const MAX_CONSECUTIVE_FAILURES = 5;
-/** As many photos share the link as it can carry in this time. */
-const TARGET_PHOTO_DURATION_MS = 15_000;
 
 /** The request in flight for each group key, oldest first. */
 type ActiveUploads = Map<string, AbortController>;
@@ -41,9 +40,7 @@ export class OutboxUploader {
   private readonly recordUploads: ActiveUploads = new Map();
   private readonly fileUploads: ActiveUploads = new Map();
   private readonly idleCallbacks: (() => void)[] = [];
-  private activePhotoCount = 0;
-  /** Starts at 1, because the speed of the link is unknown until a photo has been sent. */
-  private maxPhotoCount = 1;
+  private readonly photoThrottle = new PhotoThrottle();
   private consecutiveFailureCount = 0;
   private hasAnsweredRecords = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -106,7 +103,7 @@ export class OutboxUploader {
     const { outbox, canSend } = this.options;
     const hasCapacity = (): boolean => this.countActiveUploads() < MAX_CONCURRENT_UPLOADS;
     const canSendFile: ItemPredicate = (item) =>
-      canSend(item) && (!isPhoto(item) || this.activePhotoCount < this.maxPhotoCount);
+      canSend(item) && (!isPhoto(item) || this.photoThrottle.hasCapacity());
 
     const supervisorWrite = recordUploads.size === 0 && findDueSupervisorWrite(outbox);
     if (supervisorWrite && canSend(supervisorWrite))
@@ -133,9 +130,8 @@ export class OutboxUploader {
     if (uploads.has(groupKey)) return;
     const controller = new AbortController();
     uploads.set(groupKey, controller);
-    if (isPhoto(item)) this.activePhotoCount += 1;
     runInBackground(
-      this.uploadItem(item, controller.signal)
+      this.uploadItem(item, controller)
         .catch((error: unknown) => {
           // The item is still due, as on a full disk, so continuing would send it in a tight loop.
           this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
@@ -143,7 +139,6 @@ export class OutboxUploader {
         })
         .then(() => {
           uploads.delete(groupKey);
-          if (isPhoto(item)) this.activePhotoCount -= 1;
           this.dispatchUploads();
         }),
     );
@@ -156,13 +151,14 @@ export class OutboxUploader {
     return outbox.listOrderItems(getGroupKey(item)).some(({ id }) => id === item.id);
   }
 
-  private async uploadItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
+  private async uploadItem(item: OutboxItem, controller: AbortController): Promise<void> {
     if (isDelayed(item) && !(await this.releaseDelayedItem(item))) return;
-    const startedAtMs = Date.now();
-    const result = await sendItem(this.options, item, signal);
+    const sendRequest = (): Promise<SendResult> => sendItem(this.options, item, controller.signal);
+    const result = await (isPhoto(item)
+      ? this.photoThrottle.runUpload(controller, sendRequest)
+      : sendRequest());
     if (result.type === 'interrupted') return;
     const hasFailed = result.type === 'failed';
-    if (isPhoto(item)) this.adaptPhotoConcurrency(hasFailed ? Infinity : Date.now() - startedAtMs);
     if (hasFailed && this.options.isDisconnected?.()) {
       this.consecutiveFailureCount = MAX_CONSECUTIVE_FAILURES;
       return;
@@ -170,11 +166,6 @@ export class OutboxUploader {
     await this.options.storeResult(item, result);
     this.consecutiveFailureCount = hasFailed ? this.consecutiveFailureCount + 1 : 0;
     if (!hasFailed && item.kind !== 'photo') this.hasAnsweredRecords = true;
-  }
-
-  private adaptPhotoConcurrency(durationMs: number): void {
-    const photosPerMs = this.activePhotoCount / Math.max(durationMs, 1);
-    this.maxPhotoCount = Math.max(1, Math.floor(photosPerMs * TARGET_PHOTO_DURATION_MS));
   }
 
   private scheduleRetry(): void {
