@@ -163,6 +163,6 @@ CREATE INDEX "visits_courier_review_index" ON "visits" USING btree ("courier_id"
 CREATE INDEX "visits_declared_evidence_index" ON "visits" USING btree ("received_at") WHERE photo_paths <> '{}' or signature_path is not null;--> statement-breakpoint
 CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id","due_date");--> statement-breakpoint
 CREATE INDEX "orders_progress_index" ON "orders" USING btree ("zone_id","scheduled_date","courier_id","status","proof_issue");--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WHERE status in ('pending', 'en_route', 'rescheduled');--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("zone_id","courier_id","due_date","scheduled_date") WITH (deduplicate_items=false) WHERE status in ('pending', 'en_route', 'rescheduled');--> statement-breakpoint
 CREATE INDEX "visits_incident_report_index" ON "visits" USING btree ("zone_id","business_date","reason") WHERE kind = 'incident' and outcome_state = 'applied';--> statement-breakpoint
 ANALYZE orders, visits;

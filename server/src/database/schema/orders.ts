@@ -104,6 +104,8 @@ export const orders = pgTable(
     index('orders_recent_index').on(ORDER_ACTIVE_UNTIL, table.zoneId, table.courierId),
     index('orders_open_index')
       .on(table.zoneId, table.courierId, table.dueDate, table.scheduledDate)
+      // A deduplicated entry cannot be marked dead while one of its orders is still open.
+      .with({ deduplicate_items: false })
       .where(sql`status in ('pending', 'en_route', 'rescheduled')`),
     index('orders_moved_change_index')
       .on(table.changeXid)
