@@ -1,5 +1,5 @@
 import { type Order, type OrderStatus, type StatusHistoryEntry } from '@constancia/domain';
-import { Column, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { buildIsoString, buildJsonObject } from '../database/expressions';
 import { orders, statusHistory } from '../database/schema/orders';

@@ -1,6 +1,5 @@
 import { MAX_RECENT_MATCH_COUNT, type SearchQuery } from '@constancia/domain';
 import { and, eq, gte, inArray, like, sql, type SQL } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/client';
 import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
@@ -42,20 +41,25 @@ export async function planOrderSearch(
   executor: QueryExecutor,
   { query, filterCondition, windowStart }: OrderSearchOptions,
 ): Promise<OrderSearch> {
-  const selectIds = (...conditions: (SQL | undefined)[]) =>
-    executor
-      .select({ id: orders.id })
-      .from(orders)
-      .where(and(filterCondition, ...conditions));
+  /** A union, because PostgreSQL can use a different index for each of its branches. */
+  const selectIds = (...alternatives: (SQL | undefined)[]): SQL =>
+    sql.join(
+      alternatives.map(
+        (condition) => sql`select id from ${orders} where ${and(filterCondition, condition)}`,
+      ),
+      sql` union `,
+    );
   const accountHolders = executor
     .select({ id: customers.id })
     .from(customers)
     .where(eq(customers.accountNumber, query.code));
-  const exactRows = await union(
-    selectIds(buildExactReceiptCondition(query, orders.receiptNumber)),
-    selectIds(eq(orders.qrValue, query.code)),
-    selectIds(eq(orders.customerId, query.code)),
-    selectIds(inArray(orders.customerId, accountHolders)),
+  const { rows: exactRows } = await executor.execute<{ id: string }>(
+    selectIds(
+      buildExactReceiptCondition(query, orders.receiptNumber),
+      eq(orders.qrValue, query.code),
+      eq(orders.customerId, query.code),
+      inArray(orders.customerId, accountHolders),
+    ),
   );
   const exactIds = exactRows.map(({ id }) => id);
   const isExactCode = buildAnyCondition(orders.id, exactIds);
@@ -66,8 +70,8 @@ export async function planOrderSearch(
     const trigramConditions = query.terms
       .filter(({ compactValue }) => compactValue.length >= TRIGRAM_LENGTH)
       .map(({ compactValue }) => like(buildCompactText(orders.searchText), `%${compactValue}%`));
-    const matchIds = union(selectIds(isExactCode), selectIds(...trigramConditions, termsCondition));
-    return { condition: inArray(orders.id, matchIds), rank, isTruncated: false };
+    const matchIds = selectIds(isExactCode, and(...trigramConditions, termsCondition));
+    return { condition: sql`${orders.id} in (${matchIds})`, rank, isTruncated: false };
   }
 
   // OFFSET keeps the scan in index order, so that it stops at the limit. The trigram index is not

@@ -5,6 +5,7 @@ import { createLocalOrder } from './testing/localOrderFixture';
 
 it.each([
   ['Av. Arequipa 2450, Dpto. 302', { address: 'AV AREQUIPA 2450 DPTO 401' }, true],
+  ['Jr. Junín 40', { address: 'Jr. Junin 40' }, true],
   ['Jr. Risso 318', { address: 'Jr. Risso 318 Int. B' }, true],
   ['Mz. E Lt. 2 - Piso 1', { address: 'Mz. E Lt. 2, piso 2, Of. 3' }, true],
   ['Av. Arequipa 2450, Dpto. 302', { address: 'Av. Arequipa 245, Dpto. 302' }, false],
@@ -37,7 +38,7 @@ it.each([3, 14.6, 17, 25])(
       groupIntoStops(orders),
       zoom,
     )({ south: -13, north: -12, west: -78, east: -77 });
-    const ids = clusters.flatMap(({ stops }) => stops.map(([{ id }]) => id));
+    const ids = clusters.flatMap(({ listStops }) => listStops().map(([{ id }]) => id));
 
     expect(ids.sort()).toEqual(
       orders

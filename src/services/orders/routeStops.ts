@@ -1,5 +1,6 @@
 import {
   computeCustomerDistanceM,
+  foldCaseAndAccents,
   getCoordinates,
   type Coordinates,
   type Order,
@@ -22,12 +23,21 @@ export function getBuildingAddress(address: string): string {
   return /\d/.test(building) ? building : address;
 }
 
-function getBuildingKey({ customer }: Order): string {
-  return getBuildingAddress(customer.address).replace(IGNORED_CHARACTERS, ' ').toLowerCase();
+// Each filter change and delivery groups the whole route again. An entry lives as long as its order.
+const buildingKeyByOrder = new WeakMap<Order, string>();
+
+function getBuildingKey(order: Order): string {
+  let key = buildingKeyByOrder.get(order);
+  if (key === undefined) {
+    const address = getBuildingAddress(order.customer.address).replace(IGNORED_CHARACTERS, ' ');
+    key = foldCaseAndAccents(address.trim());
+    buildingKeyByOrder.set(order, key);
+  }
+  return key;
 }
 
 export function isSameBuilding(left: Order, right: Order): boolean {
-  if (left.zoneId !== right.zoneId || getBuildingKey(left) !== getBuildingKey(right)) return false;
+  if (getBuildingKey(left) !== getBuildingKey(right) || left.zoneId !== right.zoneId) return false;
   const point = getCoordinates(left.customer);
   return ((point && computeCustomerDistanceM(point, right.customer)) ?? 0) <= MAX_BUILDING_SIZE_M;
 }

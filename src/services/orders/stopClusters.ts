@@ -9,7 +9,8 @@ const MAX_ZOOM = 22;
 
 export interface StopCluster<Item extends Order> extends Coordinates {
   id: string;
-  stops: RouteStop<Item>[];
+  stopCount: number;
+  listStops(): RouteStop<Item>[];
 }
 
 /** Returns a function that lists the clusters of a region. Stops without a position are in none. */
@@ -41,9 +42,20 @@ export function clusterStops<Item extends Order>(
     index.getClusters([west, south, east, north], level).map(({ geometry, properties }) => {
       const [lng = 0, lat = 0] = geometry.coordinates;
       if (!('cluster_id' in properties))
-        return { id: properties.stop[0].id, lat, lng, stops: [properties.stop] };
-      const leaves = index.getLeaves(properties.cluster_id, Infinity);
-      const id = `cluster ${properties.cluster_id}`;
-      return { id, lat, lng, stops: leaves.map((leaf) => leaf.properties.stop) };
+        return {
+          id: properties.stop[0].id,
+          lat,
+          lng,
+          stopCount: 1,
+          listStops: () => [properties.stop],
+        };
+      const { cluster_id: clusterId, point_count: stopCount } = properties;
+      return {
+        id: `cluster ${clusterId}`,
+        lat,
+        lng,
+        stopCount,
+        listStops: () => index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.stop),
+      };
     });
 }

@@ -37,7 +37,7 @@ export function MapStopCard({ stop, isNext }: MapStopCardProps): ReactElement {
     isBuilding
       ? t('stop.receiptCount', { count: stop.length, total: formatNumber(stop.length) })
       : customer.name,
-    distanceM !== null && formatDistance(distanceM),
+    distanceM !== null && formatDistance(distanceM).replace(' ', '\u00a0'),
   ];
 
   return (

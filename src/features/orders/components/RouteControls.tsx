@@ -9,7 +9,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { isFilterActive, ORDER_SORTS } from '../../../services/orders/orderFilter';
 import { getSyncWindowStart, MAX_FETCHED_ORDER_COUNT } from '../../../services/orders/orderService';
 import { runInBackground } from '../../../services/tasks/failureLog';
-import { useZones } from '../../../store/sessionHooks';
+import { useSyncStatus, useZones } from '../../../store/sessionHooks';
 import { useUserSession } from '../../../store/UserSessionProvider';
 import type { OrderFetch } from '../hooks/useFetchedOrders';
 import type { RouteView } from '../hooks/useRouteView';
@@ -55,6 +55,7 @@ export function RouteControls({ view, isCompact }: RouteControlsProps): ReactEle
   const { formatNumber } = useFormatter();
   const session = useUserSession();
   const zones = useZones();
+  const isDownloading = useSyncStatus(({ firstDownload }) => firstDownload === 'loading');
   const { filter, overdueCount, includesOverdue, searchInput, setSearchInput } = view;
   if (!view.hasOrders && !isFilterActive(filter)) return null;
   if (view.isSkippedOnly) {
@@ -123,7 +124,9 @@ export function RouteControls({ view, isCompact }: RouteControlsProps): ReactEle
         }
         onClear={view.clearFilters}
         onRestoreDefaults={view.restoreDefaults}
-        resultCount={view.orderFetch.status === 'loading' ? undefined : view.orders.length}
+        resultCount={
+          isDownloading || view.orderFetch.status === 'loading' ? undefined : view.orders.length
+        }
         notices={notices}
       />
     </>

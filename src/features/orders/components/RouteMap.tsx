@@ -109,8 +109,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.xs,
   },
-  // Fits the map's zoom buttons below the two of `StopMap`.
-  map: { flex: 1, minHeight: 208 },
+  map: { flex: 1, minHeight: 170 },
   badges: {
     position: 'absolute',
     top: spacing.xs,

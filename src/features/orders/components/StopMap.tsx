@@ -81,17 +81,24 @@ export function StopMap({
     };
   }
 
-  function buildClusterPin({ id, lat, lng, stops: members }: StopCluster<LocalOrder>): MapPin {
-    const count = members.length;
-    if (members[0] && count === 1) return buildStopPin(members[0], { lat, lng });
-    const isSelected = selectedStop !== undefined && members.includes(selectedStop);
+  function buildClusterPin({
+    id,
+    lat,
+    lng,
+    stopCount: count,
+    listStops,
+  }: StopCluster<LocalOrder>): MapPin {
+    const [onlyStop] = count === 1 ? listStops() : [];
+    if (onlyStop) return buildStopPin(onlyStop, { lat, lng });
+    const isSelected =
+      selectedStop && selectedStop !== nextStop && listStops().includes(selectedStop);
     const label = t('map.cluster', { count, total: formatNumber(count) });
     return { id, lat, lng, count, label, color: tones[isSelected ? 'info' : 'neutral'].text };
   }
 
   /** Zooms into a cluster, or selects its stops in turn. */
   function handlePinPress(pinId: string): void {
-    const members = clusters.find(({ id }) => id === pinId)?.stops;
+    const members = clusters.find(({ id }) => id === pinId)?.listStops();
     if (!members) return onSelect(undefined);
     const points = listStopPoints(members);
     if (computeDiagonalM(points) >= MIN_SEPARABLE_SIZE_M)
