@@ -28,6 +28,8 @@ export interface UploaderOptions extends Transport {
   /** False for the items that the token of `api` must not send. */
   canSend: ItemPredicate;
   storeResult(item: OutboxItem, result: CompletedResult): Promise<void>;
+  /** While it returns true, items are queued again but not sent. */
+  isPaused?(): boolean;
   /** While it returns true, a failure consumes no attempt. */
   isDisconnected?(): boolean;
   onActivityChange?(): void;
@@ -84,7 +86,7 @@ export class OutboxUploader {
   }
 
   private dispatchUploads(): void {
-    if (!this.options.signal.aborted) {
+    if (!this.options.signal.aborted && !this.options.isPaused?.()) {
       // In this order, an item that becomes due between the two calls is missed by neither.
       this.scheduleRetry();
       if (this.consecutiveFailureCount < MAX_CONSECUTIVE_FAILURES) this.startDueUploads();

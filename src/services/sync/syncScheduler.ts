@@ -92,9 +92,8 @@ export function startSyncScheduler(
     signal,
     storeResult: dependencies.storeResult,
     canSend: (item) =>
-      isCourier
-        ? !downloads.isRecovering()
-        : !isCourierWrite(item) || !dependencies.phoneUploader?.hasToken(),
+      isCourier || !isCourierWrite(item) || !dependencies.phoneUploader?.hasToken(),
+    isPaused: downloads.isRecovering,
     isDisconnected: () => reachability.isDisconnected,
     onRecordsAnswered: () => void downloads.refreshData(),
     onActivityChange() {
