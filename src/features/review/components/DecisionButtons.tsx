@@ -47,6 +47,8 @@ export function DecisionButtons({
         ),
         variant: needsAnalyst ? 'outlined' : 'primary',
         disabled: isEmpty || needsAnalyst,
+        // In a footer, accepting can return to a list that has another Accept at this position.
+        consumesDoubleTap: !compact,
         onPress: () => onDecide('accepted'),
       }}
     />
