@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescriptConfigs } from 'typescript-eslint';
@@ -54,9 +54,15 @@ const importBoundaries = [
   { target: './packages', from: ['./dev', './src', './server'] },
 ];
 
-// These pass in Chromium or Node, so no test would show that they fail on a phone.
+// tests/native removes the same built-ins, which also covers the libraries' code.
+const hermesSupport = JSON.parse(
+  readFileSync(new URL('scripts/hermes-support.json', import.meta.url), 'utf8'),
+);
+const missingBuiltInPaths = hermesSupport.missingBuiltIns.map((path) => path.split('.'));
+
 const UNSUPPORTED_API_MESSAGE = 'It is missing or incomplete in Hermes and React Native.';
 const UNSUPPORTED_GLOBALS = [
+  ...missingBuiltInPaths.filter((path) => path.length === 1).flat(),
   'BroadcastChannel',
   'Buffer',
   'CompressionStream',
@@ -73,13 +79,20 @@ const UNSUPPORTED_GLOBALS = [
   'window',
 ];
 const UNSUPPORTED_PROPERTIES = [
-  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Intl', allowProperties: hermesSupport.intlMembers },
+  ...missingBuiltInPaths
+    .filter((path) => path.length > 1)
+    .map((path) => ({
+      ...(!path.includes('prototype') && { object: path[0] }),
+      property: path.at(-1),
+    })),
   { object: 'AbortSignal', property: 'abort' },
   { object: 'signal', property: 'reason' },
   { property: 'throwIfAborted' },
-  { property: 'formatRange' },
-  { property: 'toSorted' },
 ];
+// Such as map.values().filter(…), which differs from Object.values(object).filter(…) in its arguments.
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"]';
 
 export default defineConfig(
   globalIgnores([
@@ -125,6 +138,10 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: UNSUPPORTED_API_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: UNSUPPORTED_API_MESSAGE },
       ],
       'no-restricted-properties': [
         'error',

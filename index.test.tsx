@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { defineTask } from 'expo-task-manager';
 import { AppRegistry, Platform } from 'react-native';
 import { App } from './App';
 import { SchematicMap } from './src/components/map/SchematicMap';
@@ -23,9 +24,13 @@ jest.mock('expo', () => {
     name === 'BootClock' ? { getElapsedTimeMs: () => 0 } : expo.requireNativeModule(name);
   return { ...expo, requireNativeModule };
 });
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(async () => {}) }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
 }));
@@ -39,6 +44,7 @@ it('mounts the production entry point up to the Sign-in screen', async () => {
   const logError = jest.spyOn(console, 'error');
 
   jest.requireActual('./index');
+  expect(defineTask).toHaveBeenCalledTimes(1);
   const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
   const RootComponent = getRootComponent();
   render(<RootComponent />);

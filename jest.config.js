@@ -16,6 +16,10 @@ const createProject = (platformName, testMatch) => ({
       },
     ],
   },
+  // These two packages are published only as ES modules.
+  transformIgnorePatterns: require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+  ),
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch,
@@ -23,6 +27,7 @@ const createProject = (platformName, testMatch) => ({
 
 const platformSpecificTests = [
   '<rootDir>/*.test.tsx',
+  '<rootDir>/tests/native/*.test.tsx',
   '<rootDir>/src/platform/native/**/*.test.{ts,tsx}',
 ];
 

@@ -26,6 +26,15 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'native',
+          include: ['tests/native/**/*.test.ts'],
+          globalSetup: 'tests/native/testing/native-export.ts',
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
+        },
+      },
+      {
+        test: {
           name: 'operations',
           include: ['tests/{operations,upgrade}/**/*.test.ts'],
           testTimeout: 300_000,

@@ -33,8 +33,12 @@ export function spawnExpo(
 }
 
 /** Runs an Expo command to its end. Its output appears only in the error of a failure. */
-export async function runExpo(projectDirectory: string, commandArguments: string[]): Promise<void> {
-  const child = spawnExpo(projectDirectory, commandArguments);
+export async function runExpo(
+  projectDirectory: string,
+  commandArguments: string[],
+  environment?: Record<string, string>,
+): Promise<void> {
+  const child = spawnExpo(projectDirectory, commandArguments, environment);
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (output += chunk));

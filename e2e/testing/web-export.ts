@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
@@ -11,52 +10,22 @@ import { LOOPBACK_ADDRESS } from '../../dev/scripts/ports';
 import { DATA_DIRECTORY, DEV_DIRECTORY } from '../../dev/scripts/settings';
 import { SIGN_IN_REDIRECT_PATH } from '../../dev/signInRedirect';
 import { runExpo } from '../../scripts/expo-cli';
+import { ensureExport } from './cached-export';
 
 const EXPORT_DIRECTORY = join(DATA_DIRECTORY, 'web-export');
-const HASH_PATH = join(EXPORT_DIRECTORY, 'sources.sha256');
-const SOURCE_PATHS = [
-  'App.tsx',
-  'assets',
-  'babel.config.js',
-  'dev',
-  'package-lock.json',
-  'packages',
-  'src',
-];
-const UNBUNDLED_NAME =
-  /^(\..*|node_modules|testing|scripts|identity-provider|in-memory-server|.*\.test\.tsx?)$/;
-
-function listSourceFiles(path: string): string[] {
-  if (UNBUNDLED_NAME.test(basename(path))) return [];
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path).flatMap((name) => listSourceFiles(join(path, name)));
-}
-
-function computeSourceHash() {
-  const hash = createHash('sha256');
-  for (const filePath of SOURCE_PATHS.flatMap((path) =>
-    listSourceFiles(join(DEV_DIRECTORY, '..', path)),
-  )) {
-    hash.update(filePath).update(readFileSync(filePath));
-  }
-  return hash.digest('hex');
-}
 
 /** Exports the dev entry point for the web, unless the last export has the same sources. */
-export async function ensureWebExport() {
-  const sourceHash = computeSourceHash();
-  if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, 'utf8') === sourceHash) return;
-  console.log('Exporting the app for the web…');
-  await runExpo(DEV_DIRECTORY, [
-    'export',
-    '--platform',
-    'web',
-    '--no-minify',
-    '--output-dir',
-    EXPORT_DIRECTORY,
-  ]);
-  writeFileSync(HASH_PATH, sourceHash);
-}
+export const ensureWebExport = () =>
+  ensureExport(EXPORT_DIRECTORY, ['dev'], () =>
+    runExpo(DEV_DIRECTORY, [
+      'export',
+      '--platform',
+      'web',
+      '--no-minify',
+      '--output-dir',
+      EXPORT_DIRECTORY,
+    ]),
+  );
 
 /** Serves the export on a free port, connected to the API at `apiUrl`. */
 export async function serveWebExport(apiUrl: string) {
