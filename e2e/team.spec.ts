@@ -32,7 +32,7 @@ test('acceptance 10: push', async ({ team, openPhone }) => {
     await getButton(page, 'Back').click();
     await confirmDialog(page, 'Discard this alert?', 'Keep editing');
     await getButton(page, 'Send').click();
-    await expect(courierToast).toContainText('Av. Arenales is closed');
+    await expect(courier.page.getByTestId('pinned-alert')).toContainText('Av. Arenales is closed');
   });
 
   await getButton(page, /^Luis Mendoza/).click();
