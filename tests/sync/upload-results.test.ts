@@ -140,6 +140,18 @@ describe('a visit that is held for review', () => {
   });
 });
 
+it("keeps an order in review between a mistake report's response and the next download", async () => {
+  const { phone, network } = await startScenario();
+  const { id } = await phone.deliverOrder('o1');
+  await phone.waitUntilUploaded();
+  await phone.session.sync.syncNow();
+  network.interceptor = interceptRoute('GET /orders/changes', dropRequest);
+  await phone.session.commands.reportMistake(id);
+  await phone.waitUntilUploaded();
+  expect(phone.listItems()).toEqual([]);
+  expect(phone.getOrder('o1').proofIssue).toBe('in_review');
+});
+
 describe("a supervisor's writes", () => {
   it('supersedes a refused write, tells the user, and sends the next one', async () => {
     const order = createOrderFixture({ id: 'o1' });

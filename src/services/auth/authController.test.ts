@@ -4,7 +4,24 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createAuthController } from './authController';
 import { createAuthPlatform } from './testing/authPlatform';
 
+const AUTHORIZATION = { type: 'authorized', code: 'code', codeVerifier: 'verifier' } as const;
+
 describe('createAuthController', () => {
+  it('asks for an update when it cannot parse the new session', async () => {
+    const server = createServer((_request, response) =>
+      response.setHeader('Content-Type', 'application/json').end('{}'),
+    ).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    onTestFinished(() => server.close().closeAllConnections());
+    const platform = createAuthPlatform({
+      apiBaseUrl: `http://127.0.0.1:${server.address().port}`,
+    });
+    platform.signInBrowser.requestAuthorization = async () => AUTHORIZATION;
+    const { store, signIn } = createAuthController(platform);
+    await signIn('en');
+    expect(store.getState().failure).toBe('update_required');
+  });
+
   it.each(['/health', '/auth/session'])('fails when %s is silent for 10 s', async (silentPath) => {
     const server = createServer((request, response) =>
       request.url === silentPath ? server.emit('ignored') : response.end('{}'),
@@ -18,8 +35,7 @@ describe('createAuthController', () => {
     const platform = createAuthPlatform({
       apiBaseUrl: `http://127.0.0.1:${server.address().port}`,
     });
-    const authorization = { type: 'authorized', code: 'code', codeVerifier: 'verifier' } as const;
-    platform.signInBrowser.requestAuthorization = async () => authorization;
+    platform.signInBrowser.requestAuthorization = async () => AUTHORIZATION;
     const { store, signIn } = createAuthController(platform);
 
     const attempt = signIn('en');
