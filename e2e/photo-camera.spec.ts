@@ -1,4 +1,9 @@
-import { confirmDelivery, openProof, waitForVisits } from './testing/delivery-steps';
+import {
+  confirmDelivery,
+  openProof,
+  waitForDoubleTapInterval,
+  waitForVisits,
+} from './testing/delivery-steps';
 import { expect, test } from './testing/fixtures';
 
 test("the app's own camera adds a photo, and hears the ring meanwhile", async ({
@@ -25,6 +30,7 @@ test("the app's own camera adds a photo, and hears the ring meanwhile", async ({
   await expect(camera.locator('video')).toHaveJSProperty('readyState', 4);
   await page.getByTestId('photo-shutter').click();
   await expect(page.getByTestId('remove-photo')).toHaveCount(1);
+  await waitForDoubleTapInterval(phone);
   await confirmDelivery(phone);
 
   const [visit] = await waitForVisits(server, team.courier, 1);

@@ -153,14 +153,21 @@ describe.each(PLATFORM_NAMES)('the %s production bundle', (platformName) => {
     expect(app.findView('photo-camera')).toBeUndefined();
   });
 
-  it.runIf(isAndroid)('names missing Google Play services on Scan', async () => {
-    const { phone, team, launchApp, signIn } = await createScenario();
-    phone.hasPlayServices = false;
-    const app = launchApp();
-    await signIn(app, team.courier);
-    await app.pressView('Scan');
-    await app.waitForView(/Google Play services/);
-  });
+  it.runIf(isAndroid)(
+    'without Google Play services, draws its own map and says so on Scan',
+    async () => {
+      const { phone, team, launchApp, signIn } = await createScenario();
+      await team.createOrder();
+      phone.hasPlayServices = false;
+      const app = launchApp();
+      await signIn(app, team.courier);
+      await app.pressView('Show map');
+      await app.pressView('Zoom in');
+      await app.waitForView(/^map-pin-/);
+      await app.pressView('Scan');
+      await app.waitForView(/Google Play services/);
+    },
+  );
 
   it('runs on a host that reports errors, raw text and unlisted native methods', async () => {
     const { phone, launchApp } = await createScenario();

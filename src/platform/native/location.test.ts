@@ -72,6 +72,17 @@ it('does not repeat a request that the user has refused', async () => {
   expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
+it('makes one request for the checks that overlap its dialog', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Location.requestForegroundPermissionsAsync.mockReturnValue(
+    flushPromises().then(() => ({ granted: true })),
+  );
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  const results = await Promise.all([location.requestAccess(), location.requestAccess()]);
+  expect(results).toEqual(['granted', 'granted']);
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
 it('does not request a permission that is already granted', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   await location.requestAccess();

@@ -38,6 +38,8 @@ function convertToReading({ coords, timestamp, mocked }: LocationObject): Locati
 // A request pauses the Android activity even without a dialog. Callers check again on each return
 // to the foreground, so repeating a refused request would never end.
 let hasRequestedPermission = false;
+// Shared, because callers also check again while the dialog is open.
+let pendingRequest: Promise<LocationPermissionResponse> | undefined;
 
 export const location: LocationProvider = {
   async requestAccess() {
@@ -46,7 +48,10 @@ export const location: LocationProvider = {
     const canRequest = !hasRequestedPermission || permission.status === 'undetermined';
     if (canRequest && classifyPermission(permission) !== 'granted') {
       hasRequestedPermission = true;
-      permission = await requestForegroundPermissionsAsync();
+      pendingRequest ??= requestForegroundPermissionsAsync().finally(() => {
+        pendingRequest = undefined;
+      });
+      permission = await pendingRequest;
     }
     // Takes precedence, because iOS reports a denial while services are off.
     return (await hasServicesEnabledAsync()) ? classifyPermission(permission) : 'services_disabled';

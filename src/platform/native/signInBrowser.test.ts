@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import {
@@ -9,6 +10,7 @@ import {
 
 // expo-auth-session is real here. Only the native modules under it are replaced.
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
@@ -55,7 +57,7 @@ async function interruptAuthorization() {
 }
 
 function resumeFromUrl(initialUrl) {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
+  getLinkingURL.mockReturnValue(initialUrl);
   return createBrowser().resumeAuthorization();
 }
 
@@ -140,11 +142,12 @@ describe('resumeAuthorization', () => {
     expect(await resumeFromUrl(initialUrl)).toBeNull();
   });
 
-  it('refuses a redirect with the state of another request', async () => {
+  it('ignores the redirect of another request, and reports a refusal of its own', async () => {
     await interruptAuthorization();
-    expect(await resumeFromUrl(buildRedirectUrl({ code: 'code-1', state: 'other' }))).toEqual({
+    expect(await resumeFromUrl(buildRedirectUrl({ code: 'code-1', state: 'other' }))).toBeNull();
+    expect(await resumeFromUrl(buildRedirectUrl({ error: 'role_missing' }))).toEqual({
       type: 'failed',
-      errorCode: 'state_mismatch',
+      errorCode: 'role_missing',
     });
   });
 

@@ -1,5 +1,6 @@
 import { AuthRequest, type AuthSessionResult } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
+import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import type { AuthorizationResult, SignInBrowser } from '../device';
 import type { SecureStorage } from '../storage';
@@ -86,17 +87,17 @@ export function createSignInBrowser({
     },
 
     async resumeAuthorization() {
-      const initialUrl = await Linking.getInitialURL();
-      if (!initialUrl?.startsWith(redirectUri)) return null;
+      // Android recreates a killed activity with its first intent and passes the redirect to
+      // onNewIntent, which React Native's getInitialURL does not see.
+      const url = getLinkingURL();
+      if (!url?.startsWith(redirectUri)) return null;
       const pendingRequestJson = await secureStorage.getItem(PENDING_REQUEST_KEY);
       if (pendingRequestJson === null) return null;
-      // Android repeats the initial URL at each later launch from Recents.
-      await secureStorage.removeItem(PENDING_REQUEST_KEY);
       const { state, codeVerifier } = JSON.parse(pendingRequestJson) as PendingRequest;
-      return convertToAuthorizationResult(
-        createRequest(state).parseReturnUrl(initialUrl),
-        codeVerifier,
-      );
+      // A launch from Recents repeats the redirect of an earlier request.
+      if (new URL(url).searchParams.get('state') !== state) return null;
+      await secureStorage.removeItem(PENDING_REQUEST_KEY);
+      return convertToAuthorizationResult(createRequest(state).parseReturnUrl(url), codeVerifier);
     },
   };
 }

@@ -8,7 +8,7 @@ import { createFetchModule } from './network-modules';
 import type { PhoneState } from './phone-state';
 import { createRuntime } from './runtime';
 import { createStorageModules } from './storage-modules';
-import { createTurboModules, getNetworkState, type LaunchOptions } from './turbo-modules';
+import { createTurboModules, getNetworkState } from './turbo-modules';
 import { createUserInput } from './user-input';
 import { createViewTree } from './view-tree';
 
@@ -26,8 +26,16 @@ export const loadBuild = (platformName: PlatformName) => ({
 });
 export type Build = ReturnType<typeof loadBuild>;
 
+export interface LaunchOptions {
+  /** The system starts the process for the background task, with no screen. */
+  isHeadless?: boolean;
+  /** A link that Android passes to a recreated activity before JavaScript runs. */
+  initialUrl?: string;
+}
+
 /** Runs the production bundle in a new process of `phone`. Only the native side is replaced. */
 export function launchApp(build: Build, phone: PhoneState, options: LaunchOptions = {}) {
+  const { isHeadless = false, initialUrl = null } = options;
   const runtime = createRuntime(phone);
   const { global, emitDeviceEvent } = runtime;
   const viewTree = createViewTree(runtime);
@@ -36,11 +44,12 @@ export function launchApp(build: Build, phone: PhoneState, options: LaunchOption
 
   Object.assign(global, {
     nativeFabricUIManager: viewTree.uiManager,
-    nativeModuleProxy: createTurboModules(runtime, viewTree, options),
+    nativeModuleProxy: createTurboModules(runtime, viewTree, isHeadless),
     __nativeComponentRegistry__hasComponent: () => true,
     RN$LegacyInterop_UIManager_getConstants: () => listLegacyViewConfigs(phone.platformName),
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     expo: createExpoHost(runtime, build.expoDeclarations, {
+      ExpoLinking: { getLinkingURL: () => initialUrl },
       ExpoFetchModule: createFetchModule(runtime),
       ...createStorageModules(runtime),
       ...createCameraModules(runtime),
@@ -49,7 +58,7 @@ export function launchApp(build: Build, phone: PhoneState, options: LaunchOption
   });
   runtime.invokeCallback(() => {
     build.bundle.runInContext(global, { displayErrors: false });
-    if (options.isHeadless) return;
+    if (isHeadless) return;
     global.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
   });
 

@@ -12,10 +12,15 @@ import {
 } from '../../../server/src/testing/fixtures';
 import { createDeliveryRequest } from '../../../server/src/testing/requests';
 import { createTestDatabase } from '../../../server/src/testing/test-database';
-import { launchApp, loadBuild, type AppProcess, type Build } from './launch-app';
+import {
+  launchApp,
+  loadBuild,
+  type AppProcess,
+  type Build,
+  type LaunchOptions,
+} from './launch-app';
 import { BUNDLED_API_URL, type PlatformName } from './native-export';
 import { createPhoneState } from './phone-state';
-import type { LaunchOptions } from './turbo-modules';
 
 /** Starts the real server for the enclosing suite. Returns the function that sets up one test. */
 export function setUpNativeSuite(platformName: PlatformName) {

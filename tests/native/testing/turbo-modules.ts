@@ -4,12 +4,6 @@ import type { PhoneState } from './phone-state';
 import { listNoOpMethods, type Runtime } from './runtime';
 import { WINDOW, type ViewTree } from './view-tree';
 
-export interface LaunchOptions {
-  /** The system starts the process for the background task, with no screen. */
-  isHeadless?: boolean;
-  initialUrl?: string;
-}
-
 const FEATURE_FLAGS_PATH =
   'node_modules/react-native/ReactCommon/react/featureflags/ReactNativeFeatureFlagsDefaults.h';
 
@@ -111,8 +105,8 @@ function createAnimationModules({ phone, global, createNativeModule }: Runtime) 
   };
 }
 
-function createPlatformModules({ phone }: Runtime, { initialUrl }: LaunchOptions) {
-  const linkingModule = { getInitialURL: async () => initialUrl ?? null };
+function createPlatformModules({ phone }: Runtime) {
+  const linkingModule = { getInitialURL: async () => null };
   const reportDisabled = (callback) => callback(false);
   if (phone.platformName === 'ios') {
     return {
@@ -142,9 +136,9 @@ function createPlatformModules({ phone }: Runtime, { initialUrl }: LaunchOptions
 }
 
 /** The modules of React Native and of the libraries that are not Expo modules. */
-export function createTurboModules(runtime: Runtime, viewTree: ViewTree, options: LaunchOptions) {
+export function createTurboModules(runtime: Runtime, viewTree: ViewTree, isHeadless: boolean) {
   const { phone } = runtime;
-  const initialAppState = options.isHeadless ? 'background' : 'active';
+  const initialAppState = isHeadless ? 'background' : 'active';
   const membersByModuleName = {
     PlatformConstants: defineConstants({
       Version: 34,
@@ -197,7 +191,7 @@ export function createTurboModules(runtime: Runtime, viewTree: ViewTree, options
       },
     }),
     ...createAnimationModules(runtime),
-    ...createPlatformModules(runtime, options),
+    ...createPlatformModules(runtime),
   };
   return Object.fromEntries(
     Object.entries(membersByModuleName).map(([name, members]) => [

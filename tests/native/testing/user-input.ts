@@ -27,7 +27,7 @@ function matchesSelector(view: NativeView, selector: Selector) {
 /** Omits covered screens, inactive tabs and subtrees that fail `isIncluded`. */
 function listVisibleViews(
   views: NativeView[],
-  isIncluded = (_view: NativeView) => true,
+  isIncluded: (view: NativeView) => boolean = () => true,
 ): NativeView[] {
   return views
     .filter(
