@@ -5,7 +5,7 @@ import {
   openProof,
   openScan,
   pressOrderAction,
-  sampleSignature,
+  drawSignature,
   waitForVisits,
 } from './testing/delivery-steps';
 import { expect, test } from './testing/fixtures';
@@ -100,7 +100,7 @@ test('a run survives Proof and Incident, and the customer who then appears gets 
   await page.getByTestId('confirm-delivery').click();
   await expect(page.getByTestId('proof-notice')).toContainText("Signature · Receiver's ID number");
   await page.getByTestId('receiver-document').fill('40123456');
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await confirmDelivery(phone);
   const [, incident, delivery] = await waitForVisits(server, team.courier, 3);
   await phone.sendRingCode(orders[1].qrValue);

@@ -3,7 +3,7 @@ import { CUSTOMER_POSITION } from '../server/src/testing/fixtures';
 import {
   addPhotos,
   confirmDelivery,
-  sampleSignature,
+  drawSignature,
   openProof,
   pressOrderAction,
   waitForVisits,
@@ -51,7 +51,7 @@ test('acceptance 4: Ring delivery', async ({ team, server, openPhone }) => {
   await expect(page.getByText('Choose who received it')).toBeVisible();
   await page.getByLabel("Receiver's name").fill('Inés Huamán');
   await page.getByRole('radio', { name: 'Family' }).click();
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await page.getByRole('button', { name: 'Confirm delivery' }).dblclick();
   await expect(page.getByTestId('order-row')).toContainText('Delivered');
   await expect(page.getByRole('heading', { name: 'Scan the receipt' })).toHaveCount(0);
@@ -164,7 +164,7 @@ test('a draft resumes after a restart, and is held for review when its order was
   await openProof(phone, order);
   await page.getByLabel("Receiver's name").fill('Teo Salas');
   await page.getByRole('radio', { name: 'Neighbour' }).click();
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await addPhotos(phone, 1);
   const expectedSummary = await page.getByTestId('scan-summary').textContent();
 
@@ -215,7 +215,7 @@ test('a delivery recovers from denied permissions, no GPS signal and a full disk
   await expect(page.getByText('No GPS signal')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Confirm delivery' })).toBeDisabled();
   await phone.setDevice({ location: 'at_address', isStorageFull: true });
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await page.getByRole('button', { name: 'Confirm delivery' }).click();
   await expect(page.getByTestId('proof-notice')).toContainText('out of space');
 

@@ -1,7 +1,7 @@
 import {
   addPhotos,
   confirmDelivery,
-  sampleSignature,
+  drawSignature,
   openProof,
   waitForVisits,
 } from './testing/delivery-steps';
@@ -66,7 +66,7 @@ test('a doorman signs once for several receipts', async ({ team, server, openPho
   await expect(page.getByText('Already scanned')).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: `Remove receipt ${orders.pop()!.receiptNumber}` }).click();
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await addPhotos(phone, 1);
   await page.getByRole('button', { name: 'Confirm 3 deliveries' }).click();
 

@@ -1,6 +1,6 @@
 import {
   addPhotos,
-  sampleSignature,
+  drawSignature,
   openProof,
   openScan,
   pressOrderAction,
@@ -78,7 +78,7 @@ test('proof', async ({ team, openPhone }) => {
   await openProof(phone, orders[0]);
   await captureScreen(page, 'proof-empty');
   await page.getByRole('radio', { name: 'Holder' }).click();
-  await sampleSignature(phone);
+  await drawSignature(phone);
   await addPhotos(phone, 1);
   await captureScreen(page, 'proof');
 

@@ -20,7 +20,7 @@ export async function openProof(phone: Phone, order: ScannableOrder) {
 }
 
 /** Draws two strokes on the open Proof. */
-export async function sampleSignature({ page, getAppFrame }: Phone) {
+export async function drawSignature({ page, getAppFrame }: Phone) {
   const pad = getAppFrame().getByTestId('signature-pad');
   await pad.scrollIntoViewIfNeeded();
   const { x, y, width, height } = (await pad.boundingBox())!;
@@ -66,7 +66,7 @@ export async function deliverOrder(
   const app = phone.getAppFrame();
   await openProof(phone, order);
   await app.getByTestId('relation-holder').click();
-  if (withSignature) await sampleSignature(phone);
+  if (withSignature) await drawSignature(phone);
   await addPhotos(phone, photoCount);
   await confirmDelivery(phone);
 }
