@@ -88,6 +88,7 @@ export function buildOrderRows({ random, today }: PlanContext, plan: PlannedOrde
   let updatedAt = createdAt;
   let state = createOrderPlan(
     {
+      ...importedFields,
       id,
       receiptNumber,
       zoneId,

@@ -159,6 +159,15 @@ export async function reportMistake(
   request: MistakeRequest,
 ): Promise<Visit> {
   const { visitId } = request;
+  if (caller.uploadGrant?.isActiveCourier === false) {
+    const isAccepted = and(eq(visits.id, visitId), eq(visits.reviewState, 'accepted'));
+    if (await dependencies.database.$count(visits, isAccepted)) {
+      throw new ProblemError(
+        'review_already_decided',
+        `visitId=${visitId} has reviewState=accepted`,
+      );
+    }
+  }
   await runOrderWrite(dependencies, caller, request, async (write) => {
     const locked = await lockVisits(write, [visitId]);
     locked.planCommand(visitId, (plan) => planMistakeReport(plan, request, write.commandContext));

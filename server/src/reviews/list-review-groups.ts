@@ -22,7 +22,10 @@ import { buildSnapshotText, IS_PENDING_REVIEW, REVIEW_CAUSE } from '../visits/vi
 import { buildReviewCondition, countVisitsByKind } from './list-reviews';
 
 type GroupedVisit = Pick<ReviewGroup, 'kind' | 'cause' | 'courierId' | 'courierName' | 'date'> &
-  Pick<VisitRow, 'id' | 'zoneId' | 'lat' | 'lng' | 'accuracyM' | 'reviewReasons' | 'photoPaths'>;
+  Pick<
+    VisitRow,
+    'id' | 'zoneId' | 'lat' | 'lng' | 'accuracyM' | 'outcomeState' | 'reviewReasons' | 'photoPaths'
+  >;
 
 const GROUPED_VISIT_JSON = buildJsonObject<GroupedVisit>({
   kind: visits.kind,
@@ -35,6 +38,7 @@ const GROUPED_VISIT_JSON = buildJsonObject<GroupedVisit>({
   lat: visits.lat,
   lng: visits.lng,
   accuracyM: visits.accuracyM,
+  outcomeState: visits.outcomeState,
   reviewReasons: visits.reviewReasons,
   photoPaths: visits.photoPaths,
 });

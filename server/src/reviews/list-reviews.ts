@@ -9,7 +9,7 @@ import {
   type ReviewPage,
 } from '@constancia/domain';
 import { and, asc, desc, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
-import { buildZoneCondition, type Caller } from '../auth/caller';
+import { buildZoneCondition, canSuperviseZone, type Caller } from '../auth/caller';
 import { getFirstRow, type QueryExecutor } from '../database/client';
 import { buildIsoString, buildJsonObject, countWhere } from '../database/expressions';
 import { auditEntries } from '../database/schema/audit';
@@ -64,6 +64,7 @@ export function createVisitNotFoundError(visitId: string): ProblemError {
 
 async function selectReviewItems(
   executor: QueryExecutor,
+  caller: Caller,
   today: string,
   where: SQL | undefined,
   orderBy: SQL[] = [],
@@ -83,6 +84,21 @@ async function selectReviewItems(
     .leftJoin(users, eq(users.id, visits.reviewedBy))
     .where(where)
     .orderBy(...orderBy);
+  // An order that has left the caller's zones shows only the customer of the visit.
+  for (const { order, visit } of rows) {
+    if (canSuperviseZone(caller, order.zoneId)) continue;
+    const { customerId, customerName: name, address, accountNumber, lat, lng } = visit.snapshot;
+    order.customerId = customerId;
+    order.customer = {
+      name,
+      address,
+      accountNumber,
+      lat,
+      lng,
+      accessNote: null,
+      isPositionVerified: false,
+    };
+  }
   return rows.map((row) => ({
     ...row,
     visit: serializeVisit(row.visit),
@@ -98,7 +114,7 @@ export async function readReviewItem(
   today: string,
 ): Promise<ReviewItem> {
   const condition = and(eq(visits.id, visitId), buildVisitAccessCondition(caller));
-  const [item] = await selectReviewItems(executor, today, condition);
+  const [item] = await selectReviewItems(executor, caller, today, condition);
   if (!item) throw createVisitNotFoundError(visitId);
   return item;
 }
@@ -171,7 +187,7 @@ export async function listReviews(
     .limit(query.limit + 1);
 
   const [items, counts] = await Promise.all([
-    selectReviewItems(executor, today, inArray(visits.id, pageIds), orderBy),
+    selectReviewItems(executor, caller, today, inArray(visits.id, pageIds), orderBy),
     countVisitsByKind(executor, countedCondition),
   ]);
   const page = createPage(items, query.limit, {

@@ -56,7 +56,16 @@ export class ReferenceOrder {
   rejectVisit(visit: ReferenceVisit, reopen: boolean) {
     visit.review = 'rejected';
     if (visit.outcome === 'delivered') visit.isCounted = false;
-    if (reopen && visit === this.statusSource) this.reopenOrder();
+    if (visit !== this.statusSource) return;
+    const replacement = this.visits.find(
+      (other) =>
+        other.outcome === 'delivered' &&
+        other.review === 'accepted' &&
+        !other.isCounted &&
+        !other.isUndone,
+    );
+    if (replacement) this.acceptVisit(replacement);
+    else if (reopen) this.reopenOrder();
   }
 
   reportMistake(visit: ReferenceVisit) {

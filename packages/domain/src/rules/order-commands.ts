@@ -1,8 +1,9 @@
 import type { AssignmentRequest, StatusRequest } from '../contract/order-writes';
 import type { Priority } from '../model/order';
 import { MAX_POSTGRES_INTEGER } from '../model/primitives';
+import { getVisitTime } from '../model/visit';
 import { findAssigneeDefect, planReassignment, type Assignee } from './order-assignment';
-import { findWriteConflict } from './order-conflict';
+import { findContentConflict, findWriteConflict } from './order-conflict';
 import { listOrderNotifications } from './order-notifications';
 import {
   extendPlan,
@@ -14,7 +15,7 @@ import {
   type PlanStep,
 } from './order-plan';
 import { isOpenStatus, validateStatusTransition } from './order-status';
-import { planStatusChange, type StatusChange } from './status-change';
+import { getVisitStatusChange, planStatusChange, type StatusChange } from './status-change';
 import { isOutcomeInForce } from './visit-effect';
 import { getVisitResult } from './visit-result';
 
@@ -33,8 +34,33 @@ export function buildStatusStep(
   };
 }
 
+/** Applies a later visit that conflicted only because it was resent before the reopening. */
+function applyOvertakingVisit(plan: OrderPlan, undoneVisitTime: string): OrderPlan {
+  const { order } = plan;
+  const held = plan.visits.find(
+    (visit) =>
+      getVisitResult(visit) === 'in_review' &&
+      String(visit.reviewReasons) === 'order_conflict' &&
+      visit.courierId === order.courierId &&
+      Date.parse(getVisitTime(visit)) > Date.parse(undoneVisitTime) &&
+      !findContentConflict(order, visit),
+  );
+  if (!held) return plan;
+  const details = { orderId: order.id, outcomeState: 'applied' } as const;
+  const reviewState = held.kind === 'delivery' ? 'none' : 'pending';
+  return extendPlan(plan, {
+    ...buildStatusStep(order, getVisitStatusChange(held), held.courierId),
+    visit: { ...held, ...details, reviewState, reviewReasons: [], orderVersion: order.version + 1 },
+    auditEvents: [{ action: 'review.outcome_changed', entityId: held.id, details }],
+  });
+}
+
 /** Returns the order to pending, and undoes the visit from which it had its status. */
-export function planReopening(plan: OrderPlan, occurredAt: string, userId: string): OrderPlan {
+export function planReopening(
+  plan: OrderPlan,
+  { occurredAt, isResent }: Pick<StatusRequest, 'occurredAt' | 'isResent'>,
+  userId: string,
+): OrderPlan {
   const { order } = plan;
   const { id: orderId, receiptNumber } = order;
   const step = buildStatusStep(order, { status: 'pending', occurredAt }, userId);
@@ -43,7 +69,7 @@ export function planReopening(plan: OrderPlan, occurredAt: string, userId: strin
     plan,
     (visit) => isOutcomeInForce(visit, order) && getVisitResult(visit) !== 'proof_rejected',
   );
-  return extendPlan(undonePlan, {
+  const reopenedPlan = extendPlan(undonePlan, {
     ...step,
     notifications: [
       { userId: order.courierId, orderId, content: { event: 'order_reopened', receiptNumber } },
@@ -56,6 +82,7 @@ export function planReopening(plan: OrderPlan, occurredAt: string, userId: strin
       },
     ],
   });
+  return isResent ? applyOvertakingVisit(reopenedPlan, order.statusChangedAt) : reopenedPlan;
 }
 
 /** A courier starts the route, or a supervisor reopens the order. */
@@ -79,7 +106,7 @@ export function planStatusRequest(
       `role=${actor.role} cannot move orderId=${order.id} from status=${order.status} to status=${status}`,
     );
   }
-  if (status === 'pending') return planReopening(plan, occurredAt, actor.id);
+  if (status === 'pending') return planReopening(plan, request, actor.id);
   if (status !== 'en_route') {
     throw new RuleError(
       'invalid_transition',

@@ -1,5 +1,6 @@
 import type { VisitRequest } from '../contract/visits';
 import type { Order, OrderStatus } from '../model/order';
+import type { Visit } from '../model/visit';
 import { canRecordVisit, isHandoverAllowed } from './order-status';
 import { canonicalizeCode } from './receipt-code';
 
@@ -26,7 +27,7 @@ export function isIncidentStatus(status: OrderStatus): boolean {
 /** Returns why a visit's content does not fit the order, whose `status` is the effective one. */
 export function findContentConflict(
   order: Pick<Order, 'id' | 'status' | 'qrValue' | 'unattendedAllowed' | 'highValue'>,
-  request: VisitRequest,
+  request: VisitRequest | Visit,
 ): string | null {
   const isDelivery = request.kind === 'delivery';
   // A delivery after an incident has the review reason follows_incident instead.

@@ -35,6 +35,9 @@ export type PlannedOrder = AssignedOrder &
     | 'rescheduledTo'
     | 'routeSequence'
     | 'proofIssue'
+    | 'qrValue'
+    | 'highValue'
+    | 'unattendedAllowed'
   > & { customer: { address: string } };
 
 export interface PlannedHistoryEntry extends Pick<

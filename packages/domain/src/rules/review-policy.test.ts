@@ -24,6 +24,7 @@ describe('review policy', () => {
       'clock_skew',
       'speed_threshold_exceeded',
       'repeated_scan_location',
+      'evidence_missing',
       'assignment_unknown',
       'code_unreadable',
       'required_proof_missing',

@@ -15,6 +15,7 @@ export const ANALYST_ONLY_REASONS = [
   'assignment_unknown',
   'code_unreadable',
   'required_proof_missing',
+  'evidence_missing',
   'late_confirmation',
 ] as const satisfies ReviewReason[];
 
@@ -30,7 +31,6 @@ export const REVIEW_CAUSES = [
   'predates_order',
   'order_conflict',
   'follows_incident',
-  'evidence_missing',
   'biometric_unavailable',
   'outside_zone_polygon',
   'low_accuracy',
@@ -79,8 +79,10 @@ export function canAcceptTogether(visits: (ReviewedVisit & Pick<Visit, 'courierI
 export function isPositionVerifiable({
   reviewReasons,
   accuracyM,
-}: Pick<Visit, 'reviewReasons' | 'accuracyM'>): boolean {
+  outcomeState,
+}: Pick<Visit, 'reviewReasons' | 'accuracyM' | 'outcomeState'>): boolean {
   return (
+    outcomeState !== 'reopened' &&
     reviewReasons.length === 1 &&
     reviewReasons[0] === 'customer_distance_exceeded' &&
     (accuracyM ?? Infinity) <= TARGET_ACCURACY_M

@@ -1,9 +1,18 @@
 import type { Order, OrderStatus, StatusHistoryEntry } from '../model/order';
+import { getVisitOutcome, getVisitTime, type Visit } from '../model/visit';
 
 export interface StatusChange {
   status: OrderStatus;
   occurredAt: string;
   rescheduledTo?: string | null;
+}
+
+export function getVisitStatusChange(visit: Visit): StatusChange {
+  return {
+    status: getVisitOutcome(visit),
+    occurredAt: getVisitTime(visit),
+    rescheduledTo: visit.kind === 'incident' ? visit.rescheduledTo : null,
+  };
 }
 
 export interface StatusChangePlan {

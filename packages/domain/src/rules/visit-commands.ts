@@ -1,6 +1,6 @@
 import type { ReviewRequest } from '../contract/reviews';
 import type { MistakeRequest, VisitRequest } from '../contract/visits';
-import { getVisitOutcome, getVisitTime, sortReviewReasons, type Visit } from '../model/visit';
+import { getVisitTime, sortReviewReasons, type Visit } from '../model/visit';
 import { getBusinessDate } from './business-date';
 import { planReassignment } from './order-assignment';
 import { buildStatusStep, planReopening, type StatusStep } from './order-commands';
@@ -15,6 +15,7 @@ import {
 } from './order-plan';
 import { getRescheduleRange } from './order-status';
 import { canAcceptVisit, isAnalyst } from './review-policy';
+import { getVisitStatusChange } from './status-change';
 import { isAppliedOnAcceptance, isOutcomeInForce } from './visit-effect';
 import { getVisitResult, hasCountedDelivery, isOrderHiddenFromCourier } from './visit-result';
 
@@ -38,12 +39,8 @@ export function buildVisitStep(
     const isOnlyProof = isDelivery && !hasCountedDelivery(order);
     return { changes: isOnlyProof ? { proofIssue: 'in_review' } : {}, history: [] };
   }
-  const change = {
-    status: getVisitOutcome(visit),
-    occurredAt: getVisitTime(visit),
-    rescheduledTo: isDelivery ? null : visit.rescheduledTo,
-  };
-  const step = buildStatusStep(order, change, visit.courierId);
+
+  const step = buildStatusStep(order, getVisitStatusChange(visit), visit.courierId);
   if (isDelivery) step.changes.proofIssue = null;
   return step;
 }
@@ -158,8 +155,27 @@ export function planDecision(
     visit: withdrawDelivery(decided),
     notifications: [{ userId: visit.courierId, orderId: order.id, content }],
   });
-  return reopen && isOutcomeInForce(visit, order)
-    ? planReopening(rejectedPlan, context.now, context.actor.id)
+  if (!isOutcomeInForce(visit, order)) return rejectedPlan;
+
+  // A delivery that was accepted while the rejected one counted takes its place.
+  const replacement = rejectedPlan.visits.find(
+    (other) =>
+      other.kind === 'delivery' &&
+      other.reviewState === 'accepted' &&
+      isAppliedOnAcceptance(other, rejectedPlan.order),
+  );
+  if (replacement) {
+    const details = { orderId: order.id, outcomeState: 'applied' };
+    return extendPlan(applyAcceptedVisit(rejectedPlan, replacement, context), {
+      auditEvents: [{ action: 'review.outcome_changed', entityId: replacement.id, details }],
+    });
+  }
+  return reopen
+    ? planReopening(
+        rejectedPlan,
+        { occurredAt: context.now, isResent: request.isResent },
+        context.actor.id,
+      )
     : rejectedPlan;
 }
 
@@ -196,7 +212,10 @@ export function planMistakeReport(
       `No delivery of courierId=${actor.id} with visitId=${visitId}`,
     );
   }
-  if (!canReportMistake(visit)) return plan;
+  // After a restore, the decision on this report can arrive first. Only then has it no reason.
+  const isDecided =
+    visit.reviewReasons.length === 0 && Date.parse(visit.reviewedAt ?? '') > Date.parse(reportedAt);
+  if (isDecided || !canReportMistake(visit)) return plan;
   const details = { orderId: visit.orderId, reportedAt, previousReviewState: visit.reviewState };
   return extendPlan(plan, {
     visit: applyMistakeReport(visit),

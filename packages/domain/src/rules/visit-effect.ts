@@ -16,12 +16,13 @@ export function isOutcomeInForce(visit: Visit, order: VisitedOrder): boolean {
 }
 
 /** True when accepting the visit gives the order its outcome. A delivery overrides any incident. */
-export function isAppliedOnAcceptance(
-  visit: Pick<Visit, 'kind' | 'outcomeState'>,
-  order: Pick<Order, 'status' | 'proofIssue'>,
-): boolean {
+export function isAppliedOnAcceptance(visit: Visit, order: VisitedOrder): boolean {
   if (visit.outcomeState !== 'not_applied') return false;
-  return visit.kind === 'delivery' ? !hasCountedDelivery(order) : isOpenStatus(order.status);
+  if (visit.kind === 'delivery') return !hasCountedDelivery(order);
+  const isOutdated =
+    order.status === 'rescheduled' &&
+    Date.parse(order.statusChangedAt) > Date.parse(getVisitTime(visit));
+  return isOpenStatus(order.status) && !isOutdated;
 }
 
 /** Derives `Order.proofIssue` from the order's status and all of its visits. */

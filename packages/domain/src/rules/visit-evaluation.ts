@@ -1,3 +1,4 @@
+import { UPLOAD_RETENTION_DAYS } from '../contract/uploads';
 import type { VisitRequest } from '../contract/visits';
 import type { Order, OrderStatus } from '../model/order';
 import {
@@ -7,7 +8,7 @@ import {
   type Visit,
   type VisitSnapshot,
 } from '../model/visit';
-import { getZonedTime, type ZonedTime } from './business-date';
+import { DAY_MS, getZonedTime, type ZonedTime } from './business-date';
 import {
   computeCustomerDistanceM,
   computeReviewReasons,
@@ -83,7 +84,8 @@ export function evaluateVisit(
   if (isDelivery) holdReasons.push(...listApprovalReasons(order.status, request));
   if (conflict) holdReasons.push('order_conflict');
   // After a restore, the company's systems create the order again, later than its resent visit.
-  const isBackdated = !request.isResent && predatesOrder(occurredAtMs, order);
+  const resendToleranceMs = request.isResent ? UPLOAD_RETENTION_DAYS * DAY_MS : 0;
+  const isBackdated = predatesOrder(occurredAtMs + resendToleranceMs, order);
   const { id, orderId, accuracyM, photoPaths, locationMocked, deviceCapturedAt } = request;
   const integritySignals = computeDeviceSignals({
     locationMocked,
