@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Mutex } from 'async-mutex';
 import type { Random } from '../../dev/seed/random';
 import { visits } from '../../server/src/database/schema/visits';
 import type { UserFixture } from '../../server/src/testing/fixtures';
@@ -13,6 +14,9 @@ const MAX_FAULT_DURATION_MS = 3000;
 const REASSIGNMENT_INTERVAL_MS = 400;
 /** For each phone in each interval. */
 const SWAP_PROBABILITY = 0.2;
+
+/** The other faults need PostgreSQL, which the rollback stops. */
+const serverFaultMutex = new Mutex();
 
 /** Cycles through the server's faults once, and then while `isRunning` returns true. */
 export async function injectServerFaults(
@@ -47,7 +51,7 @@ export async function injectServerFaults(
     () => cluster.terminateConnections({ includeIdle: true }),
   ];
   for (let index = 0; index < faults.length || isRunning(); index += 1) {
-    await faults[index % faults.length]!();
+    await serverFaultMutex.runExclusive(faults[index % faults.length]!);
     await sleep(FAULT_INTERVAL_MS);
   }
 }
@@ -69,7 +73,7 @@ export async function rollBackDatabase(
   await postgres.createSnapshot();
   await waitUntil(() => confirmedDeliveries.length >= 0.6 * deliveryCount);
   const previousCount = await countVisits();
-  await postgres.restoreSnapshot();
+  await serverFaultMutex.runExclusive(() => postgres.restoreSnapshot());
   faultCounts.rolledBackDeliveries = Math.max(0, previousCount - (await countVisits()));
   return [...startedOrderIds];
 }
