@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { MAX_ARCHIVE_RECEIPT_COUNT } from '@constancia/domain';
 import Papa from 'papaparse';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { setUpIntegrationSuite } from '../../server/src/integration/testing/integration-suite';
 import { createTeamFixture, generateTestId } from '../../server/src/testing/fixtures';
 import {
   createDeliveryRequest,
@@ -11,10 +12,9 @@ import {
   createIncidentRequest,
   createJpegFixture,
 } from '../../server/src/testing/requests';
-import { setUpServerSuite } from '../../server/src/testing/suite-server';
 import { createTemporaryDirectory, runCli } from './testing/operator';
 
-const { server, team, queryRows } = setUpServerSuite();
+const { server, team, queryRows, putItems, storeOrder } = setUpIntegrationSuite();
 
 async function recordVisits() {
   const [delivered, refused, open] = [
@@ -76,6 +76,21 @@ it('streams certificates, original files, an index and checksums in one request'
   expect(await readFile(join(directory, indexRows[0].files))).toEqual(photo);
   expect(readPdfText(indexRows[0].certificate)).toContain(indexRows[0].reference);
   expect(readPdfText(indexRows[1].certificate)).toContain('Constancia de visita');
+});
+
+it('finds a bill by both numbers when a load renumbered it between scan and upload', async () => {
+  const { item, order } = await storeOrder();
+  const receiptNumbers = [item.receiptNumber, generateTestId('R')];
+  server.setTime('2027-01-07T15:20:00Z');
+  await putItems('orders', [{ ...item, receiptNumber: receiptNumbers[1] }]);
+  const delivery = createDeliveryRequest(order);
+  await team.courier.api.post('/deliveries', delivery);
+
+  const { body } = await team.supervisor.api.post('/certificates/archive', { receiptNumbers });
+
+  expect((await extractArchive(body)).indexRows).toMatchObject(
+    receiptNumbers.map((receiptNumber) => ({ receiptNumber, visitId: delivery.id })),
+  );
 });
 
 it('takes 1,000 receipt numbers and no more', async () => {

@@ -1,12 +1,20 @@
-import { formatCsv, getVisitResult, type CsvValue, type Language } from '@constancia/domain';
+import {
+  formatCsv,
+  getVisitResult,
+  groupByKey,
+  type CsvValue,
+  type Language,
+} from '@constancia/domain';
 import { makeZip } from 'client-zip';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/record-audit';
 import { buildZoneCondition, type Caller } from '../auth/caller';
 import { computeSha256 } from '../checksum';
 import { listBills } from '../cycles/bill-query';
+import type { QueryExecutor } from '../database/client';
 import { buildAnyCondition } from '../database/expressions';
 import { orders } from '../database/schema/orders';
+import { recordRevisions } from '../database/schema/revisions';
 import { sanitizeFileName } from '../http/file-response';
 import { readCertificateData, type CertificateDependencies } from './certificate-data';
 import { listReadableVisits } from './list-readable-visits';
@@ -57,6 +65,27 @@ async function* appendChecksums(
   yield { name: 'SHA256SUMS', input: checksums };
 }
 
+/** Also matches a number that a load has replaced, which a visit's snapshot can still hold. */
+function listReceiptOrders(
+  executor: QueryExecutor,
+  caller: Caller | null,
+  receiptNumbers: string[],
+): Promise<{ id: string; receiptNumber: string }[]> {
+  const isReadable = caller ? buildZoneCondition(orders.zoneId, caller) : undefined;
+  const replacedNumber = sql<string>`(${recordRevisions.previousValues} ->> 'receiptNumber')`;
+  return executor
+    .select({ id: orders.id, receiptNumber: orders.receiptNumber })
+    .from(orders)
+    .where(and(buildAnyCondition(orders.receiptNumber, receiptNumbers), isReadable))
+    .union(
+      executor
+        .select({ id: orders.id, receiptNumber: replacedNumber })
+        .from(recordRevisions)
+        .innerJoin(orders, eq(orders.id, recordRevisions.entityId))
+        .where(and(inArray(replacedNumber, receiptNumbers), isReadable)),
+    );
+}
+
 /** Audits the request, and returns the certificate and original files of each receipt's visits. */
 export async function createArchive(
   dependencies: CertificateDependencies,
@@ -64,13 +93,11 @@ export async function createArchive(
 ): Promise<Archive> {
   const { database, clock } = dependencies;
   const receiptNumbers = [...new Set(request.receiptNumbers)];
-  const isReadable = caller ? buildZoneCondition(orders.zoneId, caller) : undefined;
-  const knownRows = await database
-    .selectDistinct({ receiptNumber: orders.receiptNumber })
-    .from(orders)
-    .where(and(buildAnyCondition(orders.receiptNumber, receiptNumbers), isReadable));
-  const knownNumbers = new Set(knownRows.map(({ receiptNumber }) => receiptNumber));
-  const unknownReceiptNumbers = receiptNumbers.filter((number) => !knownNumbers.has(number));
+  const matchesByNumber = groupByKey(
+    await listReceiptOrders(database, caller, receiptNumbers),
+    ({ receiptNumber }) => receiptNumber,
+  );
+  const unknownReceiptNumbers = receiptNumbers.filter((number) => !matchesByNumber.has(number));
   await recordAudit(database, caller, {
     action: 'archive.exported',
     entityId: computeSha256(JSON.stringify(receiptNumbers)),
@@ -114,10 +141,8 @@ export async function createArchive(
 
   async function* generateEntries(): AsyncGenerator<ArchiveEntry> {
     for (const receiptNumber of receiptNumbers) {
-      const bills = await listBills(
-        database,
-        and(eq(orders.receiptNumber, receiptNumber), isReadable),
-      );
+      const orderIds = (matchesByNumber.get(receiptNumber) ?? []).map(({ id }) => id);
+      const bills = await listBills(database, buildAnyCondition(orders.id, orderIds));
       if (bills.length === 0) indexRows.push({ receiptNumber, result: 'unknown' });
       for (const { orderId, result } of bills) {
         yield* generateOrderEntries({ receiptNumber, orderId, result });

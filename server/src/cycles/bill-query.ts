@@ -137,6 +137,10 @@ export const BILL_COLUMNS = {
   incidentReason: visit.reason,
 } satisfies Record<keyof Bill, SQLWrapper>;
 
+/** The contractor that an order counts for, in a query that reads `orders` alone. */
+export const ORDER_CONTRACTOR_ID = sql<string>`(select ${BILL_COLUMNS.contractorId}
+  from ${zones} left join lateral ${visit} on true where ${zones.id} = ${orders.zoneId})`;
+
 /** The select list whose rows are `Bill`s. */
 export const BILL_SELECTION = sql.join(
   Object.entries(BILL_COLUMNS).map(([field, column]) => sql`${column} as ${sql.identifier(field)}`),

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { billSchema, cycleReportSchema, ORDER_RESULTS } from '@constancia/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { orders } from '../database/schema/orders';
@@ -12,6 +12,7 @@ import {
   decideReview,
   reassignOrder,
 } from '../testing/requests';
+import { ORDER_CONTRACTOR_ID } from './bill-query';
 import { generateCycleCsv } from './cycle-csv';
 
 const {
@@ -97,6 +98,12 @@ describe("a cycle's results", () => {
       { id: 'contractor_1', totals: { total: 2, delivered_on_time: 1, cancelled: 1 } },
       { id: 'contractor_2', totals: { total: 1, open: 1 } },
     ]);
+    expect(
+      await server.database
+        .select({ status: orders.status })
+        .from(orders)
+        .where(and(eq(orders.cycle, cycle), eq(ORDER_CONTRACTOR_ID, 'contractor_2'))),
+    ).toEqual([{ status: 'pending' }]);
     expect(await readCsvRows(cycle, '?contractor=contractor_2')).toMatchObject([
       { result: 'open' },
     ]);

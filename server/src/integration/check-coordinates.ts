@@ -54,3 +54,15 @@ export function listAxisOrderErrors(
     return { index, cause };
   });
 }
+
+/** Returns why a zone's new area contradicts most of its stored customers, or null. */
+export function findAreaDefect(checkedCustomers: CheckedCustomer[]): string | null {
+  const [axisOrderError] = listAxisOrderErrors(checkedCustomers);
+  if (axisOrderError) return axisOrderError.cause;
+  const distantCount = checkedCustomers.filter(({ defect }) => defect).length;
+  if (distantCount * 2 <= checkedCustomers.length) return null;
+  return (
+    `The area is over ${MAX_ZONE_DISTANCE_M / 1000} km from most of its customers (customerCount=${distantCount}). ` +
+    'If it is correct, first move them to another zone or send them with lat and lng null.'
+  );
+}

@@ -66,24 +66,38 @@ describe('implausible coordinates', () => {
     },
   );
 
-  it('are discarded when a stored customer moves to a distant zone, or its zone is redrawn', async () => {
+  it('are discarded when a stored customer moves to a distant zone', async () => {
     const polygon = ZONE_POLYGON.map((point) => [point[0] + 1, point[1]]);
-    const distantZone = createZoneItem({ id: generateTestId('z'), polygon });
-    const moved = {
-      ...(await storeCustomer()),
-      lat: undefined,
-      lng: undefined,
-      zoneId: distantZone.id,
-    };
-    const { item, customer } = await storeOrder();
-    await putItems('zones', [distantZone]);
+    const zone = createZoneItem({ id: generateTestId('z'), polygon });
+    const moved = { ...(await storeCustomer()), lat: undefined, lng: undefined, zoneId: zone.id };
+    await putItems('zones', [zone]);
 
     expect((await putItems('customers', [moved])).body.warnings).toMatchObject([{ id: moved.id }]);
-    expect((await putItems('zones', [createZoneItem({ polygon })])).body).toMatchObject({
-      updatedCount: 1,
-      warnings: [{ id: customer.id }],
-    });
-    expect((await readOrder(item)).customer.lat).toBeNull();
+  });
+});
+
+describe('a redrawn zone', () => {
+  it('discards the coordinates of the few customers that it leaves far outside', async () => {
+    for (const position of [{}, {}]) await storeCustomer(position);
+    const order = await team.createOrder({ customer: { lat: lat - 0.18 } });
+    const polygon = ZONE_POLYGON.map((point) => [point[0] + 0.05, point[1]]);
+
+    const { body } = await putItems('zones', [createZoneItem({ polygon })]);
+
+    expect(body).toMatchObject({ updatedCount: 1, warnings: [{ id: order.customerId }] });
+    expect((await readOrder(order)).customer.lat).toBeNull();
+  });
+
+  it('is refused when it is far from most of them', async () => {
+    const { item } = await storeOrder();
+    const polygon = ZONE_POLYGON.map((point) => [-point[0], point[1]]);
+
+    const { body } = await putItems('zones', [createZoneItem({ polygon })]);
+
+    expect(body.errors).toMatchObject([
+      { field: 'polygon', cause: expect.stringContaining('most of its customers') },
+    ]);
+    expect((await readOrder(item)).customer.lat).toBe(lat);
   });
 });
 

@@ -1,6 +1,5 @@
 import {
   createCoordinateCheck,
-  foldCaseAndAccents,
   getCoordinates,
   type CustomerItem,
   type LocationBatchResult,
@@ -15,7 +14,8 @@ import {
   listCoordinateWarnings,
   type CheckedCustomer,
 } from './check-coordinates';
-import { listUpdates, lockStoredRows, writeUpserts, type RowUpdate } from './upsert';
+import { listRelocatedIds } from './relocations';
+import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 /** Checks an item's coordinates, or the stored ones when it omits them. */
 async function checkCoordinates(
@@ -37,15 +37,6 @@ async function checkCoordinates(
   });
 }
 
-/** False for discarded coordinates, and for an address that differs in case, accents or spacing. */
-function isRelocation({ stored, changes }: RowUpdate<CustomerRecord>): boolean {
-  const normalizeAddress = (address: string): string =>
-    foldCaseAndAccents(address).replace(/\s+/g, ' ');
-  const isNewAddress =
-    normalizeAddress(changes.address ?? stored.address) !== normalizeAddress(stored.address);
-  return isNewAddress || typeof (changes.lat ?? changes.lng) === 'number';
-}
-
 export async function importCustomers(batch: Batch<CustomerItem>): Promise<LocationBatchResult> {
   await checkZoneReferences<'zoneId'>(batch, 'zoneId');
   const storedById = await lockStoredRows(batch, customers);
@@ -64,7 +55,7 @@ export async function importCustomers(batch: Batch<CustomerItem>): Promise<Locat
   const result = await changeCustomers(batch.transaction, updatedIds, () =>
     writeUpserts(batch, customers, { entityName: 'customer', newRows, updates }),
   );
-  const relocatedIds = updates.filter(isRelocation).map(({ stored }) => stored.id);
+  const relocatedIds = await listRelocatedIds(batch.transaction, updates);
   await clearVerifiedPositions(batch, relocatedIds, 'customer_changed');
   return { ...result, warnings };
 }

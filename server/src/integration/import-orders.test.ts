@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createUserFixture, generateTestId } from '../testing/fixtures';
 import {
   createDeliveryRequest,
@@ -268,6 +269,38 @@ describe('PUT /integration/orders', () => {
     await putItems('orders', [item]);
 
     expect((await readOrder(item)).routeSequence).toBeGreaterThan(40);
+  });
+
+  it('holds a queued delivery for review when the order has gone to another customer', async () => {
+    const { item, order } = await storeOrder();
+    await putItems('orders', [{ ...item, customerId: (await storeCustomer()).id }]);
+
+    const { body } = await team.courier.api.post('/deliveries', createDeliveryRequest(order));
+
+    expect(body).toMatchObject({ status: 409, visit: { reviewReasons: ['order_conflict'] } });
+  });
+
+  it('locks orders by ascending id, as a bulk move does', async () => {
+    const items = [
+      (await storeOrder({ id: 'lock2' })).item,
+      (await storeOrder({ id: 'lock1' })).item,
+    ];
+    const client = new pg.Client(server.config.DATABASE_URL);
+    await client.connect();
+    onTestFinished(() => client.end());
+    await client.query("begin; select from orders where id = 'lock1' for no key update");
+
+    const response = putItems('orders', items);
+    const countWaitingQueries = async () =>
+      (
+        await queryRows(
+          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+        )
+      ).length;
+    await vi.waitUntil(countWaitingQueries, { timeout: 15_000 });
+    await client.query("select from orders where id = 'lock2' for no key update nowait; commit");
+
+    expect((await response).status).toBe(200);
   });
 
   it('stores requiredProof as a set, and the cycle', async () => {

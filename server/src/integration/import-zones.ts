@@ -17,11 +17,7 @@ import { publishChanges } from '../notifications/publish-changes';
 import { changeCustomers } from '../orders/customer-orders';
 import { IS_OPEN_ORDER } from '../orders/order-expressions';
 import { assertValidBatch, getValidItems, type Batch, type BatchContext } from './batch';
-import {
-  listAxisOrderErrors,
-  listCoordinateWarnings,
-  type CheckedCustomer,
-} from './check-coordinates';
+import { findAreaDefect, listCoordinateWarnings, type CheckedCustomer } from './check-coordinates';
 import { listUpdates, lockStoredRows, writeUpserts } from './upsert';
 
 /** Orders carry their zone's name, so phones download the ones that they hold again. */
@@ -98,9 +94,8 @@ export async function importZones(batch: Batch<ZoneItem>): Promise<LocationBatch
   for (const [index, zone] of items.entries()) {
     if (!redrawnIds.has(zone.id)) continue;
     const checkedCustomers = await checkStoredCustomers(batch, zone, index);
-    const field = zone.geometry ? 'geometry' : 'polygon';
-    for (const error of listAxisOrderErrors(checkedCustomers))
-      batch.errors.push({ field, ...error });
+    const cause = findAreaDefect(checkedCustomers);
+    if (cause) batch.errors.push({ index, field: zone.geometry ? 'geometry' : 'polygon', cause });
     warnings = warnings.concat(listCoordinateWarnings(checkedCustomers));
   }
   assertValidBatch(batch);

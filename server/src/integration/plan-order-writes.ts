@@ -89,6 +89,8 @@ export function planOrderUpdate(
     const reassignedAt = getReassignmentTime(change.item, change.stored, occurredAt);
     history.push({ orderId, ...plan.historyEntry, occurredAt: reassignedAt });
   }
+  // A queued visit was made at the previous customer's address, so it must conflict.
+  if (fields.customerId) changes.version = stored.version + 1;
   if (cancelled) changeStatus('cancelled', 'cancelled');
   if (cancelled === false || fields.receiptNumber || fields.customerId) {
     changes.searchText = buildOrderSearchText(change.item.receiptNumber, change.customer);

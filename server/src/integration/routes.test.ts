@@ -266,13 +266,14 @@ describe('PUT /integration/customers', () => {
   });
 
   it.each([
-    [{}, true],
-    [{ name: 'Pedro Zevallos' }, true],
-    [{ lat: 0, lng: 0 }, true],
-    [{ address: 'JR.\u00a0RISSO  120' }, true],
-    [{ address: 'Jr. Otro 9' }, false],
-    [{ lat: -12.08 }, false],
-  ])('with the change %o leaves isPositionVerified=%s', async (change, isPositionVerified) => {
+    [[{}], true],
+    [[{ name: 'Pedro Zevallos' }], true],
+    [[{ lat: 0, lng: 0 }, {}], true],
+    [[{ address: 'JR.\u00a0RISSO  120' }], true],
+    [[{ address: 'Jr. Otro 9' }], false],
+    [[{ lat: -12.08 }], false],
+    [[{ lat: null, lng: null }, { lat: -12.08 }], false],
+  ])('with the changes %j leaves isPositionVerified=%s', async (changes, isPositionVerified) => {
     const { item, order, customer } = await storeOrder();
     const nextItem = createOrderItem(customer);
     const delivery = createDeliveryRequest(order, { lat: CUSTOMER_POSITION.lat - 0.005 });
@@ -286,7 +287,7 @@ describe('PUT /integration/customers', () => {
     };
     await team.supervisor.api.post('/reviews', decision);
 
-    await putItems('customers', [{ ...customer, ...change }]);
+    for (const change of changes) await putItems('customers', [{ ...customer, ...change }]);
 
     const reader = createFeedReader(api);
     await reader.readAvailableEvents();

@@ -29,6 +29,8 @@ export async function lockStoredRows<Table extends TableWithId>(
     .select()
     .from<TableWithId>(table)
     .where(buildAnyCondition(table.id, ids))
+    // Every writer of several rows locks them in this order, which prevents deadlocks.
+    .orderBy(table.id)
     .for('no key update');
   return indexById(rows as (Table['$inferSelect'] & Identified)[]);
 }

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 import type { MapBounds } from '../contract/reports';
-import type { Polygon, Zone, ZoneGeometry } from '../model/organization';
+import type { Zone, ZoneGeometry } from '../model/organization';
 import type { Coordinates } from '../model/primitives';
 
 export const METERS_PER_DEGREE_LATITUDE = 111_195;
