@@ -51,8 +51,7 @@ test('offline deliveries upload while a second courier is signed in', async ({
   await phone.setDevice({ isOffline: false });
   await phone.signIn(team.otherCourier);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sync queue' }).click();
+  await page.getByTestId('sync-banner').getByText('2 pending from other users').click();
   await expect(notice).toContainText('2 deliveries are safe on this phone');
   await expect(page.getByText('Everything is uploaded')).toHaveCount(0);
   await expect(page.getByText(orders[0].customer.name)).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsUpdateRequired } from '../hooks/useIsUpdateRequired';
-import { useHasUploadToken } from '../store/OutboxSummariesContext';
+import { useHasUploadToken, useOtherUsersUnsentCount } from '../store/OutboxSummariesContext';
 import { useSyncStatus } from '../store/sessionHooks';
 import { useUserSession } from '../store/UserSessionProvider';
 import type { ToneName } from '../theme/colors';
@@ -14,6 +14,7 @@ const APPEARANCES = {
   updateRequired: { tone: 'warning', icon: 'arrow-up-circle-outline' },
   outOfDate: { tone: 'warning', icon: 'time-outline' },
   uploading: { tone: 'warning', icon: 'cloud-upload-outline' },
+  otherUsers: { tone: 'info', icon: 'people-outline' },
   held: { tone: 'violet', icon: 'hourglass-outline' },
   upToDate: { tone: 'success', icon: 'cloud-done-outline' },
 } satisfies Record<string, { tone: ToneName; icon: IconName }>;
@@ -31,6 +32,7 @@ export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation('sync');
   const { hasToken } = useUserSession();
   const hasUploadToken = useHasUploadToken();
+  const otherUsersCount = useOtherUsersUnsentCount();
   const isUpdateRequired = useIsUpdateRequired();
   const status = useSyncStatus((value) => value);
   const { pendingCount, failedCount, heldCount, notAppliedCount, downloadError } = status;
@@ -46,6 +48,9 @@ export function useSyncSummary(): SyncSummary {
     if (downloadError) return ['outOfDate', t('summary.outOfDate')];
     if (pendingCount > 0) {
       return ['uploading', t(status.isSyncing ? 'summary.uploading' : 'summary.willUpload')];
+    }
+    if (otherUsersCount > 0) {
+      return ['otherUsers', t('summary.otherUsers', { count: otherUsersCount })];
     }
     return heldCount > 0 ? ['held', t('summary.held', { count: heldCount })] : undefined;
   }

@@ -15,3 +15,9 @@ export function useHasUploadToken(): boolean {
     hasUploadToken(summaries.find(({ isSignedOut }) => !isSignedOut)),
   );
 }
+
+export function useOtherUsersUnsentCount(): number {
+  return useStore(useContext(OutboxSummariesContext), (summaries) =>
+    summaries.reduce((sum, { isSignedOut, work }) => sum + (isSignedOut ? work.totalCount : 0), 0),
+  );
+}

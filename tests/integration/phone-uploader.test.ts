@@ -4,6 +4,7 @@ import { generateTestId } from '../../server/src/testing/fixtures';
 import { bindQueryRows } from '../../server/src/testing/query-rows';
 import { createJpegFixture, createStatusRequest } from '../../server/src/testing/requests';
 import { runBackgroundUpload } from '../../src/features/sync/backgroundUpload';
+import { openServerClock } from '../../src/services/clock/serverClock';
 import { getStorageName } from '../../src/services/storage/storageName';
 import { createIncidentInput } from '../../src/services/testing/fixtures';
 import { setUpDeviceSuite, WAIT_OPTIONS } from './testing/auth-device';
@@ -229,6 +230,34 @@ describe('runBackgroundUpload', () => {
       'session.locked',
       'session.revoked_on_lock',
     ]);
+  });
+
+  it('announces a new message after a session in which the last one was read', async () => {
+    const device = await startSignedInDevice();
+    const { courier, supervisor } = device.team;
+    for (const message of ['First', 'Second']) {
+      await device.lockApp();
+      await supervisor.api.post('/alerts', {
+        id: generateTestId('a'),
+        courierId: courier.id,
+        message,
+      });
+      await waitFor(() => runTask(device)).toEqual([expect.stringContaining('1 unread message')]);
+      await device.signIn();
+      const ids = (await courier.api.get('/notifications')).body.items.map(({ id }) => id);
+      await courier.api.post('/notifications/read', { ids });
+    }
+  });
+
+  it("anchors the phone's clock to the server's", async () => {
+    const device = await lockWithDelivery();
+    const { platform } = device;
+    await device.controller.stop();
+    Object.assign(platform.systemClock, { getWallTimeMs: () => 0, getMonotonicTimeMs: () => 0 });
+    const startedAtMs = Date.now();
+    device.network.isOnline = true;
+    await runTask(device);
+    expect((await openServerClock(platform)).getTimeMs()).toBeGreaterThanOrEqual(startedAtMs);
   });
 
   it('reminds once of work that it could not send', async () => {

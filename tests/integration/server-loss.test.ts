@@ -122,3 +122,14 @@ it.each(['review', 'bulk_review'])(
     expect(phone.listItems()).toEqual([]);
   },
 );
+
+it('stores for review a visit that was confirmed after its assignment was lost', async () => {
+  const { id: orderId } = await team.createOrder();
+  const phone = await startPhone(team.courier);
+  await loseRows(
+    `update orders set courier_id = '${team.otherCourier.id}' where id = '${orderId}'`,
+  );
+  await phone.deliverOrder(orderId);
+  await syncUntilIdle(phone);
+  expect(phone.listItems()).toMatchObject([{ state: 'held', lastError: 'assignment_unknown' }]);
+});

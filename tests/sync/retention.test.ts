@@ -45,6 +45,35 @@ describe('deleteExpiredData', () => {
     expect(phone.listOrders()).toMatchObject([{ id: 'o2', isUnsent: true }]);
   });
 
+  it.each([40, -40])(
+    "keeps the last uploads when the phone's clock is off by %i days",
+    async (dayCount) => {
+      const { phone, network } = await startScenario();
+      let offsetMs = 0;
+      const getTrueTimeMs = () => Date.now() - offsetMs;
+      phone.platform.systemClock.getMonotonicTimeMs = getTrueTimeMs;
+      network.interceptor = async (_request, forwardRequest) => {
+        const response = await forwardRequest();
+        response.headers['x-server-time'] = new Date(getTrueTimeMs()).toISOString();
+        return response;
+      };
+      function setClockOffset(days: number) {
+        vi.setSystemTime(getTrueTimeMs() + days * 86_400_000);
+        offsetMs = days * 86_400_000;
+      }
+      await phone.session.sync.syncNow();
+
+      setClockOffset(Math.min(dayCount, 0));
+      const { signaturePath } = await phone.deliverOrder('o1', { isSigned: true });
+      await phone.waitUntilUploaded();
+      setClockOffset(Math.max(dayCount, 0));
+      await syncAfterDays(phone, 1);
+      const { database, evidenceFiles } = phone.session.data;
+      expect(await evidenceFiles.hasFile(signaturePath)).toBe(true);
+      expect(await database.read((db) => db.select().from(outbox))).toHaveLength(2);
+    },
+  );
+
   it('deletes an acknowledged visit after 35 days, and reports its day as missing', async () => {
     const { phone, network } = await startScenario();
     const { database } = phone.session.data;

@@ -152,6 +152,19 @@ it("keeps an order in review between a mistake report's response and the next do
   expect(phone.getOrder('o1').proofIssue).toBe('in_review');
 });
 
+it("keeps an unsent mistake report on its visit through the delivery's response and a download", async () => {
+  const { phone, network } = await startScenario();
+  phone.setOnline(false);
+  const { id } = await phone.deliverOrder('o1');
+  await phone.session.commands.reportMistake(id);
+  network.interceptor = interceptRoute('POST /mistakes', respondWithProblem('internal_error'));
+  phone.setOnline(true);
+  await phone.waitUntilIdle();
+  await phone.session.sync.syncNow();
+  expect(listStates(phone)).toEqual(['mistake:queued']);
+  expect((await readVisit(phone, id)).reviewReasons).toEqual(['mistake_reported']);
+});
+
 describe("a supervisor's writes", () => {
   it('supersedes a refused write, tells the user, and sends the next one', async () => {
     const order = createOrderFixture({ id: 'o1' });

@@ -8,10 +8,10 @@ import { readDeviceLanguage } from '../../store/devicePreferences';
 import {
   cancelUnsentReminder,
   hasUnsentWork,
+  NOTIFIED_STATE_KEY,
   scheduleUnsentReminder,
 } from '../../services/sync/unsentReminder';
 
-const STATE_KEY = 'background/notified';
 const UNREAD_NOTIFICATION_ID = 'unread-messages';
 const REMINDER_INTERVAL_MS = 4 * 3_600_000;
 
@@ -32,11 +32,11 @@ export async function runBackgroundUpload(
   const { keyValueStorage, localNotifications } = platform;
   const { registry, tokenRevoker, uploader } = getPhoneServices(platform);
   const i18n = I18N_BY_LANGUAGE[await readDeviceLanguage(keyValueStorage)];
-  const state = notifiedStateSchema.parse(
-    JSON.parse((await keyValueStorage.getItem(STATE_KEY)) ?? '{}'),
-  );
 
   await uploader.uploadAll(signal);
+  const state = notifiedStateSchema.parse(
+    JSON.parse((await keyValueStorage.getItem(NOTIFIED_STATE_KEY)) ?? '{}'),
+  );
   if (!signal.aborted) {
     const count = await uploader.countUnreadNotifications(signal).catch(reportUnexpectedError);
     if (count && count !== state.unreadCount) {
@@ -58,6 +58,6 @@ export async function runBackgroundUpload(
     await scheduleUnsentReminder(localNotifications, i18n.getFixedT(null, 'sync'));
     state.remindedAtMs = Date.now();
   }
-  await keyValueStorage.setItem(STATE_KEY, JSON.stringify(state));
+  await keyValueStorage.setItem(NOTIFIED_STATE_KEY, JSON.stringify(state));
   if (!signal.aborted) await tokenRevoker.sendRevocations();
 }

@@ -17,6 +17,8 @@ export const sync = {
     willUpload: 'Uploads soon',
     notApplied_one: '{{count}} change not applied',
     notApplied_other: '{{count}} changes not applied',
+    otherUsers_one: '{{count}} pending from another user',
+    otherUsers_other: '{{count}} pending from other users',
     outOfDate: 'The list may be out of date',
     upToDate: 'Nothing pending',
   },

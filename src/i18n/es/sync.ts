@@ -20,6 +20,8 @@ export const sync: Translation<typeof english> = {
     willUpload: 'Se enviará pronto',
     notApplied_one: '{{count}} cambio no aplicado',
     notApplied_other: '{{count}} cambios no aplicados',
+    otherUsers_one: '{{count}} pendiente de otro usuario',
+    otherUsers_other: '{{count}} pendientes de otros usuarios',
     outOfDate: 'La lista puede estar desactualizada',
     upToDate: 'Sin pendientes',
   },

@@ -8,6 +8,7 @@ import type { UserSession } from '../session/userSession';
 import { getStorageName } from '../storage/storageName';
 import type { LocalData } from '../sync/localData';
 import { hasUploadToken } from '../sync/outboxRegistry';
+import { NOTIFIED_STATE_KEY } from '../sync/unsentReminder';
 import { reportUnexpectedError, runInBackground } from '../tasks/failureLog';
 import type { AuthEvent, AuthPhase } from './authStatus';
 import type { SignInRecord } from './authStorage';
@@ -143,6 +144,7 @@ export function createSessionLifecycle(
       storage.writeToken(null),
       // Notifications in the system tray can hold addresses.
       platform.localNotifications.clearNotifications(),
+      platform.keyValueStorage.removeItem(NOTIFIED_STATE_KEY),
     ];
     await Promise.all(operations.map((operation) => operation.catch(reportUnexpectedError)));
   }

@@ -14,6 +14,7 @@ import type {
   ReviewRequest,
   StatusRequest,
 } from '@constancia/domain';
+import type { ServerClock } from '../clock/serverClock';
 
 export type OutboxWrite =
   | { kind: 'status'; orderId: string; payload: StatusRequest }
@@ -70,7 +71,7 @@ export interface OutboxProgress {
   nextAttemptAtMs: number | null;
   /** An `ApiError.code`, `file_missing`, or why a visit is held. Never a response's text. */
   lastError: string | null;
-  /** When the server gave its final answer, or when a restore found the item unsent. */
+  /** When the server gave its final answer, or when it may have lost what the item needs. */
   completedAt: string | null;
   /** The records that a bulk write left unchanged. */
   skippedRecords: BulkWriteResult['skipped'] | null;
@@ -116,11 +117,18 @@ export function isDismissible(item: OutboxItem): boolean {
   return hasFailed(item) && (!isCourierWrite(item) || (item.kind === 'status' && isResent(item)));
 }
 
+/** Uses the server's time, because `completedAt` starts the item's retention period. */
 export function buildFinalProgress(
+  clock: ServerClock,
   state: OutboxItemState,
   lastError: string | null,
 ): Partial<OutboxProgress> {
-  return { state, lastError, nextAttemptAtMs: null, completedAt: new Date().toISOString() };
+  return {
+    state,
+    lastError,
+    nextAttemptAtMs: null,
+    completedAt: new Date(clock.getTimeMs()).toISOString(),
+  };
 }
 
 /** True from an enqueueing with `delayMs` until the first attempt starts. */

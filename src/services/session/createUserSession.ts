@@ -73,7 +73,7 @@ export async function createUserSession(
     const profile = createStore(() => initialProfile);
     const clock = await openServerClock(platform);
     const businessDate = startBusinessDateTimer({ profile, clock, appLifecycle, signal });
-    const data = await openLocalData(platform, profile, businessDate);
+    const data = await openLocalData(platform, clock, profile, businessDate);
     cleanups.push(data.database.close);
 
     const status = createSyncStatusStore(data.outbox.store, token !== null);
@@ -114,7 +114,6 @@ export async function createUserSession(
       ...data,
       api,
       http,
-      clock,
       businessDate,
       queryClient,
       commitWrite,

@@ -2,6 +2,7 @@ import type { Profile } from '@constancia/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../../platform/platform';
 import type { EvidenceFiles } from '../../platform/storage';
+import type { ServerClock } from '../clock/serverClock';
 import { OrderRepository } from '../orders/orderRepository';
 import { ZoneRepository } from '../orders/zoneRepository';
 import type { OwnerSource } from '../outbox/outboxOwner';
@@ -19,6 +20,7 @@ export type StoragePlatform = Pick<
 /** An outbox, its files, and the tables that its uploads update. No order is loaded in memory. */
 export interface OutboxData {
   profile: OwnerSource;
+  clock: ServerClock;
   database: LocalDatabase;
   evidenceFiles: EvidenceFiles;
   evidenceJournal: EvidenceJournal;
@@ -45,6 +47,7 @@ async function closeOnFailure(database: LocalDatabase, operation: Promise<void>)
 
 export async function openOutboxData(
   platform: StoragePlatform,
+  clock: ServerClock,
   storageName: string,
   profile: OwnerSource,
   businessDate: StoreApi<string>,
@@ -60,16 +63,27 @@ export async function openOutboxData(
   const orders = new OrderRepository(outbox, profile, businessDate);
   const visits = new VisitRepository(profile);
   const { generateId } = platform;
-  return { profile, database, evidenceFiles, evidenceJournal, outbox, orders, visits, generateId };
+  return {
+    profile,
+    clock,
+    database,
+    evidenceFiles,
+    evidenceJournal,
+    outbox,
+    orders,
+    visits,
+    generateId,
+  };
 }
 
 export async function openLocalData(
   platform: StoragePlatform,
+  clock: ServerClock,
   profile: StoreApi<Profile>,
   businessDate: StoreApi<string>,
 ): Promise<LocalData> {
   const storageName = getStorageName(profile.getState().id);
-  const data = await openOutboxData(platform, storageName, profile, businessDate);
+  const data = await openOutboxData(platform, clock, storageName, profile, businessDate);
   const zones = new ZoneRepository(profile);
   await closeOnFailure(
     data.database,

@@ -1,6 +1,7 @@
 import type { DeviceAuditAction } from '@constancia/domain';
 import { Mutex } from 'async-mutex';
 import type { Platform } from '../../platform/platform';
+import { openServerClock } from '../clock/serverClock';
 import { storeAuditEntry } from '../outbox/deviceAudit';
 import type { OutboxOwner } from '../outbox/outboxOwner';
 import { getStorageName } from '../storage/storageName';
@@ -29,8 +30,9 @@ const RETRY_SCOPES = {
   all: () => true,
 } satisfies Record<string, ItemPredicate>;
 
-export interface PhoneUploaderDependencies extends TokenUploadDependencies {
-  platform: TokenUploadDependencies['platform'] & Pick<Platform, 'appLifecycle' | 'connectivity'>;
+export interface PhoneUploaderDependencies extends Omit<TokenUploadDependencies, 'getClock'> {
+  platform: TokenUploadDependencies['platform'] &
+    Pick<Platform, 'appLifecycle' | 'connectivity' | 'keyValueStorage'>;
   /** Resolves once the revocation is stored. */
   revokeToken(token: string): Promise<void>;
 }
@@ -48,6 +50,7 @@ export interface AttachedSession {
  * courier's session sends. A user's database is open either here or in their session, never in both.
  */
 export class PhoneUploader {
+  private readonly dependencies: PhoneUploaderDependencies & TokenUploadDependencies;
   private readonly mutex = new Mutex();
   private readonly runPass = coalesceRuns(() =>
     this.mutex.runExclusive(() => this.uploadOutboxes()),
@@ -63,7 +66,12 @@ export class PhoneUploader {
   private subscriptions: (() => void)[] = [];
   private passTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly dependencies: PhoneUploaderDependencies) {}
+  constructor(dependencies: PhoneUploaderDependencies) {
+    this.dependencies = {
+      ...dependencies,
+      getClock: async () => this.session?.data.clock ?? openServerClock(dependencies.platform),
+    };
+  }
 
   /** Uploads now, on each reconnection and return to the foreground, and when a retry is due. */
   start(): void {

@@ -12,7 +12,8 @@ const RETENTION_MS = UPLOAD_RETENTION_DAYS * DAY_MS;
 const VISIT_RETENTION_DAYS = 35;
 const ROUTE_START_DISPLAY_MS = 7 * DAY_MS;
 
-const formatPastTime = (ageMs: number): string => new Date(Date.now() - ageMs).toISOString();
+const formatPastTime = ({ clock }: LocalData, ageMs: number): string =>
+  new Date(clock.getTimeMs() - ageMs).toISOString();
 
 async function evictEvidenceCopies(data: LocalData, cutoff: string): Promise<void> {
   const { database, evidenceFiles } = data;
@@ -32,7 +33,7 @@ async function evictEvidenceCopies(data: LocalData, cutoff: string): Promise<voi
 
 async function expireListedItems(data: LocalData, transaction: Transaction): Promise<void> {
   function listIds(minAgeMs: number, predicate: (item: OutboxItem) => boolean): string[] {
-    const cutoff = formatPastTime(minAgeMs);
+    const cutoff = formatPastTime(data, minAgeMs);
     return data.outbox
       .listItems()
       .filter((item) => item.completedAt && item.completedAt < cutoff && predicate(item))
@@ -53,7 +54,7 @@ async function expireListedItems(data: LocalData, transaction: Transaction): Pro
 
 /** Deletes expired local copies of what the server holds. Unsent work is kept. */
 export async function deleteExpiredData(data: LocalData, today: string): Promise<void> {
-  const cutoff = formatPastTime(RETENTION_MS);
+  const cutoff = formatPastTime(data, RETENTION_MS);
   await data.database.write(async (transaction) => {
     await expireListedItems(data, transaction);
     await transaction

@@ -39,11 +39,12 @@ export function isAwaitingLostWrite({ state, lastError }: OutboxItem): boolean {
 }
 
 async function storeResentBulkResult(
-  { outbox, generateId }: OutboxData,
+  data: OutboxData,
   transaction: Transaction,
   item: OutboxItem,
   skippedRecords: NonNullable<Refusal['skippedRecords']>,
 ): Promise<ItemUpdate> {
+  const { outbox, generateId } = data;
   const reportedIds = new Set(item.skippedRecords?.map(({ id }) => id));
   const newRecords = skippedRecords.filter(({ id }) => !reportedIds.has(id));
   const waitingRecords = newRecords.filter(({ cause }) => dependsOnLostWrite(item, cause));
@@ -63,9 +64,13 @@ async function storeResentBulkResult(
   const refusedRecord =
     newRecords.find(({ cause }) => !dependsOnLostWrite(item, cause)) ??
     (item.lastError ? item.skippedRecords?.[0] : undefined);
-  if (!refusedRecord) return { progress: { ...buildFinalProgress('sent', null), skippedRecords } };
+  if (!refusedRecord)
+    return { progress: { ...buildFinalProgress(data.clock, 'sent', null), skippedRecords } };
   return {
-    progress: { ...buildFinalProgress('superseded', refusedRecord.cause), skippedRecords },
+    progress: {
+      ...buildFinalProgress(data.clock, 'superseded', refusedRecord.cause),
+      skippedRecords,
+    },
     eventType: 'write_superseded',
   };
 }
@@ -79,6 +84,11 @@ export async function storeRefusal(
   const { orders, outbox } = data;
   if (skippedRecords && isResent(item)) {
     return storeResentBulkResult(data, transaction, item, skippedRecords);
+  }
+  if (isVisit(item) && errorCode === 'not_found') {
+    // The server may have lost the assignment, so the next attempt has `isResent`.
+    const completedAt = item.completedAt ?? new Date(data.clock.getTimeMs()).toISOString();
+    return { progress: { ...buildRefusedProgress(item, errorCode), completedAt } };
   }
   const isEvidence =
     isVisit(item) ||
@@ -95,10 +105,10 @@ export async function storeRefusal(
     }));
   }
   if (item.kind === 'status' && isCourierWrite(item) && isResent(item)) {
-    return { progress: buildFinalProgress('dismissed', errorCode) };
+    return { progress: buildFinalProgress(data.clock, 'dismissed', errorCode) };
   }
   const progress = {
-    ...buildFinalProgress('superseded', errorCode),
+    ...buildFinalProgress(data.clock, 'superseded', errorCode),
     skippedRecords: skippedRecords ?? null,
   };
   if (item.kind === 'review' && item.payload.decision === 'rejected') {

@@ -28,7 +28,7 @@ async function storeAcceptance(
   item: OutboxItem,
   { orderVersion, visit }: ResultOf<'accepted'>,
 ): Promise<ItemUpdate> {
-  if (item.kind === 'photo') await recordEvidenceCopy(transaction, item.payload.path);
+  if (item.kind === 'photo') await recordEvidenceCopy(transaction, data.clock, item.payload.path);
   if (item.kind === 'mistake' && !isResent(item) && visit?.reviewState === 'pending') {
     await data.orders.storeReportedMistake(transaction, item.orderId);
   }
@@ -40,7 +40,7 @@ async function storeAcceptance(
     await data.outbox.propagateVersion(transaction, item, orderVersion);
     await storeStatusChange(data, transaction, item, orderVersion);
   }
-  return { progress: buildFinalProgress('sent', null) };
+  return { progress: buildFinalProgress(data.clock, 'sent', null) };
 }
 
 // The visit's orderVersion is another user's work, so no successor may be sent with it.
@@ -59,12 +59,12 @@ async function storeHeldVisit(
   if (visit.reviewState === 'pending' && storedVisit.reviewState === 'pending') {
     const cause = HOLD_CAUSES.find((reason) => visit.reviewReasons.includes(reason));
     return {
-      progress: buildFinalProgress('held', cause ?? 'approval_required'),
+      progress: buildFinalProgress(data.clock, 'held', cause ?? 'approval_required'),
       eventType: cause === 'order_conflict' ? 'order_reassigned' : undefined,
     };
   }
   await data.outbox.dismissRouteStarts(transaction, item, 'superseded');
-  return { progress: buildFinalProgress('sent', null) };
+  return { progress: buildFinalProgress(data.clock, 'sent', null) };
 }
 
 /**

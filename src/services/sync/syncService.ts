@@ -113,7 +113,11 @@ export async function openSyncService(dependencies: SyncDependencies): Promise<S
       await database.write(async (transaction) => {
         const item = outbox.listItems().find(({ id }) => id === itemId);
         if (!item || !isDismissible(item)) return;
-        await outbox.updateItems(transaction, [itemId], buildFinalProgress('dismissed', null));
+        await outbox.updateItems(
+          transaction,
+          [itemId],
+          buildFinalProgress(data.clock, 'dismissed', null),
+        );
         // A failed write has been blocking its successors.
         if (item.state !== 'superseded') transaction.afterCommit(() => scheduler?.requestUpload());
       });

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../../platform/platform';
 import { createHttpClient } from '../api/httpClient';
 import { createSyncApi, type SyncApi } from '../api/syncApi';
+import type { ServerClock } from '../clock/serverClock';
 import { hasUnsentAuditEntries, uploadAuditEntries } from '../outbox/deviceAudit';
 import { isCourierWrite } from '../outbox/outboxItem';
 import { summarizeUnsentWork } from '../outbox/unsentWork';
@@ -23,17 +24,24 @@ export interface TokenUploadDependencies {
   platform: StoragePlatform & Pick<Platform, 'apiBaseUrl' | 'appVersion'>;
   registry: OutboxRegistry;
   getDeviceId(): Promise<string>;
+  getClock(): Promise<ServerClock>;
 }
 
 /** Opens an outbox that no session has open, for the duration of `operation`. */
 export async function runWithOutbox<Result>(
-  { platform, registry }: TokenUploadDependencies,
+  { platform, registry, getClock }: TokenUploadDependencies,
   storageName: string,
   operation: (data: OutboxData) => Promise<Result>,
 ): Promise<Result> {
   const owner = registry.findSummary(storageName)?.owner ?? UNKNOWN_OWNER;
   const businessDate = createStore(() => getBusinessDate(Date.now(), owner.businessTimeZone));
-  const data = await openOutboxData(platform, storageName, { getState: () => owner }, businessDate);
+  const data = await openOutboxData(
+    platform,
+    await getClock(),
+    storageName,
+    { getState: () => owner },
+    businessDate,
+  );
   return operation(data).finally(data.database.close);
 }
 
@@ -42,13 +50,14 @@ export async function runWithOutbox<Result>(
  * cancels the operation's requests and deletes that token.
  */
 export async function runWithUploadToken<Result>(
-  { platform, registry, getDeviceId }: TokenUploadDependencies,
+  { platform, registry, getClock, getDeviceId }: TokenUploadDependencies,
   storageName: string,
   signal: AbortSignal,
   operation: (api: SyncApi, signal: AbortSignal) => Promise<Result>,
 ): Promise<Result | undefined> {
   const [token, deviceId] = [await registry.readToken(storageName), await getDeviceId()];
   if (!token) return undefined;
+  const { startContact } = await getClock();
   const controller = new AbortController();
   const cancelRequests = (): void => controller.abort();
   if (signal.aborted) cancelRequests();
@@ -57,6 +66,7 @@ export async function runWithUploadToken<Result>(
   const http = createHttpClient({
     baseUrl: platform.apiBaseUrl,
     appVersion: platform.appVersion,
+    startContact,
     deviceId,
     token,
     signal: controller.signal,

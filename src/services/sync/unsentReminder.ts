@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { LocalNotifications } from '../../platform/device';
 import type { OutboxSummary } from './outboxRegistry';
 
+/** What background runs have announced. It is deleted whenever the notifications are cleared. */
+export const NOTIFIED_STATE_KEY = 'background/notified';
 const NOTIFICATION_ID = 'unsent-work';
 
 export const hasUnsentWork = (summaries: OutboxSummary[]): boolean =>

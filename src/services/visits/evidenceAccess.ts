@@ -1,6 +1,7 @@
 import { evidencePathSchema, signatureSchema, type Signature } from '@constancia/domain';
 import type { EvidenceFiles } from '../../platform/storage';
 import type { OrdersApi } from '../api/ordersApi';
+import type { ServerClock } from '../clock/serverClock';
 import type { LocalDatabase, Queryable } from '../storage/localDatabase';
 import { evidenceCopies } from '../storage/schema';
 import { runInBackground } from '../tasks/failureLog';
@@ -14,8 +15,12 @@ export interface EvidenceAccess {
 }
 
 /** Records that the server holds the file, which starts the local copy's retention period. */
-export async function recordEvidenceCopy(db: Queryable, path: string): Promise<void> {
-  const acknowledgedAt = new Date().toISOString();
+export async function recordEvidenceCopy(
+  db: Queryable,
+  clock: ServerClock,
+  path: string,
+): Promise<void> {
+  const acknowledgedAt = new Date(clock.getTimeMs()).toISOString();
   await db
     .insert(evidenceCopies)
     .values({ path, acknowledgedAt })
@@ -24,19 +29,20 @@ export async function recordEvidenceCopy(db: Queryable, path: string): Promise<v
 
 interface EvidenceAccessDependencies {
   api: OrdersApi;
+  clock: ServerClock;
   database: LocalDatabase;
   evidenceFiles: EvidenceFiles;
   evidenceJournal: EvidenceJournal;
 }
 
 export function createEvidenceAccess(dependencies: EvidenceAccessDependencies): EvidenceAccess {
-  const { api, database, evidenceFiles, evidenceJournal } = dependencies;
+  const { api, clock, database, evidenceFiles, evidenceJournal } = dependencies;
   const downloadByPath = new Map<string, Promise<void>>();
 
   async function downloadIfAbsent(path: string): Promise<void> {
     if (await evidenceFiles.hasFile(evidencePathSchema.parse(path))) return;
     const content = await api.downloadEvidence(path);
-    await database.write((db) => recordEvidenceCopy(db, path));
+    await database.write((db) => recordEvidenceCopy(db, clock, path));
     await evidenceFiles.writeFile(path, content);
     runInBackground(evidenceJournal.recordFile(path));
   }

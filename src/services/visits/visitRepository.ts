@@ -1,4 +1,5 @@
 import {
+  applyMistakeReport,
   buildOrderSearchText,
   getBusinessDate,
   getVisitOutcome,
@@ -8,7 +9,7 @@ import {
   type Visit,
   type VisitAcknowledgement,
 } from '@constancia/domain';
-import { and, eq, lt, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, lt, notInArray, sql } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 import type { OwnerSource } from '../outbox/outboxOwner';
 import { matchAnyValue, upsertRows } from '../storage/batchStatements';
@@ -29,10 +30,21 @@ export class VisitRepository {
     { isDownloaded }: { isDownloaded: boolean },
   ): Promise<void> {
     if (entries.length === 0) return;
+    // The server's copy of a visit lacks a mistake report that is still unsent.
+    const reports = await transaction
+      .select({ id: sql<string>`json_extract(${outbox.payload}, '$.visitId')` })
+      .from(outbox)
+      .where(
+        and(eq(outbox.kind, 'mistake'), inArray(outbox.state, ['queued', 'flagged', 'refused'])),
+      );
+    const overlayReport = (visit: Visit): Visit =>
+      reports.some(({ id }) => id === visit.id) && !visit.reviewReasons.includes('mistake_reported')
+        ? applyMistakeReport(visit)
+        : visit;
     // A newer server can send a kind of visit that this version cannot show.
     const rows = entries
       .filter(({ visit }) => VISIT_KINDS.includes(visit.kind))
-      .map((entry) => this.buildRow(entry, isDownloaded));
+      .map((entry) => this.buildRow({ ...entry, visit: overlayReport(entry.visit) }, isDownloaded));
     await upsertRows(transaction, visits, rows);
     this.publishAfterCommit(transaction);
   }
