@@ -17,7 +17,7 @@ it.each([
   )
     .flatMap((timeMs) => [timeMs - 1, timeMs])
     .map((timeMs) => new Date(timeMs).toISOString());
-  expect(timestamps.map(createBusinessDateResolver(timeZone))).toEqual(
+  expect(timestamps.map(Date.parse).map(createBusinessDateResolver(timeZone))).toEqual(
     timestamps.map((timestamp) => getBusinessDate(timestamp, timeZone)),
   );
 });

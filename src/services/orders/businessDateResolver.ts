@@ -23,10 +23,9 @@ function describeUtcDay(startMs: number, timeZone: string): UtcDay {
 }
 
 /** Returns `getBusinessDate` for many timestamps of a few days, since Intl is slow on Hermes. */
-export function createBusinessDateResolver(timeZone: string): (timestamp: string) => string {
+export function createBusinessDateResolver(timeZone: string): (timeMs: number) => string {
   const utcDayByIndex = new Map<number, UtcDay>();
-  return (timestamp) => {
-    const timeMs = Date.parse(timestamp);
+  return (timeMs) => {
     const dayIndex = Math.floor(timeMs / DAY_MS);
     const utcDay = utcDayByIndex.get(dayIndex) ?? describeUtcDay(dayIndex * DAY_MS, timeZone);
     utcDayByIndex.set(dayIndex, utcDay);

@@ -52,7 +52,7 @@ export function computeDayProgress(
   };
   for (const order of orders) {
     const isOfToday = hasOutcome(order)
-      ? getScheduledDate(order) === today || resolveDate(order.statusChangedAt) >= today
+      ? getScheduledDate(order) === today || resolveDate(order.statusChangedAtMs) >= today
       : getScheduledDate(order) <= today;
     const field = isOfToday && getProgressField(order);
     if (!field) continue;
@@ -73,7 +73,7 @@ export function findLastVisitedOrder(
   let lastTimeMs = -Infinity;
   for (const order of orders) {
     if (!hasOutcome(order) || order.routeSequence === null) continue;
-    const timeMs = Date.parse(order.statusChangedAt);
+    const timeMs = order.statusChangedAtMs;
     if (timeMs >= lastTimeMs) [lastOrder, lastTimeMs] = [order, timeMs];
   }
   return lastOrder && getBusinessDate(lastTimeMs, timeZone) >= today ? lastOrder : null;

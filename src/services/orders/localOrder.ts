@@ -13,6 +13,8 @@ import type { OutboxOwner } from '../outbox/outboxOwner';
 export interface LocalOrder extends SyncedOrder {
   /** The result of `buildOrderSearchText`. */
   searchText: string;
+  /** Parsed once, because the list sorts and groups every order by it after each visit. */
+  statusChangedAtMs: number;
   /** True while a record or a file of this order is still to be uploaded. */
   isUnsent: boolean;
 }
@@ -84,6 +86,7 @@ export function buildLocalOrder(
     ...order,
     status: getEffectiveStatus(order, businessDate),
     searchText: stored.searchText,
+    statusChangedAtMs: Date.parse(order.statusChangedAt),
     isUnsent: unsentItems.length > 0,
   };
 }

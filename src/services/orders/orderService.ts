@@ -60,7 +60,13 @@ export function createOrderService({
         );
         for (const order of page.items) {
           const searchText = buildOrderSearchText(order.receiptNumber, order.customer);
-          fetchedOrders.push({ ...order, searchText, statusHistory: [], isUnsent: false });
+          fetchedOrders.push({
+            ...order,
+            searchText,
+            statusChangedAtMs: Date.parse(order.statusChangedAt),
+            statusHistory: [],
+            isUnsent: false,
+          });
         }
         cursor = page.nextCursor ?? undefined;
       } while (cursor && fetchedOrders.length < MAX_FETCHED_ORDER_COUNT);

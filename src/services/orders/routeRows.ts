@@ -28,8 +28,8 @@ export function buildRouteRows(
   { sort, timeZone, expandedOrderIds }: RouteRowOptions,
 ): RouteRow[] {
   const resolveDate = createBusinessDateResolver(timeZone);
-  const ordersBySection = groupByKey(orders, ({ status, statusChangedAt }) => {
-    if (!isOpenStatus(status)) return resolveDate(statusChangedAt);
+  const ordersBySection = groupByKey(orders, ({ status, statusChangedAtMs }) => {
+    if (!isOpenStatus(status)) return resolveDate(statusChangedAtMs);
     return getStatusSortRank(status, sort) === 0 ? 'current' : 'later';
   });
   const rows: RouteRow[] = [];

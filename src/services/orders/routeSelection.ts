@@ -37,10 +37,10 @@ export function selectRouteOrders(
   const range = resolveDateRange(filter, today);
   const hasToday = range !== null && range.from <= today && today <= range.to;
   const isEarlierRequested = requestsEarlierOrders(filter);
-  const isRequested = ({ status, statusChangedAt }: LocalOrder): boolean =>
+  const isRequested = ({ status, statusChangedAtMs }: LocalOrder): boolean =>
     status === 'cancelled'
       ? filter.statuses.includes(status)
-      : isOpenStatus(status) || isEarlierRequested || resolveDate(statusChangedAt) >= today;
+      : isOpenStatus(status) || isEarlierRequested || resolveDate(statusChangedAtMs) >= today;
 
   const selection: RouteSelection = { orders: [], overdueCount: 0, hiddenCount: 0 };
   for (const order of filterOrders(orders, { ...filter, date: null }, today)) {

@@ -56,8 +56,6 @@ export function sortRouteOrders(
   const openOrders = orders.filter(({ status }) => isOpenStatus(status));
   const finishedOrders = orders
     .filter(({ status }) => !isOpenStatus(status))
-    .map((order) => ({ order, timeMs: Date.parse(order.statusChangedAt) }))
-    .sort((left, right) => right.timeMs - left.timeMs)
-    .map(({ order }) => order);
+    .sort((left, right) => right.statusChangedAtMs - left.statusChangedAtMs);
   return sortOrders(openOrders, sort, origin).concat(finishedOrders);
 }
