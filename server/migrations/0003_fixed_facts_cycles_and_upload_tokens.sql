@@ -144,6 +144,7 @@ UPDATE idempotency_keys SET response = response || jsonb_build_object(
 FROM visits WHERE response ? 'outcomeState' AND visits.id = response ->> 'id';--> statement-breakpoint
 CREATE INDEX "upload_tokens_user_index" ON "upload_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_revisions_entity_index" ON "record_revisions" USING btree ("entity_id","replaced_at");--> statement-breakpoint
+CREATE INDEX "record_revisions_receipt_index" ON "record_revisions" USING btree ((previous_values ->> 'receiptNumber')) WHERE previous_values ->> 'receiptNumber' is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_review_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'review.%';--> statement-breakpoint
 CREATE INDEX "audit_entries_position_index" ON "audit_entries" USING btree ("created_xid","id") WHERE action like 'customer.position%';--> statement-breakpoint
 CREATE INDEX "audit_entries_revocation_index" ON "audit_entries" USING btree ("at") WHERE action = 'session.revoked';--> statement-breakpoint

@@ -27,6 +27,7 @@ import {
 } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Caller } from '../auth/caller';
+import { ORDER_CONTRACTOR_ID } from '../cycles/bill-query';
 import type { QueryExecutor } from '../database/client';
 import { orders } from '../database/schema/orders';
 import { customers, users, zones } from '../database/schema/organization';
@@ -80,8 +81,7 @@ function buildFilterCondition(
     query.overdue === false ? not(isOverdue) : undefined,
     query.cycle ? eq(orders.cycle, query.cycle) : undefined,
     query.customer ? eq(orders.customerId, query.customer) : undefined,
-    query.contractor &&
-      sql`${orders.zoneId} in (select ${zones.id} from ${zones} where ${inArray(zones.contractorId, query.contractor)})`,
+    query.contractor && inArray(ORDER_CONTRACTOR_ID, query.contractor),
     query.proofIssue &&
       or(
         ...query.proofIssue.map((issue) =>

@@ -4,13 +4,13 @@ import {
   type DateRange,
   type ReportQuery,
 } from '@constancia/domain';
-import { and, between, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, inArray, type SQL } from 'drizzle-orm';
 import { buildZoneCondition, type Caller } from '../auth/caller';
+import { ORDER_CONTRACTOR_ID } from '../cycles/bill-query';
 import { orders } from '../database/schema/orders';
-import { zones } from '../database/schema/organization';
 import { visits } from '../database/schema/visits';
 import { createValidationError } from '../http/problem';
-import { buildCreditCondition, buildSnapshotText } from '../visits/visit-expressions';
+import { buildCreditCondition } from '../visits/visit-expressions';
 
 export interface ReportScope {
   period: DateRange;
@@ -19,14 +19,6 @@ export interface ReportScope {
   /** `visitCondition`, within `period`. */
   periodVisitCondition: SQL | undefined;
 }
-
-/** The contractor at the visit that closed the order, or else the zone's present one. */
-const ORDER_CONTRACTOR_ID = sql<string>`coalesce(
-  (select ${buildSnapshotText('contractorId')} from ${visits}
-    where ${visits.orderId} = ${orders.id} and ${visits.outcome}::text = ${orders.status}::text
-      and ${orders.status} in ('delivered', 'rejected')
-    order by ${visits.outcomeState} = 'applied' desc, ${visits.orderVersion} desc limit 1),
-  (select ${zones.contractorId} from ${zones} where ${zones.id} = ${orders.zoneId}))`;
 
 function resolveReportPeriod(query: Partial<DateRange>, today: string): DateRange {
   const { to = today, from = to } = query;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../column-types';
 
@@ -14,5 +15,10 @@ export const recordRevisions = pgTable(
     replacedAt: isoTimestamp().notNull(),
     previousValues: jsonb().$type<Record<string, unknown>>().notNull(),
   },
-  (table) => [index('record_revisions_entity_index').on(table.entityId, table.replacedAt)],
+  (table) => [
+    index('record_revisions_entity_index').on(table.entityId, table.replacedAt),
+    index('record_revisions_receipt_index')
+      .on(sql`(previous_values ->> 'receiptNumber')`)
+      .where(sql`previous_values ->> 'receiptNumber' is not null`),
+  ],
 );
