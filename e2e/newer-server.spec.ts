@@ -35,7 +35,10 @@ async function simulateNewerServer({ context }: Phone, apiUrl: string, fields: s
   await context.route(
     ({ origin, pathname }) => origin === apiUrl && !/^\/auth|stream$/.test(pathname),
     async (route) => {
-      const response = await route.fetch();
+      // A newer server accepts its own values as filters.
+      const response = await route.fetch({
+        url: route.request().url().replace('&cause=future_value', ''),
+      });
       const json = { ...JSON.parse(await response.text(), replaceValue), futureField: 1 };
       await route.fulfill({ response, json });
     },
