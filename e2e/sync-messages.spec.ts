@@ -105,3 +105,25 @@ test('an app below the minimum version asks for an update, and still uploads', a
   await waitForVisits(server, team.courier, 1);
   await expect(page.getByTestId('sync-banner')).toContainText('Update Constancia');
 });
+
+test('a delivery of a receipt that was cancelled meanwhile names the cancellation', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const order = await team.createOrder();
+  const phone = await openPhone(team.courier);
+  phone.allowRequestFailures(409);
+  await phone.waitForOrders(1);
+  await phone.setDevice({ isOffline: true });
+  await deliverOrder(phone, order);
+  await server.queryRows(
+    `update orders set status = 'cancelled', version = version + 1 where id = $1`,
+    [order.id],
+  );
+  // A download that never ends leaves the 409 as the only source of the cause.
+  await phone.context.route('**/orders/changes*', () => undefined);
+  await phone.setDevice({ isOffline: false });
+
+  await expect(phone.page.getByTestId('toast')).toContainText('Receipt cancelled');
+});

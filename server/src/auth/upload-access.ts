@@ -28,7 +28,10 @@ export const UPLOAD_TOKEN_ROUTES: Record<string, z.ZodType | undefined> = {
 // `detail` is free text, in which a handler can name a receipt or a customer.
 const restrictedProblemSchema = problemSchema
   .pick({ type: true, title: true, status: true, code: true, errors: true })
-  .extend({ visit: visitAcknowledgementSchema.optional() })
+  .extend({
+    visit: visitAcknowledgementSchema.optional(),
+    order: orderAcknowledgementSchema.optional(),
+  })
   .transform((problem) => ({ ...problem, detail: `Request failed with code=${problem.code}` }));
 
 /** Applies `UPLOAD_TOKEN_ROUTES` to the request and to its response. */

@@ -5,6 +5,7 @@ import {
   getVisitTime,
   redactVisitForCourier,
   wasEverAssigned,
+  type Order,
   type Visit,
   type VisitRequest,
 } from '@constancia/domain';
@@ -15,7 +16,7 @@ import { getToday, type AppDependencies } from '../dependencies';
 import { computeRequestHash, createIdReuseError } from '../http/idempotency';
 import { ProblemError } from '../http/problem';
 import { convertRuleError } from '../orders/order-updates';
-import { createOrderNotFoundError } from '../orders/read-order';
+import { createOrderNotFoundError, readOrder } from '../orders/read-order';
 import { returnDueOrdersToPending } from '../orders/return-to-pending';
 import { planVisit, type VisitedOrder, type VisitUpload } from './plan-visit';
 import { serializeVisit } from './serialize-visit';
@@ -32,12 +33,13 @@ export type VisitRecorder = (
 ) => Promise<Visit>;
 
 /** Returns a stored visit, or throws the 409 that carries it when it conflicted. */
-function createResponse(storedVisit: Visit, conflict: string | null): Visit {
+function createResponse(storedVisit: Visit, conflict: string | null, order?: Order): Visit {
   const visit = redactVisitForCourier(storedVisit);
   if (!visit.reviewReasons.includes('order_conflict')) return visit;
   const cause = conflict ?? `The ${visit.kind} conflicted with orderId=${visit.orderId}`;
   throw new ProblemError('order_conflict', `${cause}. It is stored for review as id=${visit.id}`, {
     visit,
+    order,
   });
 }
 
@@ -102,7 +104,13 @@ export function createVisitRecorder(dependencies: AppDependencies): VisitRecorde
     const { visit, row, conflict } = planVisit(upload, await resolveVisitedOrder(upload, order));
     const step = buildVisitStep(order, visit);
     const isStored = await statements.insertVisit({ row, order, step, deviceId });
-    return isStored ? createResponse(visit, conflict) : null;
+    if (!isStored) return null;
+    // The phone tells its courier the cause before its next download.
+    const cancelledOrder =
+      order.status === 'cancelled' && order.courierId === courierId
+        ? await readOrder(database, order.id, getToday(dependencies))
+        : undefined;
+    return createResponse(visit, conflict, cancelledOrder);
   }
 
   return async (caller, request, deviceTime) => {

@@ -1,5 +1,12 @@
-import { problemSchema, visitAcknowledgementSchema, type Problem } from '@constancia/domain';
+import {
+  orderAcknowledgementSchema,
+  problemSchema,
+  visitAcknowledgementSchema,
+} from '@constancia/domain';
+import type { z } from 'zod';
 import { getTolerantSchema } from './tolerantSchema';
+
+type ReceivedProblem = z.infer<typeof receivedProblemSchema>;
 
 /** `network` and `server` failures are transient. `refused` is a final 4xx answer. */
 export type ApiErrorKind = 'network' | 'server' | 'unauthorized' | 'refused' | 'cancelled';
@@ -10,9 +17,9 @@ export class ApiError extends Error {
   /** A `ProblemCode`, `network_error`, `invalid_response`, `unsupported_response` or `cancelled`. */
   readonly code: string;
   readonly status: number | null;
-  readonly problem: Problem | null;
+  readonly problem: ReceivedProblem | null;
 
-  constructor(kind: ApiErrorKind, code: string, status?: number, problem?: Problem) {
+  constructor(kind: ApiErrorKind, code: string, status?: number, problem?: ReceivedProblem) {
     super(problem?.detail ?? `Request failed: code=${code}, status=${status ?? 'none'}`);
     this.kind = kind;
     this.code = code;
@@ -22,7 +29,10 @@ export class ApiError extends Error {
 }
 
 const receivedProblemSchema = getTolerantSchema(
-  problemSchema.extend({ visit: visitAcknowledgementSchema.optional() }),
+  problemSchema.extend({
+    visit: visitAcknowledgementSchema.optional(),
+    order: orderAcknowledgementSchema.optional(),
+  }),
 );
 
 export function classifyErrorResponse(status: number, body: unknown): ApiError {

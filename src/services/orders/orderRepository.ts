@@ -6,6 +6,7 @@ import {
   hasCountedDelivery,
   isOpenStatus,
   SYNC_WINDOW_DAYS,
+  type OrderAcknowledgement,
   type SyncedOrder,
 } from '@constancia/domain';
 import { eq } from 'drizzle-orm';
@@ -114,6 +115,14 @@ export class OrderRepository {
     const stored = await this.findRow(transaction, orderId);
     if (!stored || stored.content.version >= version) return;
     await this.replaceContent(transaction, stored, { ...updateOrder(stored.content), version });
+  }
+
+  /** Stores the state that a 409 carries. The next download completes it. */
+  storeConflictingOrder(transaction: Transaction, order: OrderAcknowledgement): Promise<void> {
+    return this.storeAcknowledgedOrder(transaction, order.id, order.version, (stored) => ({
+      ...stored,
+      ...order,
+    }));
   }
 
   /** Covers the time between a mistake report's acknowledgement and the next download. */

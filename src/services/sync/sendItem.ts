@@ -1,6 +1,5 @@
 import type {
   BulkWriteResult,
-  Order,
   OrderAcknowledgement,
   VisitAcknowledgement,
 } from '@constancia/domain';
@@ -18,11 +17,11 @@ export type SendResult =
   /** `orderVersion` is present when the write itself produced that version. */
   | { type: 'accepted'; orderVersion?: number; visit?: VisitAcknowledgement }
   /** The server stored the visit for review, and left the order unchanged. */
-  | { type: 'held'; visit: VisitAcknowledgement }
+  | { type: 'held'; visit: VisitAcknowledgement; currentOrder?: OrderAcknowledgement }
   | {
       type: 'refused';
       errorCode: string;
-      currentOrder?: Order;
+      currentOrder?: OrderAcknowledgement;
       skippedRecords?: BulkWriteResult['skipped'];
     }
   | { type: 'failed'; errorCode: string }
@@ -117,7 +116,7 @@ export async function sendItem(
     if (kind === 'cancelled' || kind === 'unauthorized') return { type: 'interrupted' };
     if (kind !== 'refused') return { type: 'failed', errorCode };
     if (isVisit(item) && errorCode === 'order_conflict' && problem?.visit) {
-      return { type: 'held', visit: problem.visit };
+      return { type: 'held', visit: problem.visit, currentOrder: problem.order };
     }
     return { type: 'refused', errorCode, currentOrder: problem?.order };
   }

@@ -97,13 +97,7 @@ export async function storeRefusal(
   if (isEvidence || dependsOnLostWrite(item, errorCode)) {
     return { progress: buildRefusedProgress(item, errorCode) };
   }
-  if (currentOrder) {
-    const { id, version } = currentOrder;
-    await orders.storeAcknowledgedOrder(transaction, id, version, (order) => ({
-      ...order,
-      ...currentOrder,
-    }));
-  }
+  if (currentOrder) await orders.storeConflictingOrder(transaction, currentOrder);
   if (item.kind === 'status' && isCourierWrite(item) && isResent(item)) {
     return { progress: buildFinalProgress(data.clock, 'dismissed', errorCode) };
   }

@@ -48,8 +48,9 @@ async function storeHeldVisit(
   data: OutboxData,
   transaction: Transaction,
   item: OutboxItem,
-  { visit }: ResultOf<'held'>,
+  { visit, currentOrder }: ResultOf<'held'>,
 ): Promise<ItemUpdate> {
+  if (currentOrder) await data.orders.storeConflictingOrder(transaction, currentOrder);
   const storedVisit = await data.visits.storeAcknowledgedVisit(transaction, visit);
   await data.outbox.dismissRouteStarts(transaction, item, 'refused');
   // A replay can find that a supervisor has accepted the visit meanwhile.

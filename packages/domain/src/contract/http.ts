@@ -54,7 +54,7 @@ export const problemSchema = z.object({
    * token receives only its acknowledgement.
    */
   visit: z.union([visitSchema, visitAcknowledgementSchema]).optional(),
-  /** With `order_conflict` on a status change, the current order if the caller may read it. */
+  /** With `order_conflict` on a status change or a cancelled order, the order if the caller may read it. */
   order: orderSchema.optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;
