@@ -126,11 +126,17 @@ describe('one fault', () => {
     const { server, team, countBackends } = await startCompany();
     const order = await team.createOrder();
     const abortController = new AbortController();
-    const executor = createReadExecutor(server, { raw: abortController });
-    const reads = Promise.allSettled(
-      Array.from({ length: 20 }, () => executor.execute('select pg_sleep(25)')),
-    );
+    const startReads = (search?: string) => {
+      const executor = createReadExecutor(server, { raw: abortController, query: () => search });
+      return Promise.allSettled(
+        Array.from({ length: 20 }, () => executor.execute('select pg_sleep(25)')),
+      );
+    };
     const countReads = () => countBackends("wait_event = 'PgSleep'");
+    const searches = startReads('rosa');
+    await vi.waitUntil(async () => (await countReads()) === 2, WAIT_OPTIONS);
+    expect((await team.courier.api.get('/orders/changes')).status).toBe(200);
+    const reports = startReads();
     await vi.waitUntil(async () => (await countReads()) === 8, WAIT_OPTIONS);
 
     const { body: startedOrder } = await team.courier.api.post(
@@ -141,7 +147,9 @@ describe('one fault', () => {
     await deliverWithPhoto({ ...team, createOrder: () => startedOrder });
     abortController.abort();
 
-    expect((await reads).filter(({ status }) => status === 'fulfilled')).toEqual([]);
+    expect(
+      [...(await searches), ...(await reports)].filter(({ status }) => status === 'fulfilled'),
+    ).toEqual([]);
     expect(await countReads()).toBe(0);
   });
 

@@ -58,7 +58,7 @@ it('migrates, serves, cancels, backs up and restores through PgBouncer, with no 
   expect(rows).toEqual([{ statement_timeout: '30s' }]);
 
   const abortController = new AbortController();
-  const read = createReadExecutor(server, { raw: abortController })
+  const read = createReadExecutor(server, { raw: abortController, query: () => undefined })
     .execute('select pg_sleep(25)')
     .catch(({ cause }) => cause.message);
   const sleepQuery = "select from pg_stat_activity where wait_event = 'PgSleep'";

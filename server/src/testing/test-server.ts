@@ -10,7 +10,7 @@ export const TEST_ENVIRONMENT = {
   PORT: '0',
   PUBLIC_URL: 'http://127.0.0.1:3000',
   LOG_LEVEL: 'error',
-  DATABASE_POOL_SIZE: '10',
+  DATABASE_POOL_SIZE: '12',
   BUSINESS_TIME_ZONE: 'America/Lima',
   BACKUP_URL: 'disabled',
   OIDC_ISSUER: 'https://identity.invalid',
