@@ -49,9 +49,9 @@ function registerOrderRoutes(app: Hono<Environment>, state: ServerState): void {
         ...parseWrite(state, schema, await req.json()),
         orderId: req.param('orderId'),
       };
-      const write = (): domain.Order =>
+      const writeOrder = (): domain.Order =>
         runOrderCommand(scope, body, (plan) => command(plan, body, scope));
-      return json(runIdempotentWrite(state, body, write));
+      return json(runIdempotentWrite(state, body, writeOrder));
     });
   }
 

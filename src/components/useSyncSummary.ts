@@ -33,7 +33,7 @@ export function useSyncSummary(): SyncSummary {
   const { hasToken } = useUserSession();
   const hasUploadToken = useHasUploadToken();
   const otherUsersCount = useOtherUsersUnsentCount();
-  const isUpdateRequired = useIsUpdateRequired();
+  const isBelowMinimumVersion = useIsUpdateRequired();
   const status = useSyncStatus((value) => value);
   const { pendingCount, failedCount, heldCount, notAppliedCount, downloadError } = status;
 
@@ -42,7 +42,7 @@ export function useSyncSummary(): SyncSummary {
       return ['signInRequired', t(hasUploadToken ? 'signInToUpdate' : 'signInToUpload')];
     if (!status.isOnline) return ['offline', t('summary.offline')];
     if (failedCount > 0) return ['failed', t('summary.failed', { count: failedCount })];
-    if (isUpdateRequired || downloadError === 'unsupported_response') {
+    if (isBelowMinimumVersion || downloadError === 'unsupported_response') {
       return ['updateRequired', t('update.title')];
     }
     if (downloadError) return ['outOfDate', t('summary.outOfDate')];

@@ -20,10 +20,6 @@ export function useBusinessDate(): string {
   return useStore(useUserSession().stores.businessDate);
 }
 
-export function useOrders(): readonly LocalOrder[] {
-  return useStore(useUserSession().stores.orders, ({ orders }) => orders);
-}
-
 /** Undefined once the order has left the courier. */
 export function useOrder(orderId: string | undefined): LocalOrder | undefined {
   return useStore(useUserSession().stores.orders, ({ orderById }) =>

@@ -30,7 +30,7 @@ function createActions({ courier, otherCourier, supervisor }, item, loadedOrder)
     visitId = request.id;
     expect((await author.api.post(path, request)).status).toBeOneOf([201, 409]);
   }
-  const deliver = (values = {}, author = courier, order = loadedOrder) =>
+  const postDelivery = (values = {}, author = courier, order = loadedOrder) =>
     postVisit(
       author,
       '/deliveries',
@@ -42,7 +42,7 @@ function createActions({ courier, otherCourier, supervisor }, item, loadedOrder)
       '/incidents',
       createIncidentRequest(loadedOrder, { createdAt: getNow(), ...values }),
     );
-  const decide = (values) =>
+  const postDecision = (values) =>
     supervisor.api.post('/reviews', {
       id: generateTestId('r'),
       visitId,
@@ -50,15 +50,15 @@ function createActions({ courier, otherCourier, supervisor }, item, loadedOrder)
       ...values,
     });
   return {
-    deliver,
-    deliverFlagged: () => deliver({ locationMocked: true }),
-    deliverAsSubstitute: async () => deliver({}, otherCourier, await readOrder(item)),
+    deliver: postDelivery,
+    deliverFlagged: () => postDelivery({ locationMocked: true }),
+    deliverAsSubstitute: async () => postDelivery({}, otherCourier, await readOrder(item)),
     refuse: logIncident,
     reschedule: () => logIncident({ outcome: 'rescheduled', rescheduledTo: '2027-01-09' }),
     move: () => reassignOrder(supervisor, item.id, otherCourier.id),
-    accept: () => decide({ decision: 'accepted' }),
-    reject: () => decide({ decision: 'rejected' }),
-    rejectAndReopen: () => decide({ decision: 'rejected', reopen: true }),
+    accept: () => postDecision({ decision: 'accepted' }),
+    reject: () => postDecision({ decision: 'rejected' }),
+    rejectAndReopen: () => postDecision({ decision: 'rejected', reopen: true }),
     cancel: () => putItems('orders', [{ ...item, cancelled: true }]),
     restore: () => putItems('orders', [{ ...item, cancelled: false }]),
   };

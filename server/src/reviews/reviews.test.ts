@@ -121,10 +121,10 @@ describe('POST /reviews', () => {
 
   it('keeps a later reschedule when an expired one is rejected with reopen', async () => {
     const order = await team.createOrder();
-    const reschedule = (version, createdAt, rescheduledTo) =>
+    const rescheduleOrder = (version, createdAt, rescheduledTo) =>
       reportIncident(order, { version, createdAt, outcome: 'rescheduled', rescheduledTo });
-    const expired = await reschedule(1, '2027-01-05T15:00:00Z', '2027-01-06');
-    const later = await reschedule(2, '2027-01-07T14:00:00Z', '2027-01-12');
+    const expired = await rescheduleOrder(1, '2027-01-05T15:00:00Z', '2027-01-06');
+    const later = await rescheduleOrder(2, '2027-01-07T14:00:00Z', '2027-01-12');
     await decideReview(team.supervisor, later.id, 'accepted');
 
     await decideReview(team.supervisor, expired.id, 'rejected', 'No visit', { reopen: true });

@@ -38,7 +38,7 @@ export async function startTestCluster(settings: Record<string, string> = {}) {
         PGUSER: 'postgres',
       },
     });
-  const start = () => runProgram('pg_ctl', 'start', `--log=${logPath}`);
+  const startCluster = () => runProgram('pg_ctl', 'start', `--log=${logPath}`);
   const shutDown = (mode = 'fast') => runProgram('pg_ctl', 'stop', `--mode=${mode}`);
 
   await runProgram('initdb', '--no-sync', '--username=postgres', '--locale=C.UTF-8');
@@ -46,21 +46,21 @@ export async function startTestCluster(settings: Record<string, string> = {}) {
     ([name, value]) => `${name} = '${value}'\n`,
   );
   await appendFile(join(dataDirectory, 'postgresql.conf'), lines.join(''));
-  await start();
+  await startCluster();
   await runProgram('createdb', 'constancia');
 
   return {
     url,
     port,
     logPath,
-    start,
+    start: startCluster,
     shutDown,
     /** Copies the running cluster, or with `isCold` the cleanly stopped one. */
     async createSnapshot({ isCold = false } = {}) {
       if (isCold) {
         await shutDown();
         await runProgram('cp', '-a', dataDirectory, snapshotDirectory);
-        await start();
+        await startCluster();
       } else {
         await runProgram('pg_basebackup', '--no-sync', '-c', 'fast', '-D', snapshotDirectory);
       }
@@ -71,13 +71,13 @@ export async function startTestCluster(settings: Record<string, string> = {}) {
       await rm(dataDirectory, { recursive: true });
       await rename(snapshotDirectory, dataDirectory);
       if (isStandby) await runProgram('touch', join(dataDirectory, 'standby.signal'));
-      await start();
+      await startCluster();
       if (isStandby) await runProgram('pg_ctl', 'promote');
     },
     /** Restarts through crash recovery, which loses no committed transaction. */
     async crash() {
       await shutDown('immediate');
-      await start();
+      await startCluster();
     },
     /** Also deletes the cluster. */
     async stop() {

@@ -44,10 +44,10 @@ const BIOMETRIC_FAILURES: Record<Exclude<BiometricResult, 'passed'>, AuthFailure
 export function createAuthController(platform: AuthPlatform): AuthController {
   const store = createStore(() => INITIAL_AUTH_STATUS);
   const { storage, tokenRevoker, registry } = getPhoneServices(platform);
-  const lifecycle = createSessionLifecycle(platform, dispatch);
+  const lifecycle = createSessionLifecycle(platform, dispatchEvent);
   let stopServerMonitor: (() => void) | undefined;
 
-  function dispatch(event: AuthEvent): void {
+  function dispatchEvent(event: AuthEvent): void {
     store.setState((state) => reduceAuthStatus(state, event), true);
     if (event.type === 'phase_entered') restartServerMonitor(event.phase);
   }
@@ -75,7 +75,7 @@ export function createAuthController(platform: AuthPlatform): AuthController {
     if (isReachable) runInBackground(tokenRevoker.sendRevocations());
     // An unreadable record must not block the sign-in that replaces it.
     const permittedMethods = await listUnlockMethods(platform, storage).catch(() => []);
-    dispatch({ type: 'server_checked', isReachable, permittedMethods });
+    dispatchEvent({ type: 'server_checked', isReachable, permittedMethods });
   }
 
   function beginSession(record: SignInRecord, token: string | null): Promise<AuthFailure | null> {
@@ -130,7 +130,7 @@ export function createAuthController(platform: AuthPlatform): AuthController {
     if (!record) return null;
     const { isCorrect, remainingAttemptCount } = await checkPin(platform, record.profile.id, pin);
     if (isCorrect) return unlockOffline();
-    dispatch({ type: 'pin_refused', remainingAttemptCount });
+    dispatchEvent({ type: 'pin_refused', remainingAttemptCount });
     if (remainingAttemptCount > 0) return null;
     // Also withdraws the biometric unlock. The next sign-in stores the company's policy again.
     await storage.writeRecord({ ...record, profile: { ...record.profile, offlineUnlockHours: 0 } });
@@ -144,13 +144,13 @@ export function createAuthController(platform: AuthPlatform): AuthController {
   ): Promise<void> {
     const { pendingAttempt, unlockMethods } = store.getState();
     if (pendingAttempt || (attempt !== 'sign_in' && !unlockMethods.includes(attempt))) return;
-    dispatch({ type: 'attempt_started', attempt });
+    dispatchEvent({ type: 'attempt_started', attempt });
     const failure = await operation().catch((error: unknown): AuthFailure => {
       reportUnexpectedError(error);
       const isUnsupported = error instanceof ApiError && error.code === 'unsupported_response';
       return isUnsupported ? 'update_required' : 'sign_in_failed';
     });
-    dispatch({ type: 'attempt_finished', failure });
+    dispatchEvent({ type: 'attempt_finished', failure });
   }
 
   /** Android can end the process while the browser or an authenticator is in the foreground. */
@@ -165,8 +165,8 @@ export function createAuthController(platform: AuthPlatform): AuthController {
     async start() {
       await lifecycle.restoreSession().catch((error: unknown) => {
         reportUnexpectedError(error);
-        dispatch({ type: 'phase_entered', phase: { status: 'signed_out' } });
-        dispatch({ type: 'attempt_finished', failure: 'storage_failed' });
+        dispatchEvent({ type: 'phase_entered', phase: { status: 'signed_out' } });
+        dispatchEvent({ type: 'attempt_finished', failure: 'storage_failed' });
       });
       runInBackground(tokenRevoker.sendRevocations());
       await resumeSignIn().catch(reportUnexpectedError);
@@ -178,7 +178,7 @@ export function createAuthController(platform: AuthPlatform): AuthController {
       if (phase.status !== 'signed_in') throw new Error(`No session with status=${phase.status}`);
       await storePin(platform, phase.session.stores.profile.getState().id, pin);
     },
-    finishPinSetup: () => dispatch({ type: 'pin_setup_finished' }),
+    finishPinSetup: () => dispatchEvent({ type: 'pin_setup_finished' }),
     unlockWithPin: (pin) => runAttempt('pin', () => unlockWithPin(pin)),
     unlockWithBiometrics: (labels) => runAttempt('biometrics', () => unlockWithBiometrics(labels)),
     signOut: () => lifecycle.endSession('sign_out'),

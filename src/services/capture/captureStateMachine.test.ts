@@ -55,7 +55,7 @@ function createCourier(phone, counts) {
   let gpsState = 'good';
   let undoCount = 0;
 
-  const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
+  const incrementCount = (name) => (counts[name] = (counts[name] ?? 0) + 1);
   const emitReading = () =>
     READING_BY_GPS_STATE[gpsState] && phone.gps.emitReading(READING_BY_GPS_STATE[gpsState]);
   const listRecords = (orderId) => [
@@ -89,7 +89,7 @@ function createCourier(phone, counts) {
 
       const notices = phone.announcements.filter((notice) => notice.order?.id === order.id);
       expect(notices).toHaveLength(1);
-      count(notices[0].type);
+      incrementCount(notices[0].type);
       if (isContinuous && SOUND_BY_NOTICE_TYPE[notices[0].type] === 'success') {
         const draft = findProofDraft(phone.listDrafts(), order.id);
         if (draft) expect(draft).toMatchObject({ isAutomatic: true, scans: [{ fix: DOOR }] });
@@ -107,14 +107,14 @@ function createCourier(phone, counts) {
       await endSession('crash');
       const isStored = wasReportedStored || listRecords(order.id).length > 0;
       if (isStored) recordScanTime(order);
-      count(isStored ? 'crash_after_write' : 'crash_before_write');
+      incrementCount(isStored ? 'crash_after_write' : 'crash_before_write');
     },
     async undoScan(offset) {
       const entry = phone.capture.run.getState().entries.at(-1 - offset);
       if (!entry || entry.state === 'undone') return;
       const isUndone = await phone.capture.undoScan(entry.scan.deliveryId);
       expect(isUndone).toBe(entry.state === 'waiting' || Date.now() < entry.holdUntilMs);
-      count(isUndone ? 'undone' : 'undo_refused');
+      incrementCount(isUndone ? 'undone' : 'undo_refused');
       if (!isUndone) return;
       undoCount++;
       scanTimesByOrderId.delete(entry.scan.order.id);
@@ -137,7 +137,7 @@ function createCourier(phone, counts) {
       if (!target.draftId) return;
       phone.capture.updateProof(target.draftId, { ...RECEIVER, handoverMethod: 'in_person' });
       if ((await phone.confirmProof(target.draftId)) !== 'saved') return;
-      count('confirmed');
+      incrementCount('confirmed');
       closeForm();
     },
     async discardDraft() {

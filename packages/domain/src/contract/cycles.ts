@@ -90,7 +90,6 @@ export type Bill = z.infer<typeof billSchema>;
 
 /** `GET /reports/cycles/:cycle/orders`, by zone and then by receipt number. */
 export const cycleOrderQuerySchema = cycleFilterSchema.extend(createPagingFields(100));
-export type CycleOrderQuery = z.infer<typeof cycleOrderQuerySchema>;
 export const billPageSchema = createPageSchema(billSchema);
 
 /** `GET /reports/bills`. `customer` is an exact account number or customer id. */

@@ -102,7 +102,6 @@ export const outOfZonePointSchema = heatCellSchema.extend({
   visitId: clientIdSchema,
   bounds: mapBoundsSchema,
 });
-export type OutOfZonePoint = z.infer<typeof outOfZonePointSchema>;
 
 export const heatMapSchema = z.object({
   cells: z.array(heatCellSchema).max(MAX_HEAT_CELL_COUNT),

@@ -33,7 +33,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export const profileQuerySchema = z.object({ includeZones: booleanParameterSchema });
 
 /** Compares `major.minor.patch`, and ignores any suffix. */
-export function isUpdateRequired(appVersion: string, minAppVersion: string): boolean {
+export function isBelowMinimumVersion(appVersion: string, minAppVersion: string): boolean {
   const appParts = appVersion.split('.');
   const differences = minAppVersion
     .split('.')

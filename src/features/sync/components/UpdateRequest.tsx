@@ -7,9 +7,9 @@ import { useIsUpdateRequired } from '../../../hooks/useIsUpdateRequired';
 /** Asks once in each session. It blocks nothing, because work at a door must stay recordable. */
 export function UpdateRequest(): ReactElement | null {
   const { t } = useTranslation('sync');
-  const isUpdateRequired = useIsUpdateRequired();
+  const isBelowMinimumVersion = useIsUpdateRequired();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!isUpdateRequired || isDismissed) return null;
+  if (!isBelowMinimumVersion || isDismissed) return null;
   return (
     <MessageCard
       testID="update-request"
