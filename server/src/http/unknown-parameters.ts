@@ -22,7 +22,8 @@ function indexParameterNames(app: App): Map<string, string[] | null> {
 export function refuseUnknownParameters(app: App): MiddlewareHandler {
   let namesByRoute: Map<string, string[] | null> | undefined;
   return (context, next) => {
-    if (!context.req.url.includes('?')) return next();
+    // A request without a token gets its 401 instead.
+    if (!context.req.url.includes('?') || !context.req.header('Authorization')) return next();
     // The routes are registered after this middleware.
     namesByRoute ??= indexParameterNames(app);
     const expectedNames = matchedRoutes(context)
