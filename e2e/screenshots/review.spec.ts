@@ -65,7 +65,9 @@ test('Review detail', async ({ seed, server, openPhone }) => {
 });
 
 test('Review by group', async ({ seed, openPhone }) => {
-  const { page } = await openPhone(seed.sofia);
+  const { page, allowRequestFailures } = await openPhone(seed.sofia);
+  // One seeded delivery has the reason evidence_missing.
+  allowRequestFailures(404);
   await openTab(page, 'Review');
   await expect(page.getByText(/^\d+ waiting$/)).toBeVisible();
   await page.getByRole('checkbox', { name: 'By group' }).check();

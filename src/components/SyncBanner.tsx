@@ -7,7 +7,7 @@ import { useToneStyles } from '../theme/colorStyles';
 import { Icon } from './Icon';
 import { useNoticeStyles } from './Notice';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
+import { CompactTextScope, Typography } from './Typography';
 import type { SyncSummary } from './useSyncSummary';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -43,15 +43,17 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
       style={[styles.notice, fill, border, style]}
     >
       <Icon name={icon} color={tone} />
-      <Typography variant="footnote" color={tone} style={styles.text}>
-        <Typography variant="label" weight="bold" color={tone}>
-          {title}
+      <CompactTextScope>
+        <Typography variant="footnote" color={tone} style={styles.text}>
+          <Typography variant="label" weight="bold" color={tone}>
+            {title}
+          </Typography>
+          {detail !== undefined && ` · ${detail}`}
         </Typography>
-        {detail !== undefined && ` · ${detail}`}
-      </Typography>
-      <Typography variant="label" weight="bold" color={tone}>
-        {t('actions.details')}
-      </Typography>
+        <Typography variant="label" weight="bold" color={tone}>
+          {t('actions.details')}
+        </Typography>
+      </CompactTextScope>
     </Touchable>
   );
 }
