@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Keyboard, RefreshControl } from 'react-native';
+import { createContext, use, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { Keyboard, RefreshControl, View, type ViewProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/theme';
 
 export type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
@@ -9,6 +9,21 @@ export type CardListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRe
 const KEEP_SCROLL_OFFSET = { disabled: true };
 // Each batch costs a layout pass, and the default is two rows.
 const INITIAL_BATCH = { initialDrawBatchSize: 8 };
+
+const RowCountContext = createContext({ current: 0 });
+
+/** FlashList throws on a layout event that arrives after the list has shrunk below `index`. */
+function ListCell(props: ViewProps & { index: number }): ReactElement {
+  const rowCountRef = use(RowCountContext);
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (props.index < rowCountRef.current) props.onLayout?.(event);
+      }}
+    />
+  );
+}
 
 /** A screen's main list, with its padding, keyboard handling and pull to refresh. */
 export function CardList<Item>({
@@ -19,27 +34,35 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const rowCount = listProps.data?.length ?? 0;
+  const rowCountRef = useRef(rowCount);
+  useLayoutEffect(() => {
+    rowCountRef.current = rowCount;
+  }, [rowCount]);
   return (
-    <FlashList
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      overrideProps={INITIAL_BATCH}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      refreshControl={
-        onRefresh ? (
-          <RefreshControl
-            refreshing={refreshing ?? false}
-            onRefresh={onRefresh}
-            colors={[colors.accent]}
-            tintColor={colors.accent}
-            progressBackgroundColor={colors.card}
-          />
-        ) : undefined
-      }
-      onScrollBeginDrag={Keyboard.dismiss}
-      {...listProps}
-    />
+    <RowCountContext value={rowCountRef}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        overrideProps={INITIAL_BATCH}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        refreshControl={
+          onRefresh ? (
+            <RefreshControl
+              refreshing={refreshing ?? false}
+              onRefresh={onRefresh}
+              colors={[colors.accent]}
+              tintColor={colors.accent}
+              progressBackgroundColor={colors.card}
+            />
+          ) : undefined
+        }
+        onScrollBeginDrag={Keyboard.dismiss}
+        {...listProps}
+      />
+    </RowCountContext>
   );
 }
 
