@@ -75,7 +75,10 @@ export async function verifyResults(
     ),
     'only reassigned and rolled-back orders have conflicts': conflicts
       .filter((visit) => !contestedOrderIds.has(visit.order_id))
-      .map((visit) => `${visit.id} ${visit.review_reasons}`),
+      .map(
+        (visit) =>
+          `${visit.id} ${visit.review_reasons} orderVisitCount=${visits.filter(({ order_id }) => order_id === visit.order_id).length}`,
+      ),
     'no item stays unsent': finalStates
       .filter(({ pendingCount }) => pendingCount > 0)
       .map(({ courierId }) => courierId),

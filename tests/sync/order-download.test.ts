@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { saveOrder } from '../../dev/in-memory-server/server-state';
-import { writeSyncState } from '../../src/services/storage/syncState';
+import { deleteSyncState, writeSyncState } from '../../src/services/storage/syncState';
 import {
   dropRequest,
   dropResponse,
@@ -86,24 +86,29 @@ describe('downloadOrderChanges', () => {
     expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', priority: 'high' });
   });
 
-  it('does not roll back to a page that was read before the upload was acknowledged', async () => {
-    const { phone, network, supervisorApi, holdResponses } = await startScenario();
-    await supervisorApi.changePriority('o1', { id: randomUUID(), priority: 'high' });
-    const { waitUntilHeld, releaseResponses } = holdResponses(CHANGES_ROUTE);
-    phone.platform.setForeground(true);
-    await waitUntilHeld();
-    await phone.deliverOrder('o1');
-    await phone.waitUntilUploaded();
+  it.each([false, true])(
+    'does not roll back to a page that was read before the upload was acknowledged, with isFirstPage=%s',
+    async (isFirstPage) => {
+      const { phone, network, supervisorApi, holdResponses } = await startScenario();
+      await supervisorApi.changePriority('o1', { id: randomUUID(), priority: 'high' });
+      if (isFirstPage)
+        await phone.session.data.database.write((db) => deleteSyncState(db, 'changesCursor'));
+      const { waitUntilHeld, releaseResponses } = holdResponses(CHANGES_ROUTE);
+      phone.platform.setForeground(true);
+      await waitUntilHeld();
+      await phone.deliverOrder('o1');
+      await phone.waitUntilUploaded();
 
-    releaseResponses();
-    await waitUntilHeld();
-    expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', version: 2 });
+      releaseResponses();
+      await waitUntilHeld();
+      expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', version: 2 });
 
-    network.interceptor = forwardUnchanged;
-    releaseResponses();
-    await phone.session.sync.syncNow();
-    expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', priority: 'high' });
-  });
+      network.interceptor = forwardUnchanged;
+      releaseResponses();
+      await phone.session.sync.syncNow();
+      expect(phone.getOrder('o1')).toMatchObject({ status: 'delivered', priority: 'high' });
+    },
+  );
 
   it('does not repeat timeline entries of a queued visit that the server has applied', async () => {
     const { phone, network } = await startScenario();

@@ -46,6 +46,8 @@ export class OrderRepository {
   private readonly visibleRowById = new Map<string, StoredOrder>();
   private readonly orderById = new Map<string, LocalOrder>();
   private readonly orderByQrValue = new Map<string, LocalOrder>();
+  /** The states acknowledged since the download started, which any of its pages can predate. */
+  private readonly acknowledgedOrderById = new Map<string, SyncedOrder>();
 
   /** The courier's visible orders. Empty for a supervisor. */
   readonly store = createStore<OrdersState>(() => ({
@@ -74,6 +76,10 @@ export class OrderRepository {
     return row ? this.buildOrder(row) : null;
   }
 
+  recordDownloadStart(): void {
+    this.acknowledgedOrderById.clear();
+  }
+
   /** With `isFirstPage`, every order that the page omits is hidden until a later page has it. */
   async storeDownloadedOrders(
     transaction: Transaction,
@@ -85,11 +91,11 @@ export class OrderRepository {
       isFirstPage ? [...this.visibleRowById.keys()] : page.removedOrderIds
     ).filter((id) => !downloadedIds.has(id) && this.visibleRowById.has(id));
     const changedRows = page.items
+      .map((order) => this.selectLatestState(order))
       .filter((order) => {
         const stored = this.visibleRowById.get(order.id)?.content;
         if (!stored) return true;
-        // A page that was read before an upload was acknowledged must not roll the order back.
-        // The first page may: after a restore, the server's versions are legitimately lower.
+        // After a restore, the server's versions are legitimately lower.
         if (order.version < stored.version) return isFirstPage;
         return JSON.stringify(order) !== JSON.stringify(stored);
       })
@@ -113,8 +119,10 @@ export class OrderRepository {
     updateOrder: (order: SyncedOrder) => SyncedOrder,
   ): Promise<void> {
     const stored = await this.findRow(transaction, orderId);
-    if (!stored || stored.content.version >= version) return;
-    await this.replaceContent(transaction, stored, { ...updateOrder(stored.content), version });
+    if (!stored) return;
+    const order = { ...updateOrder(stored.content), version };
+    this.acknowledgedOrderById.set(orderId, this.selectLatestState(order));
+    if (stored.content.version < version) await this.replaceContent(transaction, stored, order);
   }
 
   /** Stores the state that a 409 carries. The next download completes it. */
@@ -163,6 +171,11 @@ export class OrderRepository {
     const row = buildStoredOrder(content, isHidden);
     await upsertRows(transaction, orders, [row]);
     if (!isHidden) this.indexAfterCommit(transaction, [row], []);
+  }
+
+  private selectLatestState(order: SyncedOrder): SyncedOrder {
+    const acknowledged = this.acknowledgedOrderById.get(order.id);
+    return acknowledged && acknowledged.version > order.version ? acknowledged : order;
   }
 
   /** A form can still be open on an order that has only just left, so that one is not listed yet. */

@@ -64,6 +64,7 @@ export async function downloadOrderChanges(
   dependencies: DownloadDependencies,
 ): Promise<'done' | 'new_epoch'> {
   const { api, database, orders, outbox, status } = dependencies;
+  orders.recordDownloadStart();
   // A new phone has no cursor to read, so its request leaves before the first screen renders.
   const isEmpty = !status.getState().lastSyncAt && !orders.store.getState().orders.length;
   const cursor = isEmpty ? null : await database.read((db) => readSyncState(db, 'changesCursor'));
