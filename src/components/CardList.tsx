@@ -10,6 +10,9 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 // Each batch costs a layout pass, and the default is two rows.
 const INITIAL_BATCH = { initialDrawBatchSize: 8 };
 
+// The default on phones. A browser's is twice this, so it would draw other rows than a phone does.
+const DRAW_DISTANCE = 250;
+
 const RowCountContext = createContext({ current: 0 });
 
 /** FlashList throws on a layout event that arrives after the list has shrunk below `index`. */
@@ -45,6 +48,7 @@ export function CardList<Item>({
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         overrideProps={INITIAL_BATCH}
+        drawDistance={DRAW_DISTANCE}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentContainerStyle]}
