@@ -213,7 +213,9 @@ async function verifyServer(model: Model, { orderIds, supervisor }: System) {
 
 async function verifyPhones({ couriers }: System) {
   for (const { phone, api } of couriers) {
-    const phoneOrders = phone.listOrders().map(({ searchText, statusChangedAtMs, isUnsent, ...order }) => order);
+    const phoneOrders = phone
+      .listOrders()
+      .map(({ searchText, statusChangedAtMs, isUnsent, ...order }) => order);
     expect(sortById(phoneOrders)).toEqual(sortById((await api.listOrderChanges()).items));
     const phoneRows = await phone.session.data.database.read((db) => db.select().from(visits));
     expect(sortById(phoneRows.map(({ entry }) => entry.visit))).toEqual(
