@@ -76,7 +76,7 @@ describe('a response to an upload token', () => {
     });
   });
 
-  it('omits the order, the receiver and the detail from a refusal', async () => {
+  it('omits the customer, the receiver and the detail from a refusal', async () => {
     const api = await requestUploadToken();
     const order = await team.createOrder();
     const staleStart = createStatusRequest({ ...order, version: 7 }, 'en_route');
@@ -88,6 +88,7 @@ describe('a response to an upload token', () => {
       status: 409,
       code: 'order_conflict',
       detail: 'Request failed with code=order_conflict',
+      order: { id: order.id, status: 'pending', version: 1 },
     });
 
     await reassignOrder(team.supervisor, order.id, team.otherCourier.id);
