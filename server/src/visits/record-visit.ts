@@ -49,12 +49,20 @@ export function createVisitRecorder(dependencies: AppDependencies): VisitRecorde
   const statements = prepareVisitStatements(database);
   const readZoneArea = createZoneAreaReader(database);
 
+  /** With it, the phone names the conflict's cause before its next download. */
+  async function findCancelledOrder(visit: Visit): Promise<Order | undefined> {
+    if (!visit.reviewReasons.includes('order_conflict')) return undefined;
+    const order = await readOrder(database, visit.orderId, getToday(dependencies));
+    return order.status === 'cancelled' && order.courierId === visit.courierId ? order : undefined;
+  }
+
   async function replayVisit({ request, requestHash, courierId }: VisitUpload): Promise<Visit> {
     const [row] = await database.select().from(visits).where(eq(visits.id, request.id));
     if (!row) throw createOrderNotFoundError(request.orderId);
     if (row.requestHash !== requestHash || row.courierId !== courierId)
       throw createIdReuseError(request.id);
-    return createResponse(serializeVisit(row), null);
+    const visit = serializeVisit(row);
+    return createResponse(visit, null, await findCancelledOrder(visit));
   }
 
   /** Issues no statement unless one of the facts changed after the visit. */
@@ -105,12 +113,7 @@ export function createVisitRecorder(dependencies: AppDependencies): VisitRecorde
     const step = buildVisitStep(order, visit);
     const isStored = await statements.insertVisit({ row, order, step, deviceId });
     if (!isStored) return null;
-    // The phone tells its courier the cause before its next download.
-    const cancelledOrder =
-      order.status === 'cancelled' && order.courierId === courierId
-        ? await readOrder(database, order.id, getToday(dependencies))
-        : undefined;
-    return createResponse(visit, conflict, cancelledOrder);
+    return createResponse(visit, conflict, await findCancelledOrder(visit));
   }
 
   return async (caller, request, deviceTime) => {
